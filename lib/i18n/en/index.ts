@@ -1,0 +1,29 @@
+import amount from "./amount.json";
+import backup from "./backup.json";
+import cash from "./cash.json";
+import common from "./common.json";
+import dashboard from "./dashboard.json";
+import entries from "./entries.json";
+import notes from "./notes.json";
+import parties from "./parties.json";
+import reports from "./reports.json";
+import rules from "./rules.json";
+import settings from "./settings.json";
+import storage from "./storage.json";
+import time from "./time.json";
+
+export const en = {
+  amount,
+  backup,
+  cash,
+  common,
+  dashboard,
+  entries,
+  notes,
+  parties,
+  reports,
+  rules,
+  settings,
+  storage,
+  time,
+};

@@ -1,0 +1,39 @@
+import type { Direction, EntryFields, Flow, Minor, PartyFields, PartyType } from "./types";
+
+export type Standing = "due" | "advance" | "settled";
+
+/** Which way a balance will be paid: the owner will get it, will pay it, or neither. */
+export type Outlook = "get" | "pay" | "settled";
+
+/** The direction that raises a party's balance: credit given to a customer, or got from a supplier. */
+export function creditDirection(type: PartyType): Direction {
+  return type === "customer" ? "out" : "in";
+}
+
+export function effectOn(type: PartyType, entry: Pick<EntryFields, "direction" | "amount">): Minor {
+  return entry.direction === creditDirection(type) ? entry.amount : -entry.amount;
+}
+
+/** The balance that a party would have after `flow`. */
+export function balanceAfter(party: Pick<PartyFields, "type" | "openingBalance">, flow: Flow): Minor {
+  return (
+    party.openingBalance +
+    effectOn(party.type, { direction: "in", amount: flow.totalIn }) +
+    effectOn(party.type, { direction: "out", amount: flow.totalOut })
+  );
+}
+
+export function standingOf(balance: Minor): Standing {
+  if (balance === 0) return "settled";
+  return balance > 0 ? "due" : "advance";
+}
+
+export function outlookOf(type: PartyType, balance: Minor): Outlook {
+  if (balance === 0) return "settled";
+  return balance > 0 === (type === "customer") ? "get" : "pay";
+}
+
+/** The entry that brings a balance to zero. */
+export function settlement(type: PartyType, balance: Minor): Pick<EntryFields, "direction" | "amount"> {
+  return { direction: outlookOf(type, balance) === "get" ? "in" : "out", amount: Math.abs(balance) };
+}

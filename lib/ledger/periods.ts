@@ -1,0 +1,98 @@
+import { addDays } from "date-fns/addDays";
+import { addMonths } from "date-fns/addMonths";
+import { addWeeks } from "date-fns/addWeeks";
+import { addYears } from "date-fns/addYears";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { formatISO } from "date-fns/formatISO";
+import { parseISO } from "date-fns/parseISO";
+import { startOfDay } from "date-fns/startOfDay";
+import { startOfMonth } from "date-fns/startOfMonth";
+import { startOfWeek } from "date-fns/startOfWeek";
+import { startOfYear } from "date-fns/startOfYear";
+import { END_OF_TIME, FIRST_INSTANT } from "@/constants/limits";
+import type { Instant } from "./types";
+
+/** A day on the phone's calendar, as "2027-01-06". */
+export type LocalDay = string;
+
+/** From `from` up to, and not including, `to`. */
+export interface Span {
+  from: Instant;
+  to: Instant;
+}
+
+export type CalendarUnit = "day" | "week" | "month" | "year";
+
+/** A calendar period counts from today (yesterday is day −1), so it moves at midnight. */
+export type Period =
+  | { unit: CalendarUnit; offset: number }
+  | { unit: "dates"; first: LocalDay; last: LocalDay }
+  | { unit: "all" };
+
+export const ALL_TIME: Span = { from: FIRST_INSTANT, to: END_OF_TIME };
+
+export const NAMED_PERIODS = {
+  today: { unit: "day", offset: 0 },
+  yesterday: { unit: "day", offset: -1 },
+  week: { unit: "week", offset: 0 },
+  month: { unit: "month", offset: 0 },
+  year: { unit: "year", offset: 0 },
+  all: { unit: "all" },
+} as const satisfies Record<string, Period>;
+export type PeriodName = keyof typeof NAMED_PERIODS;
+
+const UNITS = {
+  day: { start: startOfDay, add: addDays },
+  week: { start: (at: Date): Date => startOfWeek(at, { weekStartsOn: 1 }), add: addWeeks },
+  month: { start: startOfMonth, add: addMonths },
+  year: { start: startOfYear, add: addYears },
+};
+
+export function dayOf(at: Instant | Date): LocalDay {
+  return formatISO(at, { representation: "date" });
+}
+
+export function shiftDay(day: LocalDay, days: number): LocalDay {
+  return dayOf(addDays(parseISO(day), days));
+}
+
+/** The local day, week, month or year that lies `offset` of them from the one holding `day`. */
+export function unitSpan(unit: CalendarUnit, day: LocalDay, offset = 0): Span {
+  const { start, add } = UNITS[unit];
+  const edge = (steps: number): Instant => start(add(parseISO(day), steps)).getTime();
+  return { from: edge(offset), to: edge(offset + 1) };
+}
+
+export function spanOf(period: Period, today: LocalDay): Span {
+  if (period.unit === "all") return ALL_TIME;
+  if (period.unit !== "dates") return unitSpan(period.unit, today, period.offset);
+  return { from: unitSpan("day", period.first).from, to: unitSpan("day", period.last).to };
+}
+
+export function holds(span: Span, at: Instant): boolean {
+  return span.from <= at && at < span.to;
+}
+
+/** The period of the same length, `steps` later. */
+export function stepPeriod(period: Period, steps: number): Period {
+  if (period.unit === "all") return period;
+  if (period.unit !== "dates") return { ...period, offset: period.offset + steps };
+  const days = steps * (differenceInCalendarDays(parseISO(period.last), parseISO(period.first)) + 1);
+  return { unit: "dates", first: shiftDay(period.first, days), last: shiftDay(period.last, days) };
+}
+
+export function nameOfPeriod(period: Period): PeriodName | undefined {
+  return (Object.keys(NAMED_PERIODS) as PeriodName[]).find((name) => {
+    const named: Period = NAMED_PERIODS[name];
+    return (
+      named.unit === period.unit &&
+      (!("offset" in named) || ("offset" in period && named.offset === period.offset))
+    );
+  });
+}
+
+/** The same wall-clock time on another day. */
+export function onDay(at: Instant, day: LocalDay): Instant {
+  const target = parseISO(day);
+  return new Date(at).setFullYear(target.getFullYear(), target.getMonth(), target.getDate());
+}
