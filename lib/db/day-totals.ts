@@ -1,0 +1,57 @@
+import type { Span } from "@/lib/ledger/periods";
+import type { Flow, Instant, Minor } from "@/lib/ledger/types";
+import { ENTRY_SUMS } from "./aggregate";
+import type { Sql } from "./sql";
+
+/** Totals are stored by UTC day, so they hold in every time zone. */
+export const DAY_MS = 86_400_000;
+
+const DAY_SUMS = `${ENTRY_SUMS},
+  coalesce(sum(amount) FILTER (WHERE direction = 'in' AND party_id IS NOT NULL), 0) AS party_in,
+  coalesce(sum(amount) FILTER (WHERE direction = 'out' AND party_id IS NOT NULL), 0) AS party_out`;
+
+export interface CashTotals extends Flow {
+  entryCount: number;
+  /** The share of the totals that has a party. */
+  partyIn: Minor;
+  partyOut: Minor;
+}
+
+export function utcDayOf(at: Instant): number {
+  return Math.floor(at / DAY_MS);
+}
+
+export async function refreshDays(sql: Sql, days: number[]): Promise<void> {
+  await sql.run(
+    `INSERT OR REPLACE INTO day_totals
+     SELECT day.value, ${DAY_SUMS}
+     FROM json_each(?) AS day LEFT JOIN entries
+       ON occurred_at >= day.value * ${DAY_MS} AND occurred_at < (day.value + 1) * ${DAY_MS} AND deleted_at IS NULL
+     GROUP BY day.value`,
+    [JSON.stringify(days)],
+  );
+}
+
+/** Each span's totals, in order: its whole UTC days from the stored figures, and its two ends from the entries. */
+export function cashTotals(sql: Sql, spans: Span[]): Promise<CashTotals[]> {
+  const cuts = spans.map(({ from, to }) => {
+    const wholeFrom = Math.min(Math.ceil(from / DAY_MS) * DAY_MS, to);
+    return [from, wholeFrom, Math.max(utcDayOf(to) * DAY_MS, wholeFrom), to];
+  });
+  const looseEnd = (from: number, to: number): string => `
+    SELECT span.key, ${DAY_SUMS} FROM json_each($cuts) AS span LEFT JOIN entries
+      ON occurred_at >= span.value ->> ${from} AND occurred_at < span.value ->> ${to} AND deleted_at IS NULL
+    GROUP BY span.key`;
+  return sql.all<CashTotals>(
+    `SELECT sum(total_in) AS totalIn, sum(total_out) AS totalOut, sum(entry_count) AS entryCount,
+       sum(party_in) AS partyIn, sum(party_out) AS partyOut
+     FROM (
+       ${looseEnd(0, 1)} UNION ALL ${looseEnd(2, 3)} UNION ALL
+       SELECT span.key, sum(total_in), sum(total_out), sum(entry_count), sum(party_in), sum(party_out)
+       FROM json_each($cuts) AS span CROSS JOIN day_totals
+         ON day >= (span.value ->> 1) / ${DAY_MS} AND day < (span.value ->> 2) / ${DAY_MS}
+       GROUP BY span.key)
+     GROUP BY key ORDER BY key`,
+    { $cuts: JSON.stringify(cuts) },
+  );
+}
