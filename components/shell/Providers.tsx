@@ -1,0 +1,62 @@
+import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { vars } from "nativewind";
+import { useEffect, useMemo, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useColorScheme, View } from "react-native";
+import { PaperProvider } from "react-native-paper";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { KeyboardProvider } from "@/components/ui";
+import { PALETTES } from "@/constants/colors";
+import { LocaleContext } from "@/hooks/useLocale";
+import { PaletteContext } from "@/hooks/usePalette";
+import { tellSystem } from "@/lib/device/appearance";
+import { localeFor } from "@/lib/i18n/locale";
+import { translator } from "@/lib/i18n/translator";
+import { useCalendar } from "@/store/calendar";
+import { useSettings } from "@/store/settings";
+import { paperTheme } from "./paper-theme";
+
+function LocaleProvider({ children }: { children: ReactNode }): ReactElement {
+  "use no memo";
+  const language = useSettings((settings) => settings.language);
+  const currencySymbol = useSettings((settings) => settings.currencySymbol);
+  const calendar = useCalendar();
+  const { t } = useTranslation(undefined, { i18n: translator, lng: language });
+  // A new day or time zone makes a new locale, so that every date on screen is worded again.
+  const locale = useMemo(
+    () => calendar && localeFor({ language, currencySymbol }, t),
+    [calendar, language, currencySymbol, t],
+  );
+  return <LocaleContext value={locale}>{children}</LocaleContext>;
+}
+
+/** The language, the colours and the safe areas, for everything below. */
+export function Providers({ children }: { children: ReactNode }): ReactElement {
+  const theme = useSettings((settings) => settings.theme);
+  const language = useSettings((settings) => settings.language);
+  const systemScheme = useColorScheme();
+  const dark = (theme === "system" ? systemScheme : theme) === "dark";
+  const palette = dark ? PALETTES.dark : PALETTES.light;
+  const variables = vars(
+    Object.fromEntries(Object.entries(palette).map(([token, value]) => [`--${token}`, value])),
+  );
+
+  useEffect(() => tellSystem({ theme, language }), [theme, language]);
+  useEffect(() => void setBackgroundColorAsync(palette.page), [palette]);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style={dark ? "light" : "dark"} />
+      <PaletteContext value={palette}>
+        <LocaleProvider>
+          <View className="flex-1" style={variables}>
+            <KeyboardProvider>
+              <PaperProvider theme={paperTheme(palette, dark)}>{children}</PaperProvider>
+            </KeyboardProvider>
+          </View>
+        </LocaleProvider>
+      </PaletteContext>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Icon, type IconName } from "./icon";
+import { TINTS, type Tone } from "./tones";
+
+interface DiscProps {
+  icon: IconName;
+  tone?: Tone;
+  large?: boolean;
+}
+
+export function Disc({ icon, tone = "brand", large = false }: DiscProps): ReactElement {
+  return (
+    <View
+      className={`items-center justify-center rounded-full ${TINTS[tone]} ${large ? "size-16" : "size-10"}`}
+    >
+      <Icon name={icon} tone={tone} size={large ? 32 : 20} />
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from "react";
+import { Icon } from "./icon";
+import { Touchable } from "./touchable";
+
+interface FloatingButtonProps {
+  label: string;
+  onPress(): void;
+  testID?: string;
+}
+
+/** A list beneath it needs `clearsFloatingButton`. */
+export function FloatingButton({ label, ...props }: FloatingButtonProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={label}
+      className="absolute bottom-4 right-4 size-14 items-center justify-center rounded-full bg-fill shadow-md"
+      {...props}
+    >
+      <Icon name="add" tone="on-fill" size={28} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from "react";
+import { Disc } from "./disc";
+import { Icon, type IconName } from "./icon";
+import type { Tone } from "./tones";
+import { Touchable } from "./touchable";
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+  tone?: Tone;
+  /** Without the tinted disc. */
+  bare?: boolean;
+  testID?: string;
+}
+
+export function IconButton({
+  icon,
+  label,
+  tone = "brand",
+  bare = false,
+  ...props
+}: IconButtonProps): ReactElement {
+  return (
+    <Touchable aria-label={label} className="items-center justify-center" {...props}>
+      {bare ? <Icon name={icon} tone={tone} size={24} /> : <Disc icon={icon} tone={tone} />}
+    </Touchable>
+  );
+}

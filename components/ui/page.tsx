@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Header, type HeaderProps } from "./header";
+import { AboveKeyboard } from "./keyboard";
+import { Notice } from "./notice";
+
+interface PageProps extends HeaderProps {
+  children?: ReactNode;
+  /** Buttons that stay at thumb height, in a row. */
+  footer?: ReactNode;
+  /** A failure, shown just above the footer. */
+  problem?: string;
+}
+
+/** The frame of every screen. */
+export function Page({ children, footer, problem, ...header }: PageProps): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const background = header.kind === "sheet" ? "bg-card" : "bg-page";
+  const frame = (
+    <View className={`flex-1 ${background}`} style={{ paddingBottom: header.kind === "tab" ? 0 : bottom }}>
+      <Header {...header} />
+      <View className="flex-1">{children}</View>
+      {(footer !== undefined || problem !== undefined) && (
+        <View className="gap-2 border-t border-line bg-card px-4 py-2">
+          {problem !== undefined && <Notice tone="loss" message={problem} />}
+          <View className="flex-row gap-3">{footer}</View>
+        </View>
+      )}
+    </View>
+  );
+  return header.kind === "tab" ? frame : <AboveKeyboard>{frame}</AboveKeyboard>;
+}
+
+export function Scroller({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4">
+      {children}
+    </ScrollView>
+  );
+}
+
+/** A form: its fields scroll, and its footer stays above the keyboard. */
+export function Sheet({ children, ...page }: Omit<PageProps, "kind">): ReactElement {
+  return (
+    <Page kind="sheet" {...page}>
+      <Scroller>{children}</Scroller>
+    </Page>
+  );
+}

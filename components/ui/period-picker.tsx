@@ -1,0 +1,64 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useLocale } from "@/hooks/useLocale";
+import { dayOf, NAMED_PERIODS, nameOfPeriod, type Period, type PeriodName } from "@/lib/ledger/periods";
+import { useCalendar } from "@/store/calendar";
+import { Chip, ChipRow } from "./chip";
+import { MomentField } from "./moment-field";
+
+interface PeriodPickerProps {
+  period: Period;
+  onChange(period: Period): void;
+}
+
+export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElement {
+  const { t } = useLocale();
+  const { spanOf } = useCalendar();
+  const chosen = nameOfPeriod(period);
+  const span = spanOf(period.unit === "all" ? NAMED_PERIODS.month : period);
+  const first = dayOf(span.from);
+  const last = dayOf(span.to - 1);
+  const pickDates = (from: string, to: string): void => onChange({ unit: "dates", first: from, last: to });
+
+  return (
+    <View>
+      <ChipRow label={t("time.dates")}>
+        {(Object.keys(NAMED_PERIODS) as PeriodName[]).map((name) => (
+          <Chip
+            key={name}
+            label={t(`time.period.${name}`)}
+            selected={name === chosen}
+            onPress={() => onChange(NAMED_PERIODS[name])}
+            testID={`period-${name}`}
+          />
+        ))}
+        <Chip
+          icon="date-range"
+          label={t("time.dates")}
+          selected={period.unit === "dates"}
+          onPress={() => pickDates(first, last)}
+          testID="period-dates"
+        />
+      </ChipRow>
+      {period.unit === "dates" && (
+        // Moving one end past the other takes the other along.
+        <View className="flex-row flex-wrap gap-2 pb-2">
+          <MomentField
+            part="date"
+            label={t("time.from")}
+            value={span.from}
+            onChange={(at) => pickDates(dayOf(at), at < span.to ? last : dayOf(at))}
+            testID="period-from"
+          />
+          <MomentField
+            part="date"
+            label={t("time.to")}
+            value={span.to - 1}
+            onChange={(at) => pickDates(at >= span.from ? first : dayOf(at), dayOf(at))}
+            testID="period-to"
+          />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import { cva, type VariantProps } from "class-variance-authority";
+import type { ReactElement } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { useLocale } from "@/hooks/useLocale";
+import type { FontWeight } from "@/lib/device/font-files";
+import { FONTS } from "@/lib/device/fonts";
+
+const look = cva("", {
+  variants: {
+    size: {
+      caption: "text-xs",
+      small: "text-sm",
+      body: "text-base",
+      large: "text-lg",
+      title: "text-xl",
+      figure: "text-2xl",
+      display: "text-3xl",
+    },
+    tone: {
+      ink: "text-ink",
+      muted: "text-muted",
+      brand: "text-brand",
+      gain: "text-gain",
+      loss: "text-loss",
+      warn: "text-warn",
+      "on-fill": "text-on-fill",
+      "toast-action": "text-toast-action",
+    },
+  },
+  defaultVariants: { size: "body", tone: "ink" },
+});
+
+export interface TextProps extends NativeTextProps, VariantProps<typeof look> {
+  weight?: FontWeight;
+}
+
+export function Text({
+  size,
+  tone,
+  weight = "regular",
+  className,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const font = FONTS[useLocale().language][weight];
+  return (
+    <NativeText className={look({ size, tone, className })} style={style ? [font, style] : font} {...props} />
+  );
+}

@@ -1,0 +1,26 @@
+import type { Outlook } from "@/lib/ledger/balance";
+import type { Direction } from "@/lib/ledger/types";
+import type { IconName } from "./icon";
+
+export const TINTS = {
+  brand: "bg-brand-tint",
+  gain: "bg-gain-tint",
+  loss: "bg-loss-tint",
+  warn: "bg-warn-tint",
+  muted: "bg-well",
+} as const;
+
+/** A colour that has a tint to stand on. */
+export type Tone = keyof typeof TINTS;
+
+// Colour never stands alone: an arrow and a word go with it.
+export const DIRECTION_LOOKS = {
+  in: { tone: "gain", icon: "south-west" },
+  out: { tone: "loss", icon: "north-east" },
+} as const satisfies Record<Direction, { tone: Tone; icon: IconName }>;
+
+export const OUTLOOK_LOOKS = {
+  get: DIRECTION_LOOKS.in,
+  pay: DIRECTION_LOOKS.out,
+  settled: { tone: "muted", icon: "check" },
+} as const satisfies Record<Outlook, { tone: Tone; icon: IconName }>;

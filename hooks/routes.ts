@@ -1,0 +1,30 @@
+import { useNavigation, type NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { EntryFields, PartyFields } from "@/lib/ledger/types";
+import type { ReportJob } from "@/lib/reports/job";
+
+export type TabRoutes = Record<"Dashboard" | "CashBook" | "Notes" | "Reports", undefined>;
+
+export type StackRoutes = {
+  FirstRun: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Settings: undefined;
+  /** With `partyId` it edits. With `forEntry` it hands the new party to the open Entry Form. */
+  PartyForm: { partyId?: string; forEntry?: boolean } & Partial<Pick<PartyFields, "type" | "name" | "phone">>;
+  PartyLedger: { partyId: string };
+  PartyPicker: undefined;
+  /** With `entryId` it edits; otherwise it starts from `draft`. `pickedPartyId` is the picker's answer. */
+  EntryForm: { entryId?: string; draft?: Partial<EntryFields>; pickedPartyId?: string | null };
+  NoteEditor: { noteId?: string };
+  ReportPreview: { job: ReportJob };
+  BackupSetup: undefined;
+  Restore: { url?: string } | undefined;
+  RecentlyDeleted: undefined;
+  CheckLedger: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export function useStack(): NativeStackNavigationProp<StackRoutes> {
+  return useNavigation<NativeStackNavigationProp<StackRoutes>>();
+}

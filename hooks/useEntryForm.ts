@@ -1,0 +1,112 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
+import { useForm, type Control } from "react-hook-form";
+import { deleteEntry, restoreEntry, saveEntry } from "@/lib/db/entries";
+import { findParty } from "@/lib/db/parties";
+import { lightTap } from "@/lib/device/haptics";
+import { newId } from "@/lib/device/ids";
+import { entryForm, type EntryInput } from "@/lib/ledger/forms";
+import { plainAmount } from "@/lib/ledger/money";
+import type { Entry, EntryFields, PartyAccount } from "@/lib/ledger/types";
+import { announce, offerUndo } from "@/store/feedback";
+import { useSavedEntry } from "@/store/saved-entry";
+import { useStack, type StackRoutes } from "./routes";
+import { useLeaveGuard } from "./useLeaveGuard";
+import { useLiveQuery } from "./useLiveQuery";
+import { useLocale } from "./useLocale";
+import { useSaving } from "./useSaving";
+
+const DOUBLE_TAP_MS = 600;
+
+export type EntryControl = Control<EntryInput, unknown, Omit<EntryFields, "partyId">>;
+
+export interface EntryForm {
+  control: EntryControl;
+  partyId: string | null;
+  party: PartyAccount | undefined;
+  busy: boolean;
+  problem: string | undefined;
+  pickParty(): void;
+  clearParty(): void;
+  save(): void;
+  saveAndAdd(): void;
+  repeat(): void;
+  remove(): void;
+}
+
+export function useEntryForm(
+  stored: Entry | undefined,
+  { draft, pickedPartyId }: StackRoutes["EntryForm"],
+): EntryForm {
+  const { t, money, currencySymbol } = useLocale();
+  const navigation = useStack();
+  const start = stored ?? draft ?? {};
+  const [sitting, setSitting] = useState(() => ({
+    id: stored?.id ?? newId(),
+    partyId: start.partyId ?? null,
+    followsSaveAt: 0,
+  }));
+  const [defaultValues] = useState<EntryInput>(() => ({
+    amount: start.amount ? plainAmount(start.amount) : "",
+    direction: start.direction ?? "out",
+    occurredAt: start.occurredAt ?? Date.now(),
+    note: start.note ?? "",
+  }));
+  const form = useForm({ defaultValues, resolver: zodResolver(entryForm(currencySymbol)) });
+  const { dirtyFields, isDirty } = form.formState;
+
+  const partyId = pickedPartyId === undefined ? sitting.partyId : pickedPartyId;
+  const { data: party } = useLiveQuery(partyId, async (sql) =>
+    partyId ? findParty(sql, partyId) : undefined,
+  );
+  const typed = stored
+    ? isDirty || partyId !== stored.partyId
+    : Boolean(dirtyFields.amount || dirtyFields.note);
+  const leave = useLeaveGuard(typed);
+  const { run, busy, problem } = useSaving();
+
+  function submit(then: (entry: EntryFields) => Promise<void> | void): void {
+    // The second half of a double tap on "Save and add another" meets the emptied form.
+    if (Date.now() - sitting.followsSaveAt < DOUBLE_TAP_MS && form.getValues("amount") === "") return;
+    run(
+      form.handleSubmit(async (fields) => {
+        const entry = { ...fields, partyId };
+        await saveEntry(sitting.id, entry);
+        lightTap();
+        useSavedEntry.setState({ entry: { ...entry, id: sitting.id } });
+        await then(entry);
+      }),
+    );
+  }
+
+  function startNext({ amount, direction, occurredAt }: EntryFields): void {
+    announce({ message: t("entries.saved", { amount: money(amount) }) });
+    setSitting({ id: newId(), partyId, followsSaveAt: Date.now() });
+    form.reset({ amount: "", note: "", direction, occurredAt }, { keepFieldsRef: true });
+    form.setFocus("amount");
+  }
+
+  return {
+    control: form.control,
+    partyId,
+    party: party?.id === partyId ? party : undefined,
+    busy,
+    problem,
+    pickParty: () => navigation.navigate("PartyPicker"),
+    clearParty: () => navigation.setParams({ pickedPartyId: null }),
+    save: () => submit(() => leave()),
+    saveAndAdd: () => submit(startNext),
+    repeat() {
+      if (!stored) return;
+      const { direction, amount, note } = stored;
+      navigation.replace("EntryForm", { draft: { partyId: stored.partyId, direction, amount, note } });
+    },
+    remove: () =>
+      run(async () => {
+        if (!stored) return;
+        await deleteEntry(stored.id);
+        await leave();
+        offerUndo(t("entries.deleted", { amount: money(stored.amount) }), () => restoreEntry(stored.id));
+      }),
+  };
+}

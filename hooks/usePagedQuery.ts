@@ -1,0 +1,66 @@
+import { useRef, useState } from "react";
+import { read } from "@/lib/db/connection";
+import type { PageRequest } from "@/lib/db/entry-pages";
+import { readRevision } from "@/lib/db/revision";
+import type { Sql } from "@/lib/db/sql";
+import { announceFailure } from "@/store/feedback";
+import { useLiveQuery, type LiveQuery } from "./useLiveQuery";
+
+const FIRST_PAGE = 20;
+const NEXT_PAGE = 60;
+
+export interface PagedSource<Head, Row> {
+  /** What stands above the list, read in the same turn of the queue as its rows. */
+  head(sql: Sql): Promise<Head>;
+  rows(sql: Sql, page: PageRequest<Row>, head: Head): Promise<Row[]>;
+}
+
+export interface Pages<Head, Row> {
+  /** The key that these rows answer, as JSON. */
+  key: string;
+  head: Head;
+  rows: Row[];
+  ended: boolean;
+}
+
+export interface PagedQuery<Head, Row> extends LiveQuery<Pages<Head, Row>> {
+  loadMore(): void;
+}
+
+/** A live list read a page at a time. After a write it reads again as far as it had been scrolled. */
+export function usePagedQuery<Head, Row>(
+  key: unknown,
+  source: PagedSource<Head, Row>,
+): PagedQuery<Head, Row> {
+  const keyText = JSON.stringify(key);
+  const reach = useRef({ key: keyText, rows: FIRST_PAGE });
+  const extending = useRef<unknown>(null);
+
+  const { data: first, ...state } = useLiveQuery(key, async (sql) => {
+    if (reach.current.key !== keyText) reach.current = { key: keyText, rows: FIRST_PAGE };
+    const limit = reach.current.rows;
+    const head = await source.head(sql);
+    const rows = await source.rows(sql, { limit }, head);
+    return { key: keyText, head, rows, ended: rows.length < limit, revision: await readRevision(sql) };
+  });
+  const [extended, setExtended] = useState<{ of: unknown; pages: Pages<Head, Row> }>();
+  const data = extended && extended.of === first ? extended.pages : first;
+
+  function loadMore(): void {
+    if (!first || !data || data.ended || data.key !== keyText || extending.current === data) return;
+    extending.current = data;
+    read(async (sql) => {
+      // A page from after a write would not fit the rows from before it, which are about to be read again.
+      if ((await readRevision(sql)) !== first.revision) return;
+      const next = await source.rows(sql, { after: data.rows.at(-1), limit: NEXT_PAGE }, data.head);
+      const rows = [...data.rows, ...next];
+      reach.current = { key: keyText, rows: data.rows.length + NEXT_PAGE };
+      setExtended({ of: first, pages: { ...data, rows, ended: next.length < NEXT_PAGE } });
+    }).catch((failure: unknown) => {
+      extending.current = null;
+      announceFailure(failure);
+    });
+  }
+
+  return { ...state, data, loadMore };
+}
