@@ -1,0 +1,72 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+import type { StackRoutes } from "@/hooks/routes";
+import { useLocale } from "@/hooks/useLocale";
+import { usePalette } from "@/hooks/usePalette";
+import { useSettings } from "@/store/settings";
+import { BackupSetupScreen } from "./backup/BackupSetupScreen";
+import { RestoreScreen } from "./backup/RestoreScreen";
+import { EntryFormScreen } from "./entries/EntryFormScreen";
+import { NoteEditorScreen } from "./notes/NoteEditorScreen";
+import { PartyFormScreen } from "./parties/PartyFormScreen";
+import { PartyLedgerScreen } from "./parties/PartyLedgerScreen";
+import { PartyPickerScreen } from "./parties/PartyPickerScreen";
+import { ReportPreviewScreen } from "./reports/ReportPreviewScreen";
+import { FirstRunScreen } from "./settings/FirstRunScreen";
+import { SettingsScreen } from "./settings/SettingsScreen";
+import { CheckLedgerScreen } from "./storage/CheckLedgerScreen";
+import { RecentlyDeletedScreen } from "./storage/RecentlyDeletedScreen";
+import { TabNavigator } from "./tabs/TabNavigator";
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const NO_HEADER = { headerShown: false };
+// Not a native modal: on iOS that would cover our dialogs and toasts.
+const SHEET: NativeStackNavigationOptions = { animation: "fade_from_bottom" };
+
+export function Navigation(): ReactElement {
+  const { t } = useLocale();
+  const palette = usePalette();
+  const started = useSettings((settings) => settings.started);
+  const theme = {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: palette.page, card: palette.card },
+  };
+
+  // With getComponent, a screen's code runs only when it is first opened.
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ formatter: () => t("common.appName") }}>
+      <Stack.Navigator screenOptions={NO_HEADER}>
+        {started ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+            <Stack.Screen name="PartyLedger" getComponent={() => PartyLedgerScreen} />
+            <Stack.Screen name="ReportPreview" getComponent={() => ReportPreviewScreen} />
+            <Stack.Screen name="RecentlyDeleted" getComponent={() => RecentlyDeletedScreen} />
+            <Stack.Screen name="CheckLedger" getComponent={() => CheckLedgerScreen} />
+            <Stack.Group screenOptions={SHEET}>
+              <Stack.Screen name="PartyForm" getComponent={() => PartyFormScreen} />
+              <Stack.Screen name="PartyPicker" getComponent={() => PartyPickerScreen} />
+              <Stack.Screen name="EntryForm" getComponent={() => EntryFormScreen} />
+              <Stack.Screen name="NoteEditor" getComponent={() => NoteEditorScreen} />
+              <Stack.Screen name="BackupSetup" getComponent={() => BackupSetupScreen} />
+            </Stack.Group>
+          </>
+        ) : (
+          <Stack.Screen name="FirstRun" getComponent={() => FirstRunScreen} />
+        )}
+        <Stack.Screen
+          name="Restore"
+          navigationKey={String(started)}
+          options={SHEET}
+          getComponent={() => RestoreScreen}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactElement } from "react";
+import { EntrySheet } from "@/components/entries/EntrySheet";
+import { Editing } from "@/components/ui";
+import type { ScreenProps } from "@/hooks/routes";
+import { useLocale } from "@/hooks/useLocale";
+import { findEntry } from "@/lib/db/entries";
+
+export function EntryFormScreen({ route: { params } }: ScreenProps<"EntryForm">): ReactElement {
+  const { t } = useLocale();
+  return (
+    <Editing id={params.entryId} find={findEntry} title={t("entries.edit")}>
+      {(stored) => <EntrySheet stored={stored} params={params} />}
+    </Editing>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from "react";
+import { EntryButtons } from "@/components/entries/EntryButtons";
+import { LedgerList } from "@/components/parties/LedgerList";
+import { Awaiting, IconButton, Page } from "@/components/ui";
+import type { ScreenProps } from "@/hooks/routes";
+import { useLocale } from "@/hooks/useLocale";
+import { usePartyLedger, WHOLE_LEDGER } from "@/hooks/usePartyLedger";
+
+export function PartyLedgerScreen({ navigation, route }: ScreenProps<"PartyLedger">): ReactElement {
+  const { t, digits } = useLocale();
+  const { partyId } = route.params;
+  const ledger = usePartyLedger(partyId);
+  const party = ledger.data?.head.party;
+  const { period } = ledger.filter ?? WHOLE_LEDGER;
+  return (
+    <Page
+      kind="page"
+      title={party?.name ?? ""}
+      subtitle={
+        party && [t(`parties.type.${party.type}`), digits(party.phone ?? "")].filter(Boolean).join(" · ")
+      }
+      actions={
+        <>
+          <IconButton
+            icon="share"
+            label={t("parties.ledger.statement")}
+            onPress={() =>
+              navigation.navigate("ReportPreview", { job: { kind: "statement", partyId, period } })
+            }
+            testID="share"
+          />
+          <IconButton
+            icon="edit"
+            label={t("parties.edit")}
+            onPress={() => navigation.push("PartyForm", { partyId })}
+            testID="edit-party"
+          />
+        </>
+      }
+      footer={<EntryButtons partyId={partyId} />}
+    >
+      {ledger.data ? (
+        <LedgerList
+          pages={ledger.data}
+          onEndReached={ledger.loadMore}
+          filter={ledger.filter}
+          onFilter={ledger.setFilter}
+        />
+      ) : (
+        <Awaiting query={ledger} />
+      )}
+    </Page>
+  );
+}

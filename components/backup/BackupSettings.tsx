@@ -1,0 +1,3 @@
+export function BackupSettings(): null {
+  return null;
+}

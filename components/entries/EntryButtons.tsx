@@ -1,0 +1,24 @@
+import type { ReactElement } from "react";
+import { Button, DIRECTION_LOOKS } from "@/components/ui";
+import { useStack } from "@/hooks/routes";
+import { useLocale } from "@/hooks/useLocale";
+
+const TEST_IDS = { party: { out: "gave", in: "got" }, cash: { out: "cash-out", in: "cash-in" } };
+
+/** Gave and Got for a party, or Cash Out and Cash In without one; for a page's footer. */
+export function EntryButtons({ partyId = null }: { partyId?: string | null }): ReactElement[] {
+  const { t } = useLocale();
+  const navigation = useStack();
+  const book = partyId === null ? "cash" : "party";
+  return (["out", "in"] as const).map((direction) => (
+    <Button
+      key={direction}
+      variant={DIRECTION_LOOKS[direction].tone}
+      icon={DIRECTION_LOOKS[direction].icon}
+      label={t(`entries.${book}.${direction}`)}
+      className="flex-1 px-2"
+      onPress={() => navigation.navigate("EntryForm", { draft: { partyId, direction } })}
+      testID={TEST_IDS[book][direction]}
+    />
+  ));
+}

@@ -1,0 +1,97 @@
+import type { ReactElement } from "react";
+import { Button, DIRECTION_LOOKS, FormChoice, FormField, IconButton, Sheet } from "@/components/ui";
+import { MAX_LENGTH } from "@/constants/limits";
+import type { StackRoutes } from "@/hooks/routes";
+import { useEntryForm } from "@/hooks/useEntryForm";
+import { useLocale } from "@/hooks/useLocale";
+import type { Entry } from "@/lib/ledger/types";
+import { AmountField } from "./AmountField";
+import { EntryMoment } from "./EntryMoment";
+import { EntryResult } from "./EntryResult";
+import { NoteChips } from "./NoteChips";
+import { PartyField } from "./PartyField";
+
+interface EntrySheetProps {
+  stored: Entry | undefined;
+  params: StackRoutes["EntryForm"];
+}
+
+export function EntrySheet({ stored, params }: EntrySheetProps): ReactElement {
+  const { t } = useLocale();
+  const form = useEntryForm(stored, params);
+  const { control, partyId, party } = form;
+  return (
+    <Sheet
+      title={t(stored ? "entries.edit" : "entries.add")}
+      actions={
+        stored && (
+          <IconButton icon="replay" label={t("entries.repeat")} onPress={form.repeat} testID="repeat" />
+        )
+      }
+      problem={form.problem}
+      footer={
+        <>
+          {stored ? (
+            <Button
+              variant="danger"
+              icon="delete-outline"
+              label={t("common.delete")}
+              className="flex-1"
+              onPress={form.remove}
+              testID="delete"
+            />
+          ) : (
+            <Button
+              small
+              variant="tinted"
+              label={t("entries.saveAndAdd")}
+              className="flex-1 px-1"
+              onPress={form.saveAndAdd}
+              testID="save-and-add"
+            />
+          )}
+          <Button
+            label={t("common.save")}
+            className="flex-1"
+            busy={form.busy}
+            onPress={form.save}
+            testID="save"
+          />
+        </>
+      }
+    >
+      <FormChoice
+        control={control}
+        name="direction"
+        label={t("entries.direction")}
+        options={(["out", "in"] as const).map((value) => ({
+          value,
+          label: t(`entries.${partyId ? "party" : "cash"}.${value}`),
+          testID: `direction-${value}`,
+          ...DIRECTION_LOOKS[value],
+        }))}
+      />
+      <AmountField
+        control={control}
+        name="amount"
+        label={t("entries.amount")}
+        main
+        onSubmit={form.save}
+        testID="amount"
+      />
+      {party && <EntryResult control={control} party={party} stored={stored} />}
+      <FormField
+        control={control}
+        name="note"
+        label={t("entries.note")}
+        placeholder={t("entries.noteHint")}
+        limit={MAX_LENGTH.entryNote}
+        multiline
+        testID="note"
+      />
+      <NoteChips control={control} partyId={partyId} />
+      <PartyField name={party?.name} onPick={form.pickParty} onClear={form.clearParty} />
+      <EntryMoment control={control} />
+    </Sheet>
+  );
+}

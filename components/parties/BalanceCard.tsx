@@ -1,0 +1,60 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Button, Card, IconButton, Money, OUTLOOK_LOOKS, Pill, Text } from "@/components/ui";
+import { useLocale } from "@/hooks/useLocale";
+import { usePartyActions } from "@/hooks/usePartyActions";
+import type { LedgerHead } from "@/hooks/usePartyLedger";
+import { outlookOf, standingOf } from "@/lib/ledger/balance";
+
+export function BalanceCard({ party, dueSince }: Pick<LedgerHead, "party" | "dueSince">): ReactElement {
+  const { t, day } = useLocale();
+  const { settleUp, call, sendBalance } = usePartyActions(party);
+  const standing = standingOf(party.balance);
+  const { tone } = OUTLOOK_LOOKS[outlookOf(party.type, party.balance)];
+  return (
+    <Card className="py-3">
+      <Text size="small" tone="muted" testID="party-standing">
+        {t(`parties.owes.${party.type}.${standing}`, { name: party.name })}
+      </Text>
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Money
+          amount={Math.abs(party.balance)}
+          size="display"
+          tone={tone}
+          maxFontSizeMultiplier={1.2}
+          className="max-w-full"
+          testID="party-balance"
+        />
+        <Pill label={t(`parties.standing.${standing}`)} tone={tone} />
+      </View>
+      {dueSince !== null && (
+        <Text size="small" tone="muted" testID="due-since">
+          {dueSince === "opening"
+            ? t("parties.ledger.dueSinceOpening")
+            : t("parties.ledger.dueSince", { day: day(dueSince) })}
+        </Text>
+      )}
+      <View className="flex-row flex-wrap gap-2 pt-2">
+        {settleUp && (
+          <Button
+            small
+            variant="tinted"
+            className="grow px-2"
+            label={t("parties.ledger.settleUp")}
+            onPress={settleUp}
+            testID="settle-up"
+          />
+        )}
+        <Button
+          small
+          variant="tinted"
+          className="grow px-2"
+          label={t("parties.ledger.sendBalance")}
+          onPress={sendBalance}
+          testID="send-balance"
+        />
+        {call && <IconButton icon="call" label={t("parties.ledger.call")} onPress={call} testID="call" />}
+      </View>
+    </Card>
+  );
+}

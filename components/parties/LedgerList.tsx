@@ -1,0 +1,79 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { EntryLine } from "@/components/entries/EntryLine";
+import { Card, EmptyState, List, SectionTitle, Text } from "@/components/ui";
+import { useDayLabel } from "@/hooks/useDayLabel";
+import { useLocale } from "@/hooks/useLocale";
+import type { Pages } from "@/hooks/usePagedQuery";
+import type { LedgerFilter, LedgerHead } from "@/hooks/usePartyLedger";
+import type { LedgerLine } from "@/lib/db/party-ledger";
+import { balanceInWords } from "@/lib/i18n/balance-words";
+import { groupByDay } from "@/lib/ledger/day-groups";
+import { ALL_TIME } from "@/lib/ledger/periods";
+import { BalanceCard } from "./BalanceCard";
+import { LedgerFilters } from "./LedgerFilters";
+
+interface LedgerListProps {
+  pages: Pages<LedgerHead, LedgerLine>;
+  onEndReached(): void;
+  filter: LedgerFilter | null;
+  onFilter(filter: LedgerFilter | null): void;
+}
+
+/** The line that the running balance starts from. */
+function StartingLine({ span, totals }: LedgerHead): ReactElement {
+  const locale = useLocale();
+  return (
+    <Card className="mt-3 flex-row flex-wrap justify-between gap-x-2 py-3" testID="starting-line">
+      <Text tone="muted">
+        {locale.t(span.from === ALL_TIME.from ? "parties.opening" : "parties.ledger.broughtForward")}
+      </Text>
+      <Text weight="semibold" className="max-w-full">
+        {totals.broughtForward === 0 ? locale.money(0) : balanceInWords(locale, totals.broughtForward)}
+      </Text>
+    </Card>
+  );
+}
+
+export function LedgerList({ pages, onEndReached, filter, onFilter }: LedgerListProps): ReactElement {
+  const locale = useLocale();
+  const dayLabel = useDayLabel();
+  const { t } = locale;
+  const { head, rows, ended } = pages;
+  const emptiness = head.party.entryCount === 0 ? "empty" : "noMatch";
+  return (
+    <List
+      rows={groupByDay(rows)}
+      keyOf={({ entry }) => entry.id}
+      onEndReached={onEndReached}
+      header={
+        <View className="pt-3">
+          <BalanceCard party={head.party} dueSince={head.dueSince} />
+          <LedgerFilters totals={head.totals} filter={filter} onFilter={onFilter} />
+        </View>
+      }
+      renderRow={(row) => (
+        <>
+          {row.opensDay && (
+            <View className="pb-1">
+              <SectionTitle title={dayLabel(row.entry.occurredAt)} />
+            </View>
+          )}
+          <EntryLine
+            {...row}
+            title={t(`entries.party.${row.entry.direction}`)}
+            caption={balanceInWords(locale, row.entry.balance)}
+          />
+        </>
+      )}
+      empty={
+        <EmptyState
+          icon="receipt-long"
+          title={t(`parties.ledger.${emptiness}`)}
+          hint={t(`parties.ledger.${emptiness}Hint`)}
+        />
+      }
+      footer={ended ? <StartingLine {...head} /> : null}
+    />
+  );
+}

@@ -1,0 +1,108 @@
+import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+import { AmountField } from "@/components/entries/AmountField";
+import { Button, FormChoice, FormField, IconButton, OUTLOOK_LOOKS, Sheet } from "@/components/ui";
+import { MAX_LENGTH } from "@/constants/limits";
+import type { StackRoutes } from "@/hooks/routes";
+import { useLocale } from "@/hooks/useLocale";
+import { usePartyForm } from "@/hooks/usePartyForm";
+import { PARTY_TYPES, type PartyAccount } from "@/lib/ledger/types";
+import { DuplicateWarning } from "./DuplicateWarning";
+
+interface PartySheetProps {
+  stored: PartyAccount | undefined;
+  params: StackRoutes["PartyForm"];
+}
+
+export function PartySheet({ stored, params }: PartySheetProps): ReactElement {
+  const { t } = useLocale();
+  const form = usePartyForm(stored, params);
+  const { control, fillFromContacts } = form;
+  const [type, name, phone] = useWatch({ control, name: ["type", "name", "phone"] });
+  return (
+    <Sheet
+      title={t(stored ? "parties.edit" : `parties.add.${type}`)}
+      problem={form.problem}
+      footer={
+        <>
+          {stored && (
+            <Button
+              variant="danger"
+              icon="delete-outline"
+              label={t("common.delete")}
+              className="flex-1"
+              onPress={form.remove}
+              testID="delete"
+            />
+          )}
+          <Button
+            label={t("common.save")}
+            className="flex-1"
+            busy={form.busy}
+            onPress={form.save}
+            testID="save"
+          />
+        </>
+      }
+    >
+      <FormChoice
+        control={control}
+        name="type"
+        label={t("parties.typeLabel")}
+        options={PARTY_TYPES.map((value) => ({
+          value,
+          label: t(`parties.type.${value}`),
+          testID: `party-type-${value}`,
+        }))}
+      />
+      <FormField
+        control={control}
+        name="name"
+        label={t("parties.name")}
+        limit={MAX_LENGTH.partyName}
+        autoFocus={!stored}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        beside={
+          fillFromContacts && (
+            <IconButton
+              icon="contacts"
+              label={t("parties.fromContacts")}
+              onPress={fillFromContacts}
+              testID="party-contacts"
+            />
+          )
+        }
+        testID="party-name"
+      />
+      <FormField
+        control={control}
+        name="phone"
+        label={t("parties.phone")}
+        inputMode="tel"
+        autoComplete="off"
+        testID="party-phone"
+      />
+      <DuplicateWarning name={name} phone={phone} exceptId={form.id} onOpen={form.switchTo} />
+      <AmountField
+        control={control}
+        name="opening"
+        label={t("parties.opening")}
+        onSubmit={form.save}
+        testID="party-opening"
+      />
+      <FormChoice
+        control={control}
+        name="openingSide"
+        label={t("parties.opening")}
+        options={(["due", "advance"] as const).map((value) => ({
+          value,
+          label: t(`parties.openingSide.${type}.${value}`),
+          testID: `party-opening-${value}`,
+          ...OUTLOOK_LOOKS[(value === "due") === (type === "customer") ? "get" : "pay"],
+        }))}
+      />
+    </Sheet>
+  );
+}

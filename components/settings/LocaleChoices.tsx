@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from "react";
+import { Card, Choice, Field, Labelled } from "@/components/ui";
+import { CURRENCY_SYMBOLS, LANGUAGES } from "@/constants/choices";
+import { useLocale } from "@/hooks/useLocale";
+import type { NumberStyle } from "@/lib/ledger/money";
+import { Refusal } from "@/lib/ledger/refusal";
+import { readSymbol } from "@/lib/ledger/symbol";
+
+const SAMPLE_AMOUNT = 12_345_650;
+
+interface LocaleChoicesProps {
+  onChange(changes: Partial<NumberStyle>): void;
+  onValidity?(valid: boolean): void;
+}
+
+export function LocaleChoices({ onChange, onValidity }: LocaleChoicesProps): ReactElement {
+  const { t, money, language, currencySymbol } = useLocale();
+  const offered = CURRENCY_SYMBOLS.find((symbol) => symbol === currencySymbol);
+  const [lastOffered, setLastOffered] = useState<string>(offered ?? CURRENCY_SYMBOLS[0]);
+  const [typed, setTyped] = useState(offered ? "" : currencySymbol);
+  const [refusal, setRefusal] = useState<Refusal>();
+
+  function choose(text: string, fallback: string): void {
+    const symbol = readSymbol(text.trim() || fallback);
+    const valid = !(symbol instanceof Refusal);
+    setTyped(text);
+    setLastOffered(fallback);
+    setRefusal(valid ? undefined : symbol);
+    onValidity?.(valid);
+    onChange({ currencySymbol: valid ? symbol : fallback });
+  }
+
+  return (
+    <Card className="gap-3">
+      <Labelled label={t("settings.language")}>
+        <Choice
+          label={t("settings.language")}
+          options={LANGUAGES.map((value) => ({
+            value,
+            label: t(`settings.languages.${value}`),
+            testID: `language-${value}`,
+          }))}
+          value={language}
+          onChange={(value) => onChange({ language: value })}
+        />
+      </Labelled>
+      <Labelled label={t("settings.currency")}>
+        <Choice
+          columns={3}
+          label={t("settings.currency")}
+          options={CURRENCY_SYMBOLS.map((value) => ({ value, label: value, testID: `currency-${value}` }))}
+          value={currencySymbol}
+          onChange={(symbol) => choose("", symbol)}
+        />
+      </Labelled>
+      <Field
+        label={t("settings.ownSymbol")}
+        value={typed}
+        onChangeText={(text) => choose(text, lastOffered)}
+        autoCorrect={false}
+        error={refusal && t(refusal.key)}
+        hint={t("settings.sample", { amount: money(SAMPLE_AMOUNT) })}
+        testID="currency-custom"
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,3 @@
+export function CopyNudge(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OpenCopyButton(): null {
+  return null;
+}

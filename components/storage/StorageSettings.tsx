@@ -1,0 +1,3 @@
+export function StorageSettings(): null {
+  return null;
+}

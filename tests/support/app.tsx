@@ -1,0 +1,44 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { readFileSync } from "node:fs";
+import { injectData } from "react-native-css-interop/dist/runtime/native/styles";
+import "react-native-css-interop/dist/runtime/components";
+import { App } from "@/app/App";
+import { queueDrained, writeLocal } from "@/lib/db/connection";
+import { preferences } from "@/lib/db/settings";
+import { dismissToast } from "@/store/feedback";
+import { useSettings } from "@/store/settings";
+
+injectData(JSON.parse(readFileSync("build/android-styles.json", "utf8")));
+
+/** Lets the database answer, and the screens draw what it said. */
+export async function settle() {
+  for (let turn = 0; turn < 3; turn += 1) {
+    await act(async () => {
+      await queueDrained();
+      await new Promise((resolve) => setTimeout(resolve));
+    });
+  }
+}
+
+/** Renders the whole app under the Android preset, with NativeWind's native styles. */
+export async function launch(settings = {}) {
+  const chosen = { ...preferences.defaults, started: true, currencySymbol: "₹", ...settings };
+  await writeLocal((sql) => preferences.save(sql, chosen));
+  useSettings.setState(chosen);
+  dismissToast();
+  render(<App />);
+  await settle();
+}
+
+/** The last match is the one on the screen in front. */
+export const find = (testID) => screen.getAllByTestId(testID).at(-1);
+
+export async function tap(target) {
+  fireEvent.press(typeof target === "string" ? find(target) : target);
+  await settle();
+}
+
+export async function type(testID, text) {
+  fireEvent.changeText(find(testID), text);
+  await settle();
+}
