@@ -1,7 +1,11 @@
+const { readdirSync } = require("node:fs");
 const android = require("jest-expo/android/jest-preset");
 
 const SOURCE = "\\.[jt]sx?$";
 const [babel, babelOptions] = android.transform[SOURCE];
+const mocks = readdirSync(`${__dirname}/tests/support/mocks`).map(
+  (file) => `<rootDir>/tests/support/mocks/${file}`,
+);
 
 module.exports = {
   ...android,
@@ -9,7 +13,7 @@ module.exports = {
   testMatch: ["**/*.test.ts?(x)"],
   testTimeout: 60_000,
   globalSetup: "<rootDir>/tests/support/compile-styles.js",
-  setupFiles: [...android.setupFiles, "<rootDir>/tests/support/phone.js"],
+  setupFiles: [...android.setupFiles, ...mocks],
   resolver: "react-native-worklets/jest/resolver",
   moduleNameMapper: {
     ...android.moduleNameMapper,
