@@ -17,13 +17,14 @@ export interface AmountRules {
 }
 
 function withoutSymbol(text: string, currencySymbol: string): string {
-  for (const symbol of [currencySymbol.replace(IGNORED, "").toLowerCase(), ...CURRENCY_SYMBOLS]) {
+  const own = currencySymbol.replace(IGNORED, "").toLowerCase();
+  for (const symbol of [own, own.replace(/\.$/, ""), ...CURRENCY_SYMBOLS]) {
     if (symbol === "") continue;
     if (text.endsWith(symbol)) return text.slice(0, -symbol.length);
     if (!text.startsWith(symbol)) continue;
     const rest = text.slice(symbol.length);
     // The dot of "Rs.50" closes the abbreviation; it is no decimal point.
-    return /[\p{L}\p{M}]$/u.test(symbol) ? rest.replace(/^\./, "") : rest;
+    return /[\p{L}\p{M}₨]$/u.test(symbol) ? rest.replace(/^\./, "") : rest;
   }
   return text;
 }

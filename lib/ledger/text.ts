@@ -11,8 +11,10 @@ export function tidyText(text: string): string {
   return text.replace(UNSTORABLE, "").replace(/\r\n?/g, "\n").trim();
 }
 
+/** Text of one line. Joiners are kept, since they shape letters, but alone they are no text. */
 export function tidyLine(text: string): string {
-  return tidyText(text).replace(/\s+/g, " ");
+  const line = tidyText(text).replace(/\s+/g, " ");
+  return /^[ \u200b-\u200f\u2060]*$/.test(line) ? "" : line;
 }
 
 /** A conjunct or an emoji counts as one. Text far past `limit` is not walked. */

@@ -1,0 +1,58 @@
+import { diallable } from "@/lib/device/dialler";
+import { entryForm, partyForm } from "@/lib/ledger/forms";
+
+const entry = (fields) =>
+  entryForm("₹").safeParse({ amount: "5", direction: "in", occurredAt: 0, note: "", ...fields });
+const party = (fields) =>
+  partyForm("₹").safeParse({
+    type: "customer",
+    name: "A",
+    phone: "",
+    opening: "",
+    openingSide: "due",
+    ...fields,
+  });
+const causes = (result) => result.error.issues.map(({ message }) => message);
+
+test.each(["a", "ক্ষ্মী", "👨‍👩‍👧‍👦"])("a note holds 500 of %s, and not 501", (character) => {
+  expect(entry({ note: character.repeat(500) }).data.note).toBe(character.repeat(500));
+  expect(causes(entry({ note: character.repeat(501) }))).toEqual(["rules.noteTooLong"]);
+});
+
+test("a pile of marks on one letter is no way past the limit", () => {
+  expect(causes(entry({ note: `a${"\u0301".repeat(100_000)}` }))).toEqual(["rules.noteTooLong"]);
+});
+
+test("pasted text is stored as the clean text would be", () => {
+  expect(entry({ note: "\ufeff rice\r\noil\0 🍚\ud83d \n" }).data.note).toBe("rice\noil 🍚");
+  expect(party({ name: "  Ravi \u00a0\tStores\n" }).data.name).toBe("Ravi Stores");
+});
+
+test("a name must have something to see", () => {
+  expect(causes(party({ name: " \u200b\u200d " }))).toEqual(["rules.nameMissing"]);
+});
+
+test("an opening balance may be empty, due or an advance", () => {
+  expect(party({ openingSide: "advance" }).data).toEqual({
+    type: "customer",
+    name: "A",
+    phone: null,
+    openingBalance: 0,
+  });
+  expect(party({ opening: "1,250" }).data.openingBalance).toBe(125000);
+  expect(party({ opening: "1,250", openingSide: "advance" }).data.openingBalance).toBe(-125000);
+});
+
+test("a date outside 1970 to 2199 is refused", () => {
+  expect(causes(entry({ occurredAt: -1 }))).toEqual(["rules.date"]);
+  expect(causes(entry({ occurredAt: Date.UTC(2200, 0, 1) }))).toEqual(["rules.date"]);
+});
+
+test.each([
+  ["+91 98765-43210", "+919876543210"],
+  ["০১৭১১ ২২৩৩৪৪", "01711223344"],
+  ["98765 43210 / 91234 56789", "9876543210"],
+  ["*121*5#", "121"],
+  ["ask at the shop", undefined],
+  [null, undefined],
+])("the phone %j is dialled as %j", (phone, number) => expect(diallable(phone)).toBe(number));
