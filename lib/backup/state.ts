@@ -1,15 +1,73 @@
+import { readRevision } from "@/lib/db/revision";
 import { settingsGroup } from "@/lib/db/settings";
+import type { Sql } from "@/lib/db/sql";
+import type { TextKey } from "@/lib/i18n/resources";
+import type { RefusalValues } from "@/lib/ledger/refusal";
 import type { Instant } from "@/lib/ledger/types";
 
 export type BackupStatus = "off" | "ok" | "pending" | "failed";
 
+/** Tells one upload from every other: which phone made it, and when. */
+export interface Mark {
+  deviceId: string;
+  exportedAt: Instant;
+}
+
+export interface Problem {
+  key: TextKey;
+  values?: RefusalValues;
+}
+
 export interface BackupState {
   /** The database's origin, or null while backup is off. */
   backupUrl: string | null;
+  pinHash: string | null;
   lastBackupAt: Instant | null;
+  backedUpRevision: number | null;
+  /** The remote records that this ledger may overwrite without asking. */
+  backupMarks: Mark[];
+  /** The ledger was swapped for another, which the owner has not yet agreed to upload. */
+  backupHeld: boolean;
+  backupTriedAt: Instant | null;
+  /** Tries since the last success. */
+  backupFailures: number;
+  backupProblem: Problem | null;
 }
 
 export const backupState = settingsGroup<BackupState>({
   backupUrl: null,
+  pinHash: null,
   lastBackupAt: null,
+  backedUpRevision: null,
+  backupMarks: [],
+  backupHeld: false,
+  backupTriedAt: null,
+  backupFailures: 0,
+  backupProblem: null,
 });
+
+export interface Standing extends BackupState {
+  dirty: boolean;
+  status: BackupStatus;
+}
+
+/** Problems that mend without the owner. */
+const PASSING: TextKey[] = ["backup.problem.unreachable", "backup.problem.busy"];
+
+function statusOf({ backupUrl, backupProblem }: BackupState, dirty: boolean): BackupStatus {
+  if (backupUrl === null) return "off";
+  if (backupProblem) return PASSING.includes(backupProblem.key) ? "pending" : "failed";
+  return dirty ? "pending" : "ok";
+}
+
+export async function readStanding(sql: Sql): Promise<Standing> {
+  const state = await backupState.read(sql);
+  if (state.backupHeld) state.backupProblem = { key: "backup.problem.held" };
+  const dirty = (await readRevision(sql)) !== state.backedUpRevision;
+  return { ...state, dirty, status: statusOf(state, dirty) };
+}
+
+/** For the transaction that swaps the ledger: an old copy must not overwrite a newer backup unasked. */
+export async function holdBackup(sql: Sql): Promise<void> {
+  if ((await backupState.read(sql)).backupUrl !== null) await backupState.save(sql, { backupHeld: true });
+}

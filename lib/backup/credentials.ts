@@ -1,0 +1,47 @@
+import { sha256 } from "@/lib/device/digest";
+import { newId } from "@/lib/device/ids";
+import { keystore } from "@/lib/device/keystore";
+import { Refusal } from "@/lib/ledger/refusal";
+import type { Access } from "./forms";
+
+/** A record in a database, and the right to reach it. `secret` is empty where the rules need none. */
+export interface Place {
+  url: string;
+  key: string;
+  secret: string;
+}
+
+export interface Credentials extends Place {
+  /** Also in the settings. Its random salt pairs the two, so what another setup left behind is never used. */
+  pinHash: string;
+}
+
+const ITEM = "backup-credentials";
+
+export async function recordKey(origin: string, pin: string): Promise<string> {
+  return sha256(pin + (await sha256(origin)));
+}
+
+export async function credentialsFor({ url, pin, secret }: Access): Promise<Credentials> {
+  const salt = newId();
+  return { url, secret, key: await recordKey(url, pin), pinHash: `${salt}:${await sha256(pin + salt)}` };
+}
+
+export async function storeCredentials(credentials: Credentials): Promise<void> {
+  await keystore.set(ITEM, JSON.stringify(credentials)).catch(() => {
+    throw new Refusal("backup.problem.keystore");
+  });
+}
+
+export async function loadCredentials(pinHash: string | null): Promise<Credentials> {
+  const stored = await keystore
+    .get(ITEM)
+    .then((text) => JSON.parse(text ?? "null") as Credentials | null)
+    .catch(() => null);
+  if (stored?.pinHash !== pinHash) throw new Refusal("backup.problem.credentialsLost");
+  return stored;
+}
+
+export function forgetCredentials(): Promise<void> {
+  return keystore.remove(ITEM);
+}
