@@ -55,3 +55,13 @@ export function cashTotals(sql: Sql, spans: Span[]): Promise<CashTotals[]> {
     { $cuts: JSON.stringify(cuts) },
   );
 }
+
+/** From the first live entry to just past the last, or null for an empty book. */
+export async function bookSpan(sql: Sql): Promise<Span | null> {
+  const edge = (order: string): string =>
+    `(SELECT occurred_at FROM entries WHERE deleted_at IS NULL ORDER BY occurred_at ${order} LIMIT 1)`;
+  const [span] = await sql.all<Span>(
+    `SELECT ${edge("ASC")} AS "from", ${edge("DESC")} + 1 AS "to" WHERE "from" IS NOT NULL`,
+  );
+  return span ?? null;
+}

@@ -96,3 +96,19 @@ export function onDay(at: Instant, day: LocalDay): Instant {
   const target = parseISO(day);
   return new Date(at).setFullYear(target.getFullYear(), target.getMonth(), target.getDate());
 }
+
+/** What two spans share. It is empty, with `from` at or past `to`, if they do not meet. */
+export function overlap(one: Span, other: Span): Span {
+  return { from: Math.max(one.from, other.from), to: Math.min(one.to, other.to) };
+}
+
+/** Cuts a span at the edges of local days, weeks, months or years. Oldest first; the two ends may be partial. */
+export function splitSpan(span: Span, unit: CalendarUnit): Span[] {
+  const parts: Span[] = [];
+  for (let { from } = span; from < span.to;) {
+    const to = Math.min(unitSpan(unit, dayOf(from)).to, span.to);
+    parts.push({ from, to });
+    from = to;
+  }
+  return parts;
+}
