@@ -8,15 +8,13 @@ import { newId } from "@/lib/device/ids";
 import { entryForm, type EntryInput } from "@/lib/ledger/forms";
 import { plainAmount } from "@/lib/ledger/money";
 import type { Entry, EntryFields, PartyAccount } from "@/lib/ledger/types";
-import { announce, offerUndo } from "@/store/feedback";
+import { absorbSecondTap, announce, offerUndo } from "@/store/feedback";
 import { useSavedEntry } from "@/store/saved-entry";
 import { useStack, type StackRoutes } from "./routes";
 import { useLeaveGuard } from "./useLeaveGuard";
 import { useLiveQuery } from "./useLiveQuery";
 import { useLocale } from "./useLocale";
 import { useSaving } from "./useSaving";
-
-const DOUBLE_TAP_MS = 600;
 
 export type EntryControl = Control<EntryInput, unknown, Omit<EntryFields, "partyId">>;
 
@@ -44,7 +42,6 @@ export function useEntryForm(
   const [sitting, setSitting] = useState(() => ({
     id: stored?.id ?? newId(),
     partyId: start.partyId ?? null,
-    followsSaveAt: 0,
   }));
   const [defaultValues] = useState<EntryInput>(() => ({
     amount: start.amount ? plainAmount(start.amount) : "",
@@ -66,8 +63,6 @@ export function useEntryForm(
   const { run, busy, problem } = useSaving();
 
   function submit(then: (entry: EntryFields) => Promise<void> | void): void {
-    // The second half of a double tap on "Save and add another" meets the emptied form.
-    if (Date.now() - sitting.followsSaveAt < DOUBLE_TAP_MS && form.getValues("amount") === "") return;
     run(
       form.handleSubmit(async (fields) => {
         const entry = { ...fields, partyId };
@@ -81,7 +76,8 @@ export function useEntryForm(
 
   function startNext({ amount, direction, occurredAt }: EntryFields): void {
     announce({ message: t("entries.saved", { amount: money(amount) }) });
-    setSitting({ id: newId(), partyId, followsSaveAt: Date.now() });
+    setSitting({ id: newId(), partyId });
+    absorbSecondTap();
     form.reset({ amount: "", note: "", direction, occurredAt }, { keepFieldsRef: true });
     form.setFocus("amount");
   }

@@ -1,7 +1,7 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import { queueDrained } from "@/lib/db/connection";
-import { ask } from "@/store/feedback";
+import { absorbSecondTap, ask } from "@/store/feedback";
 import { useStack } from "./routes";
 import { useLocale } from "./useLocale";
 
@@ -31,6 +31,7 @@ export function useLeaveGuard(unsaved: boolean): (exit?: () => void) => Promise<
     if (finished.current) return;
     finished.current = true;
     await queueDrained();
+    absorbSecondTap();
     exit();
   };
 }

@@ -21,9 +21,18 @@ interface Feedback {
   /** Each toast has its own number, so that a repeat gets its full time on screen. */
   toast: (Toast & { number: number }) | null;
   question: (Question & { answer(yes: boolean): void }) | null;
+  tapsAbsorbed: boolean;
 }
 
-export const useFeedback = create<Feedback>(() => ({ toast: null, question: null }));
+const DOUBLE_TAP_MS = 250;
+
+export const useFeedback = create<Feedback>(() => ({ toast: null, question: null, tapsAbsorbed: false }));
+
+/** Keeps the second half of a double tap from whatever takes a button's place. */
+export function absorbSecondTap(): void {
+  useFeedback.setState({ tapsAbsorbed: true });
+  setTimeout(() => useFeedback.setState({ tapsAbsorbed: false }), DOUBLE_TAP_MS);
+}
 
 let toastsShown = 0;
 

@@ -14,7 +14,7 @@ const ROUNDED = { borderRadius: 12 };
 /** Draws the toast and the question that `store/feedback` holds. */
 export function FeedbackHost(): ReactElement {
   const { t } = useLocale();
-  const { toast, question } = useFeedback();
+  const { toast, question, tapsAbsorbed } = useFeedback();
   const action = toast?.action;
   return (
     <>
@@ -48,6 +48,7 @@ export function FeedbackHost(): ReactElement {
           </View>
         </Snackbar>
       )}
+      {tapsAbsorbed && <View className="absolute inset-0" collapsable={false} />}
       {question && (
         <Prompt
           title={question.title}
