@@ -1,8 +1,10 @@
-import type { ReactElement, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { createContext, use, useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from "react-native";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
+
+const RevealContext = createContext<((chip: LayoutRectangle) => void) | null>(null);
 
 interface ChipProps {
   label: string;
@@ -15,11 +17,20 @@ interface ChipProps {
 
 export function Chip({ label, selected, icon, ...props }: ChipProps): ReactElement {
   const tone = selected ? "on-fill" : "ink";
+  const reveal = use(RevealContext);
+  const place = useRef<LayoutRectangle>(null);
+  useEffect(() => {
+    if (selected && place.current) reveal?.(place.current);
+  }, [selected, reveal]);
   return (
     <Touchable
       role={selected === undefined ? "button" : "radio"}
       aria-checked={selected}
       className="justify-center"
+      onLayout={({ nativeEvent: { layout } }) => {
+        place.current = layout;
+        if (selected) reveal?.(layout);
+      }}
       {...props}
     >
       <View
@@ -36,17 +47,32 @@ export function Chip({ label, selected, icon, ...props }: ChipProps): ReactEleme
   );
 }
 
-/** One line of chips that scrolls sideways, out to the edges of a 16-point gutter. */
+/** Enough of the next chip shows to say that the row goes on. */
+const PEEK = 48;
+
+/** One line of chips that scrolls sideways, out to the edges of a 16-point gutter. It keeps the chosen one in view. */
 export function ChipRow({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const scrolled = useRef(0);
+  const { width: rowWidth } = useWindowDimensions();
+
+  function reveal({ x, width }: LayoutRectangle): void {
+    const offset = Math.max(0, Math.min(Math.max(scrolled.current, x + width + PEEK - rowWidth), x - PEEK));
+    if (width > 0 && offset !== scrolled.current) scroller.current?.scrollTo({ x: offset, animated: false });
+  }
+
   return (
     <View role="group" aria-label={label} className="-mx-4">
       <ScrollView
+        ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-2 px-4"
+        onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.x)}
+        scrollEventThrottle={100}
       >
-        {children}
+        <RevealContext value={reveal}>{children}</RevealContext>
       </ScrollView>
     </View>
   );

@@ -9,7 +9,7 @@ export { FormChoice } from "./form-choice";
 export { FormField } from "./form-field";
 export { Icon, type IconName } from "./icon";
 export { IconButton } from "./icon-button";
-export { KeyboardProvider } from "./keyboard";
+export { KeyboardProvider, useKeyboardOpen } from "./keyboard";
 export { List } from "./list";
 export { MenuGroup, MenuItem, SectionTitle } from "./menu";
 export { MomentField } from "./moment-field";

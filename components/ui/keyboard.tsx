@@ -1,7 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { KeyboardAvoidingView, useKeyboardState } from "react-native-keyboard-controller";
 
 export { KeyboardProvider } from "react-native-keyboard-controller";
+
+export function useKeyboardOpen(): boolean {
+  return useKeyboardState(({ isVisible }) => isVisible);
+}
 
 const FILL = { flex: 1 };
 

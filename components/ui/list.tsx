@@ -9,6 +9,7 @@ interface ListProps<Row> {
   footer?: ReactElement | null;
   empty?: ReactElement | null;
   onEndReached?(): void;
+  onScroll?(offset: number): void;
   /** The list returns to its top when this changes. */
   topKey?: string;
   clearsFloatingButton?: boolean;
@@ -18,7 +19,14 @@ const GUTTERS = { paddingHorizontal: 16, paddingBottom: 16 };
 const GUTTERS_AND_BUTTON = { ...GUTTERS, paddingBottom: 88 };
 
 /** The virtualised list, inside 16-point gutters. A phone recycles its rows, so a row keeps no state. */
-export function List<Row>({ rows, renderRow, keyOf, topKey, ...props }: ListProps<Row>): ReactElement {
+export function List<Row>({
+  rows,
+  renderRow,
+  keyOf,
+  topKey,
+  onScroll,
+  ...props
+}: ListProps<Row>): ReactElement {
   const list = useRef<VirtualListRef<Row>>(null);
   const shownKey = useRef(topKey);
   useEffect(() => {
@@ -35,6 +43,8 @@ export function List<Row>({ rows, renderRow, keyOf, topKey, ...props }: ListProp
       ListFooterComponent={props.footer}
       ListEmptyComponent={props.empty}
       onEndReached={props.onEndReached}
+      onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y))}
+      scrollEventThrottle={50}
       onEndReachedThreshold={0.5}
       contentContainerStyle={props.clearsFloatingButton ? GUTTERS_AND_BUTTON : GUTTERS}
       keyboardShouldPersistTaps="handled"

@@ -7,5 +7,5 @@ export type VirtualListRef<Row> = FlashListRef<Row>;
 const NOT_ANCHORED = { disabled: true };
 
 export function VirtualList<Row>(props: FlashListProps<Row> & { ref: Ref<FlashListRef<Row>> }): ReactElement {
-  return <FlashList maintainVisibleContentPosition={NOT_ANCHORED} {...props} />;
+  return <FlashList maintainVisibleContentPosition={NOT_ANCHORED} keyboardDismissMode="on-drag" {...props} />;
 }
