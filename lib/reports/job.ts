@@ -1,3 +1,16 @@
 import type { Period } from "@/lib/ledger/periods";
+import { PARTY_TYPES } from "@/lib/ledger/types";
 
-export type ReportJob = { kind: "statement"; partyId: string; period: Period };
+export const REPORT_SCOPES = [...PARTY_TYPES, "cash"] as const;
+export type ReportScope = (typeof REPORT_SCOPES)[number];
+
+export type ReportJob =
+  | { kind: "statement"; partyId: string; period: Period }
+  | { kind: "history" | "summary"; scope: ReportScope; period: Period };
+
+export type ReportKind = ReportJob["kind"];
+
+/** Cash has no party, so it has no statement. */
+export function kindsOf(scope: ReportScope): ReportKind[] {
+  return scope === "cash" ? ["history", "summary"] : ["history", "statement", "summary"];
+}

@@ -1,0 +1,43 @@
+import { balanceInWords } from "@/lib/i18n/balance-words";
+import type { Locale } from "@/lib/i18n/locale";
+import type { Direction, EntryFields, Flow, Minor } from "@/lib/ledger/types";
+import type { ReportScope } from "./job";
+import type { Cell, Column, Fact } from "./report";
+
+/** Gave stands before Got, and Cash In before Cash Out, as on the screens. */
+export function directionsOf(scope: ReportScope): Direction[] {
+  return scope === "cash" ? ["in", "out"] : ["out", "in"];
+}
+
+/** "Gave" would mislead the customer who receives the page, so a heading names who was given. */
+export function flowColumns({ t }: Locale, scope: ReportScope): Column[] {
+  return directionsOf(scope).map((direction) => ({
+    heading: t(scope === "cash" ? `entries.cash.${direction}` : `reports.flow.${scope}.${direction}`),
+    holds: direction,
+  }));
+}
+
+export function flowCells({ money }: Locale, scope: ReportScope, flow: Flow): string[] {
+  return directionsOf(scope).map((direction) => money(direction === "in" ? flow.totalIn : flow.totalOut));
+}
+
+export function amountCells({ money }: Locale, scope: ReportScope, entry: EntryFields): string[] {
+  return directionsOf(scope).map((direction) => (direction === entry.direction ? money(entry.amount) : ""));
+}
+
+export function dateCell({ day, time }: Locale, { occurredAt }: EntryFields): Cell {
+  return { text: day(occurredAt), aside: time(occurredAt) };
+}
+
+export function balanceCell({ t, money }: Locale, balance: Minor): Cell {
+  return balance < 0 ? { text: money(-balance), aside: t("parties.standing.advance") } : money(balance);
+}
+
+/** "₹300 due", "₹200 advance" or "₹0". */
+export function wordedBalance(locale: Locale, balance: Minor): string {
+  return balance === 0 ? locale.money(0) : balanceInWords(locale, balance);
+}
+
+export function netFact({ t, money }: Locale, { totalIn, totalOut }: Flow): Fact {
+  return { label: t("reports.net"), value: money(totalIn - totalOut) };
+}

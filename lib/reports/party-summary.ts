@@ -1,0 +1,39 @@
+import type { LedgerTotals } from "@/lib/db/party-ledger";
+import { partyPeriods } from "@/lib/db/type-totals";
+import type { PartyType } from "@/lib/ledger/types";
+import { balanceCell, flowCells, flowColumns } from "./cells";
+import type { Cell, Report, Source } from "./report";
+
+export async function partySummary({ sql, span, locale }: Source, type: PartyType): Promise<Report> {
+  const { t, money } = locale;
+  const parties = await partyPeriods(sql, type, span);
+  const sum = (part: (party: LedgerTotals) => number): number =>
+    parties.reduce((total, party) => total + part(party), 0);
+  const figures = (totals: Omit<LedgerTotals, "entryCount">): Cell[] => [
+    balanceCell(locale, totals.broughtForward),
+    ...flowCells(locale, type, totals),
+    balanceCell(locale, totals.closing),
+  ];
+  return {
+    title: t(`reports.title.summary.${type}`),
+    entryCount: sum((party) => party.entryCount),
+    columns: [
+      { heading: t(`parties.type.${type}`), holds: "text" },
+      { heading: t("parties.ledger.broughtForward"), holds: "figure" },
+      ...flowColumns(locale, type),
+      { heading: t("reports.closing"), holds: "figure" },
+    ],
+    rows: parties.map((party) => [party.name, ...figures(party)]),
+    totals: figures({
+      broughtForward: sum((party) => party.broughtForward),
+      totalIn: sum((party) => party.totalIn),
+      totalOut: sum((party) => party.totalOut),
+      closing: sum((party) => party.closing),
+    }),
+    // The column's total nets advances against dues; the Dashboard's "You will get" does not.
+    closing: [
+      { label: t("reports.totalDue"), value: money(sum((party) => Math.max(party.closing, 0))) },
+      { label: t("reports.totalAdvance"), value: money(sum((party) => Math.max(-party.closing, 0))) },
+    ],
+  };
+}

@@ -1,0 +1,47 @@
+import type { Sql } from "@/lib/db/sql";
+import type { Locale } from "@/lib/i18n/locale";
+import type { Span } from "@/lib/ledger/periods";
+import type { Direction } from "@/lib/ledger/types";
+
+/** Text, alone or with a small line under it. */
+export type Cell = string | { text: string; aside: string };
+
+export interface Column {
+  heading: string;
+  holds: "date" | "text" | "figure" | Direction;
+}
+
+export interface Fact {
+  label: string;
+  value: string;
+}
+
+/** A worded report. Every string is plain text: only html.ts writes markup. */
+export interface Report {
+  title: string;
+  party?: { name: string; about: string };
+  /** Stands above the table, so that every row of the table is an entry. */
+  opening?: Fact;
+  entryCount: number;
+  columns: Column[];
+  rows: Cell[][];
+  /** The last cells of the totals' row; its label spans the columns before them. */
+  totals: Cell[];
+  closing: Fact[];
+  /** Who owes whom, as a sentence. */
+  verdict?: string;
+}
+
+export interface RowProgress {
+  done: number;
+  total: number;
+}
+
+/** What a report is made from. All of it is read in one job of the queue, so no write lands in between. */
+export interface Source {
+  sql: Sql;
+  span: Span;
+  locale: Locale;
+  signal?: AbortSignal;
+  onProgress?(progress: RowProgress): void;
+}

@@ -1,0 +1,45 @@
+import { liveParty } from "@/lib/db/parties";
+import { ledgerPage, ledgerTotals, type LedgerLine } from "@/lib/db/party-ledger";
+import { outlookOf } from "@/lib/ledger/balance";
+import { amountCells, balanceCell, dateCell, flowCells, flowColumns, wordedBalance } from "./cells";
+import { entryRows } from "./entry-rows";
+import type { Report, Source } from "./report";
+
+export async function partyStatement(source: Source, partyId: string): Promise<Report> {
+  const { sql, span, locale } = source;
+  const { t, money, digits } = locale;
+  const party = await liveParty(sql, partyId);
+  const { name, type, phone } = party;
+  const totals = await ledgerTotals(sql, party, span);
+  return {
+    title: t("reports.title.statement"),
+    party: { name, about: [t(`parties.type.${type}`), digits(phone ?? "")].filter(Boolean).join(" · ") },
+    opening: {
+      label: t("parties.ledger.broughtForward"),
+      value: wordedBalance(locale, totals.broughtForward),
+    },
+    entryCount: totals.entryCount,
+    columns: [
+      { heading: t("time.date"), holds: "date" },
+      { heading: t("reports.note"), holds: "text" },
+      ...flowColumns(locale, type),
+      { heading: t("reports.balance"), holds: "figure" },
+    ],
+    rows: await entryRows<LedgerLine>(source, {
+      total: totals.entryCount,
+      page: (request) => ledgerPage(sql, party, { span }, request),
+      cells: (line) => [
+        dateCell(locale, line),
+        line.note,
+        ...amountCells(locale, type, line),
+        balanceCell(locale, line.balance),
+      ],
+    }),
+    totals: [...flowCells(locale, type, totals), ""],
+    closing: [{ label: t("reports.closing"), value: wordedBalance(locale, totals.closing) }],
+    verdict: t(`reports.verdict.${outlookOf(type, totals.closing)}`, {
+      name,
+      amount: money(Math.abs(totals.closing)),
+    }),
+  };
+}

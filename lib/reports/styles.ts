@@ -1,0 +1,65 @@
+import { PALETTES } from "@/constants/colors";
+import type { Language } from "@/constants/choices";
+import { FONT_FAMILIES } from "./fonts";
+import { PAPER } from "./paper";
+
+// Paper is white in either theme.
+const { card, well, line, outline, ink, muted, brand, gain, loss } = PALETTES.light;
+
+export function reportStyles(language: Language): string {
+  const digits = language === "bn" ? "bengali" : "decimal";
+  return `
+@page {
+  size: A4; margin: ${PAPER.margin}pt;
+  @bottom-right {
+    content: counter(page, ${digits}) " / " counter(pages, ${digits});
+    font: 8pt ${FONT_FAMILIES}; color: ${muted};
+  }
+}
+html { font: 10pt/1.5 ${FONT_FAMILIES}; color: ${ink}; background: ${card}; -webkit-text-size-adjust: 100%;
+  -webkit-print-color-adjust: exact; print-color-adjust: exact }
+body, h1, h2, p { margin: 0 }
+h1, h2, b, th, tfoot { font-weight: 600 }
+small { display: block; font-size: 0.85em; font-weight: 400; color: ${muted} }
+
+header { display: flex; flex-wrap: wrap; justify-content: space-between; align-items: flex-end;
+  padding-bottom: 0.8em; margin-bottom: 0.8em; border-bottom: 2px solid ${brand} }
+header > div { flex: 1 1 16em; min-width: 0 }
+header > p { text-align: right }
+h1 { font-size: 1.7em; color: ${brand} }
+h2 { font-size: 1.3em }
+h2, p, .text { overflow-wrap: break-word; word-break: break-word }
+
+table { width: 100%; border-collapse: collapse }
+tr, footer { break-inside: avoid }
+th, td { padding: 0.35em 0.6em; text-align: left; vertical-align: top; border-bottom: 1px solid ${line} }
+thead th { background: ${well}; vertical-align: bottom; font-size: 0.9em }
+tfoot { display: table-row-group; break-before: avoid }
+tfoot th, tfoot td { border-top: 1px solid ${outline}; border-bottom: 0 }
+.text { white-space: pre-line; min-width: 5em }
+.date, .figure, .in, .out { width: 13% }
+.figure, .in, .out { text-align: right }
+td.date, td.figure, td.in, td.out { white-space: nowrap }
+td.in { color: ${gain} }
+td.out { color: ${loss} }
+
+.fact { display: flex; flex-wrap: wrap; justify-content: space-between; padding: 0.2em 0.6em }
+.fact b { margin-left: auto; padding-left: 1em }
+#opening { margin-bottom: 0.6em }
+#empty { padding: 2em 0; text-align: center; color: ${muted} }
+#closing { margin-top: 1em; padding: 0.6em 0.2em; border-radius: 0.6em; background: ${well}; font-size: 1.15em }
+#verdict { padding: 0 0.6em }
+
+@media screen {
+  body { max-width: ${PAPER.width - 2 * PAPER.margin}pt; margin: auto; padding: 16px }
+  main { overflow-x: auto }
+}
+@media screen and (max-width: 480px) {
+  html { font-size: 12px }
+  body { padding: 12px }
+  header > div { flex-basis: 100% }
+  header > p { text-align: left }
+  table { font-size: 11px }
+  th, td { padding: 0.35em }
+}`;
+}

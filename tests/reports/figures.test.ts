@@ -1,0 +1,158 @@
+import fc from "fast-check";
+import { MAX_AMOUNT } from "@/constants/limits";
+import { read } from "@/lib/db/connection";
+import { deleteParty } from "@/lib/db/parties";
+import { ledgerTotals } from "@/lib/db/party-ledger";
+import { QUARTER_MS } from "@/lib/db/party-totals";
+import { partyPeriods, typeTotals } from "@/lib/db/type-totals";
+import { ALL_TIME, spanOf } from "@/lib/ledger/periods";
+import { account, addParty, emptyLedger } from "../support/ledger";
+import { addEntries, english, noon, reportOf } from "./support";
+
+const dates = (first, last) => ({ span: spanOf({ unit: "dates", first, last }, first) });
+const withoutDates = (rows) => rows.map((row) => row.slice(1));
+
+let ravi, mill;
+beforeEach(async () => {
+  await emptyLedger();
+  ravi = await addParty({ openingBalance: 100_00, phone: "98765" });
+  mill = await addParty({ type: "supplier", name: "Mill" });
+  await addEntries([
+    { partyId: ravi, direction: "out", amount: 500_00, occurredAt: noon(1, 10), note: "Rice" },
+    { partyId: ravi, direction: "in", amount: 812_50, occurredAt: noon(2, 1) },
+    { partyId: ravi, direction: "out", amount: 300_00, occurredAt: noon(2, 2) },
+    { partyId: ravi, direction: "out", amount: 9_00, occurredAt: noon(2, 2), deletedAt: 1 },
+    { partyId: mill, direction: "in", amount: 1000_00, occurredAt: noon(2, 2) },
+    { direction: "out", amount: 40_00, occurredAt: noon(4, 20), note: "Tea" },
+  ]);
+});
+
+test("a statement runs from the balance brought forward to the closing one", async () => {
+  expect(
+    await reportOf({ kind: "statement", partyId: ravi }, dates("2026-02-01", "2026-02-28")),
+  ).toMatchObject({
+    party: { name: "Ravi Stores", about: "Customer · 98765" },
+    opening: { value: "₹600 due" },
+    rows: [
+      [{ text: "1 Feb 2026", aside: "12:00 pm" }, "", "", "₹812.50", { text: "₹212.50", aside: "Advance" }],
+      [{ text: "2 Feb 2026", aside: "12:00 pm" }, "", "₹300", "", "₹87.50"],
+    ],
+    totals: ["₹300", "₹812.50", ""],
+    closing: [{ value: "₹87.50 due" }],
+  });
+});
+
+test("a statement's last words say who pays, whichever side reads them", async () => {
+  const verdict = async (partyId, last) =>
+    (await reportOf({ kind: "statement", partyId }, dates("2026-01-01", last))).verdict;
+  expect(await verdict(ravi, "2026-02-02")).toBe("Ravi Stores has to pay ₹87.50.");
+  expect(await verdict(ravi, "2026-02-01")).toBe("Ravi Stores is owed ₹212.50.");
+  expect(await verdict(mill, "2026-02-02")).toBe("Mill is owed ₹1,000.");
+  expect(await verdict(mill, "2026-02-01")).toBe("The account is settled. Nothing is owed.");
+});
+
+test("a history holds its own side's entries, and Cash holds them all", async () => {
+  const history = (scope) => reportOf({ kind: "history", scope });
+  expect(withoutDates((await history("supplier")).rows)).toEqual([["Mill", "", "", "₹1,000"]]);
+  expect((await history("customer")).totals).toEqual(["₹800", "₹812.50"]);
+  const cash = await history("cash");
+  expect(cash.columns.slice(-2).map(({ heading }) => heading)).toEqual(["Cash In", "Cash Out"]);
+  expect(withoutDates(cash.rows).at(-1)).toEqual(["", "Tea", "", "₹40"]);
+  expect(cash).toMatchObject({ totals: ["₹1,812.50", "₹840"], closing: [{ value: "₹972.50" }] });
+});
+
+test("a summary has a row a party, by name, and keeps dues apart from advances", async () => {
+  await addParty({ name: "anil", openingBalance: -20_00 });
+  await deleteParty(await addParty({ name: "Gone", openingBalance: 5_00 }));
+  const advance = { text: "₹20", aside: "Advance" };
+  expect(
+    await reportOf({ kind: "summary", scope: "customer" }, dates("2026-02-01", "2026-02-28")),
+  ).toMatchObject({
+    rows: [
+      ["anil", advance, "₹0", "₹0", advance],
+      ["Ravi Stores", "₹600", "₹300", "₹812.50", "₹87.50"],
+    ],
+    totals: ["₹580", "₹300", "₹812.50", "₹67.50"],
+    closing: [{ value: "₹87.50" }, { value: "₹20" }],
+  });
+});
+
+test("a Cash summary goes by day for two months, and by month beyond", async () => {
+  const rows = async (source) => (await reportOf({ kind: "summary", scope: "cash" }, source)).rows;
+  expect(await rows(dates("2026-01-01", "2026-02-28"))).toEqual([
+    ["10 Jan 2026", "₹0", "₹500", "−₹500"],
+    ["1 Feb 2026", "₹812.50", "₹0", "₹812.50"],
+    ["2 Feb 2026", "₹1,000", "₹300", "₹700"],
+  ]);
+  expect(await rows(dates("2026-01-05", "2026-12-31"))).toEqual([
+    ["5 Jan – 31 Jan 2026", "₹0", "₹500", "−₹500"],
+    ["February 2026", "₹1,812.50", "₹300", "₹1,512.50"],
+    ["April 2026", "₹0", "₹40", "−₹40"],
+  ]);
+  expect(await rows({})).toHaveLength(3);
+  await emptyLedger();
+  expect(await rows({})).toEqual([]);
+});
+
+test("a range holds its last day to the last moment, and not the next midnight", async () => {
+  const midnight = new Date(2026, 8, 4).getTime();
+  await addEntries([
+    { partyId: ravi, occurredAt: midnight - 1, note: "last" },
+    { partyId: ravi, occurredAt: midnight, note: "next" },
+  ]);
+  const { rows } = await reportOf({ kind: "statement", partyId: ravi }, dates("2026-09-03", "2026-09-03"));
+  expect(rows.map((row) => row[1])).toEqual(["last"]);
+});
+
+test("a deleted party has no statement", async () => {
+  await deleteParty(ravi);
+  await expect(reportOf({ kind: "statement", partyId: ravi })).rejects.toThrow("rules.partyGone");
+});
+
+test("every party's figures at once equal those of its own ledger, and of a paper book", async () => {
+  // Times crowd round the edges of the stored quarters.
+  const moment = fc
+    .tuple(fc.constantFrom(0, 1, 226, 227, 229), fc.constantFrom(-1, 0, 1, QUARTER_MS / 2))
+    .map(([quarter, offset]) => Math.max(quarter * QUARTER_MS + offset, 0));
+  const party = fc.record({
+    type: fc.constantFrom("customer", "supplier"),
+    openingBalance: fc.integer({ min: -500, max: 500 }),
+    entries: fc.array(
+      fc.record({
+        direction: fc.constantFrom("in", "out"),
+        amount: fc.integer({ min: 1, max: MAX_AMOUNT }),
+        occurredAt: moment,
+        deletedAt: fc.constantFrom(null, null, 1),
+      }),
+    ),
+  });
+  const edges = fc.tuple(moment, fc.oneof(moment, fc.constant(ALL_TIME.to)));
+  const property = fc.asyncProperty(fc.array(party, { maxLength: 4 }), edges, async (parties, ends) => {
+    await emptyLedger();
+    for (const { entries, ...fields } of parties) {
+      const partyId = await addParty(fields);
+      await addEntries(entries.map((entry) => ({ ...entry, partyId })));
+    }
+    const span = { from: Math.min(...ends), to: Math.max(...ends) };
+    for (const type of ["customer", "supplier"]) {
+      const ofType = parties.filter((each) => each.type === type);
+      const periods = await read((sql) => partyPeriods(sql, type, span));
+      expect(periods).toHaveLength(ofType.length);
+      for (const { id, name, ...figures } of periods) {
+        const owner = await account(id);
+        expect(figures).toEqual(await read((sql) => ledgerTotals(sql, owner, span)));
+      }
+      const paper = ofType
+        .flatMap(({ entries }) => entries)
+        .filter(({ deletedAt, occurredAt }) => !deletedAt && span.from <= occurredAt && occurredAt < span.to);
+      const sum = (side) =>
+        paper.reduce((total, entry) => total + (entry.direction === side ? entry.amount : 0), 0);
+      const totals = { totalIn: sum("in"), totalOut: sum("out"), entryCount: paper.length };
+      expect(await read((sql) => typeTotals(sql, type, span))).toEqual(totals);
+      const history = await reportOf({ kind: "history", scope: type }, { span });
+      expect(history.rows).toHaveLength(paper.length);
+      expect(history.totals).toEqual([totals.totalOut, totals.totalIn].map(english.money));
+    }
+  });
+  await fc.assert(property, { numRuns: 60 });
+});

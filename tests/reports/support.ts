@@ -1,0 +1,28 @@
+import { randomUUID } from "node:crypto";
+import { read, write } from "@/lib/db/connection";
+import { entryRow } from "@/lib/db/entry-row";
+import { rebuildFigures } from "@/lib/db/figures";
+import { insertRows } from "@/lib/db/sql";
+import { localeFor } from "@/lib/i18n/locale";
+import { ALL_TIME } from "@/lib/ledger/periods";
+import { composeReport } from "@/lib/reports/build";
+
+export const english = localeFor({ language: "en", currencySymbol: "₹" });
+
+/** Noon of a local day in 2026. */
+export const noon = (month, day) => new Date(2026, month - 1, day, 12).getTime();
+
+export const reportOf = (job, source = {}) =>
+  read((sql) => composeReport({ sql, span: ALL_TIME, locale: english, ...source }, job));
+
+export function addEntries(entries) {
+  const usual = { partyId: null, direction: "out", amount: 100, occurredAt: noon(1, 6), note: "" };
+  const stamps = { updatedAt: 0, deletedAt: null };
+  const rows = entries.map((fields, createdAt) =>
+    entryRow({ id: randomUUID(), createdAt, ...stamps, ...usual, ...fields }),
+  );
+  return write(async (sql) => {
+    await insertRows(sql, "entries", rows);
+    await rebuildFigures(sql);
+  });
+}

@@ -1,0 +1,5 @@
+// The preview's web view, as a plain view that keeps its props.
+jest.mock("react-native-webview", () => ({ WebView: require("react-native").View }));
+
+// Under Jest a font file is only a number. The browser tests embed the real ones.
+jest.mock("@/lib/device/font-data", () => ({ fontDataUri: async () => "data:font/ttf;base64," }));
