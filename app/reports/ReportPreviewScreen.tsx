@@ -1,6 +1,60 @@
 import type { ReactElement } from "react";
-import { Page } from "@/components/ui";
+import { View } from "react-native";
+import { ReportFrame } from "@/components/reports/ReportFrame";
+import { ReportStatus } from "@/components/reports/ReportStatus";
+import { Button, Page, PeriodPicker, Progress } from "@/components/ui";
+import type { ScreenProps } from "@/hooks/routes";
+import { useLocale } from "@/hooks/useLocale";
+import { useReportPreview } from "@/hooks/useReportPreview";
 
-export function ReportPreviewScreen(): ReactElement {
-  return <Page kind="page" title="" />;
+export function ReportPreviewScreen({ navigation, route }: ScreenProps<"ReportPreview">): ReactElement {
+  const { t } = useLocale();
+  const { job } = route.params;
+  const { report, shown, onShown, busy, problem, share, save } = useReportPreview(job);
+  return (
+    <Page
+      kind="page"
+      title={t("reports.preview")}
+      problem={problem}
+      footer={
+        <>
+          <Button
+            variant="tinted"
+            className="flex-1"
+            icon="file-download"
+            label={t("common.save")}
+            disabled={!shown || busy}
+            onPress={save}
+            testID="report-save"
+          />
+          <Button
+            className="flex-1"
+            icon="share"
+            label={t("reports.share")}
+            disabled={!shown || busy}
+            onPress={share}
+            testID="report-share"
+          />
+        </>
+      }
+    >
+      <View className="border-b border-line px-4">
+        <PeriodPicker
+          period={job.period}
+          onChange={(period) => navigation.setParams({ job: { ...job, period } })}
+        />
+      </View>
+      <View className="flex-1">
+        {report.data && (
+          <ReportFrame html={report.data.html} label={t("reports.preview")} onShown={onShown} />
+        )}
+        {!shown && <ReportStatus report={report} />}
+      </View>
+      {busy && (
+        <View className="border-t border-line bg-card px-4 py-2">
+          <Progress label={t("reports.printing")} />
+        </View>
+      )}
+    </Page>
+  );
 }

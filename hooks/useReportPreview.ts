@@ -1,0 +1,42 @@
+import { useState } from "react";
+import { savePdf, sharePdf, type Delivery } from "@/lib/device/pdf";
+import type { Printable } from "@/lib/reports/build";
+import type { ReportJob } from "@/lib/reports/job";
+import { announce } from "@/store/feedback";
+import { useLocale } from "./useLocale";
+import { useReport, type LiveReport } from "./useReport";
+import { useSaving, type Saving } from "./useSaving";
+
+export interface ReportPreview extends Omit<Saving, "run"> {
+  report: LiveReport;
+  /** Whether the report is on screen, and so can be shared. */
+  shown: boolean;
+  onShown(): void;
+  share(): void;
+  save(): void;
+}
+
+export function useReportPreview(job: ReportJob): ReportPreview {
+  const { t } = useLocale();
+  const report = useReport(job);
+  const { run, ...saving } = useSaving();
+  const [htmlOnScreen, setHtmlOnScreen] = useState<string>();
+  const printable = report.data;
+
+  function deliver(send: (printable: Printable) => Promise<Delivery>): void {
+    if (!printable) return;
+    run(async () => {
+      const delivery = await send(printable);
+      if (delivery !== "asked") announce({ message: t(`reports.saved.${delivery}`) });
+    });
+  }
+
+  return {
+    ...saving,
+    report,
+    shown: printable !== undefined && printable.html === htmlOnScreen,
+    onShown: () => setHtmlOnScreen(printable?.html),
+    share: () => deliver(sharePdf),
+    save: () => deliver(savePdf),
+  };
+}

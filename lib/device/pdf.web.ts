@@ -1,0 +1,18 @@
+import type { Printable } from "@/lib/reports/build";
+import { PREVIEW_ID } from "@/lib/reports/paper";
+import type { Delivery } from "./pdf";
+
+/** A browser makes a PDF only in its print dialog, which gets the page that the preview shows. */
+export async function savePdf({ fileName }: Printable): Promise<Delivery> {
+  const page = document.querySelector<HTMLIFrameElement>(`#${PREVIEW_ID}`)?.contentWindow;
+  if (!page) throw new Error("The report is not on screen.");
+  await page.document.fonts.ready;
+  // The dialog names the file after the tab.
+  const { title } = document;
+  document.title = fileName;
+  page.print();
+  document.title = title;
+  return "asked";
+}
+
+export const sharePdf = savePdf;
