@@ -1,6 +1,15 @@
 import type { ReactElement } from "react";
-import { Page } from "@/components/ui";
+import { NoteSheet } from "@/components/notes/NoteSheet";
+import { Editing } from "@/components/ui";
+import type { ScreenProps } from "@/hooks/routes";
+import { useLocale } from "@/hooks/useLocale";
+import { findNote } from "@/lib/db/notes";
 
-export function NoteEditorScreen(): ReactElement {
-  return <Page kind="page" title="" />;
+export function NoteEditorScreen({ route: { params } }: ScreenProps<"NoteEditor">): ReactElement {
+  const { t } = useLocale();
+  return (
+    <Editing id={params.noteId} find={findNote} title={t("notes.edit")}>
+      {(stored) => <NoteSheet stored={stored} />}
+    </Editing>
+  );
 }

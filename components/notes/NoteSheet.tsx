@@ -1,0 +1,78 @@
+import type { ReactElement } from "react";
+import { Button, FormChoice, FormField, Sheet } from "@/components/ui";
+import { MAX_LENGTH } from "@/constants/limits";
+import { useLocale } from "@/hooks/useLocale";
+import { useNoteForm } from "@/hooks/useNoteForm";
+import type { ListedNote } from "@/lib/reminders/standing";
+import { Checklist } from "./Checklist";
+import { ReminderFields } from "./ReminderFields";
+
+export function NoteSheet({ stored }: { stored: ListedNote | undefined }): ReactElement {
+  const { t } = useLocale();
+  const form = useNoteForm(stored);
+  const { control } = form;
+  return (
+    <Sheet
+      title={t(stored ? "notes.edit" : "notes.add")}
+      problem={form.problem}
+      footer={
+        <>
+          {stored && (
+            <Button
+              variant="danger"
+              icon="delete-outline"
+              label={t("common.delete")}
+              className="flex-1"
+              onPress={form.remove}
+              testID="delete"
+            />
+          )}
+          <Button
+            label={t("common.save")}
+            className="flex-1"
+            busy={form.busy}
+            onPress={form.save}
+            testID="save"
+          />
+        </>
+      }
+    >
+      {stored && (
+        <FormChoice
+          control={control}
+          name="status"
+          label={t("notes.status.label")}
+          options={[
+            { value: "open", label: t("notes.status.open"), testID: "note-open" },
+            {
+              value: "done",
+              label: t("notes.status.done"),
+              icon: "check",
+              tone: "gain",
+              testID: "note-done",
+            },
+          ]}
+        />
+      )}
+      <FormField
+        control={control}
+        name="title"
+        label={t("notes.title")}
+        limit={MAX_LENGTH.noteTitle}
+        autoFocus={!stored}
+        autoComplete="off"
+        testID="note-title"
+      />
+      <FormField
+        control={control}
+        name="body"
+        label={t("notes.body")}
+        limit={MAX_LENGTH.noteBody}
+        multiline
+        testID="note-body"
+      />
+      <ReminderFields form={form} />
+      <Checklist control={control} />
+    </Sheet>
+  );
+}

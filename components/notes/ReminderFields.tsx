@@ -1,0 +1,79 @@
+import type { ReactElement } from "react";
+import { useController, useWatch } from "react-hook-form";
+import { View } from "react-native";
+import { Button, FormChoice, IconButton, Labelled, MomentField } from "@/components/ui";
+import { useLocale } from "@/hooks/useLocale";
+import type { NoteForm } from "@/hooks/useNoteForm";
+import type { TextKey } from "@/lib/i18n/resources";
+import { REPEATS } from "@/lib/ledger/types";
+import { ReminderNotices } from "./ReminderNotices";
+
+export function ReminderFields({ form }: { form: NoteForm }): ReactElement {
+  const { t, dayAndTime } = useLocale();
+  const { control } = form;
+  const repeat = useWatch({ control, name: "repeat" });
+  const {
+    field: { value: remindAt, onChange },
+    fieldState: { error },
+  } = useController({ control, name: "remindAt" });
+
+  if (remindAt === null) {
+    return (
+      <Button
+        variant="tinted"
+        icon="add-alarm"
+        label={t("notes.addReminder")}
+        onPress={form.addReminder}
+        testID="add-reminder"
+      />
+    );
+  }
+  const again = form.timeAfter({ remindAt, repeat });
+  return (
+    <>
+      <Labelled label={t("notes.reminder")} error={error && t(error.message as TextKey)}>
+        <View className="flex-row items-center">
+          <View className="flex-1 flex-row flex-wrap gap-2">
+            {(["date", "time"] as const).map((part) => (
+              <MomentField
+                key={part}
+                part={part}
+                label={t(`time.${part}`)}
+                value={remindAt}
+                onChange={onChange}
+                testID={`reminder-${part}`}
+              />
+            ))}
+          </View>
+          <IconButton
+            bare
+            icon="close"
+            tone="muted"
+            label={t("notes.removeReminder")}
+            onPress={() => onChange(null)}
+            testID="remove-reminder"
+          />
+        </View>
+      </Labelled>
+      <View>
+        <Labelled
+          label={t("notes.repeat.label")}
+          hint={again === undefined ? undefined : t("notes.repeat.again", { time: dayAndTime(again) })}
+        >
+          <FormChoice
+            control={control}
+            name="repeat"
+            label={t("notes.repeat.label")}
+            columns={2}
+            options={REPEATS.map((value) => ({
+              value,
+              label: t(`notes.repeat.${value}`),
+              testID: `repeat-${value}`,
+            }))}
+          />
+        </Labelled>
+        <ReminderNotices />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Ring } from "./times";
+import type { DeviceAlarms, RingListener } from "./types";
+
+// A timer stands still while the computer sleeps, so a long wait is taken in short ones.
+const LONGEST_WAIT_MS = 30_000;
+
+let waiting: Ring[] = [];
+let listener: RingListener | undefined;
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+function advance(): void {
+  clearTimeout(timer);
+  if (!listener) return;
+  const now = Date.now();
+  const dueByNote = new Map(waiting.filter(({ at }) => at <= now).map((ring) => [ring.noteId, ring]));
+  waiting = waiting.filter(({ at }) => at > now);
+  for (const ring of dueByNote.values()) listener.show(ring);
+  if (waiting[0]) timer = setTimeout(advance, Math.min(waiting[0].at - now, LONGEST_WAIT_MS));
+}
+
+/** A browser has no alarms: the page itself shows a reminder, for as long as it is open. */
+export const deviceAlarms: DeviceAlarms = {
+  capacity: 1000,
+  ringsWhenClosed: false,
+  async set({ noteIds, rings }) {
+    const late = waiting.filter(({ noteId, at }) => at <= Date.now() && noteIds.includes(noteId));
+    waiting = [...late, ...rings];
+    advance();
+  },
+  missingPermissions: async () => [],
+  askToNotify: async () => true,
+  openSettings: async () => undefined,
+  listen(newListener) {
+    listener = newListener;
+    advance();
+    return () => {
+      listener = undefined;
+      advance();
+    };
+  },
+};

@@ -1,0 +1,44 @@
+import { addMinutes } from "date-fns/addMinutes";
+import { roundToNearestHours } from "date-fns/roundToNearestHours";
+import * as z from "zod/mini";
+import type { NoteFields } from "@/lib/db/notes";
+import type { TextKey } from "@/lib/i18n/resources";
+import { instantRule, noteRules } from "@/lib/ledger/rules";
+import type { Instant } from "@/lib/ledger/types";
+import { timesAround, type Timing } from "./times";
+
+const PAST_TIME: TextKey = "notes.pastTime";
+
+/** What the editor opens with. A repeating note shows its next time, since its first may be long past. */
+export function startingFields(stored: NoteFields | undefined, now: Instant): NoteFields {
+  if (!stored) return { title: "", body: "", items: [], remindAt: null, repeat: "none", status: "open" };
+  const { title, body, items, remindAt, repeat, status } = stored;
+  return { title, body, items, remindAt: timesAround(stored, now).next ?? remindAt, repeat, status };
+}
+
+/** The next whole hour that is at least ten minutes away. */
+export function suggestedTime(now: Instant): Instant {
+  return roundToNearestHours(addMinutes(now, 10), { roundingMethod: "ceil" }).getTime();
+}
+
+/** A reminder left as it was shown keeps its first time, and so its day of the month. */
+export function timingToStore(chosen: Timing, shown: Timing, stored: Timing | undefined): Timing {
+  const untouched = chosen.remindAt === shown.remindAt && chosen.repeat === shown.repeat;
+  const { remindAt, repeat } = untouched && stored ? stored : chosen;
+  return { remindAt, repeat: remindAt === null ? "none" : repeat };
+}
+
+/** Only a time that is being set or changed must lie in the future. */
+export function noteForm(shown: Timing, stored: Timing | undefined): z.ZodMiniType<NoteFields, NoteFields> {
+  const remindAt = z
+    .nullable(instantRule)
+    .check(z.refine((at) => at === null || at === shown.remindAt || at > Date.now(), PAST_TIME));
+  return z.pipe(
+    z.object({ ...noteRules, remindAt }),
+    z.transform((fields) => ({
+      ...fields,
+      ...timingToStore(fields, shown, stored),
+      items: fields.items.filter(({ text }) => text !== ""),
+    })),
+  );
+}

@@ -1,0 +1,5 @@
+import { requestPermissionsAsync } from "expo-notifications";
+
+export async function promptToNotify(): Promise<boolean> {
+  return (await requestPermissionsAsync()).status === "granted";
+}

@@ -1,0 +1,43 @@
+import { AppState } from "react-native";
+import { onCommit, read } from "@/lib/db/connection";
+import { remindersFingerprint } from "@/lib/db/note-alarms";
+import type { ReminderScheduler } from "./types";
+
+// Long enough that the check never stands between a save and the screen that shows it.
+const AFTER_COMMIT_MS = 1000;
+
+/**
+ * Makes the alarms match the notes: now, on each return to the app, and after a write that changed
+ * the reminders, such as a restore. Returns the function that stops it.
+ */
+export function keepReconciled(
+  scheduler: ReminderScheduler,
+  onFailure: (failure: unknown) => void,
+): () => void {
+  let reconciled: string | undefined;
+  let delayed: ReturnType<typeof setTimeout> | undefined;
+
+  function reconcile(always: boolean): void {
+    clearTimeout(delayed);
+    read(remindersFingerprint)
+      .then(async (fingerprint) => {
+        if (!always && fingerprint === reconciled) return;
+        reconciled = fingerprint;
+        await scheduler.rescheduleAll();
+      })
+      .catch(onFailure);
+  }
+
+  reconcile(true);
+  const stopCommits = onCommit(() => {
+    clearTimeout(delayed);
+    delayed = setTimeout(() => reconcile(false), AFTER_COMMIT_MS);
+  });
+  // Leaving checks at once, because Android stops our timers in the background.
+  const appState = AppState.addEventListener("change", (state) => reconcile(state === "active"));
+  return () => {
+    clearTimeout(delayed);
+    stopCommits();
+    appState.remove();
+  };
+}

@@ -1,0 +1,62 @@
+import { read } from "@/lib/db/connection";
+import {
+  armedReminders,
+  giveAlarm,
+  keepClockTimes,
+  matchAlarmsToNotes,
+  takeAlarm,
+} from "@/lib/db/note-alarms";
+import { preferences } from "@/lib/db/settings";
+import { Refusal } from "@/lib/ledger/refusal";
+import type { Note } from "@/lib/ledger/types";
+import { comingRings, timesAround } from "./times";
+import type { AlarmClock, ReminderScheduler } from "./types";
+
+function willRing(note: Note): boolean {
+  return note.status === "open" && timesAround(note, Date.now()).next !== undefined;
+}
+
+/** Each call records its change with the notes, then hands the clock a whole new timetable. */
+export function schedulerOn(clock: AlarmClock): ReminderScheduler {
+  let lastTurn: Promise<unknown> = Promise.resolve();
+
+  async function setClock(): Promise<void> {
+    const { language } = await read(preferences.read);
+    const reminders = await read(armedReminders);
+    const rings = comingRings(reminders, Date.now(), clock.capacity);
+    await clock.set({ language, noteIds: reminders.map(({ id }) => id), rings });
+  }
+
+  // One at a time, so that an older timetable never lands after a newer one.
+  function publish(): Promise<void> {
+    const turn = lastTurn.then(setClock, setClock);
+    lastTurn = turn;
+    return turn.catch((failure: unknown) => {
+      throw new Refusal("notes.alarmFailed", { cause: failure instanceof Error ? failure.message : "" });
+    });
+  }
+
+  return {
+    async schedule(note) {
+      if (!willRing(note)) throw new Refusal("notes.pastTime");
+      const alarmId = await giveAlarm(note.id);
+      await publish();
+      return alarmId;
+    },
+    async cancel(alarmId) {
+      await takeAlarm(alarmId);
+      await publish();
+    },
+    async rescheduleAll() {
+      await keepClockTimes();
+      await matchAlarmsToNotes();
+      await publish();
+    },
+  };
+}
+
+/** Sets, moves or cancels the alarm of a note that has just been saved. */
+export async function updateAlarm(scheduler: ReminderScheduler, note: Note): Promise<void> {
+  if (willRing(note)) await scheduler.schedule(note);
+  else if (note.alarmId !== null) await scheduler.cancel(note.alarmId);
+}
