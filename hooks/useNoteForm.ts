@@ -1,8 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useState } from "react";
-import { useForm, type Control } from "react-hook-form";
+import { useForm, type Control, type FieldErrors } from "react-hook-form";
 import { deleteNote, markNoteSeen, saveNote, type NoteFields } from "@/lib/db/notes";
 import { newId } from "@/lib/device/ids";
+import type { TextKey } from "@/lib/i18n/resources";
 import type { Instant } from "@/lib/ledger/types";
 import { deviceAlarms } from "@/lib/reminders/alarms";
 import { deviceScheduler } from "@/lib/reminders/device-scheduler";
@@ -10,7 +11,7 @@ import { noteForm, startingFields, suggestedTime, timingToStore } from "@/lib/re
 import { updateAlarm } from "@/lib/reminders/scheduler";
 import { standingOf, type ListedNote } from "@/lib/reminders/standing";
 import { timesAround, type Timing } from "@/lib/reminders/times";
-import { announceFailure, ask } from "@/store/feedback";
+import { announce, announceFailure, ask } from "@/store/feedback";
 import { useLeaveGuard } from "./useLeaveGuard";
 import { useLocale } from "./useLocale";
 import { useSaving } from "./useSaving";
@@ -51,6 +52,11 @@ export function useNoteForm(stored: ListedNote | undefined): NoteForm {
     await leave();
   }
 
+  // A refused text field takes the focus, but the reminder may lie out of sight below a long checklist.
+  function tellOfTime({ remindAt }: FieldErrors<NoteFields>): void {
+    if (remindAt) announce({ message: t(remindAt.message as TextKey) });
+  }
+
   async function remove(): Promise<void> {
     if (!stored) return;
     const agreed = await ask({
@@ -74,7 +80,7 @@ export function useNoteForm(stored: ListedNote | undefined): NoteForm {
       deviceAlarms.askToNotify().catch(announceFailure);
     },
     timeAfter: (chosen) => timesAround(timingToStore(chosen, shown, stored), chosen.remindAt ?? 0).next,
-    save: () => run(form.handleSubmit(save)),
+    save: () => run(form.handleSubmit(save, tellOfTime)),
     remove: () => run(remove),
   };
 }

@@ -71,8 +71,8 @@ export function NoteSheet({ stored }: { stored: ListedNote | undefined }): React
         multiline
         testID="note-body"
       />
-      <ReminderFields form={form} />
       <Checklist control={control} />
+      <ReminderFields form={form} />
     </Sheet>
   );
 }
