@@ -1,0 +1,32 @@
+import { foldText } from "../fold";
+import type { PartyFields } from "../types";
+import { phoneKeyOf } from "./phones";
+import { indexSounds, type SoundIndex } from "./sound-index";
+import { soundsOf } from "./sounds";
+
+/** The forms in which a party is searched. */
+export interface SearchKeys {
+  name: string;
+  phone: string;
+  sounds: string;
+}
+
+export function searchKeysOf({ name, phone }: Pick<PartyFields, "name" | "phone">): SearchKeys {
+  const folded = foldText(name);
+  return { name: folded, phone: phoneKeyOf(phone ?? ""), sounds: soundsOf(folded).join(" ") };
+}
+
+export interface Listing extends SearchKeys {
+  /** The party's row number. */
+  number: number;
+}
+
+/** Every party's keys, and no figures, so that entries never make it stale. */
+export interface NameBook {
+  listings: Listing[];
+  bySound: SoundIndex<Listing>;
+}
+
+export function nameBookOf(listings: Listing[]): NameBook {
+  return { listings, bySound: indexSounds(listings) };
+}

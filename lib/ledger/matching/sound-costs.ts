@@ -1,0 +1,55 @@
+// What it costs to hear one sound for another, or to miss one. The letters are those of sounds.ts.
+
+/** The cost of any change that is not listed. */
+const UNRELATED = 16;
+
+/** By cost, the pairs of sounds that are written for each other. */
+const SWAPS: Record<number, string> = {
+  0: "Aa Oa Oo AO Ee nN hH Rd Rr",
+  1: "sS vw vb jz mN iy",
+  2: "wb Ao",
+  3: "Ae Au wu wo Ei",
+  4: "ao ae ei ou Oe Ou fp ey sz SH vu vo",
+  6: "au jy cs cS gj nm Ea Ai Oi ck",
+  8: "ai ie eo eu io iu dr vf",
+};
+
+/** By cost, the sounds that one spelling has and another leaves out. A space joins two words. */
+const GAPS: Record<number, string> = {
+  0: "AO",
+  1: "E",
+  2: "HN ",
+  4: "ahyw",
+  5: "eiou",
+  8: "vn",
+};
+
+const ASCII = 128;
+const swaps = new Uint8Array(ASCII * ASCII).fill(UNRELATED);
+const gaps = new Uint8Array(ASCII).fill(UNRELATED - 4);
+
+for (let code = 0; code < ASCII; code += 1) swaps[code * ASCII + code] = 0;
+for (const [cost, pairs] of Object.entries(SWAPS)) {
+  for (const pair of pairs.split(" ")) {
+    swaps[pair.charCodeAt(0) * ASCII + pair.charCodeAt(1)] = Number(cost);
+    swaps[pair.charCodeAt(1) * ASCII + pair.charCodeAt(0)] = Number(cost);
+  }
+}
+for (const [cost, sounds] of Object.entries(GAPS)) {
+  for (const sound of sounds) gaps[sound.charCodeAt(0)] = Number(cost);
+}
+
+/** Sounds are given as character codes. */
+export function swapCost(one: number, other: number): number {
+  return swaps[one * ASCII + other] ?? UNRELATED;
+}
+
+export function gapCost(sound: number): number {
+  return gaps[sound] ?? UNRELATED;
+}
+
+/** How far from a typed word a name's word may lie: further for a word with more consonants to go by. */
+export function allowanceFor(sound: string): number {
+  const consonants = sound.replace(/[aeiouAEOHN]/g, "").length;
+  return Math.min(1 + 3.5 * consonants, 22);
+}
