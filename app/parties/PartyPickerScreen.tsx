@@ -1,6 +1,17 @@
 import type { ReactElement } from "react";
+import { PartyChooser } from "@/components/parties/PartyChooser";
 import { Page } from "@/components/ui";
+import type { ScreenProps } from "@/hooks/routes";
+import { useLocale } from "@/hooks/useLocale";
 
-export function PartyPickerScreen(): ReactElement {
-  return <Page kind="page" title="" />;
+export function PartyPickerScreen({ navigation }: ScreenProps<"PartyPicker">): ReactElement {
+  const { t } = useLocale();
+  return (
+    <Page kind="sheet" title={t("dashboard.picker.title")}>
+      <PartyChooser
+        onChoose={({ id }) => navigation.popTo("EntryForm", { pickedPartyId: id }, { merge: true })}
+        onAdd={(draft) => navigation.navigate("PartyForm", { forEntry: true, ...draft })}
+      />
+    </Page>
+  );
 }

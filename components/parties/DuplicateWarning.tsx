@@ -1,8 +1,45 @@
-export function DuplicateWarning(_props: {
+import type { ReactElement } from "react";
+import { Notice } from "@/components/ui";
+import { useLocale } from "@/hooks/useLocale";
+import { useNamesakes } from "@/hooks/useNamesakes";
+import { PartyCard } from "./PartyCard";
+
+interface DuplicateWarningProps {
   name: string;
   phone: string;
+  /** The party in the form. */
   exceptId: string;
   onOpen(partyId: string): void;
-}): null {
-  return null;
+}
+
+const NO_WORDS: string[] = [];
+
+/** It only warns: two people can share a name, and a family one phone. */
+export function DuplicateWarning({
+  name,
+  phone,
+  exceptId,
+  onOpen,
+}: DuplicateWarningProps): ReactElement | null {
+  const { t } = useLocale();
+  const namesakes = useNamesakes(name, phone, exceptId);
+  if (!namesakes[0]) return null;
+  return (
+    <Notice
+      tone="warn"
+      message={t(`dashboard.duplicate.${namesakes[0].likeness}`)}
+      testID="duplicate-warning"
+    >
+      {namesakes.map((party) => (
+        <PartyCard
+          key={party.id}
+          party={party}
+          words={NO_WORDS}
+          showsType
+          onChoose={({ id }) => onOpen(id)}
+          testID="duplicate-party"
+        />
+      ))}
+    </Notice>
+  );
 }

@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { Card, OUTLOOK_LOOKS, Text, TotalTile } from "@/components/ui";
+import { useLocale } from "@/hooks/useLocale";
+import { useMasking } from "@/hooks/useMasking";
+import { bookTotalsOf, type PartyGroup } from "@/lib/ledger/party-view";
+
+export function BookTotalsCard({ groups }: { groups: PartyGroup[] }): ReactElement {
+  const { t } = useLocale();
+  const { masked, money } = useMasking();
+  const { willGet, willPay, advancesPaid } = bookTotalsOf(groups);
+  const inAdvance = willPay < 0;
+  return (
+    <Card className="mt-3 flex-row flex-wrap gap-2 p-2">
+      <TotalTile
+        {...OUTLOOK_LOOKS.get}
+        label={t("dashboard.willGet")}
+        amount={willGet}
+        masked={masked}
+        testID="total-get"
+      />
+      <TotalTile
+        {...OUTLOOK_LOOKS[inAdvance ? "get" : "pay"]}
+        label={t(inAdvance ? "dashboard.inAdvance" : "dashboard.willPay")}
+        amount={Math.abs(willPay)}
+        masked={masked}
+        testID="total-pay"
+      />
+      {advancesPaid > 0 && advancesPaid !== -willPay && (
+        <Text size="caption" tone="muted" className="-my-1 w-full px-1 text-right" testID="total-pay-caption">
+          {inAdvance
+            ? t("dashboard.afterDues", { amount: money(advancesPaid + willPay) })
+            : t("dashboard.afterAdvances", { amount: money(advancesPaid) })}
+        </Text>
+      )}
+    </Card>
+  );
+}

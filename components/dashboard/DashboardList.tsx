@@ -1,0 +1,68 @@
+import type { ReactElement } from "react";
+import { PartyList } from "@/components/parties/PartyList";
+import { CopyNudge } from "@/components/storage/CopyNudge";
+import { Awaiting, Button, EmptyState, useKeyboardOpen } from "@/components/ui";
+import { useStack } from "@/hooks/routes";
+import { useDashboardParties } from "@/hooks/useDashboardParties";
+import { useLocale } from "@/hooks/useLocale";
+import { tallyOf } from "@/lib/ledger/party-view";
+import { BookTotalsCard } from "./BookTotalsCard";
+import { FilterChips, SideTabs } from "./ScopeSelectors";
+import { SearchSummary } from "./SearchSummary";
+
+export function DashboardList(): ReactElement {
+  const { t } = useLocale();
+  const navigation = useStack();
+  const keyboardOpen = useKeyboardOpen();
+  const { book, results } = useDashboardParties();
+  if (!book.data) return <Awaiting query={book} />;
+  if (!results.data) return <Awaiting query={results} />;
+
+  const { request, found } = results.data.head;
+  const { side = "customer", filter } = request;
+  // Above a keyboard, the matches need the room.
+  const cramped = found !== undefined && keyboardOpen;
+  const emptiness =
+    filter === "all" || tallyOf(book.data, { side, filter: "all" }).count === 0 ? side : filter;
+  return (
+    <PartyList
+      pages={results.data}
+      onEndReached={results.loadMore}
+      onToggleSimilar={results.toggleSimilar}
+      onChoose={({ id }) => navigation.navigate("PartyLedger", { partyId: id })}
+      onAdd={(typed) => navigation.navigate("PartyForm", { type: side, ...typed })}
+      rowTestID="party-row"
+      clearsFloatingButton
+      header={
+        <>
+          {!cramped && <BookTotalsCard groups={book.data} />}
+          {!found && <CopyNudge />}
+          <SideTabs />
+          {!cramped && <FilterChips groups={found?.exactGroups ?? book.data} />}
+          {found && <SearchSummary groups={found.exactGroups} side={side} filter={filter} />}
+        </>
+      }
+      empty={
+        emptiness === side ? (
+          <EmptyState
+            icon="person-add-alt"
+            title={t(`dashboard.empty.${side}`)}
+            hint={t(`dashboard.emptyHint.${side}`)}
+          >
+            <Button
+              variant="tinted"
+              label={t(`parties.add.${side}`)}
+              onPress={() => navigation.navigate("PartyForm", { type: side })}
+            />
+          </EmptyState>
+        ) : (
+          <EmptyState
+            icon="filter-list"
+            title={t(`dashboard.empty.${emptiness}`)}
+            hint={t("dashboard.emptyHint.filter")}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Chip, OUTLOOK_LOOKS, Text } from "@/components/ui";
+import { useLocale } from "@/hooks/useLocale";
+import { useMasking } from "@/hooks/useMasking";
+import { outlookOf, standingOf } from "@/lib/ledger/balance";
+import { otherSide, tallyOf, type PartyGroup, type PartyScope } from "@/lib/ledger/party-view";
+import { changeDashboardView } from "@/store/dashboard";
+
+interface SearchSummaryProps extends Required<PartyScope> {
+  /** The exact matches, on both tabs. */
+  groups: PartyGroup[];
+}
+
+/** The count and summed balance of the listed matches, and the way to those that are not listed. */
+export function SearchSummary({ groups, side, filter }: SearchSummaryProps): ReactElement {
+  const { t } = useLocale();
+  const { money } = useMasking();
+  const { count, balance } = tallyOf(groups, { side, filter });
+  const filteredOut = tallyOf(groups, { side, filter: "all" }).count - count;
+  const across = { side: otherSide(side), filter: "all" } as const;
+  const acrossCount = tallyOf(groups, across).count;
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-2">
+      {count > 0 && (
+        <Text
+          size="small"
+          tone="muted"
+          className="max-w-full grow px-1"
+          aria-live="polite"
+          testID="search-summary"
+        >
+          {`${t("dashboard.matches", { count })} · `}
+          <Text size="small" weight="semibold" tone={OUTLOOK_LOOKS[outlookOf(side, balance)].tone}>
+            {/* Dues and advances can cancel out with nobody settled. */}
+            {balance === 0
+              ? money(0)
+              : t(`parties.balanceOf.${standingOf(balance)}`, { amount: money(Math.abs(balance)) })}
+          </Text>
+        </Text>
+      )}
+      {filteredOut > 0 && (
+        <Chip
+          icon="filter-list-off"
+          label={t("dashboard.filteredOut", { parties: filteredOut })}
+          onPress={() => changeDashboardView({ filter: "all" })}
+          testID="matches-filtered-out"
+        />
+      )}
+      {acrossCount > 0 && (
+        <Chip
+          icon="swap-horiz"
+          label={t(`dashboard.across.${across.side}`, { count: acrossCount })}
+          onPress={() => changeDashboardView(across)}
+          testID="matches-across"
+        />
+      )}
+    </View>
+  );
+}

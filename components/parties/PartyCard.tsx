@@ -1,0 +1,68 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Disc, Money, OUTLOOK_LOOKS, Pill, Text, Touchable } from "@/components/ui";
+import { useDayLabel } from "@/hooks/useDayLabel";
+import { useLocale } from "@/hooks/useLocale";
+import { useMasking } from "@/hooks/useMasking";
+import { outlookOf } from "@/lib/ledger/balance";
+import { markMatches } from "@/lib/ledger/matching/highlight";
+import type { PartyAccount } from "@/lib/ledger/types";
+
+interface PartyCardProps {
+  party: PartyAccount;
+  /** The folded words of a search, to be marked in the name. */
+  words?: string[];
+  /** For a list in which no tab says the party's type. */
+  showsType?: boolean;
+  onChoose(party: PartyAccount): void;
+  testID: string;
+}
+
+export function PartyCard({ party, words, showsType, onChoose, testID }: PartyCardProps): ReactElement {
+  const { t } = useLocale();
+  const dayLabel = useDayLabel();
+  const { masked } = useMasking();
+  const { type, name, phone, balance } = party;
+  const look = OUTLOOK_LOOKS[outlookOf(type, balance)];
+  const standing = balance > 0 ? type : balance < 0 ? "advance" : "settled";
+  // Namesakes are told apart by their phones, and a search by phone shows what it matched.
+  const details = [showsType && t(`parties.type.${type}`), dayLabel(party.lastActivityAt), words && phone];
+  return (
+    <Touchable
+      className="mt-2 flex-row items-center gap-3 rounded-2xl border border-line bg-card p-3"
+      onPress={() => onChoose(party)}
+      testID={testID}
+    >
+      <Disc {...look} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          <Text weight="semibold" className="max-w-full">
+            {words
+              ? markMatches(name, words).map(({ text, matched }, place) =>
+                  matched ? (
+                    <Text key={place} weight="semibold" tone="warn" className="bg-warn-tint" testID="match">
+                      {text}
+                    </Text>
+                  ) : (
+                    text
+                  ),
+                )
+              : name}
+          </Text>
+          <Money
+            amount={Math.abs(balance)}
+            masked={masked}
+            tone={look.tone}
+            className="max-w-full grow text-right"
+          />
+        </View>
+        <View className="flex-row items-start gap-2">
+          <Text size="caption" tone="muted" className="flex-1 py-px">
+            {details.filter(Boolean).join(" · ")}
+          </Text>
+          <Pill label={t(`dashboard.standing.${standing}`)} tone={look.tone} />
+        </View>
+      </View>
+    </Touchable>
+  );
+}

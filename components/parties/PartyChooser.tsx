@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from "react";
+import { Awaiting, EmptyState, IconButton } from "@/components/ui";
+import { useLocale } from "@/hooks/useLocale";
+import { usePartyResults } from "@/hooks/usePartyResults";
+import { draftFromSearch, type PartyDraft } from "@/lib/ledger/matching/draft";
+import type { PartyAccount, PartyType } from "@/lib/ledger/types";
+import { PartyList } from "./PartyList";
+import { PartySearchBar } from "./PartySearchBar";
+
+interface PartyChooserProps {
+  /** Without it, customers and suppliers are listed together. */
+  type?: PartyType;
+  onChoose(party: PartyAccount): void;
+  /** Without it, no party can be added from here. */
+  onAdd?(draft: PartyDraft): void;
+}
+
+/** The Dashboard's search over a list of parties, the latest active first. It fills its parent. */
+export function PartyChooser({ type, onChoose, onAdd }: PartyChooserProps): ReactElement {
+  const { t } = useLocale();
+  const [search, setSearch] = useState("");
+  const results = usePartyResults({ side: type, similarSide: type, filter: "all", order: "recent", search });
+  return (
+    <>
+      <PartySearchBar search={search} onSearch={setSearch} autoFocus testID="party-search">
+        {onAdd && (
+          <IconButton
+            icon="person-add-alt"
+            label={t("dashboard.picker.add")}
+            onPress={() => onAdd(draftFromSearch(search))}
+            testID="party-new"
+          />
+        )}
+      </PartySearchBar>
+      {results.data ? (
+        <PartyList
+          pages={results.data}
+          onEndReached={results.loadMore}
+          onToggleSimilar={results.toggleSimilar}
+          onChoose={onChoose}
+          onAdd={onAdd}
+          rowTestID="party-choice"
+          empty={
+            <EmptyState
+              icon="people-outline"
+              title={t("dashboard.picker.empty")}
+              hint={t(onAdd ? "dashboard.picker.addHere" : "dashboard.picker.addOnDashboard")}
+            />
+          }
+        />
+      ) : (
+        <Awaiting query={results} />
+      )}
+    </>
+  );
+}

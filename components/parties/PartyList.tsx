@@ -1,0 +1,90 @@
+import type { ReactElement } from "react";
+import { Button, List, Text } from "@/components/ui";
+import { useLocale } from "@/hooks/useLocale";
+import type { Pages } from "@/hooks/usePagedQuery";
+import type { PartyResult, PartyResults } from "@/lib/db/party-results";
+import { draftFromSearch, type PartyDraft } from "@/lib/ledger/matching/draft";
+import type { PartyAccount } from "@/lib/ledger/types";
+import { PartyCard } from "./PartyCard";
+import { SimilarHeading } from "./SimilarHeading";
+
+interface PartyListProps {
+  pages: Pages<PartyResults, PartyResult>;
+  onEndReached(): void;
+  onToggleSimilar(): void;
+  onChoose(party: PartyAccount): void;
+  /** Offered when a search has no exact match on either tab. */
+  onAdd?(draft: PartyDraft): void;
+  header?: ReactElement;
+  /** Shown when there is no search and no party. */
+  empty: ReactElement;
+  rowTestID: string;
+  clearsFloatingButton?: boolean;
+}
+
+/** Parties as cards; for a search, its exact matches and then its similar names. */
+export function PartyList({
+  pages,
+  onToggleSimilar,
+  onChoose,
+  onAdd,
+  rowTestID,
+  empty,
+  ...list
+}: PartyListProps): ReactElement {
+  const { t } = useLocale();
+  const { request, found } = pages.head;
+  const { rows, ended } = pages;
+  const similarHeading = found && found.similarCount > 0 && (
+    <SimilarHeading
+      count={found.similarCount}
+      open={found.similarOpen}
+      onToggle={found.exactCount > 0 ? onToggleSimilar : undefined}
+    />
+  );
+  const noMatch = (
+    <Text tone="muted" className="py-3 text-center" role="status" testID="no-match">
+      {t(found?.exactGroups.length === 0 ? "dashboard.noMatch" : "dashboard.noMatchHere")}
+    </Text>
+  );
+  return (
+    <List
+      {...list}
+      rows={rows}
+      keyOf={({ id }) => id}
+      topKey={JSON.stringify({ ...request, similarWanted: undefined })}
+      renderRow={(party, index) => (
+        <>
+          {party.kind === "similar" && rows[index - 1]?.kind !== "similar" && similarHeading}
+          <PartyCard
+            party={party}
+            words={found?.words}
+            showsType={party.type !== (request.side ?? "customer")}
+            onChoose={onChoose}
+            testID={rowTestID}
+          />
+        </>
+      )}
+      empty={found ? noMatch : empty}
+      footer={
+        found && ended ? (
+          <>
+            {!found.similarOpen && similarHeading}
+            {onAdd && found.exactGroups.length === 0 && (
+              <Button
+                variant="tinted"
+                icon="person-add-alt"
+                label={t("dashboard.addTyped", {
+                  typed: Object.values(draftFromSearch(request.search)).join(" "),
+                })}
+                className="mt-2"
+                onPress={() => onAdd(draftFromSearch(request.search))}
+                testID="add-typed"
+              />
+            )}
+          </>
+        ) : null
+      }
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { SearchField } from "@/components/ui";
+import { useLocale } from "@/hooks/useLocale";
+import { prepareSearch } from "@/hooks/usePartyResults";
+
+interface PartySearchBarProps {
+  search: string;
+  onSearch(search: string): void;
+  autoFocus?: boolean;
+  testID: string;
+  /** A button beside the field. */
+  children?: ReactNode;
+}
+
+/** Stands above a list and outside it, so that neither scrolling nor new results disturb the field. */
+export function PartySearchBar({ children, ...field }: PartySearchBarProps): ReactElement {
+  const { t } = useLocale();
+  return (
+    <View className={`flex-row gap-1 border-b border-line bg-card py-2 pl-4 ${children ? "pr-2" : "pr-4"}`}>
+      <View className="flex-1">
+        <SearchField label={t("dashboard.search")} onFocus={prepareSearch} {...field} />
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { searchKeysOf } from "@/lib/ledger/matching/name-book";
+import { LIKENESSES, namesakeRanks, type Likeness } from "@/lib/ledger/matching/namesakes";
+import { matchParties, numbersOf, type Matches } from "@/lib/ledger/matching/search";
+import type { PartyGroup } from "@/lib/ledger/party-view";
+import type { PartyAccount, PartyFields } from "@/lib/ledger/types";
+import { partyGroups, partyPage } from "./party-list";
+import { readNameBook } from "./party-names";
+import type { Sql } from "./sql";
+
+export interface PartySearch extends Matches {
+  exactGroups: PartyGroup[];
+  similarGroups: PartyGroup[];
+}
+
+export async function searchParties(sql: Sql, query: string): Promise<PartySearch> {
+  const matches = matchParties(await readNameBook(sql), query);
+  const groupsOf = (ranks: number[][]): Promise<PartyGroup[]> | PartyGroup[] =>
+    ranks.some((rank) => rank.length > 0) ? partyGroups(sql, ranks) : [];
+  return {
+    ...matches,
+    exactGroups: await groupsOf(matches.exact),
+    similarGroups: await groupsOf(matches.similar),
+  };
+}
+
+export interface Namesake extends PartyAccount {
+  likeness: Likeness;
+}
+
+const MOST_NAMESAKES = 3;
+
+/** The parties most likely to be the one in the party form, whose own id is `id`. */
+export async function findNamesakes(
+  sql: Sql,
+  typed: Pick<PartyFields, "name" | "phone">,
+  id: string,
+): Promise<Namesake[]> {
+  const book = await readNameBook(sql);
+  const [stored] = await sql.all<{ number: number }>("SELECT number FROM parties WHERE id = ?", [id]);
+  const own = book.listings.find(({ number }) => number === stored?.number);
+  const ranks = namesakeRanks(book, searchKeysOf(typed), own).map(numbersOf);
+  const parties = await partyPage(sql, { filter: "all", order: "recent", ranks }, { limit: MOST_NAMESAKES });
+  return parties.map((party) => ({ ...party, likeness: LIKENESSES[party.rank] ?? "sound" }));
+}
