@@ -9,6 +9,7 @@ export function PartyPickerScreen({ navigation }: ScreenProps<"PartyPicker">): R
   return (
     <Page kind="sheet" title={t("dashboard.picker.title")}>
       <PartyChooser
+        autoFocus
         onChoose={({ id }) => navigation.popTo("EntryForm", { pickedPartyId: id }, { merge: true })}
         onAdd={(draft) => navigation.navigate("PartyForm", { forEntry: true, ...draft })}
       />

@@ -13,16 +13,17 @@ interface PartyChooserProps {
   onChoose(party: PartyAccount): void;
   /** Without it, no party can be added from here. */
   onAdd?(draft: PartyDraft): void;
+  autoFocus?: boolean;
 }
 
 /** The Dashboard's search over a list of parties, the latest active first. It fills its parent. */
-export function PartyChooser({ type, onChoose, onAdd }: PartyChooserProps): ReactElement {
+export function PartyChooser({ type, onChoose, onAdd, autoFocus }: PartyChooserProps): ReactElement {
   const { t } = useLocale();
   const [search, setSearch] = useState("");
   const results = usePartyResults({ side: type, similarSide: type, filter: "all", order: "recent", search });
   return (
     <>
-      <PartySearchBar search={search} onSearch={setSearch} autoFocus testID="party-search">
+      <PartySearchBar search={search} onSearch={setSearch} autoFocus={autoFocus} testID="party-search">
         {onAdd && (
           <IconButton
             icon="person-add-alt"
