@@ -2,9 +2,12 @@ import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, type ReactElement } from "react";
 import { FeedbackHost } from "@/components/shell/FeedbackHost";
 import { Providers } from "@/components/shell/Providers";
-import { Awaiting } from "@/components/ui";
+import { ErrorBoundary } from "@/components/storage/ErrorBoundary";
+import { StorageDialogs } from "@/components/storage/StorageDialogs";
 import { useStartup } from "@/hooks/useStartup";
 import { Navigation } from "./Navigation";
+import { OpenFailedScreen } from "./storage/OpenFailedScreen";
+import { OtherTabScreen } from "./storage/OtherTabScreen";
 
 void preventAutoHideAsync();
 
@@ -15,8 +18,12 @@ export function App(): ReactElement {
   }, [startup.stage]);
   return (
     <Providers>
-      {startup.stage === "ready" && <Navigation />}
-      {startup.stage === "failed" && <Awaiting query={startup} />}
+      <ErrorBoundary>
+        {startup.stage === "ready" && <Navigation />}
+        {startup.stage === "otherTab" && <OtherTabScreen />}
+        {startup.stage === "failed" && <OpenFailedScreen {...startup} />}
+      </ErrorBoundary>
+      <StorageDialogs />
       <FeedbackHost />
     </Providers>
   );

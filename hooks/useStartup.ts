@@ -1,23 +1,41 @@
 import { useEffect, useState } from "react";
+import { onDamage } from "@/lib/db/connection";
+import { claimDatabaseFiles } from "@/lib/device/database-files";
 import { loadFonts } from "@/lib/device/fonts";
-import { followCalendar } from "@/store/calendar";
+import { purgeUnlessBackedUp } from "@/lib/snapshot/upkeep";
+import { followCalendar, useCalendar } from "@/store/calendar";
 import { loadSettings } from "@/store/settings";
 
-export type Startup = { stage: "opening" | "ready" } | { stage: "failed"; failure: unknown; retry(): void };
+type Stage = { stage: "opening" | "otherTab" | "ready" } | { stage: "failed"; failure: unknown };
+
+export type Startup = Stage & { retry(): void };
+
+/** Long enough for the first screen to have read what it shows. */
+const PURGE_DELAY_MS = 1500;
+
+function open(show: (stage: Stage) => void): void {
+  Promise.all([claimDatabaseFiles(() => show({ stage: "otherTab" })), loadSettings(), loadFonts()]).then(
+    () => show({ stage: "ready" }),
+    (failure: unknown) => show({ stage: "failed", failure }),
+  );
+}
 
 export function useStartup(): Startup {
-  const [startup, setStartup] = useState<Startup>({ stage: "opening" });
+  const [stage, setStage] = useState<Stage>({ stage: "opening" });
+  const today = useCalendar((calendar) => calendar.today);
+  const ready = stage.stage === "ready";
 
   useEffect(followCalendar, []);
   useEffect(() => {
-    function open(): void {
-      Promise.all([loadSettings(), loadFonts()]).then(
-        () => setStartup({ stage: "ready" }),
-        (failure: unknown) => setStartup({ stage: "failed", failure, retry: open }),
-      );
-    }
-    open();
+    open(setStage);
+    return onDamage((failure) => setStage({ stage: "failed", failure }));
   }, []);
+  useEffect(() => {
+    if (!ready) return;
+    // A purge that fails loses nothing, and is tried again the next day or the next start.
+    const timer = setTimeout(() => void purgeUnlessBackedUp().catch(() => undefined), PURGE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [ready, today]);
 
-  return startup;
+  return { ...stage, retry: () => open(setStage) };
 }

@@ -1,6 +1,32 @@
 import type { ReactElement } from "react";
-import { Page } from "@/components/ui";
+import { View } from "react-native";
+import { DeletedCard } from "@/components/storage/DeletedCard";
+import { Awaiting, EmptyState, List, Notice, Page } from "@/components/ui";
+import { useLocale } from "@/hooks/useLocale";
+import { useRecentlyDeleted } from "@/hooks/useRecentlyDeleted";
+import { DAYS_KEPT } from "@/lib/db/purge";
 
 export function RecentlyDeletedScreen(): ReactElement {
-  return <Page kind="page" title="" />;
+  const { t } = useLocale();
+  const { query, putBack } = useRecentlyDeleted();
+  const { data } = query;
+  const keptFor = data?.head.backupOn
+    ? t("storage.deleted.untilBackup")
+    : t("storage.deleted.forDays", { days: DAYS_KEPT });
+  return (
+    <Page kind="page" title={t("storage.deleted.title")}>
+      {data ? (
+        <List
+          rows={data.rows}
+          keyOf={({ kind, id }) => kind + id}
+          onEndReached={query.loadMore}
+          header={<View className="py-3">{data.rows.length > 0 && <Notice message={keptFor} />}</View>}
+          renderRow={(record) => <DeletedCard record={record} onPutBack={() => putBack(record)} />}
+          empty={<EmptyState icon="delete-outline" title={t("storage.deleted.empty")} hint={keptFor} />}
+        />
+      ) : (
+        <Awaiting query={query} />
+      )}
+    </Page>
+  );
 }

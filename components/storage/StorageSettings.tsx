@@ -1,3 +1,60 @@
-export function StorageSettings(): null {
-  return null;
+import type { ReactElement } from "react";
+import { MenuGroup, MenuItem } from "@/components/ui";
+import { useStack } from "@/hooks/routes";
+import { useLocale } from "@/hooks/useLocale";
+import { useOpenCopy } from "@/hooks/useOpenCopy";
+import { useStorageSettings } from "@/hooks/useStorageSettings";
+import { saveCopy } from "@/store/saved-copy";
+
+export function StorageSettings(): ReactElement {
+  const { t, dayAndTime } = useLocale();
+  const navigation = useStack();
+  const openCopy = useOpenCopy();
+  const { lastCopyAt, kept, offerToBringBack } = useStorageSettings();
+  return (
+    <MenuGroup title={t("storage.title")}>
+      <MenuItem
+        icon="save-alt"
+        label={t("storage.save.title")}
+        hint={
+          lastCopyAt === null
+            ? t("storage.save.hint")
+            : t("storage.save.last", { when: dayAndTime(lastCopyAt) })
+        }
+        onPress={saveCopy}
+        testID="save-copy"
+      />
+      <MenuItem
+        icon="folder-open"
+        label={t("settings.firstRun.openCopy")}
+        hint={t("storage.open.hint")}
+        onPress={openCopy}
+        testID="open-copy"
+      />
+      {kept.map((ledger) => (
+        <MenuItem
+          key={ledger.name}
+          icon="history"
+          label={t(`storage.kept.${ledger.role}`)}
+          hint={t("storage.kept.asOf", { when: dayAndTime(ledger.since) })}
+          onPress={() => offerToBringBack(ledger)}
+          testID={`bring-back-${ledger.role}`}
+        />
+      ))}
+      <MenuItem
+        icon="restore-from-trash"
+        label={t("storage.deleted.title")}
+        hint={t("storage.deleted.hint")}
+        onPress={() => navigation.navigate("RecentlyDeleted")}
+        testID="recently-deleted"
+      />
+      <MenuItem
+        icon="fact-check"
+        label={t("storage.check.title")}
+        hint={t("storage.check.hint")}
+        onPress={() => navigation.navigate("CheckLedger")}
+        testID="check-ledger"
+      />
+    </MenuGroup>
+  );
 }

@@ -1,33 +1,58 @@
-import { openSqlite } from "./driver";
-import { migrate } from "./migrations";
+import {
+  assignRoles,
+  listFiles,
+  liveFile,
+  markLiveFile,
+  reserveScratch,
+  restartCatalogue,
+  sweepScratch,
+  type FileRole,
+} from "./catalogue";
+import type { Database } from "./driver";
+import { isDamage } from "./failures";
+import { openLedger } from "./open";
+import { createQueue } from "./queue";
 import { bumpRevision } from "./revision";
 import type { Sql } from "./sql";
 import { inTransaction } from "./transaction";
 
-type Job<Result> = (sql: Sql) => Promise<Result>;
+export type Job<Result> = (sql: Sql) => Promise<Result>;
 type CommitListener = (commit: { dirty: boolean }) => void;
 
-let connection: Sql | undefined;
-let queue: Promise<unknown> = Promise.resolve();
-const listeners = new Set<CommitListener>();
+const FIRST_FILE = "ledger.db";
 
-async function connect(): Promise<Sql> {
-  const sql = await openSqlite("ledger.db");
-  await sql.script(`
-    PRAGMA page_size = 8192;
-    PRAGMA foreign_keys = ON;
-    PRAGMA synchronous = FULL;
-    PRAGMA cache_size = -32768;
-  `);
-  await migrate(sql);
-  return sql;
+let connection: Database | undefined;
+const enqueue = createQueue();
+const commitListeners = new Set<CommitListener>();
+const damageListeners = new Set<(failure: unknown) => void>();
+
+/** For work that spans many jobs and needs the same ledger throughout: a snapshot, a check, a replacement. */
+export const holdingLedger = createQueue();
+
+async function connect(): Promise<Database> {
+  const files = await listFiles();
+  if (files.some(({ role }) => role === "scratch")) await sweepScratch();
+  const live = files.find(({ role }) => role === "live");
+  if (live) return openLedger(live.name, "existing");
+  await (await openLedger(FIRST_FILE, "new")).close();
+  await assignRoles([FIRST_FILE, "live"]);
+  return openLedger(FIRST_FILE, "existing");
 }
 
 /** Runs a job alone on the one connection. A job must not wait for another, or both wait for ever. */
 export function read<Result>(job: Job<Result>): Promise<Result> {
-  const result = queue.then(async () => job((connection ??= await connect())));
-  queue = result.catch(() => undefined);
-  return result;
+  return enqueue(async () => {
+    const sql = (connection ??= await connect());
+    try {
+      return await job(sql);
+    } catch (failure) {
+      if (isDamage(failure)) {
+        await markLiveFile(true).catch(() => undefined);
+        damageListeners.forEach((listener) => listener(failure));
+      }
+      throw failure;
+    }
+  });
 }
 
 async function commit<Result>(job: Job<Result>, dirty: boolean): Promise<Result> {
@@ -37,7 +62,7 @@ async function commit<Result>(job: Job<Result>, dirty: boolean): Promise<Result>
       return job(sql);
     }),
   );
-  listeners.forEach((listener) => listener({ dirty }));
+  commitListeners.forEach((listener) => listener({ dirty }));
   return result;
 }
 
@@ -51,12 +76,64 @@ export function writeLocal<Result>(job: Job<Result>): Promise<Result> {
   return commit(job, false);
 }
 
+/**
+ * Makes another file the ledger. `prepare` runs in a transaction on that file, and names the role that
+ * the present one takes. Until the catalogue commits, nothing has changed.
+ */
+export async function switchLedger(
+  name: string,
+  prepare: (incoming: Sql, outgoing: Sql) => Promise<FileRole>,
+): Promise<void> {
+  async function change(): Promise<void> {
+    const outgoing = (connection ??= await connect());
+    const incoming = await openLedger(name, "existing");
+    try {
+      const role = await inTransaction(incoming, () => prepare(incoming, outgoing));
+      const live = await liveFile();
+      await assignRoles([live?.name ?? FIRST_FILE, live?.damaged ? "aside" : role], [name, "live"]);
+    } catch (failure) {
+      await incoming.close();
+      throw failure;
+    }
+    connection = incoming;
+    await outgoing.close();
+    await sweepScratch(name);
+  }
+  await holdingLedger(() => enqueue(change));
+  commitListeners.forEach((listener) => listener({ dirty: true }));
+}
+
+/** Keeps a ledger that cannot be used, untouched, and starts an empty one. */
+export function setLedgerAside(): Promise<void> {
+  return enqueue(async () => {
+    const live = await liveFile().catch(async (failure: unknown) => {
+      if (!isDamage(failure)) throw failure;
+      await restartCatalogue();
+    });
+    const name = await reserveScratch();
+    try {
+      await (await openLedger(name, "new")).close();
+      await assignRoles([live?.name ?? FIRST_FILE, "aside"], [name, "live"]);
+      await connection?.close();
+      connection = undefined;
+    } finally {
+      await sweepScratch(name);
+    }
+  });
+}
+
 export function onCommit(listener: CommitListener): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+  commitListeners.add(listener);
+  return () => commitListeners.delete(listener);
+}
+
+/** Told when a ledger that opened turns out to be damaged further in. */
+export function onDamage(listener: (failure: unknown) => void): () => void {
+  damageListeners.add(listener);
+  return () => damageListeners.delete(listener);
 }
 
 /** Resolves once every job queued so far has ended. */
-export async function queueDrained(): Promise<void> {
-  await queue;
+export function queueDrained(): Promise<void> {
+  return enqueue(async () => undefined);
 }

@@ -9,3 +9,10 @@ export async function bumpRevision(sql: Sql): Promise<void> {
 export async function readRevision(sql: Sql): Promise<number> {
   return (await onlyRow<{ number: number }>(sql, "SELECT number FROM revision")).number;
 }
+
+/** A ledger that replaces another carries on its count. */
+export async function continueRevision(incoming: Sql, outgoing: Sql): Promise<number> {
+  const revision = (await readRevision(outgoing)) + 1;
+  await incoming.run("UPDATE revision SET number = ?", [revision]);
+  return revision;
+}

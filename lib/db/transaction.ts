@@ -1,4 +1,10 @@
+import { JOURNAL_SETTINGS } from "@/lib/device/database-files";
 import type { Sql } from "./sql";
+
+/** From here on, a commit returns only once the disk has it. docs/storage.md says why. */
+export function makeDurable(sql: Sql): Promise<void> {
+  return sql.script(`${JOURNAL_SETTINGS}; PRAGMA synchronous = FULL`);
+}
 
 export async function inTransaction<Result>(sql: Sql, job: (sql: Sql) => Promise<Result>): Promise<Result> {
   await sql.script("BEGIN IMMEDIATE");

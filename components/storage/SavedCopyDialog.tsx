@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { Button, Notice, Prompt, Text } from "@/components/ui";
+import { useLocale } from "@/hooks/useLocale";
+import { useSaving } from "@/hooks/useSaving";
+import { countsInWords } from "@/lib/i18n/counts-words";
+import type { SavedCopy } from "@/lib/snapshot/files";
+import { dismissCopy, shareCopy, storeCopy } from "@/store/saved-copy";
+
+export function SavedCopyDialog({ copy }: { copy: SavedCopy }): ReactElement {
+  const { t } = useLocale();
+  const { run, busy, problem } = useSaving();
+  return (
+    <Prompt
+      title={t("storage.save.ready")}
+      onDismiss={dismissCopy}
+      buttons={<Button variant="plain" label={t("common.cancel")} onPress={dismissCopy} testID="cancel" />}
+    >
+      <Text tone="muted">{t("storage.save.where", { counts: countsInWords(t, copy.counts) })}</Text>
+      {problem !== undefined && <Notice tone="loss" message={problem} />}
+      <Button
+        icon="share"
+        label={t("storage.save.share")}
+        disabled={busy}
+        onPress={() => run(() => shareCopy(copy))}
+        testID="share-copy"
+      />
+      <Button
+        variant="tinted"
+        icon="folder-open"
+        label={t("storage.save.store")}
+        disabled={busy}
+        onPress={() => run(() => storeCopy(copy))}
+        testID="store-copy"
+      />
+    </Prompt>
+  );
+}

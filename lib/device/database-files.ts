@@ -1,0 +1,9 @@
+/** A commit is one append to the write-ahead log. iOS flushes the drive's own cache only with fullfsync. */
+export const JOURNAL_SETTINGS = `
+  PRAGMA busy_timeout = 5000;
+  PRAGMA fullfsync = ON;
+  PRAGMA journal_mode = WAL;
+  PRAGMA journal_size_limit = 8388608`;
+
+/** On a phone the files are the app's alone, so there is nothing to wait for. */
+export async function claimDatabaseFiles(_onOtherTab?: () => void): Promise<void> {}

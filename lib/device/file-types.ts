@@ -1,0 +1,21 @@
+export const CHUNK_BYTES = 256 * 1024;
+
+export interface PickedFile {
+  size: number;
+  /** Nothing is read until these are asked for. */
+  chunks: AsyncIterable<Uint8Array>;
+}
+
+export interface FinishedFile {
+  name: string;
+  /** Resolves to false if the owner backed out. */
+  store(): Promise<boolean>;
+  /** Absent where there is no share sheet. */
+  share?(): Promise<void>;
+}
+
+export interface GrowingFile {
+  append(bytes: Uint8Array<ArrayBuffer>): void;
+  finish(): FinishedFile;
+  abandon(): void;
+}

@@ -1,0 +1,20 @@
+import { Directory, File } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+/** Opens the system's share sheet. It does not say whether the file was sent. */
+export function shareFile(
+  uri: string,
+  { mimeType, title }: { mimeType: string; title: string },
+): Promise<void> {
+  return shareAsync(uri, { mimeType, dialogTitle: title });
+}
+
+/** Copies a file into a folder that the owner picks, never over another. Resolves to false if they pick none. */
+export async function saveToFolder(uri: string): Promise<boolean> {
+  const folder = await Directory.pickDirectoryAsync().catch((failure: Error) => {
+    if (!/cancelled/i.test(failure.message)) throw failure;
+  });
+  if (!folder) return false;
+  await new File(uri).copy(folder);
+  return true;
+}

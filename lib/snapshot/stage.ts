@@ -1,0 +1,85 @@
+import { holdBackup } from "@/lib/backup/state";
+import type { Counts } from "@/lib/db/copies";
+import { replaceLedger, type Alongside } from "@/lib/db/replace";
+import { stageLedger, type Records } from "@/lib/db/staging";
+import { Refusal } from "@/lib/ledger/refusal";
+import type { Instant } from "@/lib/ledger/types";
+import { MAX_SNAPSHOT_BYTES, stopIfCancelled, type Watch } from "./format";
+import { SnapshotParser } from "./parser";
+import type { SnapshotHead } from "./records";
+
+/** A snapshot that has passed every check, and waits to be taken or discarded. */
+export interface StagedLedger {
+  counts: Counts;
+  exportedAt: Instant;
+  deviceId: string;
+  /** By default, backup then waits for the owner's word before it uploads the new ledger. */
+  replace(alongside?: Alongside): Promise<void>;
+  discard(): Promise<void>;
+}
+
+type Chunks = AsyncIterable<Uint8Array | string> | Iterable<Uint8Array | string>;
+
+interface StageOptions extends Watch {
+  /** Of all the chunks together, if known. */
+  size?: number;
+}
+
+/** The share of the time that reading takes; the rest goes to indexes and figures. */
+const READING = 0.75;
+
+function refuseOversize(bytes: number): void {
+  if (bytes > MAX_SNAPSHOT_BYTES) throw new Refusal("storage.refused.tooLarge");
+}
+
+async function readChunks(
+  chunks: Chunks,
+  add: (records: Records) => Promise<void>,
+  options: StageOptions,
+): Promise<SnapshotHead> {
+  const parser = new SnapshotParser();
+  let bytes = 0;
+  let storing: Promise<unknown> = Promise.resolve();
+  async function stored(): Promise<void> {
+    const failure = await storing;
+    if (failure instanceof Refusal && failure.key.startsWith("storage.refused.")) parser.defer(failure);
+    else if (failure) throw failure;
+  }
+  try {
+    for await (const chunk of chunks) {
+      stopIfCancelled(options);
+      bytes += chunk.length;
+      refuseOversize(bytes);
+      // SQLite stores one chunk's records on its own thread while the next chunk is parsed.
+      const records = parser.write(chunk);
+      await stored();
+      storing = add(records).catch((failure: unknown) => failure);
+      if (options.size) options.onProgress?.((READING * bytes) / options.size);
+    }
+    const head = parser.end();
+    await stored();
+    return head;
+  } finally {
+    await storing;
+  }
+}
+
+/** Checks a snapshot and builds its ledger beside the present one, which it does not touch. */
+export async function stageSnapshot(chunks: Chunks, options: StageOptions = {}): Promise<StagedLedger> {
+  refuseOversize(options.size ?? 0);
+  const { name, counts, discard, head } = await stageLedger(
+    (add) => readChunks(chunks, add, options),
+    (done) => {
+      stopIfCancelled(options);
+      options.onProgress?.(READING + (1 - READING) * done);
+    },
+  );
+  const { exportedAt, deviceId } = head;
+  return {
+    counts,
+    exportedAt,
+    deviceId,
+    discard,
+    replace: (alongside = holdBackup) => replaceLedger(name, alongside),
+  };
+}
