@@ -1,10 +1,14 @@
 import type { Span } from "@/lib/ledger/periods";
-import type { Flow, Instant, Minor } from "@/lib/ledger/types";
+import type { Flow, Minor } from "@/lib/ledger/types";
 import { ENTRY_SUMS } from "./aggregate";
+import { refreshDigests } from "./day-digests";
 import type { Sql } from "./sql";
+import { cutAtUtcDays, DAY_MS } from "./utc-days";
 
-/** Totals are stored by UTC day, so they hold in every time zone. */
-export const DAY_MS = 86_400_000;
+export { DAY_MS, utcDayOf } from "./utc-days";
+
+/** Grouping sorts the days' entries in memory, so many days are refreshed a few at a time. */
+const DAYS_AT_ONCE = 32;
 
 const DAY_SUMS = `${ENTRY_SUMS},
   coalesce(sum(amount) FILTER (WHERE direction = 'in' AND party_id IS NOT NULL), 0) AS party_in,
@@ -17,27 +21,27 @@ export interface CashTotals extends Flow {
   partyOut: Minor;
 }
 
-export function utcDayOf(at: Instant): number {
-  return Math.floor(at / DAY_MS);
-}
-
+/** Works out the UTC days' totals and digests again from their entries. */
 export async function refreshDays(sql: Sql, days: number[]): Promise<void> {
-  await sql.run(
-    `INSERT OR REPLACE INTO day_totals
-     SELECT day.value, ${DAY_SUMS}
-     FROM json_each(?) AS day LEFT JOIN entries
-       ON occurred_at >= day.value * ${DAY_MS} AND occurred_at < (day.value + 1) * ${DAY_MS} AND deleted_at IS NULL
-     GROUP BY day.value`,
-    [JSON.stringify(days)],
-  );
+  for (let start = 0; start < days.length; start += DAYS_AT_ONCE) {
+    const some = days.slice(start, start + DAYS_AT_ONCE);
+    await sql.run(
+      `INSERT OR REPLACE INTO day_totals
+       SELECT day.value, ${DAY_SUMS}
+       FROM json_each(?) AS day LEFT JOIN entries
+         ON occurred_at >= day.value * ${DAY_MS} AND occurred_at < (day.value + 1) * ${DAY_MS} AND deleted_at IS NULL
+       GROUP BY day.value`,
+      [JSON.stringify(some)],
+    );
+    await refreshDigests(sql, some);
+  }
 }
 
 /** Each span's totals, in order: its whole UTC days from the stored figures, and its two ends from the entries. */
 export function cashTotals(sql: Sql, spans: Span[]): Promise<CashTotals[]> {
-  const cuts = spans.map(({ from, to }) => {
-    const wholeFrom = Math.min(Math.ceil(from / DAY_MS) * DAY_MS, to);
-    return [from, wholeFrom, Math.max(utcDayOf(to) * DAY_MS, wholeFrom), to];
-  });
+  const cuts = spans
+    .map(cutAtUtcDays)
+    .map(([before, , after]) => [before.from, before.to, after.from, after.to]);
   const looseEnd = (from: number, to: number): string => `
     SELECT span.key, ${DAY_SUMS} FROM json_each($cuts) AS span LEFT JOIN entries
       ON occurred_at >= span.value ->> ${from} AND occurred_at < span.value ->> ${to} AND deleted_at IS NULL

@@ -3,11 +3,14 @@ import { addMonths } from "date-fns/addMonths";
 import { addWeeks } from "date-fns/addWeeks";
 import { addYears } from "date-fns/addYears";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { differenceInCalendarISOWeeks } from "date-fns/differenceInCalendarISOWeeks";
+import { differenceInCalendarMonths } from "date-fns/differenceInCalendarMonths";
+import { differenceInCalendarYears } from "date-fns/differenceInCalendarYears";
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 import { startOfDay } from "date-fns/startOfDay";
+import { startOfISOWeek } from "date-fns/startOfISOWeek";
 import { startOfMonth } from "date-fns/startOfMonth";
-import { startOfWeek } from "date-fns/startOfWeek";
 import { startOfYear } from "date-fns/startOfYear";
 import { END_OF_TIME, FIRST_INSTANT } from "@/constants/limits";
 import type { Instant } from "./types";
@@ -41,11 +44,12 @@ export const NAMED_PERIODS = {
 } as const satisfies Record<string, Period>;
 export type PeriodName = keyof typeof NAMED_PERIODS;
 
+// A week runs from Monday.
 const UNITS = {
-  day: { start: startOfDay, add: addDays },
-  week: { start: (at: Date): Date => startOfWeek(at, { weekStartsOn: 1 }), add: addWeeks },
-  month: { start: startOfMonth, add: addMonths },
-  year: { start: startOfYear, add: addYears },
+  day: { start: startOfDay, add: addDays, between: differenceInCalendarDays },
+  week: { start: startOfISOWeek, add: addWeeks, between: differenceInCalendarISOWeeks },
+  month: { start: startOfMonth, add: addMonths, between: differenceInCalendarMonths },
+  year: { start: startOfYear, add: addYears, between: differenceInCalendarYears },
 };
 
 export function dayOf(at: Instant | Date): LocalDay {
@@ -63,10 +67,26 @@ export function unitSpan(unit: CalendarUnit, day: LocalDay, offset = 0): Span {
   return { from: edge(offset), to: edge(offset + 1) };
 }
 
+/** The local day that holds an instant. */
+export function daySpan(at: Instant): Span {
+  return unitSpan("day", dayOf(at));
+}
+
 export function spanOf(period: Period, today: LocalDay): Span {
   if (period.unit === "all") return ALL_TIME;
   if (period.unit !== "dates") return unitSpan(period.unit, today, period.offset);
   return { from: unitSpan("day", period.first).from, to: unitSpan("day", period.last).to };
+}
+
+/** The period that covers a span of whole local days: a calendar period if one fits, or else its dates. */
+export function periodOf(span: Span, today: LocalDay): Period {
+  const first = dayOf(span.from);
+  for (const unit of Object.keys(UNITS) as CalendarUnit[]) {
+    const { from, to } = unitSpan(unit, first);
+    if (from === span.from && to === span.to)
+      return { unit, offset: UNITS[unit].between(from, parseISO(today)) };
+  }
+  return { unit: "dates", first, last: dayOf(span.to - 1) };
 }
 
 export function holds(span: Span, at: Instant): boolean {

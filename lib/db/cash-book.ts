@@ -1,0 +1,60 @@
+import { barSpans, wholeBarSpans } from "@/lib/ledger/chart";
+import { groupByDay } from "@/lib/ledger/day-groups";
+import { ALL_TIME, daySpan, holds, overlap, type CalendarUnit, type Span } from "@/lib/ledger/periods";
+import type { Flow } from "@/lib/ledger/types";
+import { bookSpan, cashTotals, type CashTotals } from "./day-totals";
+import { entryPage, type EntryKey, type ListedEntry, type PageRequest } from "./entry-pages";
+import type { Sql } from "./sql";
+
+export type SpanFlow = Span & Flow;
+
+export interface CashLine extends ListedEntry {
+  /** The totals of the entry's whole local day. */
+  day: Flow | undefined;
+}
+
+export interface CashChart {
+  unit: CalendarUnit;
+  bars: SpanFlow[];
+}
+
+export interface CashSummary {
+  span: Span;
+  today: CashTotals;
+  range: CashTotals;
+  chart: CashChart;
+  bookIsEmpty: boolean;
+}
+
+/** Each span with its totals. */
+async function flowsOver(sql: Sql, spans: Span[]): Promise<SpanFlow[]> {
+  const totals = await cashTotals(sql, spans);
+  return spans.map((span, index) => ({ ...span, ...(totals[index] as CashTotals) }));
+}
+
+export async function cashSummary(sql: Sql, span: Span, todaySpan: Span): Promise<CashSummary> {
+  const [today, range] = (await cashTotals(sql, [todaySpan, span])) as [CashTotals, CashTotals];
+  const book = await bookSpan(sql);
+  const isAllTime = span.from === ALL_TIME.from && span.to === ALL_TIME.to;
+  const { unit, spans } = isAllTime ? wholeBarSpans(book ?? todaySpan) : barSpans(overlap(span, ALL_TIME));
+  return {
+    span,
+    today,
+    range,
+    chart: { unit, bars: await flowsOver(sql, spans) },
+    bookIsEmpty: book === null,
+  };
+}
+
+export function withDays(entries: ListedEntry[], days: SpanFlow[]): CashLine[] {
+  return entries.map((entry) => ({ ...entry, day: days.find((day) => holds(day, entry.occurredAt)) }));
+}
+
+/** A page of every entry in a span, newest first. */
+export async function cashPage(sql: Sql, span: Span, page: PageRequest<EntryKey>): Promise<CashLine[]> {
+  const entries = await entryPage(sql, span, [], page);
+  const days = groupByDay(entries)
+    .filter(({ opensDay }) => opensDay)
+    .map(({ entry }) => daySpan(entry.occurredAt));
+  return withDays(entries, await flowsOver(sql, days));
+}
