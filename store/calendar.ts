@@ -16,19 +16,23 @@ function currentCalendar(): Calendar {
 /** Replaced whole when the day or the time zone changes, so that whatever derives from it follows. */
 export const useCalendar = create<Calendar>(currentCalendar);
 
-/** Moves "today" at midnight and on resume, until the returned function is called. */
+/** The phone's zone or clock can change while the app is in front, and nothing tells us. */
+const LONGEST_WAIT_MS = 60_000;
+
+/** Moves "today" at midnight, on resume and when the zone changes, until the returned function is called. */
 export function followCalendar(): () => void {
-  let midnight: ReturnType<typeof setTimeout> | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   function check(): void {
     const calendar = currentCalendar();
-    if (calendar.todaySpan.from !== useCalendar.getState().todaySpan.from) useCalendar.setState(calendar);
-    clearTimeout(midnight);
-    midnight = setTimeout(check, calendar.todaySpan.to - Date.now());
+    const { from, to } = useCalendar.getState().todaySpan;
+    if (calendar.todaySpan.from !== from || calendar.todaySpan.to !== to) useCalendar.setState(calendar);
+    clearTimeout(timer);
+    timer = setTimeout(check, Math.min(calendar.todaySpan.to - Date.now(), LONGEST_WAIT_MS));
   }
   check();
   const resume = AppState.addEventListener("change", check);
   return () => {
-    clearTimeout(midnight);
+    clearTimeout(timer);
     resume.remove();
   };
 }

@@ -1,6 +1,24 @@
 import type { ReactElement } from "react";
-import { Page } from "@/components/ui";
+import { CashList } from "@/components/cash/CashList";
+import { FlowStrip } from "@/components/cash/FlowStrip";
+import { EntryButtons } from "@/components/entries/EntryButtons";
+import { Awaiting, Page } from "@/components/ui";
+import { useCashBook } from "@/hooks/useCashBook";
+import { useLocale } from "@/hooks/useLocale";
 
 export function CashBookScreen(): ReactElement {
-  return <Page kind="tab" title="" />;
+  const { t } = useLocale();
+  const book = useCashBook();
+  return (
+    <Page kind="tab" title={t("common.tabs.cashBook")} footer={<EntryButtons />}>
+      {book.data ? (
+        <>
+          <FlowStrip label={t("time.period.today")} flow={book.data.summary.today} name="today" />
+          <CashList book={book} view={book.data} />
+        </>
+      ) : (
+        <Awaiting query={book} />
+      )}
+    </Page>
+  );
 }

@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { EntryLine } from "@/components/entries/EntryLine";
+import { Disc, Text, Touchable } from "@/components/ui";
+import { useStack } from "@/hooks/routes";
+import { useDayLabel } from "@/hooks/useDayLabel";
+import { useLocale } from "@/hooks/useLocale";
+import type { CashLine } from "@/lib/db/cash-book";
+import type { DayGrouped } from "@/lib/ledger/day-groups";
+import { FlowLine } from "./FlowLine";
+
+function DayHeader({ occurredAt, day }: CashLine): ReactElement {
+  const dayLabel = useDayLabel();
+  return (
+    <View
+      className="flex-row flex-wrap items-baseline justify-between gap-x-2 px-1 pb-1 pt-3"
+      testID="day-header"
+    >
+      <Text role="heading" size="small" weight="semibold">
+        {dayLabel(occurredAt)}
+      </Text>
+      {day && <FlowLine flow={day} withNet />}
+    </View>
+  );
+}
+
+function PartyLink({ partyId, name }: { partyId: string; name: string }): ReactElement {
+  const { t } = useLocale();
+  const navigation = useStack();
+  return (
+    <Touchable
+      aria-label={t("cash.openParty", { name })}
+      className="justify-center self-stretch px-3"
+      onPress={() => navigation.navigate("PartyLedger", { partyId })}
+      testID="entry-party"
+    >
+      <Disc icon="person" />
+    </Touchable>
+  );
+}
+
+/** An entry, under its day's header if it is the day's newest. A party's entry starts with the way to that party. */
+export function CashRow(row: DayGrouped<CashLine>): ReactElement {
+  const { t } = useLocale();
+  const { partyId, partyName, direction } = row.entry;
+  return (
+    <>
+      {row.opensDay && <DayHeader {...row.entry} />}
+      <EntryLine
+        {...row}
+        title={partyName ?? t(`entries.cash.${direction}`)}
+        caption={partyId === null ? "" : t(`entries.party.${direction}`)}
+        leading={partyId !== null && <PartyLink partyId={partyId} name={partyName ?? ""} />}
+      />
+    </>
+  );
+}
