@@ -10,7 +10,7 @@ export { DAY_MS, utcDayOf } from "./utc-days";
 /** Grouping sorts the days' entries in memory, so many days are refreshed a few at a time. */
 const DAYS_AT_ONCE = 32;
 
-const DAY_SUMS = `${ENTRY_SUMS},
+export const DAY_SUMS = `${ENTRY_SUMS},
   coalesce(sum(amount) FILTER (WHERE direction = 'in' AND party_id IS NOT NULL), 0) AS party_in,
   coalesce(sum(amount) FILTER (WHERE direction = 'out' AND party_id IS NOT NULL), 0) AS party_out`;
 
