@@ -17,7 +17,7 @@ export type StackRoutes = {
   EntryForm: { entryId?: string; draft?: Partial<EntryFields>; pickedPartyId?: string | null };
   NoteEditor: { noteId?: string };
   ReportPreview: { job: ReportJob };
-  BackupSetup: undefined;
+  BackupSetup: { url?: string } | undefined;
   Restore: { url?: string } | undefined;
   RecentlyDeleted: undefined;
   CheckLedger: undefined;

@@ -65,7 +65,7 @@ export function usePartyForm(stored: PartyAccount | undefined, params: StackRout
     if (!(await typeAgreed(fields))) return;
     await saveParty(id, fields);
     if (params.forEntry) return leave(() => handToEntry(id));
-    if (stored?.type !== fields.type) revealParty(fields.type);
+    if (stored?.type !== fields.type) revealParty(fields.type, id);
     return leave();
   }
 

@@ -1,5 +1,13 @@
 import type { ReactElement } from "react";
-import { Button, DIRECTION_LOOKS, FormChoice, FormField, IconButton, Sheet } from "@/components/ui";
+import {
+  Button,
+  DIRECTION_LOOKS,
+  FormChoice,
+  FormField,
+  IconButton,
+  SaveButtons,
+  Sheet,
+} from "@/components/ui";
 import { MAX_LENGTH } from "@/constants/limits";
 import type { StackRoutes } from "@/hooks/routes";
 import { useEntryForm } from "@/hooks/useEntryForm";
@@ -31,32 +39,17 @@ export function EntrySheet({ stored, params }: EntrySheetProps): ReactElement {
       problem={form.problem}
       footer={
         <>
-          {stored ? (
-            <Button
-              variant="danger"
-              icon="delete-outline"
-              label={t("common.delete")}
-              className="flex-1"
-              onPress={form.remove}
-              testID="delete"
-            />
-          ) : (
+          {!stored && (
             <Button
               small
               variant="tinted"
               label={t("entries.saveAndAdd")}
-              className="flex-1 px-1"
+              className="flex-1 px-2 py-0"
               onPress={form.saveAndAdd}
               testID="save-and-add"
             />
           )}
-          <Button
-            label={t("common.save")}
-            className="flex-1"
-            busy={form.busy}
-            onPress={form.save}
-            testID="save"
-          />
+          <SaveButtons busy={form.busy} onSave={form.save} onDelete={stored && form.remove} />
         </>
       }
     >

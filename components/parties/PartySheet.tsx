@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { AmountField } from "@/components/entries/AmountField";
-import { Button, FormChoice, FormField, IconButton, OUTLOOK_LOOKS, Sheet } from "@/components/ui";
+import { FormChoice, FormField, IconButton, OUTLOOK_LOOKS, SaveButtons, Sheet } from "@/components/ui";
 import { MAX_LENGTH } from "@/constants/limits";
 import type { StackRoutes } from "@/hooks/routes";
 import { useLocale } from "@/hooks/useLocale";
@@ -23,27 +23,7 @@ export function PartySheet({ stored, params }: PartySheetProps): ReactElement {
     <Sheet
       title={t(stored ? "parties.edit" : `parties.add.${type}`)}
       problem={form.problem}
-      footer={
-        <>
-          {stored && (
-            <Button
-              variant="danger"
-              icon="delete-outline"
-              label={t("common.delete")}
-              className="flex-1"
-              onPress={form.remove}
-              testID="delete"
-            />
-          )}
-          <Button
-            label={t("common.save")}
-            className="flex-1"
-            busy={form.busy}
-            onPress={form.save}
-            testID="save"
-          />
-        </>
-      }
+      footer={<SaveButtons busy={form.busy} onSave={form.save} onDelete={stored && form.remove} />}
     >
       <FormChoice
         control={control}

@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from "react-native";
+import { useLocale } from "@/hooks/useLocale";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
@@ -11,12 +12,14 @@ interface ChipProps {
   onPress(): void;
   /** Leave it out for a chip that acts and keeps no state. */
   selected?: boolean;
+  count?: number;
   icon?: IconName;
   testID?: string;
 }
 
-export function Chip({ label, selected, icon, ...props }: ChipProps): ReactElement {
+export function Chip({ label, selected, count, icon, ...props }: ChipProps): ReactElement {
   const tone = selected ? "on-fill" : "ink";
+  const locale = useLocale();
   const reveal = use(RevealContext);
   const place = useRef<LayoutRectangle>(null);
   useEffect(() => {
@@ -41,6 +44,9 @@ export function Chip({ label, selected, icon, ...props }: ChipProps): ReactEleme
         {icon && <Icon name={icon} tone={tone} size={16} />}
         <Text size="small" tone={tone} numberOfLines={1} className="shrink px-px">
           {label}
+          {count !== undefined && (
+            <Text size="caption" tone={selected ? "on-fill" : "muted"}>{` (${locale.count(count)})`}</Text>
+          )}
         </Text>
       </View>
     </Touchable>

@@ -9,9 +9,10 @@ import { Text } from "./text";
 
 const COUNTER_SHOWS_FROM = 0.8;
 
-const box = cva("min-h-12 min-w-0 flex-1 rounded-xl border bg-card px-3 py-2 text-ink", {
+const box = cva("min-w-0 flex-1 rounded-xl border bg-card px-3 py-2 text-ink web:outline-brand", {
   variants: {
     invalid: { true: "border-loss", false: "border-outline" },
+    multiline: { true: "min-h-16 web:[field-sizing:content]", false: "min-h-12" },
     large: { true: "text-2xl", false: "text-base" },
   },
 });
@@ -85,7 +86,7 @@ export function Field({
       <View className="flex-row items-center">
         <TextInput
           aria-label={label}
-          className={box({ invalid: error !== undefined, large })}
+          className={box({ invalid: error !== undefined, large, multiline: input.multiline ?? false })}
           style={FONTS[language][large ? "bold" : "regular"]}
           placeholderTextColor={palette.muted}
           textAlignVertical={input.multiline ? "top" : "center"}

@@ -20,6 +20,7 @@ export { PeriodPicker } from "./period-picker";
 export { Pill } from "./pill";
 export { Progress } from "./progress";
 export { Prompt } from "./prompt";
+export { SaveButtons } from "./save-buttons";
 export { SearchField } from "./search-field";
 export { Choice, SelectorTabs, type Option } from "./selectors";
 export { Awaiting, EmptyState } from "./states";

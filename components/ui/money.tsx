@@ -9,10 +9,10 @@ interface MoneyProps extends Omit<TextProps, "children"> {
 }
 
 export function Money({ amount, masked = false, ...props }: MoneyProps): ReactElement {
-  const { money, currencySymbol, t } = useLocale();
+  const { money, maskedMoney, t } = useLocale();
   return (
     <Text weight="bold" accessibilityLabel={masked ? t("common.maskedAmount") : undefined} {...props}>
-      {masked ? `${currencySymbol}••••` : money(amount)}
+      {masked ? maskedMoney : money(amount)}
     </Text>
   );
 }

@@ -7,6 +7,8 @@ import { translator, type Translate } from "./translator";
 export interface Locale extends NumberStyle {
   t: Translate;
   money(amount: Minor): string;
+  /** What stands for any amount while the privacy eye is shut. */
+  maskedMoney: string;
   count(count: number): string;
   digits(text: string): string;
   /** "6 Jan 2027" */
@@ -73,6 +75,7 @@ export function localeFor(style: NumberStyle, t: Translate = translator.getFixed
     currencySymbol: style.currencySymbol,
     t,
     money: (amount) => showMoney(amount, style),
+    maskedMoney: `${style.currencySymbol}••••`,
     count: (count) => showCount(count, style),
     digits,
     day,

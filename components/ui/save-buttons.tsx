@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+import { useLocale } from "@/hooks/useLocale";
+import { Button } from "./button";
+
+interface SaveButtonsProps {
+  busy: boolean;
+  onSave(): void;
+  /** For a record that exists. */
+  onDelete?(): void;
+}
+
+/** A form's footer. */
+export function SaveButtons({ busy, onSave, onDelete }: SaveButtonsProps): ReactElement {
+  const { t } = useLocale();
+  return (
+    <>
+      {onDelete && (
+        <Button
+          variant="danger"
+          icon="delete-outline"
+          label={t("common.delete")}
+          className="flex-1 px-2"
+          onPress={onDelete}
+          testID="delete"
+        />
+      )}
+      <Button label={t("common.save")} className="flex-1 px-2" busy={busy} onPress={onSave} testID="save" />
+    </>
+  );
+}
