@@ -1,6 +1,42 @@
 import type { ReactElement } from "react";
-import { Page } from "@/components/ui";
+import { AccessFields } from "@/components/backup/AccessFields";
+import { BackupOffer } from "@/components/backup/BackupOffer";
+import { LockHelp } from "@/components/backup/LockHelp";
+import { SetupSteps } from "@/components/backup/SetupSteps";
+import { Button, Notice, Sheet } from "@/components/ui";
+import type { ScreenProps } from "@/hooks/routes";
+import { useBackupSetup } from "@/hooks/useBackupSetup";
+import { useLocale } from "@/hooks/useLocale";
 
-export function BackupSetupScreen(): ReactElement {
-  return <Page kind="page" title="" />;
+export function BackupSetupScreen({ route }: ScreenProps<"BackupSetup">): ReactElement {
+  const { t } = useLocale();
+  const setup = useBackupSetup(route.params?.url ?? "");
+  return (
+    <Sheet
+      title={t("backup.setup.title")}
+      problem={setup.problem}
+      footer={
+        <Button
+          label={t("backup.setup.test")}
+          className="flex-1"
+          onPress={setup.testAndSave}
+          testID="backup-test"
+        />
+      }
+    >
+      <Notice tone="warn" message={t("backup.setup.warning")} />
+      <AccessFields control={setup.control} names={["url", "pin", "pinAgain", "secret"]} />
+      <SetupSteps />
+      <Button
+        small
+        variant="plain"
+        icon="lock-outline"
+        label={t("backup.lock.title")}
+        onPress={() => setup.showLockHelp(true)}
+        testID="lock-help"
+      />
+      {setup.lockHelp && <LockHelp onClose={() => setup.showLockHelp(false)} />}
+      {setup.offer && <BackupOffer {...setup.offer} />}
+    </Sheet>
+  );
 }

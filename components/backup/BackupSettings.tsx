@@ -1,3 +1,73 @@
-export function BackupSettings(): null {
-  return null;
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { MenuGroup, MenuItem, Notice, type IconName, type Tone } from "@/components/ui";
+import { useBackupSettings } from "@/hooks/useBackupSettings";
+import { useLocale } from "@/hooks/useLocale";
+import type { BackupStatus } from "@/lib/backup/state";
+import { BackupOffer } from "./BackupOffer";
+
+const LOOKS: Record<BackupStatus, { icon: IconName; hintTone: Tone }> = {
+  off: { icon: "cloud-off", hintTone: "muted" },
+  ok: { icon: "cloud-done", hintTone: "gain" },
+  pending: { icon: "cloud-queue", hintTone: "warn" },
+  failed: { icon: "error-outline", hintTone: "loss" },
+};
+
+export function BackupSettings(): ReactElement | null {
+  const { t, dayAndTime } = useLocale();
+  const { standing, busy, problem, offer, ...backup } = useBackupSettings();
+  if (!standing) return null;
+  const { status, lastBackupAt, backupUrl } = standing;
+  return (
+    <>
+      <MenuGroup title={t("backup.title")}>
+        <View>
+          <MenuItem
+            {...LOOKS[status]}
+            label={
+              lastBackupAt === null ? t("backup.never") : t("backup.last", { when: dayAndTime(lastBackupAt) })
+            }
+            hint={t(`backup.status.${status}`)}
+            hintTestID="backup-status"
+            testID="backup-last"
+          />
+          {problem !== undefined && (
+            <View className="px-4 pb-3">
+              <Notice tone={status === "pending" ? "warn" : "loss"} message={problem} testID="error" />
+            </View>
+          )}
+        </View>
+        <MenuItem
+          icon="cloud-upload"
+          label={t("backup.now")}
+          hint={busy && !offer ? t("backup.running") : undefined}
+          onPress={backup.backUp}
+          testID="backup-now"
+        />
+        <MenuItem
+          icon="tune"
+          label={t("backup.setup.title")}
+          hint={backupUrl?.replace("https://", "") ?? t("backup.setup.hint")}
+          onPress={backup.openSetup}
+          testID="backup-setup"
+        />
+        <MenuItem
+          icon="cloud-download"
+          label={t("backup.restore.title")}
+          hint={t("backup.restore.hint")}
+          onPress={backup.openRestore}
+          testID="restore"
+        />
+        {status !== "off" && (
+          <MenuItem
+            icon="cloud-off"
+            label={t("backup.off.label")}
+            onPress={backup.turnOff}
+            testID="backup-off"
+          />
+        )}
+      </MenuGroup>
+      {offer && <BackupOffer {...offer} />}
+    </>
+  );
 }

@@ -23,7 +23,7 @@ const PROBLEMS: Record<number, TextKey> = {
   429: "backup.problem.busy",
 };
 
-function problemOf({ status, data }: AxiosResponse<string>): TextKey {
+function reasonFor({ status, data }: AxiosResponse<string>): TextKey {
   if (status >= 500) return "backup.problem.busy";
   // Only its text tells one kind of 400 from another.
   if (status === 400 && /exceeds/i.test(data)) return "backup.problem.tooLarge";
@@ -47,13 +47,14 @@ async function send(place: Omit<Place, "key">, path: string, request: AxiosReque
       throw new Refusal("backup.problem.unreachable");
     });
   if (response.status === 200 || response.status === 204) return response.data;
-  throw new Refusal(problemOf(response), { status: response.status });
+  throw new Refusal(reasonFor(response), { status: response.status });
 }
 
-export async function putRecord(place: Place, json: string): Promise<void> {
+export async function putRecord(place: Place, json: string, signal?: AbortSignal): Promise<void> {
   await send(place, `backups/${place.key}`, {
     method: "PUT",
     data: json,
+    signal,
     headers: { "Content-Type": "application/json" },
     // Otherwise the whole record is sent back.
     params: { print: "silent" },
@@ -61,16 +62,16 @@ export async function putRecord(place: Place, json: string): Promise<void> {
   });
 }
 
-export async function putProbe(place: Place): Promise<void> {
+export async function putProbe(place: Place, signal?: AbortSignal): Promise<void> {
   const probe = { ...place, key: await recordKey(place.url, "probe") };
-  await putRecord(probe, JSON.stringify({ probedAt: new Date().toISOString() }));
+  await putRecord(probe, JSON.stringify({ probedAt: new Date().toISOString() }), signal);
 }
 
 // Firebase answers a read of a missing path with 200 and this body.
 const isNothing = (json: string): boolean => json.trim() === "null";
 
-export async function getRecord(place: Place): Promise<string | null> {
-  const json = await send(place, `backups/${place.key}`, { timeout: LONGEST_TIMEOUT_MS });
+export async function getRecord(place: Place, signal?: AbortSignal): Promise<string | null> {
+  const json = await send(place, `backups/${place.key}`, { timeout: LONGEST_TIMEOUT_MS, signal });
   return isNothing(json) ? null : json;
 }
 
@@ -84,12 +85,12 @@ export async function getMark(place: Place): Promise<Mark | null> {
 }
 
 /** Asks for the list of keys as a stranger would. Whoever gets it can read every backup. */
-export async function refuseIfPublic({ url }: Place): Promise<void> {
-  const listing = await send({ url, secret: "" }, "backups", { params: { shallow: true } }).catch(
+export async function isPublic({ url }: Place, signal?: AbortSignal): Promise<boolean> {
+  const listing = await send({ url, secret: "" }, "backups", { params: { shallow: true }, signal }).catch(
     (failure: unknown) => {
       if (failure instanceof Refusal && failure.key === "backup.problem.refused") return "null";
       throw failure;
     },
   );
-  if (!isNothing(listing)) throw new Refusal("backup.problem.public");
+  return !isNothing(listing);
 }

@@ -2,7 +2,7 @@ import { readRevision } from "@/lib/db/revision";
 import { settingsGroup } from "@/lib/db/settings";
 import type { Sql } from "@/lib/db/sql";
 import type { TextKey } from "@/lib/i18n/resources";
-import type { RefusalValues } from "@/lib/ledger/refusal";
+import { Refusal, type RefusalValues } from "@/lib/ledger/refusal";
 import type { Instant } from "@/lib/ledger/types";
 
 export type BackupStatus = "off" | "ok" | "pending" | "failed";
@@ -13,9 +13,17 @@ export interface Mark {
   exportedAt: Instant;
 }
 
+export const markOf = ({ deviceId, exportedAt }: Mark): Mark => ({ deviceId, exportedAt });
+
+/** A failure, in a form that can be stored and later told in any language. */
 export interface Problem {
   key: TextKey;
   values?: RefusalValues;
+}
+
+export function problemOf(failure: unknown): Problem {
+  if (failure instanceof Refusal) return { key: failure.key, values: failure.values };
+  return { key: "common.failed", values: { cause: String(failure) } };
 }
 
 export interface BackupState {
@@ -65,6 +73,11 @@ export async function readStanding(sql: Sql): Promise<Standing> {
   if (state.backupHeld) state.backupProblem = { key: "backup.problem.held" };
   const dirty = (await readRevision(sql)) !== state.backedUpRevision;
   return { ...state, dirty, status: statusOf(state, dirty) };
+}
+
+/** Whether backup has stopped until the owner says which ledger to keep. */
+export function awaitsChoice({ backupHeld, backupProblem }: BackupState): boolean {
+  return backupHeld || backupProblem?.key === "backup.problem.otherPhone";
 }
 
 /** For the transaction that swaps the ledger: an old copy must not overwrite a newer backup unasked. */

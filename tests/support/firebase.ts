@@ -1,5 +1,5 @@
 import targaryen from "targaryen";
-import { KEY_ONLY_RULES } from "../../constants/backup";
+import { KEY_ONLY_RULES, LOCKED_RULES } from "../../constants/backup";
 
 export const DATABASE_URL = "https://shop-default-rtdb.firebaseio.com";
 export const SECRET = "stand-in/secret+of=the&database";
@@ -8,7 +8,7 @@ export const PIN = "123456";
 export const RECORD = "backups/9855197af32fede593d8e4a4283a9a5ff69d9cc0638df7ad3e003d1ae83db1b5";
 
 export const RULES = {
-  locked: { rules: { ".read": false, ".write": false } },
+  locked: JSON.parse(LOCKED_RULES),
   keyOnly: JSON.parse(KEY_ONLY_RULES),
   testMode: { rules: { ".read": true, ".write": true } },
 };

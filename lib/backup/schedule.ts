@@ -1,0 +1,40 @@
+import { BACKUP_INTERVAL_MINUTES, LONGEST_RETRY_MINUTES } from "@/constants/backup";
+import { read } from "@/lib/db/connection";
+import { seemsConnected } from "@/lib/device/network";
+import type { Instant } from "@/lib/ledger/types";
+import { readStanding, type Standing } from "./state";
+import { runBackup } from "./upload";
+
+/** "leaving" is the app going to the background. */
+export type Occasion = "timer" | "leaving";
+
+let lastRun: Promise<unknown> = Promise.resolve();
+
+function afterOtherRuns(run: () => Promise<void>): Promise<void> {
+  const result = lastRun.then(run);
+  lastRun = result.catch(() => undefined);
+  return result;
+}
+
+function waitAfter(failures: number): number {
+  return 60_000 * Math.min(BACKUP_INTERVAL_MINUTES * 2 ** Math.max(failures - 1, 0), LONGEST_RETRY_MINUTES);
+}
+
+function isDue(standing: Standing, occasion: Occasion, now: Instant): boolean {
+  const { status, backupHeld, backupTriedAt, backupFailures } = standing;
+  if (status === "off" || status === "ok" || backupHeld) return false;
+  if (occasion === "leaving" && status === "pending") return true;
+  // A try dated in the future means that the clock was put back.
+  return backupTriedAt === null || now < backupTriedAt || now >= backupTriedAt + waitAfter(backupFailures);
+}
+
+export function backUpIfDue(occasion: Occasion): Promise<void> {
+  return afterOtherRuns(async () => {
+    if (isDue(await read(readStanding), occasion, Date.now()) && (await seemsConnected())) await runBackup();
+  });
+}
+
+/** Tries whatever the schedule and the phone's idea of its connection say. The outcome is in the standing. */
+export function backUpNow(): Promise<void> {
+  return afterOtherRuns(runBackup);
+}

@@ -1,0 +1,165 @@
+import { FirebaseStandIn, RECORD, RULES, SECRET } from "../support/firebase";
+import { routeFirebase } from "../support/firebase-routing";
+import { enterAccess, setUpBackup } from "./backup";
+import { expect, test as shopTest, Shop } from "./shop";
+
+const test = shopTest.extend<{ firebase: FirebaseStandIn; newPhone: Shop }>({
+  firebase: [async ({ context }, provide) => provide(await routeFirebase(context)), { auto: true }],
+  /** A fresh install, at first run, that reaches the same database. */
+  newPhone: async ({ browser, firebase }, provide) => {
+    const context = await browser.newContext();
+    await routeFirebase(context, firebase);
+    const page = await context.newPage();
+    await page.goto("/");
+    await provide(new Shop(page));
+    await context.close();
+  },
+});
+
+async function startWithRavi(shop: Shop) {
+  await shop.start();
+  await shop.addParty("Ravi Stores");
+  await shop.openParty("Ravi Stores");
+  await shop.record("gave", "500", { note: "চাল ১০ কেজি" });
+  await shop.tap("back");
+}
+
+async function recordGot(shop: Shop, amount: string) {
+  await shop.openParty("Ravi Stores");
+  await shop.record("got", amount);
+  await shop.tap("back");
+}
+
+async function restoreAtFirstRun(phone: Shop) {
+  await phone.tap("restore");
+  await enterAccess(phone);
+  await phone.tap("confirm");
+  await expect(phone.find("total-get")).toBeVisible();
+}
+
+function leaveApp({ page }: Shop) {
+  return page.evaluate(() => {
+    for (const value of ["hidden", "visible"]) {
+      Object.defineProperty(document, "visibilityState", { value, configurable: true });
+      document.dispatchEvent(new Event("visibilitychange"));
+    }
+  });
+}
+
+test("check 6: offline, an entry saves and the backup is pending", async ({ shop, context, firebase }) => {
+  await startWithRavi(shop);
+  await setUpBackup(shop);
+  await shop.tap("back");
+
+  firebase.offline = true;
+  await context.setOffline(true);
+  await recordGot(shop, "200");
+  await expect(shop.find("total-get")).toHaveText("₹300");
+  await shop.tap("settings");
+  await expect(shop.find("backup-status")).toHaveText("Pending");
+  await shop.tap("backup-now");
+  await expect(shop.find("error")).toContainText("Could not reach the database");
+  await expect(shop.find("backup-status")).toHaveText("Pending");
+
+  firebase.offline = false;
+  await context.setOffline(false);
+  await leaveApp(shop);
+  await expect(shop.find("backup-status")).toContainText("Backed up");
+  expect(firebase.get(RECORD).entries).toHaveLength(2);
+});
+
+test("check 10: a new install restores every party, entry and note", async ({ shop, newPhone, firebase }) => {
+  await startWithRavi(shop);
+  await shop.addParty("मोहन थोक", { type: "supplier", opening: "1000" });
+  await shop.tap("tab-notes", "add-note");
+  await shop.find("note-title").fill("Pay the rent");
+  await shop.save();
+  await setUpBackup(shop);
+  const { parties, entries, notes } = firebase.get(RECORD);
+
+  await newPhone.tap("restore");
+  await enterAccess(newPhone, { url: " HTTPS://Shop-default-rtdb.firebaseio.com/ " });
+  await expect(newPhone.find("question")).toContainText("2 parties, 1 entry, 1 note");
+  await newPhone.tap("confirm");
+  await expect(newPhone.find("total-get")).toHaveText("₹500");
+  await expect(newPhone.find("total-pay")).toHaveText("₹1,000");
+  await newPhone.tap("tab-notes");
+  await expect(newPhone.find("note-row")).toContainText("Pay the rent");
+
+  await newPhone.page.reload();
+  await newPhone.tap("settings");
+  await expect(newPhone.find("backup-status")).toContainText("Backed up");
+  await newPhone.tap("backup-now");
+  await expect(newPhone.find("toast")).toHaveText("Backup saved");
+  expect(firebase.uploads).toBe(2);
+  expect(firebase.get(RECORD)).toMatchObject({ parties, entries, notes });
+});
+
+test("check 11: a wrong PIN finds no backup, and changes nothing", async ({ shop, firebase }) => {
+  await startWithRavi(shop);
+  await setUpBackup(shop);
+  await shop.tap("back");
+  await recordGot(shop, "200");
+  await shop.tap("settings", "restore");
+  await enterAccess(shop, { pin: "654321" });
+  await expect(shop.find("error")).toHaveText("No backup found for this PIN.");
+
+  await shop.page.reload();
+  await expect(shop.find("total-get")).toHaveText("₹300");
+  await shop.tap("settings", "backup-now");
+  await expect.poll(() => firebase.get(RECORD).entries.length).toBe(2);
+});
+
+test("setup on a fresh install offers the backup, and overwrites nothing", async ({
+  shop,
+  newPhone,
+  firebase,
+}) => {
+  await startWithRavi(shop);
+  await setUpBackup(shop);
+
+  await newPhone.start();
+  await newPhone.tap("settings", "backup-setup");
+  await enterAccess(newPhone);
+  await expect(newPhone.find("question")).toContainText("1 party, 1 entry");
+  await newPhone.tap("restore-found");
+  await newPhone.tap("confirm");
+  await expect(newPhone.find("total-get")).toHaveText("₹500");
+  expect(firebase.uploads).toBe(1);
+});
+
+test("the old phone stops and asks once the new one has backed up", async ({ shop, newPhone, firebase }) => {
+  await startWithRavi(shop);
+  await setUpBackup(shop);
+  await restoreAtFirstRun(newPhone);
+  await recordGot(newPhone, "200");
+  await leaveApp(newPhone);
+  await expect.poll(() => firebase.get(RECORD).entries.length).toBe(2);
+
+  await shop.tap("backup-now");
+  await expect(shop.find("question")).toContainText("1 party, 2 entries");
+  await shop.tap("cancel");
+  await expect(shop.find("backup-status")).toHaveText("Failed");
+  await expect(shop.find("error")).toContainText("Another phone");
+  expect(firebase.get(RECORD).entries).toHaveLength(2);
+
+  await shop.tap("backup-now", "replace-found", "confirm");
+  await expect(shop.find("backup-status")).toContainText("Backed up");
+  expect(firebase.get(RECORD).entries).toHaveLength(1);
+});
+
+test("a database that strangers can list is not accepted", async ({ shop, firebase }) => {
+  firebase.rules = RULES.testMode;
+  await shop.start();
+  await shop.tap("settings", "backup-setup");
+  await enterAccess(shop);
+  await expect(shop.find("rules")).toHaveCount(2);
+  await shop.tap("cancel");
+  await expect(shop.find("error")).toContainText("Strangers can read this database");
+  expect(firebase.get(RECORD)).toBeNull();
+  expect(await shop.page.evaluate(() => JSON.stringify(localStorage))).not.toContain(SECRET);
+
+  firebase.rules = RULES.keyOnly;
+  await enterAccess(shop, { secret: "" });
+  await expect(shop.find("backup-status")).toContainText("Backed up");
+});
