@@ -1,6 +1,37 @@
 import type { ReactElement } from "react";
-import { Page } from "@/components/ui";
+import { PartyChooser } from "@/components/parties/PartyChooser";
+import { ReportDetails } from "@/components/reports/ReportDetails";
+import { ReportSelectors } from "@/components/reports/ReportSelectors";
+import { Button, Page } from "@/components/ui";
+import { useLocale } from "@/hooks/useLocale";
+import { useReportChoice } from "@/hooks/useReportChoice";
 
 export function ReportsScreen(): ReactElement {
-  return <Page kind="tab" title="" />;
+  const { t } = useLocale();
+  const choice = useReportChoice();
+  const { scope, kind, choose, generate } = choice;
+  return (
+    <Page
+      kind="tab"
+      title={t("common.tabs.reports")}
+      footer={
+        generate && (
+          <Button
+            className="flex-1"
+            icon="picture-as-pdf"
+            label={t("reports.generate")}
+            onPress={generate}
+            testID="generate"
+          />
+        )
+      }
+    >
+      <ReportSelectors scope={scope} kind={kind} choose={choose} />
+      {generate || scope === "cash" ? (
+        <ReportDetails {...choice} />
+      ) : (
+        <PartyChooser key={scope} type={scope} onChoose={(party) => choose({ party })} />
+      )}
+    </Page>
+  );
 }

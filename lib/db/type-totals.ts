@@ -1,7 +1,8 @@
 import { FIRST_INSTANT } from "@/constants/limits";
 import { balanceAfter } from "@/lib/ledger/balance";
+import type { Tally } from "@/lib/ledger/flow";
 import type { Span } from "@/lib/ledger/periods";
-import type { Flow, Instant, PartyAccount, PartyType } from "@/lib/ledger/types";
+import type { Instant, PartyAccount, PartyType } from "@/lib/ledger/types";
 import { ENTRY_SUMS } from "./aggregate";
 import type { Condition } from "./entry-pages";
 import type { LedgerTotals } from "./party-ledger";
@@ -11,11 +12,9 @@ import { onlyRow, type Sql } from "./sql";
 // What `ledgerTotals` gives for one party, for all customers or all suppliers at once. A query a
 // party would take seconds with thousands of them; a property test holds the two equal.
 
-export type CountedFlow = Flow & { entryCount: number };
-
 export type PartyPeriod = Pick<PartyAccount, "id" | "name"> & LedgerTotals;
 
-const NOTHING: CountedFlow = { totalIn: 0, totalOut: 0, entryCount: 0 };
+const NOTHING: Tally = { totalIn: 0, totalOut: 0, entryCount: 0 };
 
 const ADDED_UP = `coalesce(sum(total_in), 0) AS totalIn, coalesce(sum(total_out), 0) AS totalOut,
   coalesce(sum(entry_count), 0) AS entryCount`;
@@ -40,7 +39,7 @@ function partsSince(at: Instant): string {
     WHERE ${active} GROUP BY party_id`;
 }
 
-function less(whole: CountedFlow, part: CountedFlow = NOTHING): CountedFlow {
+function less(whole: Tally, part: Tally = NOTHING): Tally {
   return {
     totalIn: whole.totalIn - part.totalIn,
     totalOut: whole.totalOut - part.totalOut,
@@ -49,16 +48,16 @@ function less(whole: CountedFlow, part: CountedFlow = NOTHING): CountedFlow {
 }
 
 /** What the entries of all customers, or all suppliers, add up to in a span. */
-export async function typeTotals(sql: Sql, $type: PartyType, span: Span): Promise<CountedFlow> {
-  const since = ($at: Instant): Promise<CountedFlow> =>
+export async function typeTotals(sql: Sql, $type: PartyType, span: Span): Promise<Tally> {
+  const since = ($at: Instant): Promise<Tally> =>
     onlyRow(sql, `SELECT ${ADDED_UP} FROM (${partsSince($at)})`, { $type, $at });
   return less(await since(span.from), await since(span.to));
 }
 
 /** Every live party of a type with its figures for a span, by name. */
 export async function partyPeriods(sql: Sql, $type: PartyType, span: Span): Promise<PartyPeriod[]> {
-  async function since($at: Instant): Promise<Map<string, CountedFlow>> {
-    const rows = await sql.all<CountedFlow & { id: string }>(
+  async function since($at: Instant): Promise<Map<string, Tally>> {
+    const rows = await sql.all<Tally & { id: string }>(
       `SELECT party_id AS id, ${ADDED_UP} FROM (${partsSince($at)}) GROUP BY party_id`,
       { $type, $at },
     );
@@ -66,7 +65,7 @@ export async function partyPeriods(sql: Sql, $type: PartyType, span: Span): Prom
   }
   const sinceStart = await since(span.from);
   const sinceEnd = await since(span.to);
-  const parties = await sql.all<CountedFlow & Pick<PartyAccount, "id" | "name" | "type" | "openingBalance">>(
+  const parties = await sql.all<Tally & Pick<PartyAccount, "id" | "name" | "type" | "openingBalance">>(
     `SELECT id, name, type, opening_balance AS openingBalance,
        total_in AS totalIn, total_out AS totalOut, entry_count AS entryCount
      FROM parties WHERE ${OF_TYPE} ORDER BY name_key, id`,

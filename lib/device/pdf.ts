@@ -1,8 +1,8 @@
-import { Directory, type File } from "expo-file-system";
+import type { File } from "expo-file-system";
 import type { Printable } from "@/lib/reports/build";
 import { downloads } from "./downloads";
 import { printToCache } from "./print";
-import { shareAsync } from "expo-sharing";
+import { saveToFolder, shareFile } from "./share-file";
 
 const PDF = "application/pdf";
 
@@ -10,25 +10,16 @@ const PDF = "application/pdf";
 export type Delivery = "asked" | "downloads" | "folder";
 
 async function offer(pdf: File): Promise<Delivery> {
-  await shareAsync(pdf.uri, { mimeType: PDF, UTI: "com.adobe.pdf" });
+  await shareFile(pdf.uri, { mimeType: PDF, title: pdf.name });
   return "asked";
-}
-
-async function saveToChosenFolder(pdf: File): Promise<Delivery> {
-  const folder = await Directory.pickDirectoryAsync().catch((failure: { code?: string }) => {
-    if (failure.code !== "ERR_PICKER_CANCELLED") throw failure;
-  });
-  if (!folder) return "asked";
-  const bytes = await pdf.bytes();
-  folder.createFile(pdf.name, PDF).write(bytes);
-  return "folder";
 }
 
 export async function savePdf(printable: Printable): Promise<Delivery> {
   const pdf = await printToCache(printable);
   // iOS has no Downloads folder of its own; its share sheet has "Save to Files".
   if (!downloads) return offer(pdf);
-  return (await downloads.save(pdf.uri, PDF)) ? "downloads" : saveToChosenFolder(pdf);
+  if (await downloads.save(pdf.uri, PDF)) return "downloads";
+  return (await saveToFolder(pdf.uri)) ? "folder" : "asked";
 }
 
 export async function sharePdf(printable: Printable): Promise<Delivery> {

@@ -1,8 +1,10 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
+import { createQueue } from "@/lib/db/queue";
 import { Refusal } from "@/lib/ledger/refusal";
 import type { Printable } from "@/lib/reports/build";
 import { PAPER } from "@/lib/reports/paper";
+import { newId } from "./ids";
 
 export const PRINT_TIMEOUT_MS = 180_000;
 
@@ -18,7 +20,7 @@ const OPTIONS = {
   textZoom: 100,
 };
 
-let queue: Promise<unknown> = Promise.resolve();
+const enqueue = createQueue();
 
 /** Each PDF has a folder named by its time, so that two of one name never replace each other. */
 function clearOldFiles(shelf: Directory): void {
@@ -26,7 +28,7 @@ function clearOldFiles(shelf: Directory): void {
   const unfinished = new Directory(Paths.cache, "Print");
   if (unfinished.exists) unfinished.delete();
   for (const folder of shelf.exists ? shelf.list() : []) {
-    if (Math.abs(Date.now() - Number(folder.name)) > KEPT_MS) folder.delete();
+    if (Math.abs(Date.now() - parseInt(folder.name, 10)) > KEPT_MS) folder.delete();
   }
 }
 
@@ -44,7 +46,7 @@ async function print({ html, fileName }: Printable): Promise<File> {
   const shelf = new Directory(Paths.cache, "reports");
   clearOldFiles(shelf);
   const { uri } = await printInTime(html);
-  const folder = new Directory(shelf, String(Date.now()));
+  const folder = new Directory(shelf, `${Date.now()}-${newId()}`);
   folder.create({ intermediates: true });
   const pdf = new File(folder, `${fileName}.pdf`);
   await new File(uri).move(pdf);
@@ -53,7 +55,5 @@ async function print({ html, fileName }: Printable): Promise<File> {
 
 /** Renders a PDF into the cache, one at a time: prints side by side can hang on Android. */
 export function printToCache(printable: Printable): Promise<File> {
-  const pdf = queue.then(() => print(printable));
-  queue = pdf.catch(() => undefined);
-  return pdf;
+  return enqueue(() => print(printable));
 }

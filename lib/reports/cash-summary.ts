@@ -1,29 +1,29 @@
 import { bookSpan, cashTotals, DAY_MS } from "@/lib/db/day-totals";
+import { addTallies, netOf } from "@/lib/ledger/flow";
 import { ALL_TIME, splitSpan } from "@/lib/ledger/periods";
 import type { Flow } from "@/lib/ledger/types";
-import { flowCells, flowColumns, netFact } from "./cells";
+import { flowCells, flowColumns } from "./cells";
 import type { Report, Source } from "./report";
-import { scopeTotals } from "./totals";
 
 /** Any two months go by day, even across a change of clocks. */
 const LONGEST_BY_DAY_MS = 62.5 * DAY_MS;
 
 /** A row for each day that has entries or, over a longer range, each month. */
 export async function cashSummary({ sql, span, locale }: Source): Promise<Report> {
-  const { t } = locale;
+  const { t, money } = locale;
   const shown = span.to === ALL_TIME.to ? await bookSpan(sql) : span;
   const unit = shown && shown.to - shown.from > LONGEST_BY_DAY_MS ? "month" : "day";
   const parts = shown ? splitSpan(shown, unit) : [];
   const partTotals = await cashTotals(sql, parts);
-  const totals = await scopeTotals(sql, "cash", span);
-  const figures = (flow: Flow): string[] => [...flowCells(locale, "cash", flow), netFact(locale, flow).value];
+  const totals = addTallies(partTotals);
+  const figures = (flow: Flow): string[] => [...flowCells(locale, "cash", flow), money(netOf(flow))];
   return {
     title: t("reports.title.summary.cash"),
     entryCount: totals.entryCount,
     columns: [
       { heading: t(unit === "day" ? "time.date" : "reports.month"), holds: "text" },
       ...flowColumns(locale, "cash"),
-      { heading: t("reports.net"), holds: "figure" },
+      { heading: t("cash.net"), holds: "figure" },
     ],
     rows: parts.flatMap((part, index) => {
       const flow = partTotals[index];

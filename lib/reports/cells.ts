@@ -1,5 +1,6 @@
 import { balanceInWords } from "@/lib/i18n/balance-words";
 import type { Locale } from "@/lib/i18n/locale";
+import { netOf } from "@/lib/ledger/flow";
 import type { Direction, EntryFields, Flow, Minor } from "@/lib/ledger/types";
 import type { ReportScope } from "./job";
 import type { Cell, Column, Fact } from "./report";
@@ -25,10 +26,6 @@ export function amountCells({ money }: Locale, scope: ReportScope, entry: EntryF
   return directionsOf(scope).map((direction) => (direction === entry.direction ? money(entry.amount) : ""));
 }
 
-export function dateCell({ day, time }: Locale, { occurredAt }: EntryFields): Cell {
-  return { text: day(occurredAt), aside: time(occurredAt) };
-}
-
 export function balanceCell({ t, money }: Locale, balance: Minor): Cell {
   return balance < 0 ? { text: money(-balance), aside: t("parties.standing.advance") } : money(balance);
 }
@@ -38,6 +35,6 @@ export function wordedBalance(locale: Locale, balance: Minor): string {
   return balance === 0 ? locale.money(0) : balanceInWords(locale, balance);
 }
 
-export function netFact({ t, money }: Locale, { totalIn, totalOut }: Flow): Fact {
-  return { label: t("reports.net"), value: money(totalIn - totalOut) };
+export function netFact({ t, money }: Locale, flow: Flow): Fact {
+  return { label: t("cash.net"), value: money(netOf(flow)) };
 }

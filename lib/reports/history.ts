@@ -1,6 +1,6 @@
 import { entryPage, type ListedEntry } from "@/lib/db/entry-pages";
 import { ofPartyType } from "@/lib/db/type-totals";
-import { amountCells, dateCell, flowCells, flowColumns, netFact } from "./cells";
+import { amountCells, flowCells, flowColumns, netFact } from "./cells";
 import { entryRows } from "./entry-rows";
 import type { ReportScope } from "./job";
 import type { Report, Source } from "./report";
@@ -8,7 +8,7 @@ import { scopeTotals } from "./totals";
 
 export async function entryHistory(source: Source, scope: ReportScope): Promise<Report> {
   const { sql, span, locale } = source;
-  const { t } = locale;
+  const { t, day } = locale;
   const totals = await scopeTotals(sql, scope, span);
   const isCash = scope === "cash";
   return {
@@ -24,7 +24,7 @@ export async function entryHistory(source: Source, scope: ReportScope): Promise<
       total: totals.entryCount,
       page: (request) => entryPage(sql, span, isCash ? [] : [ofPartyType(scope)], request),
       cells: (entry) => [
-        dateCell(locale, entry),
+        day(entry.occurredAt),
         entry.partyName ?? "",
         entry.note,
         ...amountCells(locale, scope, entry),

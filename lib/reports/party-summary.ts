@@ -1,5 +1,6 @@
 import type { LedgerTotals } from "@/lib/db/party-ledger";
 import { partyPeriods } from "@/lib/db/type-totals";
+import { addTallies } from "@/lib/ledger/flow";
 import type { PartyType } from "@/lib/ledger/types";
 import { balanceCell, flowCells, flowColumns } from "./cells";
 import type { Cell, Report, Source } from "./report";
@@ -7,16 +8,17 @@ import type { Cell, Report, Source } from "./report";
 export async function partySummary({ sql, span, locale }: Source, type: PartyType): Promise<Report> {
   const { t, money } = locale;
   const parties = await partyPeriods(sql, type, span);
+  const tally = addTallies(parties);
   const sum = (part: (party: LedgerTotals) => number): number =>
     parties.reduce((total, party) => total + part(party), 0);
-  const figures = (totals: Omit<LedgerTotals, "entryCount">): Cell[] => [
+  const figures = (totals: LedgerTotals): Cell[] => [
     balanceCell(locale, totals.broughtForward),
     ...flowCells(locale, type, totals),
     balanceCell(locale, totals.closing),
   ];
   return {
     title: t(`reports.title.summary.${type}`),
-    entryCount: sum((party) => party.entryCount),
+    entryCount: tally.entryCount,
     columns: [
       { heading: t(`parties.type.${type}`), holds: "text" },
       { heading: t("parties.ledger.broughtForward"), holds: "figure" },
@@ -25,9 +27,8 @@ export async function partySummary({ sql, span, locale }: Source, type: PartyTyp
     ],
     rows: parties.map((party) => [party.name, ...figures(party)]),
     totals: figures({
+      ...tally,
       broughtForward: sum((party) => party.broughtForward),
-      totalIn: sum((party) => party.totalIn),
-      totalOut: sum((party) => party.totalOut),
       closing: sum((party) => party.closing),
     }),
     // The column's total nets advances against dues; the Dashboard's "You will get" does not.

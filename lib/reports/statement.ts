@@ -1,13 +1,13 @@
 import { liveParty } from "@/lib/db/parties";
 import { ledgerPage, ledgerTotals, type LedgerLine } from "@/lib/db/party-ledger";
 import { outlookOf } from "@/lib/ledger/balance";
-import { amountCells, balanceCell, dateCell, flowCells, flowColumns, wordedBalance } from "./cells";
+import { amountCells, balanceCell, flowCells, flowColumns, wordedBalance } from "./cells";
 import { entryRows } from "./entry-rows";
 import type { Report, Source } from "./report";
 
 export async function partyStatement(source: Source, partyId: string): Promise<Report> {
   const { sql, span, locale } = source;
-  const { t, money, digits } = locale;
+  const { t, money, day, digits } = locale;
   const party = await liveParty(sql, partyId);
   const { name, type, phone } = party;
   const totals = await ledgerTotals(sql, party, span);
@@ -29,7 +29,7 @@ export async function partyStatement(source: Source, partyId: string): Promise<R
       total: totals.entryCount,
       page: (request) => ledgerPage(sql, party, { span }, request),
       cells: (line) => [
-        dateCell(locale, line),
+        day(line.occurredAt),
         line.note,
         ...amountCells(locale, type, line),
         balanceCell(locale, line.balance),

@@ -2,17 +2,16 @@ import { cashTotals } from "@/lib/db/day-totals";
 import { liveParty } from "@/lib/db/parties";
 import { ledgerTotals, type LedgerTotals } from "@/lib/db/party-ledger";
 import type { Sql } from "@/lib/db/sql";
-import { typeTotals, type CountedFlow } from "@/lib/db/type-totals";
+import { typeTotals } from "@/lib/db/type-totals";
+import { addTallies, type Tally } from "@/lib/ledger/flow";
 import type { Span } from "@/lib/ledger/periods";
 import type { ReportJob, ReportScope } from "./job";
 
-export async function scopeTotals(sql: Sql, scope: ReportScope, span: Span): Promise<CountedFlow> {
-  if (scope !== "cash") return typeTotals(sql, scope, span);
-  const [totals] = await cashTotals(sql, [span]);
-  return totals!;
+export async function scopeTotals(sql: Sql, scope: ReportScope, span: Span): Promise<Tally> {
+  return scope === "cash" ? addTallies(await cashTotals(sql, [span])) : typeTotals(sql, scope, span);
 }
 
-export type JobTotals = CountedFlow & Partial<LedgerTotals> & { scope: ReportScope; span: Span };
+export type JobTotals = Tally & Partial<LedgerTotals> & { scope: ReportScope; span: Span };
 
 /** What a report will add up to, without reading its rows. */
 export async function jobTotals(sql: Sql, job: ReportJob, span: Span): Promise<JobTotals> {

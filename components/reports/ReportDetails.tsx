@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+import { Awaiting, Card, MenuItem, PeriodPicker, Scroller, Text } from "@/components/ui";
+import { useLocale } from "@/hooks/useLocale";
+import type { ReportChoice } from "@/hooks/useReportChoice";
+import { ReportTotals } from "./ReportTotals";
+
+/** What the report is about, its dates, and what it will add up to. */
+export function ReportDetails({ scope, kind, period, party, totals, choose }: ReportChoice): ReactElement {
+  const { t } = useLocale();
+  return (
+    <Scroller>
+      {kind === "statement" ? (
+        <Card className="p-0">
+          <MenuItem
+            icon="person-outline"
+            label={party?.name ?? ""}
+            hint={t("reports.changeParty")}
+            onPress={() => choose({ party: undefined })}
+            testID="report-party"
+          />
+        </Card>
+      ) : (
+        <Text size="small" tone="muted">
+          {t(kind === "history" ? "reports.about.history" : `reports.about.summary.${scope}`)}
+        </Text>
+      )}
+      <PeriodPicker period={period} onChange={(chosen) => choose({ period: chosen })} />
+      {totals.data ? <ReportTotals totals={totals.data} /> : <Awaiting query={totals} />}
+    </Scroller>
+  );
+}

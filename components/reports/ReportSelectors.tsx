@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Choice, SelectorTabs } from "@/components/ui";
+import { useLocale } from "@/hooks/useLocale";
+import type { ReportChoice } from "@/hooks/useReportChoice";
+import { kindsOf, REPORT_SCOPES } from "@/lib/reports/job";
+
+const ICONS = { customer: "people-outline", supplier: "local-shipping", cash: "payments" } as const;
+
+export function ReportSelectors({
+  scope,
+  kind,
+  choose,
+}: Pick<ReportChoice, "scope" | "kind" | "choose">): ReactElement {
+  const { t } = useLocale();
+  return (
+    <>
+      <View className="bg-card">
+        <SelectorTabs
+          label={t("reports.scope")}
+          options={REPORT_SCOPES.map((value) => ({
+            value,
+            label: t(value === "cash" ? "reports.cash" : `parties.type.${value}`),
+            icon: ICONS[value],
+            testID: `report-${value}`,
+          }))}
+          value={scope}
+          onChange={(value) => choose({ scope: value })}
+        />
+      </View>
+      <View className="px-4 pt-4">
+        <Choice
+          label={t("reports.kindLabel")}
+          options={kindsOf(scope).map((value) => ({
+            value,
+            label: t(`reports.kind.${value}`),
+            testID: `kind-${value}`,
+          }))}
+          value={kind}
+          onChange={(value) => choose({ kind: value })}
+        />
+      </View>
+    </>
+  );
+}

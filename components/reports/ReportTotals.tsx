@@ -1,0 +1,69 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Card, DIRECTION_LOOKS, Icon, Text, type IconName, type Tone } from "@/components/ui";
+import { useLocale } from "@/hooks/useLocale";
+import { directionsOf, netFact, wordedBalance } from "@/lib/reports/cells";
+import type { JobTotals } from "@/lib/reports/totals";
+
+interface LineProps {
+  label: string;
+  value: string;
+  icon?: IconName;
+  tone?: Tone;
+  testID: string;
+}
+
+const PARTY_LABELS = { out: "parties.ledger.totalGave", in: "parties.ledger.totalGot" } as const;
+
+function Line({ label, value, icon, tone, testID }: LineProps): ReactElement {
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-1 border-t border-line py-2.5">
+      {icon && <Icon name={icon} tone={tone} size={16} />}
+      <Text size="small" tone="muted" className="pr-2">
+        {label}
+      </Text>
+      <Text weight="bold" tone={tone} className="max-w-full grow text-right" testID={testID}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+/** What the chosen report will add up to. */
+export function ReportTotals({ totals }: { totals: JobTotals }): ReactElement {
+  const locale = useLocale();
+  const { t, money } = locale;
+  const { scope, span, broughtForward, closing } = totals;
+  return (
+    <Card className="py-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 py-2.5">
+        <Text role="heading" weight="semibold" className="max-w-full">
+          {locale.span(span)}
+        </Text>
+        <Text size="small" tone="muted" testID="report-count">
+          {t("common.entryCount", { count: totals.entryCount })}
+        </Text>
+      </View>
+      {broughtForward !== undefined && (
+        <Line
+          label={t("parties.ledger.broughtForward")}
+          value={wordedBalance(locale, broughtForward)}
+          testID="report-opening"
+        />
+      )}
+      {directionsOf(scope).map((direction) => (
+        <Line
+          key={direction}
+          {...DIRECTION_LOOKS[direction]}
+          label={t(scope === "cash" ? `entries.cash.${direction}` : PARTY_LABELS[direction])}
+          value={money(direction === "in" ? totals.totalIn : totals.totalOut)}
+          testID={`report-${direction}`}
+        />
+      ))}
+      {closing !== undefined && (
+        <Line label={t("reports.closing")} value={wordedBalance(locale, closing)} testID="report-closing" />
+      )}
+      {scope === "cash" && <Line {...netFact(locale, totals)} testID="report-net" />}
+    </Card>
+  );
+}
