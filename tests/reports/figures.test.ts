@@ -34,8 +34,8 @@ test("a statement runs from the balance brought forward to the closing one", asy
     party: { name: "Ravi Stores", about: "Customer · 98765" },
     opening: { value: "₹600 due" },
     rows: [
-      [{ text: "1 Feb 2026", aside: "12:00 pm" }, "", "", "₹812.50", { text: "₹212.50", aside: "Advance" }],
-      [{ text: "2 Feb 2026", aside: "12:00 pm" }, "", "₹300", "", "₹87.50"],
+      ["1 Feb 2026", "", "", "₹812.50", { text: "₹212.50", aside: "Advance" }],
+      ["2 Feb 2026", "", "₹300", "", "₹87.50"],
     ],
     totals: ["₹300", "₹812.50", ""],
     closing: [{ value: "₹87.50 due" }],

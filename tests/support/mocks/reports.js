@@ -3,3 +3,7 @@ jest.mock("react-native-webview", () => ({ WebView: require("react-native").View
 
 // Under Jest a font file is only a number. The browser tests embed the real ones.
 jest.mock("@/lib/device/font-data", () => ({ fontDataUri: async () => "data:font/ttf;base64," }));
+
+// tests/reports/printer.ts gives these their answers.
+jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
+jest.mock("@/lib/device/downloads", () => ({ downloads: { hasShareTarget: jest.fn(), save: jest.fn() } }));
