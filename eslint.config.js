@@ -39,13 +39,15 @@ module.exports = defineConfig([
   },
   {
     files: LAYERS.map((layer) => `${layer}/**/*.{ts,tsx}`),
-    ignores: ["constants/colors.ts"],
     rules: {
       "no-console": "error",
       "@typescript-eslint/explicit-module-boundary-types": "error",
       "no-restricted-syntax": [
         "error",
-        { selector: "Literal[value=/^#[0-9a-f]{3,8}$/i]", message: "Colours come from constants/colors.ts." },
+        {
+          selector: "Literal[value=/^#[0-9a-f]{3,8}$/i]",
+          message: "Colours come from constants/palettes.json.",
+        },
         { selector: "JSXText[value=/[A-Za-z]/]", message: "Strings come from the language files." },
       ],
     },
