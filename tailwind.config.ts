@@ -12,6 +12,7 @@ export default {
       transparent: "transparent",
       ...Object.fromEntries(Object.keys(PALETTES.light).map((token) => [token, `var(--${token})`])),
     },
+    fontFamily: { icons: "material" },
     // Bengali and Devanagari marks need lines half as tall again as the letters.
     fontSize: {
       xs: ["12px", "18px"],

@@ -4,13 +4,19 @@ import { preferences, type Preferences } from "@/lib/db/settings";
 import { phoneNumberStyle } from "@/lib/device/region";
 
 /** A mirror of the stored preferences. Until first run is done, it holds what the phone suggests. */
-export const useSettings = create<Preferences>(() => ({ ...preferences.defaults, ...phoneNumberStyle() }));
+export const useSettings = create<Preferences>(() => preferences.defaults);
 
 let changesUnderWay = 0;
 
-export async function loadSettings(): Promise<void> {
+async function mirrorStored(): Promise<void> {
   const stored = await read(preferences.read);
   if (stored.started && changesUnderWay === 0) useSettings.setState(stored);
+}
+
+export async function loadSettings(): Promise<void> {
+  await mirrorStored().finally(() => {
+    if (!useSettings.getState().started) useSettings.setState(phoneNumberStyle());
+  });
 }
 
 /** Shows the change at once, and takes it back if it cannot be stored. */
@@ -33,4 +39,4 @@ export async function changeSettings(changes: Partial<Preferences>): Promise<voi
 }
 
 // Opening a copy replaces the preferences too. If this read fails, so do the screens' own, which say why.
-onCommit(() => void loadSettings().catch(() => undefined));
+onCommit(() => void mirrorStored().catch(() => undefined));

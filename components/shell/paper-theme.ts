@@ -1,32 +1,23 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import type { ProviderProps } from "react-native-paper";
 import type { Palette } from "@/constants/colors";
 
-export function paperTheme(palette: Palette, dark: boolean): MD3Theme {
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
+/** The roles that our Paper components draw with. Importing Paper's own themes would bundle all of Paper. */
+export function paperTheme(palette: Palette, dark: boolean): ProviderProps["theme"] {
+  const { card } = palette;
   return {
-    ...base,
+    dark,
     colors: {
-      ...base.colors,
       primary: palette.brand,
-      onPrimary: palette.card,
-      primaryContainer: palette["brand-tint"],
-      onPrimaryContainer: palette.brand,
       background: palette.page,
-      surface: palette.card,
+      surface: card,
       onSurface: palette.ink,
       surfaceVariant: palette.well,
       onSurfaceVariant: palette.muted,
-      outline: palette.outline,
-      error: palette.loss,
       inverseSurface: palette.toast,
       inverseOnSurface: palette["on-fill"],
+      inversePrimary: palette["toast-action"],
       backdrop: palette.scrim,
-      elevation: {
-        ...base.colors.elevation,
-        level1: palette.card,
-        level2: palette.card,
-        level3: palette.card,
-      },
+      elevation: { level0: card, level1: card, level2: card, level3: card, level4: card, level5: card },
     },
   };
 }

@@ -4,6 +4,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from "react-nat
 import { useLocale } from "@/hooks/useLocale";
 import type { FontWeight } from "@/lib/device/font-files";
 import { FONTS } from "@/lib/device/fonts";
+import { INKS } from "./tones";
 
 const look = cva("", {
   variants: {
@@ -16,16 +17,7 @@ const look = cva("", {
       figure: "text-2xl",
       display: "text-3xl",
     },
-    tone: {
-      ink: "text-ink",
-      muted: "text-muted",
-      brand: "text-brand",
-      gain: "text-gain",
-      loss: "text-loss",
-      warn: "text-warn",
-      "on-fill": "text-on-fill",
-      "toast-action": "text-toast-action",
-    },
+    tone: INKS,
   },
   defaultVariants: { size: "body", tone: "ink" },
 });

@@ -2,6 +2,20 @@ import type { Outlook } from "@/lib/ledger/balance";
 import type { Direction } from "@/lib/ledger/types";
 import type { IconName } from "./icon";
 
+export const INKS = {
+  ink: "text-ink",
+  muted: "text-muted",
+  brand: "text-brand",
+  gain: "text-gain",
+  loss: "text-loss",
+  warn: "text-warn",
+  "on-fill": "text-on-fill",
+  "toast-action": "text-toast-action",
+};
+
+/** A colour that text or an icon can take. */
+export type Ink = keyof typeof INKS;
+
 export const TINTS = {
   brand: "bg-brand-tint",
   gain: "bg-gain-tint",

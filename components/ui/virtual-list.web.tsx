@@ -1,7 +1,28 @@
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement, type ReactNode } from "react";
 import { FlatList, type FlatListProps } from "react-native";
 
-/** Not FlashList: its recycled rows stand in the page out of order, which misleads a screen reader. */
-export function VirtualList<Row>(props: FlatListProps<Row>): ReactElement {
-  return <FlatList initialNumToRender={7} windowSize={5} {...props} />;
+const ROWS_IN_VIEW = 7;
+
+/** Rows below the first screenful are drawn after it. */
+function Later({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(children);
+}
+
+/**
+ * Not FlashList: its recycled rows stand in the page out of order, which misleads a screen reader.
+ * Keyed by place, rows are recycled here too, and stay in order.
+ */
+export function VirtualList<Row>({ renderItem, ...props }: FlatListProps<Row>): ReactElement {
+  return (
+    <FlatList
+      {...props}
+      initialNumToRender={ROWS_IN_VIEW}
+      windowSize={5}
+      maxToRenderPerBatch={4}
+      keyExtractor={(_row, place) => String(place)}
+      renderItem={(row) =>
+        row.index < ROWS_IN_VIEW ? (renderItem?.(row) ?? null) : <Later>{renderItem?.(row)}</Later>
+      }
+    />
+  );
 }

@@ -13,10 +13,13 @@ const weights = StyleSheet.create({
 /** A browser picks a font for each character, so one list serves every language. */
 export const FONTS = { en: weights, bn: weights, hi: weights };
 
-/** Each file is fetched when its script is first drawn, and never holds up the first screen. */
+/** A script's file is fetched when it is first drawn. No font holds up the first screen. */
 export async function loadFonts(): Promise<void> {
   for (const [family, file] of Object.entries(FONT_FILES)) {
     const source = `url("${Asset.fromModule(file).uri}")`;
-    document.fonts.add(new FontFace(family, source, { display: "swap", weight: "100 900" }));
+    const isIcons = family === "material";
+    const font = new FontFace(family, source, { display: isIcons ? "block" : "swap", weight: "100 900" });
+    document.fonts.add(font);
+    if (isIcons) void font.load();
   }
 }

@@ -1,7 +1,7 @@
 import { localDigits, showCount, showMoney, type NumberStyle } from "@/lib/ledger/money";
 import { ALL_TIME, dayOf, type Span } from "@/lib/ledger/periods";
 import type { Instant, Minor } from "@/lib/ledger/types";
-import { translator, type Translate } from "./translator";
+import { remembering, translator, type Translate } from "./translator";
 
 /** Everything that is worded or formatted by the owner's language and currency. */
 export interface Locale extends NumberStyle {
@@ -37,7 +37,11 @@ const DAY_PARTS = [
   [4, "morning"],
 ] as const;
 
-export function localeFor(style: NumberStyle, t: Translate = translator.getFixedT(style.language)): Locale {
+export function localeFor(
+  style: NumberStyle,
+  translate: Translate = translator.getFixedT(style.language),
+): Locale {
+  const t = remembering(translate, style.language);
   const digits = (text: string | number): string => localDigits(String(text), style.language);
   const months = t("time.months").split(" ");
   const fullMonths = t("time.fullMonths").split(" ");

@@ -27,6 +27,18 @@ void translator.init({
   interpolation: { escapeValue: false, alwaysFormat: true },
 });
 
+/** Looks each key up once. The look-up is most of i18next's time, and every row of a list asks for several. */
+export function remembering(translate: Translate, language: Language): Translate {
+  const templates = new Map<TextKey, string>();
+  return (key, values) => {
+    if (values && "count" in values) return translate(key, values);
+    // With no values given, the placeholders stay as they are.
+    const template = templates.get(key) ?? translate(key);
+    templates.set(key, template);
+    return values ? translator.services.interpolator.interpolate(template, values, language, {}) : template;
+  };
+}
+
 export function describeFailure(t: Translate, failure: unknown): string {
   if (failure instanceof Refusal) return t(failure.key, failure.values);
   return t("common.failed", { cause: failure instanceof Error ? failure.message : String(failure) });
