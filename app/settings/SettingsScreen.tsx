@@ -17,6 +17,7 @@ export function SettingsScreen(): ReactElement {
         <Card>
           <Labelled label={t("settings.theme")}>
             <Choice
+              small
               label={t("settings.theme")}
               options={THEMES.map((value) => ({
                 value,

@@ -66,7 +66,8 @@ export function Choice<Value extends string>({
   value,
   onChange,
   columns = options.length,
-}: SelectorProps<Value> & { columns?: number }): ReactElement {
+  small = false,
+}: SelectorProps<Value> & { columns?: number; small?: boolean }): ReactElement {
   // Equal shares of a row, unless a label needs more.
   const share = { minWidth: `${100 / columns - 5}%` } as const;
   return (
@@ -79,7 +80,7 @@ export function Choice<Value extends string>({
             role="radio"
             aria-checked={selected}
             style={share}
-            className={`max-w-full grow flex-row items-center justify-center gap-2 rounded-xl border px-3 py-1 ${
+            className={`max-w-full grow flex-row items-center justify-center gap-2 rounded-xl border px-2 py-1 ${
               selected ? FILLS[option.tone ?? "brand"] : "border-outline bg-card"
             }`}
             onPress={() => onChange(option.value)}
@@ -88,7 +89,12 @@ export function Choice<Value extends string>({
             {option.icon && (
               <Icon name={option.icon} tone={selected ? "on-fill" : (option.tone ?? "muted")} size={18} />
             )}
-            <Text weight="semibold" tone={selected ? "on-fill" : "ink"} className="shrink text-center">
+            <Text
+              size={small ? "small" : "body"}
+              weight="semibold"
+              tone={selected ? "on-fill" : "ink"}
+              className="shrink text-center"
+            >
               {option.label}
             </Text>
           </Touchable>

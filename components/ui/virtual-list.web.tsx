@@ -1,7 +1,16 @@
 import { useDeferredValue, type ReactElement, type ReactNode } from "react";
-import { FlatList, type FlatListProps } from "react-native";
+import { FlatList, View, type CellRendererProps, type FlatListProps } from "react-native";
 
 const ROWS_IN_VIEW = 7;
+
+/** Behind another screen a row measures nothing. Told so, the list would lose its place. */
+function Cell({ onLayout, style, children }: CellRendererProps<unknown>): ReactElement {
+  return (
+    <View style={style} onLayout={(event) => event.nativeEvent.layout.width > 0 && onLayout?.(event)}>
+      {children}
+    </View>
+  );
+}
 
 /** Rows below the first screenful are drawn after it. */
 function Later({ children }: { children: ReactNode }): ReactNode {
@@ -17,6 +26,7 @@ export function VirtualList<Row>({ renderItem, ...props }: FlatListProps<Row>): 
     <FlatList
       {...props}
       initialNumToRender={ROWS_IN_VIEW}
+      CellRendererComponent={Cell}
       windowSize={5}
       maxToRenderPerBatch={4}
       keyExtractor={(_row, place) => String(place)}
