@@ -11,7 +11,7 @@ import { noteForm, startingFields, suggestedTime, timingToStore } from "@/lib/re
 import { updateAlarm } from "@/lib/reminders/scheduler";
 import { standingOf, type ListedNote } from "@/lib/reminders/standing";
 import { timesAround, type Timing } from "@/lib/reminders/times";
-import { announce, announceFailure, ask } from "@/store/feedback";
+import { announce, announceFailure, ask, dismissToast } from "@/store/feedback";
 import { useLeaveGuard } from "./useLeaveGuard";
 import { useLocale } from "./useLocale";
 import { useSaving } from "./useSaving";
@@ -46,6 +46,7 @@ export function useNoteForm(stored: ListedNote | undefined): NoteForm {
   }, [stored]);
 
   async function save(fields: NoteFields): Promise<void> {
+    dismissToast();
     const note = await saveNote(id, fields);
     // The note is safe by now, so a failed alarm is told without keeping the form open.
     await updateAlarm(deviceScheduler, note).catch(announceFailure);

@@ -42,7 +42,7 @@ export function ChecklistLine({ control, index, onSubmit, onRemove }: ChecklistL
         <TextInput
           ref={ref}
           aria-label={label}
-          className={`min-h-12 min-w-0 flex-1 px-0 py-3 text-base web:[field-sizing:content] ${
+          className={`min-h-12 min-w-0 flex-1 px-0 py-3 text-base web:outline-brand web:[field-sizing:content] ${
             done ? "text-muted" : "text-ink"
           }`}
           style={FONTS[language].regular}

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Button, FormChoice, FormField, Sheet } from "@/components/ui";
+import { FormChoice, FormField, SaveButtons, Sheet } from "@/components/ui";
 import { MAX_LENGTH } from "@/constants/limits";
 import { useLocale } from "@/hooks/useLocale";
 import { useNoteForm } from "@/hooks/useNoteForm";
@@ -15,27 +15,7 @@ export function NoteSheet({ stored }: { stored: ListedNote | undefined }): React
     <Sheet
       title={t(stored ? "notes.edit" : "notes.add")}
       problem={form.problem}
-      footer={
-        <>
-          {stored && (
-            <Button
-              variant="danger"
-              icon="delete-outline"
-              label={t("common.delete")}
-              className="flex-1"
-              onPress={form.remove}
-              testID="delete"
-            />
-          )}
-          <Button
-            label={t("common.save")}
-            className="flex-1"
-            busy={form.busy}
-            onPress={form.save}
-            testID="save"
-          />
-        </>
-      }
+      footer={<SaveButtons busy={form.busy} onSave={form.save} onDelete={stored && form.remove} />}
     >
       {stored && (
         <FormChoice

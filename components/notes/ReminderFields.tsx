@@ -31,49 +31,49 @@ export function ReminderFields({ form }: { form: NoteForm }): ReactElement {
   const again = form.timeAfter({ remindAt, repeat });
   return (
     <>
-      <Labelled label={t("notes.reminder")} error={error && t(error.message as TextKey)}>
-        <View className="flex-row items-center">
-          <View className="flex-1 flex-row flex-wrap gap-2">
-            {(["date", "time"] as const).map((part) => (
-              <MomentField
-                key={part}
-                part={part}
-                label={t(`time.${part}`)}
-                value={remindAt}
-                onChange={onChange}
-                testID={`reminder-${part}`}
-              />
-            ))}
-          </View>
-          <IconButton
-            bare
-            icon="close"
-            tone="muted"
-            label={t("notes.removeReminder")}
-            onPress={() => onChange(null)}
-            testID="remove-reminder"
-          />
-        </View>
-      </Labelled>
       <View>
-        <Labelled
-          label={t("notes.repeat.label")}
-          hint={again === undefined ? undefined : t("notes.repeat.again", { time: dayAndTime(again) })}
-        >
-          <FormChoice
-            control={control}
-            name="repeat"
-            label={t("notes.repeat.label")}
-            columns={2}
-            options={REPEATS.map((value) => ({
-              value,
-              label: t(`notes.repeat.${value}`),
-              testID: `repeat-${value}`,
-            }))}
-          />
+        <Labelled label={t("notes.reminder")} error={error && t(error.message as TextKey)}>
+          <View className="flex-row items-center">
+            <View className="flex-1 flex-row flex-wrap gap-2">
+              {(["date", "time"] as const).map((part) => (
+                <MomentField
+                  key={part}
+                  part={part}
+                  label={t(`time.${part}`)}
+                  value={remindAt}
+                  onChange={onChange}
+                  testID={`reminder-${part}`}
+                />
+              ))}
+            </View>
+            <IconButton
+              bare
+              icon="close"
+              tone="muted"
+              label={t("notes.removeReminder")}
+              onPress={() => onChange(null)}
+              testID="remove-reminder"
+            />
+          </View>
         </Labelled>
         <ReminderNotices />
       </View>
+      <Labelled
+        label={t("notes.repeat.label")}
+        hint={again === undefined ? undefined : t("notes.repeat.again", { time: dayAndTime(again) })}
+      >
+        <FormChoice
+          control={control}
+          name="repeat"
+          label={t("notes.repeat.label")}
+          columns={2}
+          options={REPEATS.map((value) => ({
+            value,
+            label: t(`notes.repeat.${value}`),
+            testID: `repeat-${value}`,
+          }))}
+        />
+      </Labelled>
     </>
   );
 }

@@ -1,4 +1,3 @@
-import * as Notifications from "expo-notifications";
 import { saveNote } from "@/lib/db/notes";
 import { deviceAlarms } from "@/lib/reminders/alarms.ios";
 import { schedulerOn, updateAlarm } from "@/lib/reminders/scheduler";
@@ -28,7 +27,7 @@ jest.mock("expo-notifications", () => {
   };
 });
 
-const { centre } = Notifications;
+const { centre } = jest.requireMock("expo-notifications");
 const scheduler = schedulerOn(deviceAlarms);
 const pending = () =>
   [...centre.pending.values()].sort((one, other) => one.trigger.date - other.trigger.date);

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { comingRings, timesAround } from "@/lib/reminders/times";
 import { emptyLedger } from "../support/ledger";
 import { addNote, at, memoryScheduler, setNow, setZone } from "../support/reminders";

@@ -1,12 +1,11 @@
 import { waitFor } from "@testing-library/react-native";
 import { queueDrained, read, write } from "@/lib/db/connection";
-import { noteRow } from "@/lib/db/note-row";
 import { deleteNote, saveNote } from "@/lib/db/notes";
 import { readRevision } from "@/lib/db/revision";
 import { preferences } from "@/lib/db/settings";
-import { insertRows } from "@/lib/db/sql";
 import { keepReconciled } from "@/lib/reminders/reconcile";
 import { schedulerOn, updateAlarm } from "@/lib/reminders/scheduler";
+import { stageSnapshot } from "@/lib/snapshot/stage";
 import { addEntry, emptyLedger } from "../support/ledger";
 import { addNote, at, memoryScheduler, moveApp, setNow, setZone, storedNote } from "../support/reminders";
 
@@ -131,7 +130,7 @@ describe("while the app runs", () => {
   const eventually = (check) => waitFor(check, { timeout: 30_000 });
 
   beforeEach(async () => {
-    await saveNote("kept", { ...(await remind("2027-01-07T09:00")), remindAt: null });
+    await remind("2027-01-07T09:00");
     scheduler = memoryScheduler(3);
     stop = keepReconciled(scheduler, (failure) => {
       throw failure;
@@ -141,15 +140,24 @@ describe("while the app runs", () => {
   afterEach(() => stop());
 
   test("a restore swaps the old notes' alarms for the new ones'", async () => {
-    const restored = { ...(await storedNote("kept")), remindAt: at("2026-12-31T08:00"), alarmId: null };
-    await write(async (sql) => {
-      await sql.run("DELETE FROM notes");
-      await insertRows(sql, "notes", [
-        noteRow({ ...restored, id: "wages", title: "Wages", repeat: "monthly" }),
-        noteRow({ ...restored, id: "done", repeat: "daily", status: "done" }),
-        noteRow({ ...restored, id: "missed" }),
-      ]);
-    });
+    const note = {
+      title: "Wages",
+      body: "",
+      remindAt: "2026-12-31T02:30:00.000Z",
+      updatedAt: "2026-12-01T00:00:00.000Z",
+    };
+    const snapshot = {
+      schemaVersion: 1,
+      exportedAt: "2027-01-01T00:00:00.000Z",
+      deviceId: "old-phone",
+      settings: { language: "en", currencySymbol: "₹" },
+      notes: [
+        { ...note, id: "wages", repeat: "monthly", status: "open", alarmId: "of-the-old-phone" },
+        { ...note, id: "done", repeat: "daily", status: "done" },
+        { ...note, id: "missed", repeat: "none", status: "open" },
+      ],
+    };
+    await (await stageSnapshot([JSON.stringify(snapshot)])).replace();
     await eventually(() =>
       expect(scheduler.rings()).toEqual([
         "Wages 2027-01-31T08:00",
