@@ -5,6 +5,7 @@ import { EntryButtons } from "@/components/entries/EntryButtons";
 import { Awaiting, Page } from "@/components/ui";
 import { useCashBook } from "@/hooks/useCashBook";
 import { useLocale } from "@/hooks/useLocale";
+import { NAMED_PERIODS } from "@/lib/ledger/periods";
 
 export function CashBookScreen(): ReactElement {
   const { t } = useLocale();
@@ -13,7 +14,13 @@ export function CashBookScreen(): ReactElement {
     <Page kind="tab" title={t("common.tabs.cashBook")} footer={<EntryButtons />}>
       {book.data ? (
         <>
-          <FlowStrip label={t("time.period.today")} flow={book.data.summary.today} name="today" />
+          <FlowStrip
+            label={t("time.period.today")}
+            flow={book.data.summary.today}
+            hint={t("cash.showToday")}
+            onPress={() => book.setPeriod(NAMED_PERIODS.today)}
+            testID="today"
+          />
           <CashList book={book} view={book.data} />
         </>
       ) : (

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { Button, EmptyState, List, PeriodPicker, Progress, Touchable } from "@/components/ui";
+import { Button, EmptyState, List, PeriodPicker, Progress } from "@/components/ui";
 import type { CashBook, CashView } from "@/hooks/useCashBook";
 import { useLocale } from "@/hooks/useLocale";
 import { groupByDay } from "@/lib/ledger/day-groups";
@@ -11,31 +11,45 @@ import { FlowStrip } from "./FlowStrip";
 import { RangeCard } from "./RangeCard";
 
 /** How far down their card the range's figures start to slide out of view. */
-const FIGURES_TOP = 64;
+const FIGURES_TOP = 48;
 
-function NoEntries({ summary, matches }: Pick<CashView, "summary" | "matches">): ReactElement {
+/** What follows the rows: that the search goes on, or that nothing is here and where else to look. */
+function ListEnd({ view, onWiden }: { view: CashView; onWiden?(): void }): ReactElement | null {
   const { t } = useLocale();
-  const unsearched = summary.bookIsEmpty ? "book" : "range";
-  const cause = matches === null ? unsearched : "match";
+  const { summary, matches, rows, ended } = view;
+  if (!ended) return matches === "counting" ? <Progress label={t("cash.searching")} /> : null;
+  const searched = matches !== null;
+  const cause = summary.bookIsEmpty ? "book" : searched ? "match" : "range";
   return (
-    <View testID={cause === "match" ? "no-match" : "no-entries"}>
-      <EmptyState
-        icon={cause === "match" ? "search-off" : "receipt-long"}
-        title={t(`cash.empty.${cause}`)}
-        hint={t(`cash.empty.${cause}Hint`)}
-      />
-    </View>
+    <>
+      {onWiden && cause !== "book" && (searched || rows.length === 0) && (
+        <Button
+          variant="tinted"
+          label={t(searched ? "cash.searchAllTime" : "cash.showAllTime")}
+          onPress={onWiden}
+          testID="all-time"
+        />
+      )}
+      {rows.length === 0 && (
+        <View testID={searched ? "no-match" : "no-entries"}>
+          <EmptyState
+            icon={cause === "match" ? "search-off" : "receipt-long"}
+            title={t(`cash.empty.${cause}`)}
+            hint={t(`cash.empty.${cause}Hint`)}
+          />
+        </View>
+      )}
+    </>
   );
 }
 
 export function CashList({ book, view }: { book: CashBook; view: CashView }): ReactElement {
   const { t, span } = useLocale();
   const { period, setPeriod, showSpan, filter, setFilter } = book;
-  const { summary, matches, rows, ended } = view;
+  const { summary, matches, rows } = view;
   const cardTop = useRef(0);
   const [figuresPinned, setFiguresPinned] = useState(false);
   const [returns, setReturns] = useState(0);
-  const mayWiden = matches !== null && ended && period.unit !== "all";
   return (
     <View className="flex-1">
       <List
@@ -60,34 +74,25 @@ export function CashList({ book, view }: { book: CashBook; view: CashView }): Re
             />
           </>
         }
-        empty={ended ? <NoEntries summary={summary} matches={matches} /> : null}
         footer={
           <View className="pt-3">
-            {matches === "counting" && !ended && <Progress label={t("cash.searching")} />}
-            {mayWiden && (
-              <Button
-                variant="tinted"
-                label={t("cash.searchAllTime")}
-                onPress={() => setPeriod(NAMED_PERIODS.all)}
-                testID="search-all-time"
-              />
-            )}
+            <ListEnd
+              view={view}
+              onWiden={period.unit === "all" ? undefined : () => setPeriod(NAMED_PERIODS.all)}
+            />
           </View>
         }
       />
-      {figuresPinned && (
-        <Touchable
-          accessibilityHint={t("cash.toTop")}
-          className="absolute inset-x-0 top-0"
-          onPress={() => setReturns(returns + 1)}
-          testID="pinned"
-        >
+      {figuresPinned && matches !== "counting" && (
+        <View className="absolute inset-x-0 top-0 bg-card">
           <FlowStrip
             label={matches === null ? span(summary.span) : t("cash.found")}
-            flow={matches === "counting" ? undefined : (matches ?? summary.range)}
-            name="pinned"
+            flow={matches ?? summary.range}
+            hint={t("cash.toTop")}
+            onPress={() => setReturns(returns + 1)}
+            testID="pinned"
           />
-        </Touchable>
+        </View>
       )}
     </View>
   );

@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { EntryLine } from "@/components/entries/EntryLine";
-import { Disc, Text, Touchable } from "@/components/ui";
+import { DIRECTION_LOOKS, Disc, Icon, Text, Touchable } from "@/components/ui";
 import { useStack } from "@/hooks/routes";
 import { useDayLabel } from "@/hooks/useDayLabel";
 import { useLocale } from "@/hooks/useLocale";
 import type { CashLine } from "@/lib/db/cash-book";
 import type { DayGrouped } from "@/lib/ledger/day-groups";
+import type { Direction } from "@/lib/ledger/types";
 import { FlowLine } from "./FlowLine";
 
 function DayHeader({ occurredAt, day }: CashLine): ReactElement {
@@ -24,9 +25,18 @@ function DayHeader({ occurredAt, day }: CashLine): ReactElement {
   );
 }
 
-function PartyLink({ partyId, name }: { partyId: string; name: string }): ReactElement {
+function PartyLink({
+  partyId,
+  name,
+  direction,
+}: {
+  partyId: string;
+  name: string;
+  direction: Direction;
+}): ReactElement {
   const { t } = useLocale();
   const navigation = useStack();
+  const { icon, tone } = DIRECTION_LOOKS[direction];
   return (
     <Touchable
       aria-label={t("cash.openParty", { name })}
@@ -34,7 +44,12 @@ function PartyLink({ partyId, name }: { partyId: string; name: string }): ReactE
       onPress={() => navigation.navigate("PartyLedger", { partyId })}
       testID="entry-party"
     >
-      <Disc icon="person" />
+      <View>
+        <Disc icon="person" />
+        <View className="absolute -bottom-1 -right-1 rounded-full bg-card p-0.5">
+          <Icon name={icon} tone={tone} size={14} />
+        </View>
+      </View>
     </Touchable>
   );
 }
@@ -50,7 +65,9 @@ export function CashRow(row: DayGrouped<CashLine>): ReactElement {
         {...row}
         title={partyName ?? t(`entries.cash.${direction}`)}
         caption={partyId === null ? "" : t(`entries.party.${direction}`)}
-        leading={partyId !== null && <PartyLink partyId={partyId} name={partyName ?? ""} />}
+        leading={
+          partyId !== null && <PartyLink partyId={partyId} name={partyName ?? ""} direction={direction} />
+        }
       />
     </>
   );

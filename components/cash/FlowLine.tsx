@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { Text } from "@/components/ui";
 import { useLocale } from "@/hooks/useLocale";
-import { netOf } from "@/lib/ledger/flow";
-import type { Flow, Minor } from "@/lib/ledger/types";
+import { figuresOf, type Figure } from "@/lib/ledger/flow";
+import type { Flow } from "@/lib/ledger/types";
 
 interface FlowLineProps {
   flow: Flow;
@@ -10,20 +11,21 @@ interface FlowLineProps {
   testID?: string;
 }
 
-/** "In ₹500 · Out ₹200", at the end of a wrapping row. It breaks only between figures. */
+/** "In ₹500 · Out ₹200", for the end of a wrapping row. */
 export function FlowLine({ flow, withNet = false, testID }: FlowLineProps): ReactElement {
   const { t, money } = useLocale();
-  const figure = (name: "in" | "out" | "net", amount: Minor): string =>
-    `${t(`cash.${name}`)}\u00a0${money(amount)}`;
+  const amounts = figuresOf(flow);
+  const worded = (figure: Figure): string => `${t(`cash.${figure}`)}\u00a0${money(amounts[figure])}`;
   return (
-    <Text size="caption" tone="muted" className="max-w-full" testID={testID}>
-      {`${figure("in", flow.totalIn)} · ${figure("out", flow.totalOut)}`}
-      {withNet && " · "}
+    <View className="max-w-full grow flex-row flex-wrap justify-end gap-x-2" testID={testID}>
+      <Text size="caption" tone="muted" className="max-w-full text-right">
+        {`${worded("in")} · ${worded("out")}`}
+      </Text>
       {withNet && (
-        <Text size="caption" weight="semibold">
-          {figure("net", netOf(flow))}
+        <Text size="caption" weight="semibold" className="max-w-full">
+          {worded("net")}
         </Text>
       )}
-    </Text>
+    </View>
   );
 }

@@ -1,20 +1,26 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Card, IconButton, Text } from "@/components/ui";
+import { Card, DIRECTION_LOOKS, IconButton, Money, Text, TotalTile } from "@/components/ui";
 import type { CashBook, CashView } from "@/hooks/useCashBook";
 import { useLocale } from "@/hooks/useLocale";
+import type { CashSummary } from "@/lib/db/cash-book";
+import { figuresOf, netOf } from "@/lib/ledger/flow";
 import { stepPeriod } from "@/lib/ledger/periods";
-import type { Flow } from "@/lib/ledger/types";
+import { DIRECTIONS, type Flow } from "@/lib/ledger/types";
 import { CashChart } from "./CashChart";
-import { FlowFigures } from "./FlowFigures";
 import { FlowLine } from "./FlowLine";
 
 type RangeCardProps = Pick<CashView, "summary" | "matches"> &
   Pick<CashBook, "period" | "setPeriod" | "showSpan">;
 
+const ARROWS = {
+  earlier: { icon: "chevron-left", steps: -1 },
+  later: { icon: "chevron-right", steps: 1 },
+} as const;
+
 function Share({ label, flow, testID }: { label: string; flow: Flow; testID: string }): ReactElement {
   return (
-    <View className="flex-row flex-wrap justify-between gap-x-2 px-3">
+    <View className="flex-row flex-wrap gap-x-2 px-3">
       <Text size="caption" tone="muted">
         {label}
       </Text>
@@ -23,61 +29,89 @@ function Share({ label, flow, testID }: { label: string; flow: Flow; testID: str
   );
 }
 
+/** Goods on credit are not cash, so the totals are told apart by whether they have a party. */
+function Split({ range }: Pick<CashSummary, "range">): ReactElement {
+  const { t } = useLocale();
+  const { totalIn, totalOut, partyIn, partyOut } = range;
+  return (
+    <>
+      <Share
+        label={t("cash.withParty")}
+        flow={{ totalIn: partyIn, totalOut: partyOut }}
+        testID="split-party"
+      />
+      <Share
+        label={t("cash.withoutParty")}
+        flow={{ totalIn: totalIn - partyIn, totalOut: totalOut - partyOut }}
+        testID="split-cash"
+      />
+    </>
+  );
+}
+
 /** The range's name between its arrows, over its figures; in a search, over those of the matches. */
 export function RangeCard({ summary, matches, period, setPeriod, showSpan }: RangeCardProps): ReactElement {
   const { t, span } = useLocale();
   const { range, chart } = summary;
-  const counted = matches === null || matches === "counting" ? undefined : matches;
-  const arrow = (way: "earlier" | "later"): ReactElement | false =>
+  const figures = matches === "counting" ? undefined : (matches ?? range);
+  const name = matches === null ? "range" : "match";
+  const arrow = (way: keyof typeof ARROWS): ReactElement | false =>
     period.unit !== "all" && (
       <IconButton
         bare
-        icon={way === "earlier" ? "chevron-left" : "chevron-right"}
+        icon={ARROWS[way].icon}
         label={t(`time.${way}`)}
-        onPress={() => setPeriod(stepPeriod(period, way === "earlier" ? -1 : 1))}
+        onPress={() => setPeriod(stepPeriod(period, ARROWS[way].steps))}
         testID={`period-${way}`}
       />
     );
   return (
     <Card className="p-0 pb-2">
-      <View className="min-h-12 flex-row items-center">
+      <View className="flex-row items-center py-0.5">
         {arrow("earlier")}
-        <View className="flex-1 items-center" aria-live="polite">
-          <Text role="heading" size="small" weight="semibold" className="text-center" testID="range-title">
-            {span(summary.span)}
-          </Text>
-          {matches === null ? (
-            <Text size="caption" tone="muted" testID="range-count">
-              {t("common.entryCount", { count: range.entryCount })}
+        <View className="min-h-12 flex-1 items-center justify-center" aria-live="polite">
+          <View className="max-w-full flex-row flex-wrap justify-center gap-x-2">
+            <Text
+              role="heading"
+              size="small"
+              tone="muted"
+              className="max-w-full text-center"
+              testID="range-title"
+            >
+              {span(summary.span)}
             </Text>
-          ) : (
-            <Text size="caption" tone="brand" weight="semibold" testID={counted && "match-count"}>
-              {counted ? t("cash.matches", { count: counted.entryCount }) : t("cash.counting")}
-            </Text>
-          )}
+            {figures && matches !== null && (
+              <Text size="small" tone="brand" weight="semibold" testID="match-count">
+                {t("cash.matches", { count: figures.entryCount })}
+              </Text>
+            )}
+          </View>
+          <View className="max-w-full flex-row flex-wrap justify-center gap-x-1.5">
+            <Text weight="semibold">{t(figures ? "cash.net" : "cash.counting")}</Text>
+            {figures && <Money amount={netOf(figures)} className="max-w-full" testID={`${name}-net`} />}
+          </View>
         </View>
         {arrow("later")}
       </View>
-      <View className="flex-row flex-wrap gap-1.5 px-2 pb-1.5">
-        <FlowFigures
-          tiles
-          flow={matches === null ? range : counted}
-          name={matches === null ? "range" : "match"}
-        />
+      <View className="flex-row flex-wrap gap-2 px-2 pb-1.5">
+        {DIRECTIONS.map((direction) =>
+          figures ? (
+            <TotalTile
+              key={direction}
+              {...DIRECTION_LOOKS[direction]}
+              label={t(`cash.${direction}`)}
+              amount={figuresOf(figures)[direction]}
+              testID={`${name}-${direction}`}
+            />
+          ) : (
+            <View key={direction} className="h-[61px] flex-1 rounded-xl bg-well" />
+          ),
+        )}
       </View>
       {matches !== null && <Share label={t("cash.allEntries")} flow={range} testID="range-whole" />}
       {matches === null && range.entryCount > 0 && (
         <>
-          <Share
-            label={t("cash.withParty")}
-            flow={{ totalIn: range.partyIn, totalOut: range.partyOut }}
-            testID="split-party"
-          />
-          <Share
-            label={t("cash.withoutParty")}
-            flow={{ totalIn: range.totalIn - range.partyIn, totalOut: range.totalOut - range.partyOut }}
-            testID="split-cash"
-          />
+          <Split range={range} />
           {chart.bars.length > 1 && <CashChart {...chart} onPick={showSpan} />}
         </>
       )}

@@ -4,6 +4,7 @@ import { useLocale } from "@/hooks/useLocale";
 import { dayOf, NAMED_PERIODS, nameOfPeriod, type Period, type PeriodName } from "@/lib/ledger/periods";
 import { useCalendar } from "@/store/calendar";
 import { Chip, ChipRow } from "./chip";
+import { Icon } from "./icon";
 import { MomentField } from "./moment-field";
 
 interface PeriodPickerProps {
@@ -42,7 +43,7 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElem
       </ChipRow>
       {period.unit === "dates" && (
         // Moving one end past the other takes the other along.
-        <View className="flex-row flex-wrap gap-2 pb-2">
+        <View className="flex-row flex-wrap items-center gap-1 pb-2">
           <MomentField
             part="date"
             label={t("time.from")}
@@ -50,6 +51,7 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElem
             onChange={(at) => pickDates(dayOf(at), at < span.to ? last : dayOf(at))}
             testID="period-from"
           />
+          <Icon name="arrow-forward" size={16} />
           <MomentField
             part="date"
             label={t("time.to")}
