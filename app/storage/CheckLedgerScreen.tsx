@@ -1,6 +1,30 @@
 import type { ReactElement } from "react";
-import { Page } from "@/components/ui";
+import { CheckFinding } from "@/components/storage/CheckFinding";
+import { Button, EmptyState, Page, Scroller } from "@/components/ui";
+import { useLedgerCheck } from "@/hooks/useLedgerCheck";
+import { useLocale } from "@/hooks/useLocale";
+import { describeFailure } from "@/lib/i18n/translator";
 
 export function CheckLedgerScreen(): ReactElement {
-  return <Page kind="page" title="" />;
+  const { t } = useLocale();
+  const { finding, failure, running, check, repair } = useLedgerCheck();
+  return (
+    <Page
+      kind="page"
+      title={t("storage.check.title")}
+      problem={failure === undefined ? undefined : describeFailure(t, failure)}
+      footer={
+        finding?.verdict === "miscounted" ? (
+          <Button className="flex-1" label={t("storage.check.repair")} onPress={repair} testID="repair" />
+        ) : (
+          <Button variant="tinted" className="flex-1" label={t("storage.check.again")} disabled={running} onPress={check} testID="check-again" />
+        )
+      }
+    >
+      <Scroller>
+        {finding && <CheckFinding finding={finding} />}
+        {!finding && !running && <EmptyState icon="fact-check" title={t("storage.check.unfinished")} />}
+      </Scroller>
+    </Page>
+  );
 }
