@@ -17,7 +17,14 @@ export function CheckLedgerScreen(): ReactElement {
         finding?.verdict === "miscounted" ? (
           <Button className="flex-1" label={t("storage.check.repair")} onPress={repair} testID="repair" />
         ) : (
-          <Button variant="tinted" className="flex-1" label={t("storage.check.again")} disabled={running} onPress={check} testID="check-again" />
+          <Button
+            variant="tinted"
+            className="flex-1"
+            label={t("storage.check.again")}
+            disabled={running}
+            onPress={check}
+            testID="check-again"
+          />
         )
       }
     >

@@ -19,7 +19,12 @@ function WaysOut(): ReactElement {
   return (
     <View className="gap-3">
       <Button label={t("storage.save.title")} onPress={saveCopy} testID="save-copy" />
-      <Button variant="tinted" label={t("settings.firstRun.openCopy")} onPress={openCopy} testID="open-copy" />
+      <Button
+        variant="tinted"
+        label={t("settings.firstRun.openCopy")}
+        onPress={openCopy}
+        testID="open-copy"
+      />
     </View>
   );
 }
@@ -32,7 +37,12 @@ function Details({ wrongParties, wrongDays }: Record<"wrongParties" | "wrongDays
       : { hint: t("storage.check.differ", { count }), hintTone: "warn" };
   return (
     <MenuGroup title={t("storage.check.tested")}>
-      <MenuItem icon="storage" label={t("storage.check.file")} hint={t("storage.check.intact")} hintTone="gain" />
+      <MenuItem
+        icon="storage"
+        label={t("storage.check.file")}
+        hint={t("storage.check.intact")}
+        hintTone="gain"
+      />
       <MenuItem icon="people" label={t("storage.check.balances")} {...tally(wrongParties)} />
       <MenuItem icon="today" label={t("storage.check.days")} {...tally(wrongDays)} />
     </MenuGroup>

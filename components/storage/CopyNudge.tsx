@@ -13,7 +13,7 @@ export function CopyNudge(): ReactElement | null {
   const { due, dismiss } = useCopyNudge();
   if (!due) return null;
   return (
-    <View className="flex-row items-center rounded-xl bg-warn-tint pl-3" testID="copy-nudge">
+    <View className="mt-3 flex-row items-center rounded-xl bg-warn-tint pl-3" testID="copy-nudge">
       <Text size="caption" tone="warn" className="flex-1 py-1">
         {t("storage.nudge.line", { days: NUDGE_AFTER_DAYS })}
       </Text>

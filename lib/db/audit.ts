@@ -10,7 +10,10 @@ import { onlyRow, type Sql } from "./sql";
 /** SQLite's own test of every page and index, and of the links between tables. */
 export async function fileIsSound(sql: Sql): Promise<boolean> {
   try {
-    const { integrity_check: verdict } = await onlyRow<{ integrity_check: string }>(sql, "PRAGMA integrity_check(1)");
+    const { integrity_check: verdict } = await onlyRow<{ integrity_check: string }>(
+      sql,
+      "PRAGMA integrity_check(1)",
+    );
     return verdict === "ok" && (await sql.all("SELECT 1 FROM pragma_foreign_key_check LIMIT 1")).length === 0;
   } catch (failure) {
     if (isDamage(failure)) return false;

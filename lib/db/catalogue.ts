@@ -1,5 +1,6 @@
 import { claimDatabaseFiles } from "@/lib/device/database-files";
 import { newId } from "@/lib/device/ids";
+import { Refusal } from "@/lib/ledger/refusal";
 import type { Instant } from "@/lib/ledger/types";
 import { deleteSqlite, openSqlite, type Database } from "./driver";
 import { inTransaction, makeDurable } from "./transaction";
@@ -75,6 +76,13 @@ export async function reserveScratch(): Promise<string> {
   await assignRoles([name, "scratch"]);
   scratchInUse.add(name);
   return name;
+}
+
+/** Keeps a listed file from the sweep while it is opened: its own safety copy may take its role meanwhile. */
+export async function claimFile(name: string): Promise<void> {
+  const file = (await listFiles()).find((listed) => listed.name === name);
+  if (!file || file.role === "live") throw new Refusal("rules.purged");
+  scratchInUse.add(name);
 }
 
 /** Deletes the scratch files that nothing is filling. What it cannot delete now waits for the next start. */

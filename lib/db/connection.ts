@@ -1,5 +1,6 @@
 import {
   assignRoles,
+  claimFile,
   listFiles,
   liveFile,
   markLiveFile,
@@ -86,6 +87,7 @@ export async function switchLedger(
 ): Promise<void> {
   async function change(): Promise<void> {
     const outgoing = (connection ??= await connect());
+    await claimFile(name);
     const incoming = await openLedger(name, "existing");
     try {
       const role = await inTransaction(incoming, () => prepare(incoming, outgoing));

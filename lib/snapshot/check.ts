@@ -20,7 +20,11 @@ async function check(watch: Watch): Promise<Finding> {
   if (!sound) return { verdict: "damaged" };
   let done = SHARES.file;
 
-  async function countWrong<Key>(keys: Key[], find: (sql: Sql, some: Key[]) => Promise<Key[]>, share: number): Promise<number> {
+  async function countWrong<Key>(
+    keys: Key[],
+    find: (sql: Sql, some: Key[]) => Promise<Key[]>,
+    share: number,
+  ): Promise<number> {
     let wrong = 0;
     for (let start = 0; start < keys.length; start += KEYS_AT_ONCE) {
       stopIfCancelled(watch);

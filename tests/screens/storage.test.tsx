@@ -1,0 +1,130 @@
+import { act, screen } from "@testing-library/react-native";
+import { read, writeLocal } from "@/lib/db/connection";
+import { copyState } from "@/lib/db/copies";
+import { deleteEntry } from "@/lib/db/entries";
+import { Refusal } from "@/lib/ledger/refusal";
+import { openText, recordsOf, sample, SAMPLE_TEXT } from "../storage/support";
+import { find, launch, settle, tap, type } from "../support/app";
+import { probe } from "../support/expo-sqlite";
+import { addEntry, addParty, emptyLedger } from "../support/ledger";
+import { phone } from "../support/phone-files";
+
+jest.mock("expo-file-system", () => require("../support/phone-files"));
+jest.mock("expo-document-picker", () => require("../support/phone-files"));
+jest.mock("expo-sharing", () => require("../support/phone-files"));
+
+beforeEach(() => {
+  Object.assign(phone, { files: new Map(), picked: undefined, folder: undefined, shared: [] });
+  return emptyLedger();
+});
+afterEach(() => {
+  probe.beforeStatement = undefined;
+  jest.restoreAllMocks();
+});
+
+async function tapAndAwait(target, testID) {
+  await tap(target);
+  await screen.findByTestId(testID, {}, { timeout: 30_000 });
+  await settle();
+}
+
+test("first run refuses a cut copy, then opens a whole one and ends on the Dashboard", async () => {
+  await launch({ started: false });
+  phone.picked = SAMPLE_TEXT.slice(0, -20);
+  await tapAndAwait("open-copy", "error");
+  expect(find("error")).toHaveTextContent(/cut short/);
+  phone.picked = SAMPLE_TEXT;
+  await tapAndAwait("open-copy", "question");
+  expect(find("question")).toHaveTextContent(/2 parties, 4 entries, 2 notes/);
+  await tapAndAwait("confirm", "total-get");
+  expect(find("total-get")).toHaveTextContent("₹1,299.50");
+  expect([...phone.files.keys()]).toEqual(["content://picked"]);
+});
+
+test("a copy counts only once it is shared or stored", async () => {
+  await openText(SAMPLE_TEXT);
+  await launch({ theme: "dark" });
+  await tap("settings");
+  await tapAndAwait("save-copy", "store-copy");
+  await tap("store-copy");
+  expect((await read(copyState.read)).lastCopyAt).toBeNull();
+  await tap("share-copy");
+  expect(recordsOf(JSON.parse(phone.shared[0]))).toEqual(recordsOf(sample()));
+  expect(screen.getByText(/^Last copy/)).toBeOnTheScreen();
+
+  phone.folder = "content://folder";
+  await tapAndAwait("save-copy", "store-copy");
+  await tap("store-copy");
+  const [, stored] = [...phone.files].find(([uri]) => uri.startsWith("content://folder/ledger-"));
+  expect(recordsOf(JSON.parse(stored))).toEqual(recordsOf(sample()));
+});
+
+test.each(["bn", "hi"])("a deleted entry is put back, and a wrong total found and repaired (%s)", async (language) => {
+  const partyId = await addParty();
+  await deleteEntry(await addEntry({ partyId }));
+  await launch({ language });
+  await tap("settings");
+  await tap("recently-deleted");
+  await tap("put-back");
+  expect(screen.queryByTestId("deleted-row")).toBeNull();
+  await tap("back");
+  await act(() => writeLocal((sql) => sql.run("UPDATE parties SET total_out = 7")));
+  await tapAndAwait("check-ledger", "repair");
+  await tapAndAwait("repair", "verdict");
+  expect(screen.queryByTestId("repair")).toBeNull();
+  expect(await read((sql) => sql.all("SELECT balance FROM parties"))).toEqual([{ balance: 100 }]);
+});
+
+test("the nudge shows after 14 days, and goes when dismissed", async () => {
+  await addEntry({ partyId: await addParty() });
+  await launch();
+  expect(screen.queryByTestId("copy-nudge")).toBeNull();
+  jest.spyOn(Date, "now").mockReturnValue(Date.now() + 14 * 86_400_000);
+  await act(() => addEntry());
+  await settle();
+  await tap("nudge-dismiss");
+  expect(screen.queryByTestId("copy-nudge")).toBeNull();
+});
+
+test("a full disk keeps the form and its input, and the save works once there is room", async () => {
+  await addParty();
+  await launch();
+  await tap("party-row");
+  await tap("gave");
+  await type("amount", "500");
+  probe.beforeStatement = (statement) => {
+    if (statement === "COMMIT") throw new Error("Error code 13: database or disk is full");
+  };
+  await tap("save");
+  expect(find("error")).toHaveTextContent(/storage is full/);
+  expect(find("amount")).toHaveDisplayValue("500");
+  probe.beforeStatement = undefined;
+  await tap("save");
+  expect(find("party-balance")).toHaveTextContent("₹500");
+});
+
+test("a screen that throws leaves Try again and Save a copy", async () => {
+  await addParty();
+  jest.spyOn(console, "error").mockImplementation(() => undefined);
+  const broken = jest.spyOn(require("@/lib/ledger/money"), "showMoney").mockImplementation(() => {
+    throw new Error("broken");
+  });
+  await launch();
+  expect(find("error")).toHaveTextContent(/still in your ledger/);
+  expect(find("save-copy")).toBeOnTheScreen();
+  broken.mockRestore();
+  await tap("retry");
+  expect(find("party-row")).toBeOnTheScreen();
+});
+
+test("a damaged ledger stops the app, and setting it aside leads to first run", async () => {
+  await launch();
+  await act(() => read(() => Promise.reject(new Refusal("storage.failure.damaged"))).catch(() => undefined));
+  expect(find("error")).toHaveTextContent(/damaged.*kept as it is/s);
+  expect(screen.queryByTestId("total-get")).toBeNull();
+  await tap("set-aside");
+  await tapAndAwait("confirm", "open-copy");
+  await tap("start");
+  await tap("settings");
+  expect(find("bring-back-aside")).toBeOnTheScreen();
+});

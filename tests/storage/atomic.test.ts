@@ -1,0 +1,147 @@
+import { listFiles } from "@/lib/db/catalogue";
+import { onCommit, read, write } from "@/lib/db/connection";
+import { readDeviceId } from "@/lib/db/copies";
+import { deleteEntry, restoreEntry, saveEntry } from "@/lib/db/entries";
+import { deleteNote, saveNote } from "@/lib/db/notes";
+import { deleteParty, restoreParty, saveParty } from "@/lib/db/parties";
+import { purgeCarried, purgeExpired } from "@/lib/db/purge";
+import { bringBack, keptLedgers } from "@/lib/db/replace";
+import { preferences } from "@/lib/db/settings";
+import { checkLedger, repairFigures } from "@/lib/snapshot/check";
+import { writeSnapshot } from "@/lib/snapshot/write";
+import { probe } from "../support/expo-sqlite";
+import { account, addEntry, addParty } from "../support/ledger";
+import {
+  ENTRY_IDS,
+  everyRow,
+  manyEntries,
+  openText,
+  RAHIM,
+  RAVI,
+  sample,
+  SAMPLE_TEXT,
+  savedRecords,
+  SUNITA,
+} from "./support";
+
+const PARTY = { type: "supplier", name: "Anil", phone: null, openingBalance: 5 };
+const ENTRY = { partyId: RAHIM, direction: "in", amount: 900, occurredAt: Date.UTC(2026, 9, 1), note: "Tea" };
+const NOTE = { title: "Tax", body: "", items: [], remindAt: null, repeat: "none", status: "open" };
+
+let prepared;
+
+beforeEach(async () => {
+  await openText(JSON.stringify(manyEntries(2)));
+  await openText(SAMPLE_TEXT);
+  await deleteEntry(ENTRY_IDS[3]);
+  await readDeviceId();
+  prepared = { written: await writeSnapshot(() => undefined), kept: await read(keptLedgers) };
+});
+afterEach(() => (probe.beforeStatement = undefined));
+
+const WRITES = {
+  "adding a party": () => saveParty("new", PARTY),
+  "editing a party": () => saveParty(RAVI, PARTY),
+  "deleting a party": () => deleteParty(RAVI),
+  "putting a party back": () => restoreParty(SUNITA),
+  "adding an entry": () => saveEntry("new", ENTRY),
+  "moving an entry to another party and day": () => saveEntry(ENTRY_IDS[0], ENTRY),
+  "deleting an entry": () => deleteEntry(ENTRY_IDS[0]),
+  "putting an entry back": () => restoreEntry(ENTRY_IDS[3]),
+  "adding a note": () => saveNote("new", NOTE),
+  "editing a note": () => saveNote(sample().notes[0].id, NOTE),
+  "deleting a note": () => deleteNote(sample().notes[0].id),
+  "changing settings": () => write((sql) => preferences.save(sql, { language: "bn", currencySymbol: "৳" })),
+  "purging after a backup": () => purgeCarried(prepared.written.deleted),
+  "purging after 30 days": () => purgeExpired(Date.UTC(2199, 0, 1)),
+  "repairing the figures": repairFigures,
+  "opening a copy": () => openText(JSON.stringify(manyEntries(3))),
+  "bringing back the previous ledger": () => bringBack(prepared.kept[0], async () => undefined),
+};
+
+test.each(Object.entries(WRITES))(
+  "a full disk at each statement of %s leaves the ledger as it was",
+  async (_, change) => {
+    const state = async () => [
+      await everyRow(),
+      (await read(listFiles)).filter(({ role }) => role !== "scratch"),
+    ];
+    const before = await state();
+    const announced = jest.fn();
+    const stopListening = onCommit(announced);
+    let failing = 0;
+    for (; ; failing += 1) {
+      let statements = 0;
+      probe.beforeStatement = () => {
+        if (statements++ === failing) throw new Error("database or disk is full");
+      };
+      const failure = await change().catch((failure) => failure);
+      probe.beforeStatement = undefined;
+      if (!(failure instanceof Error)) break;
+      expect(failure.message).toBe("storage.failure.full");
+      expect(await state()).toEqual(before);
+      expect(announced).not.toHaveBeenCalled();
+    }
+    stopListening();
+    expect(failing).toBeGreaterThanOrEqual(4);
+    expect(announced).toHaveBeenCalledTimes(1);
+    expect((await checkLedger()).verdict).toBe("sound");
+  },
+);
+
+test("when SQLite itself runs out of room, the save is refused in words, and works once there is room", async () => {
+  const limitPages = (count) => read((sql) => sql.all(`PRAGMA max_page_count = ${count}`));
+  await limitPages(1);
+  const long = { ...ENTRY, note: "চাল".repeat(160) };
+  let saved = 0;
+  await expect(
+    (async () => {
+      for (; saved < 1000; saved += 1) await saveEntry(`long-${saved}`, long);
+    })(),
+  ).rejects.toThrow("storage.failure.full");
+  expect((await account(RAHIM)).entryCount).toBe(1 + saved);
+  await limitPages(1_000_000);
+  await saveEntry(`long-${saved}`, long);
+  expect((await account(RAHIM)).entryCount).toBe(2 + saved);
+  expect((await checkLedger()).verdict).toBe("sound");
+});
+
+test("1,000 overlapping reads and writes stay atomic", async () => {
+  const partyId = await addParty();
+  const one = async (sql, query) => Object.values((await sql.all(query, [partyId]))[0])[0];
+  const pause = () => new Promise((resolve) => setImmediate(resolve));
+  const jobs = {
+    save: (turn) => addEntry({ partyId, amount: turn + 1 }),
+    failHalfWay: () =>
+      write(async (sql) => {
+        await sql.run("UPDATE entries SET amount = amount + 1 WHERE party_id = ?", [partyId]);
+        await pause();
+        throw new Error("given up");
+      }).catch((failure) => expect(failure.message).toBe("given up")),
+    compare: () =>
+      read(async (sql) => {
+        const stored = await one(sql, "SELECT balance FROM parties WHERE id = ?");
+        await pause();
+        expect(await one(sql, "SELECT total(amount) FROM entries WHERE party_id = ?")).toBe(stored);
+      }),
+  };
+  const order = [jobs.save, jobs.compare, jobs.failHalfWay, jobs.compare];
+  const running = [];
+  const snapshots = [];
+  for (let turn = 0; turn < 1000; turn += 1) {
+    running.push(order[turn % 4](turn));
+    if (turn % 250 === 100) snapshots.push(savedRecords());
+    if (turn % 7 === 0) await pause();
+  }
+  await Promise.all(running);
+  const amounts = Array.from({ length: 250 }, (_, index) => 4 * index + 1);
+  expect(await account(partyId)).toMatchObject({
+    entryCount: 250,
+    balance: amounts.reduce((sum, amount) => sum + amount),
+  });
+  for (const { entries } of await Promise.all(snapshots)) {
+    const held = entries.filter((entry) => entry.partyId === partyId).map(({ amount }) => amount);
+    expect(held.sort((one, other) => one - other)).toEqual(amounts.slice(0, held.length));
+  }
+  expect((await checkLedger()).verdict).toBe("sound");
+});
