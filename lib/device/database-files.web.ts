@@ -9,7 +9,7 @@ const OTHER_TAB_AFTER_MS = 700;
 // expo-sqlite keeps its files in a pool that it opens once: if a closing page still holds one, it never recovers.
 // Only a worker can try them. The pool never grows by itself, and a replacement needs more than its six.
 const PREPARE_POOL = `
-  const SPARE_FILES = 6, EMPTY_SIZE = 4096;
+  const POOL_FILES = 8, SPARE_FILES = 5, EMPTY_SIZE = 4096;
   async function sizeWhenFree(file) {
     for (;;) {
       try {
@@ -23,14 +23,24 @@ const PREPARE_POOL = `
       }
     }
   }
+  async function addSpare(pool, name) {
+    const access = await (await pool.getFileHandle(name, { create: true })).createSyncAccessHandle();
+    try {
+      return access.write(new Uint8Array(EMPTY_SIZE)) === EMPTY_SIZE;
+    } finally {
+      access.close();
+    }
+  }
   async function prepare() {
     const root = await navigator.storage.getDirectory();
     const pool = await root.getDirectoryHandle("expo-sqlite", { create: true });
     const sizes = [];
     for await (const file of pool.values()) sizes.push(sizeWhenFree(file));
     const used = (await Promise.all(sizes)).filter((size) => size > EMPTY_SIZE).length;
-    for (let count = sizes.length; count < Math.max(used, 2) + SPARE_FILES; count += 1) {
-      await pool.getFileHandle(crypto.randomUUID(), { create: true });
+    for (let count = sizes.length; count < Math.max(POOL_FILES, used + SPARE_FILES); count += 1) {
+      const name = crypto.randomUUID();
+      // A full disk must not keep the ledger from opening, nor leave a file that the pool cannot set up.
+      if (!(await addSpare(pool, name).catch(() => false))) return pool.removeEntry(name).catch(() => {});
     }
   }
   prepare().then(() => postMessage(null), (failure) => postMessage(String(failure)));`;

@@ -7,7 +7,11 @@ export const SAMPLE_PATH = "tests/fixtures/snapshot-1.json";
 export async function pickCopy(shop: Shop, file: string | Buffer) {
   const chooser = shop.page.waitForEvent("filechooser");
   await shop.tap("open-copy");
-  await (await chooser).setFiles(typeof file === "string" ? file : { name: "copy.json", mimeType: "application/json", buffer: file });
+  await (
+    await chooser
+  ).setFiles(
+    typeof file === "string" ? file : { name: "copy.json", mimeType: "application/json", buffer: file },
+  );
 }
 
 export async function savedCopy(shop: Shop, button = "save-copy") {

@@ -16,7 +16,10 @@ async function startOwedMoney(shop: Shop) {
   await shop.addParty("Anil Tea Stall", { opening: "750" });
 }
 
-test("a copy opened on first run is saved again record for record, and outlives a reload", async ({ shop, page }) => {
+test("a copy opened on first run is saved again record for record, and outlives a reload", async ({
+  shop,
+  page,
+}) => {
   // Within 30 days of the copy's deletions, so that none is purged.
   await page.clock.setFixedTime(sample().exportedAt);
   await page.goto("/");
@@ -77,7 +80,10 @@ test("a deleted party is put back with its entries, until 30 days have passed", 
   await expect(page.getByText("Nothing to put back")).toBeVisible();
 });
 
-test("after 14 days with no copy the Dashboard offers one, and stops once it is saved", async ({ shop, page }) => {
+test("after 14 days with no copy the Dashboard offers one, and stops once it is saved", async ({
+  shop,
+  page,
+}) => {
   await startOwedMoney(shop);
   await shop.openParty("Anil");
   await shop.record("gave", "250");
@@ -90,7 +96,11 @@ test("after 14 days with no copy the Dashboard offers one, and stops once it is 
   await expect(shop.find("copy-nudge")).toBeHidden();
 });
 
-test("a second tab waits with a message, and opens when the first closes", async ({ shop, page, context }) => {
+test("a second tab waits with a message, and opens when the first closes", async ({
+  shop,
+  page,
+  context,
+}) => {
   await startOwedMoney(shop);
   const second = new Shop(await context.newPage());
   await second.page.goto("/");
@@ -138,7 +148,12 @@ test("a damaged file is explained, kept, and set aside for a copy", async ({ sho
   expect(await ledgerFileStart(false)).toBe("Spoiled");
 });
 
-test("when the browser's storage is full, a save says so, keeps its input, and works once there is room", async ({ shop, page, context, baseURL }) => {
+test("when the browser's storage is full, a save says so, keeps its input, and works once there is room", async ({
+  shop,
+  page,
+  context,
+  baseURL,
+}) => {
   const devtools = await context.newCDPSession(page);
   await startOwedMoney(shop);
   await devtools.send("Storage.overrideQuotaForOrigin", { origin: baseURL, quotaSize: 1 });

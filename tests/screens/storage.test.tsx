@@ -59,21 +59,24 @@ test("a copy counts only once it is shared or stored", async () => {
   expect(recordsOf(JSON.parse(stored))).toEqual(recordsOf(sample()));
 });
 
-test.each(["bn", "hi"])("a deleted entry is put back, and a wrong total found and repaired (%s)", async (language) => {
-  const partyId = await addParty();
-  await deleteEntry(await addEntry({ partyId }));
-  await launch({ language });
-  await tap("settings");
-  await tap("recently-deleted");
-  await tap("put-back");
-  expect(screen.queryByTestId("deleted-row")).toBeNull();
-  await tap("back");
-  await act(() => writeLocal((sql) => sql.run("UPDATE parties SET total_out = 7")));
-  await tapAndAwait("check-ledger", "repair");
-  await tapAndAwait("repair", "verdict");
-  expect(screen.queryByTestId("repair")).toBeNull();
-  expect(await read((sql) => sql.all("SELECT balance FROM parties"))).toEqual([{ balance: 100 }]);
-});
+test.each(["bn", "hi"])(
+  "a deleted entry is put back, and a wrong total found and repaired (%s)",
+  async (language) => {
+    const partyId = await addParty();
+    await deleteEntry(await addEntry({ partyId }));
+    await launch({ language });
+    await tap("settings");
+    await tap("recently-deleted");
+    await tap("put-back");
+    expect(screen.queryByTestId("deleted-row")).toBeNull();
+    await tap("back");
+    await act(() => writeLocal((sql) => sql.run("UPDATE parties SET total_out = 7")));
+    await tapAndAwait("check-ledger", "repair");
+    await tapAndAwait("repair", "verdict");
+    expect(screen.queryByTestId("repair")).toBeNull();
+    expect(await read((sql) => sql.all("SELECT balance FROM parties"))).toEqual([{ balance: 100 }]);
+  },
+);
 
 test("the nudge shows after 14 days, and goes when dismissed", async () => {
   await addEntry({ partyId: await addParty() });
