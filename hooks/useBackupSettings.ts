@@ -25,7 +25,7 @@ export function useBackupSettings(): BackupControls {
   const { t } = useLocale();
   const navigation = useStack();
   const { data: standing } = useLiveQuery(null, readStanding);
-  const { run, busy, problem } = useSaving();
+  const { run, busy } = useSaving();
   const { offer, claim } = useRemoteBackup();
   const params = { url: standing?.backupUrl ?? undefined };
   const openSetup = (): void => navigation.navigate("BackupSetup", params);
@@ -54,11 +54,11 @@ export function useBackupSettings(): BackupControls {
   return {
     standing,
     busy,
-    problem: problem ?? (stored ? t(stored.key, stored.values) : undefined),
+    problem: stored ? t(stored.key, stored.values) : undefined,
     offer,
     openSetup,
     openRestore: () => navigation.navigate("Restore", params),
-    backUp: () => (standing?.status === "off" ? openSetup() : run(backUp)),
+    backUp: () => (standing?.status === "off" ? openSetup() : run(() => backUp().catch(announceFailure))),
     turnOff: () => void turnOff().catch(announceFailure),
   };
 }

@@ -49,7 +49,10 @@ export function useRemoteBackup(): RemoteBackup {
       local: countsInWords(t, await read(countLedger)),
     };
     const choice = await new Promise<Answer>((answer) =>
-      setOffer({ message: t("backup.found.message", facts), answer }),
+      setOffer({
+        message: `${t("backup.found.remote", facts)}\n\n${t("backup.found.local", facts)}`,
+        answer,
+      }),
     );
     setOffer(undefined);
     if (choice !== "replace") return choice;

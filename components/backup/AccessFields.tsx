@@ -8,7 +8,7 @@ const AS_TYPED = { autoCapitalize: "none", autoComplete: "off", autoCorrect: fal
 const PIN = { ...AS_TYPED, secureTextEntry: true, inputMode: "numeric" } as const;
 
 const FIELDS = {
-  url: { ...AS_TYPED, inputMode: "url", placeholder: "https://….firebaseio.com", testID: "backup-url" },
+  url: { ...AS_TYPED, inputMode: "url", placeholder: "https://name.firebaseio.com", testID: "backup-url" },
   pin: { ...PIN, testID: "backup-pin" },
   pinAgain: { ...PIN, testID: "backup-pin-again" },
   secret: { ...AS_TYPED, secureTextEntry: true, testID: "backup-secret" },

@@ -7,7 +7,7 @@ import type { Mark } from "./state";
 // A request's URL holds the key and the secret, so no error of axios and no text of the server leaves this file.
 
 const SMALL_TIMEOUT_MS = 30_000;
-/** Firebase itself gives up on a request after this long. */
+/** Firebase itself gives up on a read after this long. */
 const LONGEST_TIMEOUT_MS = 15 * 60_000;
 /** A poor mobile connection, about 80 kbit/s. */
 const SLOWEST_BYTES_PER_MS = 10;

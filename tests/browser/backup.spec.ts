@@ -163,3 +163,25 @@ test("a database that strangers can list is not accepted", async ({ shop, fireba
   await enterAccess(shop, { secret: "" });
   await expect(shop.find("backup-status")).toContainText("Backed up");
 });
+
+test("a change is backed up by itself while the app stays in front", async ({ shop, page, firebase }) => {
+  await page.clock.install();
+  await startWithRavi(shop);
+  await setUpBackup(shop);
+  await shop.tap("back");
+  await recordGot(shop, "200");
+  await page.clock.fastForward("15:00");
+  await expect.poll(() => firebase.get(RECORD).entries.length).toBe(2);
+});
+
+test("a test of the database that hangs can be cancelled, and saves nothing", async ({ shop, firebase }) => {
+  firebase.duringWrite = () => new Promise(() => {});
+  await shop.start();
+  await shop.tap("settings", "backup-setup");
+  await enterAccess(shop);
+  await shop.tap("cancel-task");
+  await expect(shop.find("cancel-task")).toBeHidden();
+  await expect(shop.find("error")).toBeHidden();
+  await shop.tap("back", "confirm");
+  await expect(shop.find("backup-status")).toHaveText("Off");
+});
