@@ -1,20 +1,27 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Snackbar } from "react-native-paper";
-import { Button, Prompt, Text, Touchable } from "@/components/ui";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Button, Prompt, Text, Touchable, useKeyboardOpen } from "@/components/ui";
 import { useLocale } from "@/hooks/useLocale";
 import { dismissToast, useFeedback } from "@/store/feedback";
 
 const BRIEF_MS = 3000;
 const TIME_TO_ACT_MS = 8000;
-// Clear of the tab bar and of the buttons above it, so that a toast never takes a tap meant for them.
-const ABOVE_BUTTONS = { bottom: 132 };
-const ROUNDED = { borderRadius: 12 };
+
+const styles = StyleSheet.create({
+  // Clear of the tab bar and of the buttons above it, so that a toast never takes a tap meant for them.
+  aboveButtons: { bottom: 132 },
+  letsTapsThrough: { pointerEvents: "none" },
+  rounded: { borderRadius: 12 },
+});
 
 /** Draws the toast and the question that `store/feedback` holds. */
 export function FeedbackHost(): ReactElement {
   const { t } = useLocale();
   const { toast, question, tapsAbsorbed } = useFeedback();
+  const keyboardOpen = useKeyboardOpen();
+  const { top } = useSafeAreaInsets();
   const action = toast?.action;
   return (
     <>
@@ -24,8 +31,9 @@ export function FeedbackHost(): ReactElement {
           visible
           duration={action || toast.isFailure ? TIME_TO_ACT_MS : BRIEF_MS}
           onDismiss={dismissToast}
-          wrapperStyle={ABOVE_BUTTONS}
-          style={ROUNDED}
+          wrapperStyle={keyboardOpen ? { top, bottom: "auto" } : styles.aboveButtons}
+          contentStyle={!action && styles.letsTapsThrough}
+          style={styles.rounded}
         >
           <View className="flex-row items-center gap-2">
             <Text size="small" tone="on-fill" className="flex-1" testID={toast.isFailure ? "error" : "toast"}>

@@ -3,6 +3,9 @@ import { useLocale } from "@/hooks/useLocale";
 import type { Minor } from "@/lib/ledger/types";
 import { Text, type TextProps } from "./text";
 
+/** Larger still, a long amount would break across two lines and could be misread. */
+const LARGEST_SCALE = 1.5;
+
 interface MoneyProps extends Omit<TextProps, "children"> {
   amount: Minor;
   masked?: boolean;
@@ -11,7 +14,12 @@ interface MoneyProps extends Omit<TextProps, "children"> {
 export function Money({ amount, masked = false, ...props }: MoneyProps): ReactElement {
   const { money, maskedMoney, t } = useLocale();
   return (
-    <Text weight="bold" accessibilityLabel={masked ? t("common.maskedAmount") : undefined} {...props}>
+    <Text
+      weight="bold"
+      maxFontSizeMultiplier={LARGEST_SCALE}
+      accessibilityLabel={masked ? t("common.maskedAmount") : undefined}
+      {...props}
+    >
       {masked ? maskedMoney : money(amount)}
     </Text>
   );

@@ -33,7 +33,7 @@ export function SelectorTabs<Value extends string>({
   onChange,
 }: SelectorProps<Value>): ReactElement {
   return (
-    <View role="tablist" aria-label={label} className="flex-row border-b border-line">
+    <View role="tablist" aria-label={label} className="flex-row flex-wrap border-b border-line">
       {options.map((option) => {
         const selected = option.value === value;
         const tone = selected ? "brand" : "muted";
@@ -42,7 +42,7 @@ export function SelectorTabs<Value extends string>({
             key={option.value}
             role="tab"
             aria-selected={selected}
-            className={`flex-1 flex-row items-center justify-center gap-1.5 border-b-2 px-1 ${
+            className={`grow flex-row items-center justify-center gap-1.5 border-b-2 px-1 ${
               selected ? "border-brand" : "border-transparent"
             }`}
             onPress={() => onChange(option.value)}

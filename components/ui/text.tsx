@@ -6,7 +6,7 @@ import type { FontWeight } from "@/lib/device/font-files";
 import { FONTS } from "@/lib/device/fonts";
 import { INKS } from "./tones";
 
-const look = cva("", {
+const look = cva("min-w-0 max-w-full", {
   variants: {
     size: {
       caption: "text-xs",
