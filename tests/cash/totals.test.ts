@@ -1,0 +1,90 @@
+import * as fc from "fast-check";
+import { cashPage, cashSummary } from "@/lib/db/cash-book";
+import { read, write } from "@/lib/db/connection";
+import { wrongDigestDays } from "@/lib/db/day-digests";
+import { refreshDays, utcDayOf } from "@/lib/db/day-totals";
+import { deleteEntry, saveEntry } from "@/lib/db/entries";
+import { deleteParty } from "@/lib/db/parties";
+import { MAX_BARS } from "@/lib/ledger/chart";
+import { groupByDay } from "@/lib/ledger/day-groups";
+import { addTallies, netOf } from "@/lib/ledger/flow";
+import { ALL_TIME, periodOf, spanOf, unitSpan } from "@/lib/ledger/periods";
+import { account } from "../support/ledger";
+import { setZone } from "../support/zone";
+import { added, anyEntries, anyPeriod, at, fillBook, sameDay, within, ZONES } from "./book";
+
+const TODAY = "2026-09-06";
+
+async function everyPage(span, limit) {
+  const rows = [];
+  for (;;) {
+    const page = await read((sql) => cashPage(sql, span, { after: rows.at(-1), limit }));
+    rows.push(...page);
+    if (page.length < limit) return rows;
+  }
+}
+
+test.each(ZONES)("in %s, day subtotals, chart bars and range totals agree with the entries", async (zone) => {
+  setZone(zone);
+  await fc.assert(
+    fc.asyncProperty(anyEntries, anyPeriod, fc.integer({ min: 1, max: 9 }), async (drafts, period, limit) => {
+      const { live } = await fillBook(drafts);
+      const span = spanOf(period, TODAY);
+      const todaySpan = unitSpan("day", TODAY);
+      const inRange = within(live, span);
+      const { today, range, chart } = await read((sql) => cashSummary(sql, span, todaySpan));
+      const rows = await everyPage(span, limit);
+
+      const ofParties = added(inRange.filter(({ partyId }) => partyId !== null));
+      expect(range).toEqual({ ...added(inRange), partyIn: ofParties.totalIn, partyOut: ofParties.totalOut });
+      expect(today).toMatchObject(added(within(live, todaySpan)));
+      expect(rows).toMatchObject(inRange.map((entry) => ({ ...entry, day: added(sameDay(live, entry)) })));
+
+      const headers = groupByDay(rows).filter(({ opensDay }) => opensDay);
+      expect(addTallies(headers.map(({ entry }) => entry.day))).toEqual(added(inRange));
+      expect(addTallies(chart.bars)).toEqual(added(inRange));
+      expect(chart.bars.length).toBeLessThanOrEqual(MAX_BARS);
+      for (const bar of chart.bars)
+        expect(bar).toMatchObject(added(within(live, spanOf(periodOf(bar, TODAY), TODAY))));
+    }),
+    { numRuns: 25 },
+  );
+});
+
+test("through edits and deletions, the book reconciles with the parties' balances and the digests hold", async () => {
+  await fc.assert(
+    fc.asyncProperty(anyEntries, anyEntries, async (drafts, edits) => {
+      const { live, partyIds } = await fillBook(drafts);
+      for (const [index, { party, deletedAt, ...fields }] of edits.slice(0, 8).entries()) {
+        const id = live[index]?.id ?? `new-${index}`;
+        await saveEntry(id, { ...fields, partyId: partyIds[party] ?? null });
+        if (deletedAt !== null) await deleteEntry(id);
+      }
+      await deleteParty(partyIds[2]);
+
+      const { range } = await read((sql) => cashSummary(sql, ALL_TIME, ALL_TIME));
+      const [customer, supplier] = await Promise.all(partyIds.map(account));
+      expect(netOf({ totalIn: range.partyIn, totalOut: range.partyOut })).toBe(
+        supplier.balance - supplier.openingBalance - (customer.balance - customer.openingBalance),
+      );
+      const days = new Set([...drafts, ...edits].map(({ occurredAt }) => utcDayOf(occurredAt)));
+      expect(await read((sql) => wrongDigestDays(sql, [...days]))).toEqual([]);
+    }),
+    { numRuns: 25 },
+  );
+});
+
+test.each([
+  "DELETE FROM day_digests",
+  "UPDATE day_digests SET notes = 'rice'",
+  "UPDATE day_digests SET total_out = 1",
+  "UPDATE entries SET deleted_at = 1",
+])("a wrong digest is found, and a refresh mends it: %s", async (damage) => {
+  const occurredAt = at("2027-01-06T10:00Z");
+  const days = [utcDayOf(occurredAt)];
+  await fillBook([{ occurredAt, note: "tea" }]);
+  await write((sql) => sql.run(damage));
+  expect(await read((sql) => wrongDigestDays(sql, days))).toEqual(days);
+  await write((sql) => refreshDays(sql, days));
+  expect(await read((sql) => wrongDigestDays(sql, days))).toEqual([]);
+});
