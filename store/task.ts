@@ -31,7 +31,7 @@ export function watchTask<Result>(
   job: (watch: Watch) => Promise<Result>,
 ): Promise<Result | undefined> {
   const control = new AbortController();
-  const task = { title, done: 0, cancel: () => control.abort() };
+  const task = { title, cancel: () => control.abort() };
 
   function onProgress(share: number): void {
     const done = Math.floor(share * 100) / 100;

@@ -31,16 +31,6 @@ export function StorageSettings(): ReactElement {
         onPress={openCopy}
         testID="open-copy"
       />
-      {kept.map((ledger) => (
-        <MenuItem
-          key={ledger.name}
-          icon="history"
-          label={t(`storage.kept.${ledger.role}`)}
-          hint={t("storage.kept.asOf", { when: dayAndTime(ledger.since) })}
-          onPress={() => offerToBringBack(ledger)}
-          testID={`bring-back-${ledger.role}`}
-        />
-      ))}
       <MenuItem
         icon="restore-from-trash"
         label={t("storage.deleted.title")}
@@ -55,6 +45,16 @@ export function StorageSettings(): ReactElement {
         onPress={() => navigation.navigate("CheckLedger")}
         testID="check-ledger"
       />
+      {kept.map((ledger) => (
+        <MenuItem
+          key={ledger.name}
+          icon="history"
+          label={t(`storage.kept.${ledger.role}`)}
+          hint={t("storage.kept.asOf", { when: dayAndTime(ledger.since) })}
+          onPress={() => offerToBringBack(ledger)}
+          testID={`bring-back-${ledger.role}`}
+        />
+      ))}
     </MenuGroup>
   );
 }
