@@ -26,7 +26,7 @@ export function ReportsScreen(): ReactElement {
         )
       }
     >
-      <ReportSelectors scope={scope} kind={kind} choose={choose} />
+      <ReportSelectors scope={scope} kind={kind} choose={choose} divided={generate !== undefined} />
       {generate || scope === "cash" ? (
         <ReportDetails {...choice} />
       ) : (

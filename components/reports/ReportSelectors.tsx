@@ -7,28 +7,27 @@ import { kindsOf, REPORT_SCOPES } from "@/lib/reports/job";
 
 const ICONS = { customer: "people-outline", supplier: "local-shipping", cash: "payments" } as const;
 
-export function ReportSelectors({
-  scope,
-  kind,
-  choose,
-}: Pick<ReportChoice, "scope" | "kind" | "choose">): ReactElement {
+interface ReportSelectorsProps extends Pick<ReportChoice, "scope" | "kind" | "choose"> {
+  /** Ends in a hairline, unless a search bar follows. */
+  divided: boolean;
+}
+
+export function ReportSelectors({ scope, kind, choose, divided }: ReportSelectorsProps): ReactElement {
   const { t } = useLocale();
   return (
-    <>
-      <View className="bg-card">
-        <SelectorTabs
-          label={t("reports.scope")}
-          options={REPORT_SCOPES.map((value) => ({
-            value,
-            label: t(value === "cash" ? "reports.cash" : `parties.type.${value}`),
-            icon: ICONS[value],
-            testID: `report-${value}`,
-          }))}
-          value={scope}
-          onChange={(value) => choose({ scope: value })}
-        />
-      </View>
-      <View className="px-4 pt-4">
+    <View className="bg-card">
+      <SelectorTabs
+        label={t("reports.scope")}
+        options={REPORT_SCOPES.map((value) => ({
+          value,
+          label: t(value === "cash" ? "reports.cash" : `parties.type.${value}`),
+          icon: ICONS[value],
+          testID: `report-${value}`,
+        }))}
+        value={scope}
+        onChange={(value) => choose({ scope: value })}
+      />
+      <View className={`px-4 pt-3 ${divided ? "border-b border-line pb-3" : ""}`}>
         <Choice
           label={t("reports.kindLabel")}
           options={kindsOf(scope).map((value) => ({
@@ -40,6 +39,6 @@ export function ReportSelectors({
           onChange={(value) => choose({ kind: value })}
         />
       </View>
-    </>
+    </View>
   );
 }

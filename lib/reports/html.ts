@@ -48,7 +48,7 @@ export function reportBody(
     `</div><p><b>${content({ text: locale.span(span), aside: made })}</b></p></header>`,
     opening && `<section id="opening">${fact(opening)}</section>`,
     report.entryCount === 0 && `<p id="empty">${escape(locale.t("reports.empty"))}</p>`,
-    report.rows.length > 0 && `<main>${table(report, locale)}</main>`,
+    report.rows.length > 0 && table(report, locale),
     closing.length > 0 &&
       `<footer id="closing">${closing.map(fact).join("")}${verdict ? `<p id="verdict">${escape(verdict)}</p>` : ""}</footer>`,
   ]
@@ -56,11 +56,12 @@ export function reportBody(
     .join("\n");
 }
 
+/** The viewport names no scale, so that a phone may zoom out to fit a table of very large amounts. */
 export function reportPage(language: Language, title: string, fontRules: string, body: string): string {
   return `<!DOCTYPE html>
 <html lang="${language}"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${POLICY}">
-<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="viewport" content="width=device-width">
 <title>${escape(title)}</title>
 <style>${fontRules}${reportStyles(language)}</style></head>
 <body>${body}</body></html>`;

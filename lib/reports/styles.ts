@@ -37,8 +37,8 @@ thead th { background: ${well}; vertical-align: bottom; font-size: 0.9em }
 tfoot { display: table-row-group; break-before: avoid }
 tfoot th, tfoot td { border-top: 1px solid ${outline}; border-bottom: 0 }
 .text { white-space: pre-line; min-width: 5em }
-.date, .figure, .in, .out { width: 13% }
-.figure, .in, .out { text-align: right }
+.date { width: 1% }
+.figure, .in, .out { width: 16%; text-align: right }
 td.date, td.figure, td.in, td.out { white-space: nowrap }
 td.in { color: ${gain} }
 td.out { color: ${loss} }
@@ -51,8 +51,7 @@ td.out { color: ${loss} }
 #verdict { padding: 0 0.6em }
 
 @media screen {
-  body { max-width: ${PAPER.width - 2 * PAPER.margin}pt; margin: auto; padding: 16px }
-  main { overflow-x: auto }
+  body { min-width: min-content; max-width: ${PAPER.width - 2 * PAPER.margin}pt; margin: auto; padding: 16px }
 }
 @media screen and (max-width: 480px) {
   html { font-size: 12px }

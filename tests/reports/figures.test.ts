@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { MAX_AMOUNT } from "@/constants/limits";
 import { read } from "@/lib/db/connection";
 import { deleteParty } from "@/lib/db/parties";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { CURRENCY_SYMBOLS, LANGUAGES } from "@/constants/choices";
 import { localeFor } from "@/lib/i18n/locale";
 import { ALL_TIME, unitSpan } from "@/lib/ledger/periods";
