@@ -4,7 +4,7 @@ import type { Locale } from "@/lib/i18n/locale";
 import type { Span } from "@/lib/ledger/periods";
 import type { Instant } from "@/lib/ledger/types";
 import type { Cell, Column, Fact, Report } from "./report";
-import { reportStyles } from "./styles";
+import { reportStyles, SHOW_TABLE } from "./styles";
 
 // The only place where a report becomes markup. Every string of a Report passes through `escape`.
 
@@ -64,5 +64,5 @@ export function reportPage(language: Language, title: string, fontRules: string,
 <meta name="viewport" content="width=device-width">
 <title>${escape(title)}</title>
 <style>${fontRules}${reportStyles(language)}</style></head>
-<body>${body}</body></html>`;
+<body>${body}<style>${SHOW_TABLE}</style></body></html>`;
 }

@@ -6,6 +6,9 @@ import { PAPER } from "./paper";
 // Paper is white in either theme.
 const { card, well, line, outline, ink, muted, brand, gain, loss } = PALETTES.light;
 
+/** Ends the page. A table shown while it is parsed is laid out again for each batch of rows. */
+export const SHOW_TABLE = "table { display: table }";
+
 export function reportStyles(language: Language): string {
   const digits = language === "bn" ? "bengali" : "decimal";
   return `
@@ -30,7 +33,7 @@ h1 { font-size: 1.7em; color: ${brand} }
 h2 { font-size: 1.3em }
 h2, p, .text { overflow-wrap: break-word; word-break: break-word }
 
-table { width: 100%; border-collapse: collapse }
+table { display: none; width: 100%; border-collapse: collapse }
 tr, footer { break-inside: avoid }
 th, td { padding: 0.35em 0.6em; text-align: left; vertical-align: top; border-bottom: 1px solid ${line} }
 thead th { background: ${well}; vertical-align: bottom; font-size: 0.9em }
