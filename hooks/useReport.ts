@@ -9,9 +9,11 @@ import { useLocale } from "./useLocale";
 
 export interface LiveReport extends LiveQuery<Printable> {
   progress: RowProgress | undefined;
+  /** Takes the report away, when it turns out that it cannot be shown. */
+  fail(failure: unknown): void;
 }
 
-type Outcome = Partial<Omit<LiveReport, "retry">>;
+type Outcome = Partial<Omit<LiveReport, "retry" | "fail">>;
 
 /** Builds a report, and again when the ledger changes. One that is out of date is never handed out. */
 export function useReport(job: ReportJob): LiveReport {
@@ -37,7 +39,10 @@ export function useReport(job: ReportJob): LiveReport {
     if (!ready) return;
     const building = new AbortController();
     build(building.signal);
-    return () => building.abort();
+    return () => {
+      building.abort();
+      setLatest({});
+    };
   }, [key, ready]);
 
   const { data, failure, progress }: Outcome = latest.key === key ? latest : {};
@@ -45,6 +50,7 @@ export function useReport(job: ReportJob): LiveReport {
     data,
     progress,
     failure: failure ?? revision.failure,
+    fail: (cause) => setLatest({ key, failure: cause }),
     retry: ready ? () => setAttempt(attempt + 1) : revision.retry,
   };
 }

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { savePdf, sharePdf, type Delivery } from "@/lib/device/pdf";
+import { Refusal } from "@/lib/ledger/refusal";
 import type { Printable } from "@/lib/reports/build";
 import type { ReportJob } from "@/lib/reports/job";
 import { announce } from "@/store/feedback";
@@ -12,6 +13,7 @@ export interface ReportPreview extends Omit<Saving, "run"> {
   /** Whether the report is on screen, and so can be shared. */
   shown: boolean;
   onShown(): void;
+  onLost(): void;
   share(): void;
   save(): void;
 }
@@ -20,7 +22,7 @@ export function useReportPreview(job: ReportJob): ReportPreview {
   const { t } = useLocale();
   const report = useReport(job);
   const { run, ...saving } = useSaving();
-  const [htmlOnScreen, setHtmlOnScreen] = useState<string>();
+  const [onScreen, setOnScreen] = useState<Printable>();
   const printable = report.data;
 
   function deliver(send: (printable: Printable) => Promise<Delivery>): void {
@@ -34,8 +36,9 @@ export function useReportPreview(job: ReportJob): ReportPreview {
   return {
     ...saving,
     report,
-    shown: printable !== undefined && printable.html === htmlOnScreen,
-    onShown: () => setHtmlOnScreen(printable?.html),
+    shown: printable !== undefined && printable === onScreen,
+    onShown: () => setOnScreen(printable),
+    onLost: () => report.fail(new Refusal("reports.previewLost")),
     share: () => deliver(sharePdf),
     save: () => deliver(savePdf),
   };

@@ -10,7 +10,7 @@ import { useReportPreview } from "@/hooks/useReportPreview";
 export function ReportPreviewScreen({ navigation, route }: ScreenProps<"ReportPreview">): ReactElement {
   const { t } = useLocale();
   const { job } = route.params;
-  const { report, shown, onShown, busy, problem, share, save } = useReportPreview(job);
+  const { report, shown, onShown, onLost, busy, problem, share, save } = useReportPreview(job);
   return (
     <Page
       kind="page"
@@ -46,7 +46,7 @@ export function ReportPreviewScreen({ navigation, route }: ScreenProps<"ReportPr
       </View>
       <View className="flex-1">
         {report.data && (
-          <ReportFrame html={report.data.html} label={t("reports.preview")} onShown={onShown} />
+          <ReportFrame html={report.data.html} label={t("reports.preview")} onShown={onShown} onLost={onLost} />
         )}
         {!shown && <ReportStatus report={report} />}
       </View>

@@ -27,7 +27,7 @@ export function ReportSelectors({ scope, kind, choose, divided }: ReportSelector
         value={scope}
         onChange={(value) => choose({ scope: value })}
       />
-      <View className={`px-4 pt-3 ${divided ? "border-b border-line pb-3" : ""}`}>
+      <View className={`border-line px-4 pt-3 ${divided ? "border-b pb-3" : "border-b-0 pb-0"}`}>
         <Choice
           label={t("reports.kindLabel")}
           options={kindsOf(scope).map((value) => ({

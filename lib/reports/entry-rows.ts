@@ -9,6 +9,9 @@ export const MAX_REPORT_TEXT = 3_000_000;
 
 const PAGE_ROWS = 1000;
 
+/** A refusal that only a shorter period cures. */
+export class TooLong extends Refusal {}
+
 interface EntryList<Line> {
   /** How many entries there are, known from the stored figures before any is read. */
   total: number;
@@ -21,7 +24,7 @@ export async function entryRows<Line extends ListedEntry>(
   { signal, onProgress }: Source,
   { total, page, cells }: EntryList<Line>,
 ): Promise<Cell[][]> {
-  if (total > MAX_REPORT_ENTRIES) throw new Refusal("reports.tooMany", { total, limit: MAX_REPORT_ENTRIES });
+  if (total > MAX_REPORT_ENTRIES) throw new TooLong("reports.tooMany", { total, limit: MAX_REPORT_ENTRIES });
   const rows: Cell[][] = [];
   let lines: Line[] = [];
   let textLength = 0;
@@ -32,7 +35,7 @@ export async function entryRows<Line extends ListedEntry>(
       textLength += line.note.length + (line.partyName?.length ?? 0);
       rows.push(cells(line));
     }
-    if (textLength > MAX_REPORT_TEXT) throw new Refusal("reports.tooMuchText");
+    if (textLength > MAX_REPORT_TEXT) throw new TooLong("reports.tooMuchText");
     if (rows.length < total) onProgress?.({ done: rows.length, total });
   } while (lines.length === PAGE_ROWS && rows.length <= total);
   if (rows.length !== total) throw new Refusal("reports.figuresDisagree");

@@ -110,3 +110,22 @@ test("a failed save shows its cause, and can be tried again", async () => {
   expect(screen.queryByTestId("error")).toBeNull();
   expect(screen.getByText("Saved to Downloads")).toBeTruthy();
 });
+
+test("a preview that the phone ends says so, and can be made again", async () => {
+  await openStatement();
+  fireEvent(find("report-preview"), "renderProcessGone");
+  expect(find("error")).toHaveTextContent(/closed the preview/);
+  await tap(screen.getByText("Try again"));
+  finishLoading();
+  expect(find("report-share")).toBeEnabled();
+});
+
+test("a report made again, word for word, waits for its own frame", async () => {
+  await openStatement();
+  finishLoading();
+  await act(() => addEntry());
+  await settle();
+  expect(find("report-share")).toBeDisabled();
+  finishLoading();
+  expect(find("report-share")).toBeEnabled();
+});
