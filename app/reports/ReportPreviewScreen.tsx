@@ -46,7 +46,12 @@ export function ReportPreviewScreen({ navigation, route }: ScreenProps<"ReportPr
       </View>
       <View className="flex-1">
         {report.data && (
-          <ReportFrame html={report.data.html} label={t("reports.preview")} onShown={onShown} onLost={onLost} />
+          <ReportFrame
+            html={report.data.html}
+            label={t("reports.preview")}
+            onShown={onShown}
+            onLost={onLost}
+          />
         )}
         {!shown && <ReportStatus report={report} />}
       </View>

@@ -29,6 +29,7 @@ export function ReportSelectors({ scope, kind, choose, divided }: ReportSelector
       />
       <View className={`border-line px-4 pt-3 ${divided ? "border-b pb-3" : "border-b-0 pb-0"}`}>
         <Choice
+          small
           label={t("reports.kindLabel")}
           options={kindsOf(scope).map((value) => ({
             value,

@@ -19,8 +19,15 @@ export function ReportStatus({ report }: { report: LiveReport }): ReactElement {
             done={progress && progress.done / progress.total}
           />
         ) : (
-          <EmptyState failed icon="description" title={t("reports.notMade")} hint={describeFailure(t, failure)}>
-            {!(failure instanceof TooLong) && <Button variant="tinted" label={t("common.retry")} onPress={retry} />}
+          <EmptyState
+            failed
+            icon="description"
+            title={t("reports.notMade")}
+            hint={describeFailure(t, failure)}
+          >
+            {!(failure instanceof TooLong) && (
+              <Button variant="tinted" label={t("common.retry")} onPress={retry} />
+            )}
           </EmptyState>
         )}
       </Scroller>
