@@ -2,7 +2,7 @@ import { foldText } from "../fold";
 import type { PartyFields } from "../types";
 import { phoneKeyOf } from "./phones";
 import { indexSounds, type SoundIndex } from "./sound-index";
-import { soundsOf } from "./sounds";
+import { isShort, soundsOf } from "./sounds";
 
 /** The forms in which a party is searched. */
 export interface SearchKeys {
@@ -19,6 +19,8 @@ export function searchKeysOf({ name, phone }: Pick<PartyFields, "name" | "phone"
 export interface Listing extends SearchKeys {
   /** The party's row number. */
   number: number;
+  /** How many of its words are not short. */
+  fullWords: number;
 }
 
 /** Every party's keys, and no figures, so that entries never make it stale. */
@@ -27,6 +29,10 @@ export interface NameBook {
   bySound: SoundIndex<Listing>;
 }
 
-export function nameBookOf(listings: Listing[]): NameBook {
+export function nameBookOf(parties: Omit<Listing, "fullWords">[]): NameBook {
+  const listings = parties.map(({ number, name, phone, sounds }) => {
+    const fullWords = sounds.split(" ").filter((sound) => !isShort(sound)).length;
+    return { number, name, phone, sounds, fullWords };
+  });
   return { listings, bySound: indexSounds(listings) };
 }

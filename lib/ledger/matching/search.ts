@@ -1,5 +1,5 @@
 import { foldSearch } from "../fold";
-import { exactRanks } from "./exact";
+import { exactRanks, holderOf } from "./exact";
 import type { Listing, NameBook } from "./name-book";
 import { similarRanks } from "./similar";
 
@@ -16,12 +16,9 @@ export const numbersOf = (listings: Listing[]): number[] => listings.map(({ numb
 
 export function matchParties(book: NameBook, query: string): Matches {
   const search = foldSearch(query);
-  const exact = exactRanks(book.listings, search);
-  const listed = new Set(exact.flat());
+  const isExact = holderOf(search.split(" "));
   return {
-    exact: exact.map(numbersOf),
-    similar: similarRanks(book, search).map((rank) =>
-      numbersOf(rank.filter((listing) => !listed.has(listing))),
-    ),
+    exact: exactRanks(book.listings.filter(isExact), search).map(numbersOf),
+    similar: similarRanks(book, search).map((rank) => numbersOf(rank.filter((listing) => !isExact(listing)))),
   };
 }

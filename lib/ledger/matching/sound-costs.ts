@@ -5,21 +5,23 @@ const UNRELATED = 16;
 
 /** By cost, the pairs of sounds that are written for each other. */
 const SWAPS: Record<number, string> = {
-  0: "Aa Oa Oo AO Ee nN hH Rd Rr",
-  1: "sS vw vb jz mN iy",
-  2: "wb Ao",
-  3: "Ae Au wu wo Ei",
+  0: "Aa Oa Oo AO Ee nN hH Rd Rr Gg Jg Mm Ia IA IO Ua UA UO Uo",
+  1: "sS vw vb jz mN iy Ie Io uw",
+  2: "wb Ao Jj",
+  3: "Ae Au wo Ei Jz",
   4: "ao ae ei ou Oe Ou fp ey sz SH vu vo",
   6: "au jy cs cS gj nm Ea Ai Oi ck",
-  8: "ai ie eo eu io iu dr vf",
+  8: "ai ie eo eu io iu dr vf Ii Uu",
+  11: "sj",
 };
 
 /** By cost, the sounds that one spelling has and another leaves out. A space joins two words. */
 const GAPS: Record<number, string> = {
   0: "AO",
-  1: "E",
-  2: "HN ",
-  4: "ahyw",
+  1: "EG",
+  2: "HNM ",
+  3: "yw",
+  4: "ahIU",
   5: "eiou",
   8: "vn",
 };
@@ -50,6 +52,6 @@ export function gapCost(sound: number): number {
 
 /** How far from a typed word a name's word may lie: further for a word with more consonants to go by. */
 export function allowanceFor(sound: string): number {
-  const consonants = sound.replace(/[aeiouAEOHN]/g, "").length;
-  return Math.min(1 + 3.5 * consonants, 22);
+  const consonants = sound.replace(/[aeiouAEIOUGHN]/g, "").length;
+  return Math.min(2 + 3.5 * consonants, 24);
 }

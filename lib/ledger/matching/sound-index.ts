@@ -1,7 +1,10 @@
 import { allowanceFor, gapCost, swapCost } from "./sound-costs";
 
 /** Added when the typed word is only the start of a name's word. */
-export const UNFINISHED = 5;
+const UNFINISHED = 5;
+
+/** How far the start of a word may overdraw its own allowance. It stops a long word from spending everything at once. */
+const OVERDRAFT = 7;
 
 interface Term<Owner> {
   sound: string;
@@ -35,7 +38,8 @@ export function indexSounds<Owner extends { sounds: string }>(owners: Owner[]): 
 interface Line {
   /** The cost of matching each beginning of the typed word. */
   costs: number[];
-  lowest: number;
+  /** Whether any of those costs is still within its limit. */
+  hopeful: boolean;
   /** The best match of the whole typed word that ended on an earlier letter. */
   found: number;
 }
@@ -52,13 +56,16 @@ export function soundingLike<Owner>(
   const allowance = allowanceFor(typed);
   const codes = [...typed].map((letter) => letter.charCodeAt(0));
   const typedGaps = codes.map(gapCost);
+  const limits = codes.map((_, place) =>
+    Math.min(allowance, allowanceFor(typed.slice(0, place + 1)) + OVERDRAFT),
+  );
   const last = codes.length;
 
   function advance({ costs: above, found }: Line, letter: string, inFirstWord: boolean): Line {
     const code = letter.charCodeAt(0);
     const gap = gapCost(code);
     let cost = above[0]! + gap;
-    let lowest = cost;
+    let hopeful = cost <= OVERDRAFT;
     const costs = [cost];
     for (let place = 0; place < last; place += 1) {
       cost = Math.min(
@@ -67,23 +74,23 @@ export function soundingLike<Owner>(
         cost + typedGaps[place]!,
       );
       costs.push(cost);
-      if (cost < lowest) lowest = cost;
+      hopeful ||= cost <= limits[place]!;
     }
     const ended = letter === " " ? above[last]! : Infinity;
     // A beginning says less than a whole word, so it has to be twice as close.
     const begun = wholeWords ? Infinity : 2 * cost + UNFINISHED + (inFirstWord ? 0 : 2);
-    return { costs, lowest, found: Math.min(found, ended, begun) };
+    return { costs, hopeful, found: Math.min(found, ended, begun) };
   }
 
   const start = [0];
   typedGaps.forEach((gap, place) => start.push(start[place]! + gap));
-  const lines: Line[] = [{ costs: start, lowest: 0, found: Infinity }];
+  const lines: Line[] = [{ costs: start, hopeful: true, found: Infinity }];
   const matches = new Map<Owner, number>();
 
   for (const { sound, shared, owners } of index) {
     if (lines.length > shared + 1) lines.length = shared + 1;
     let line = lines[lines.length - 1]!;
-    while (lines.length <= sound.length && line.lowest <= allowance) {
+    while (lines.length <= sound.length && line.hopeful) {
       const place = lines.length - 1;
       line = advance(line, sound.charAt(place), sound.lastIndexOf(" ", place) < 0);
       lines.push(line);
