@@ -10,7 +10,7 @@ export interface Masking {
 
 /** What the privacy eye lets be seen. */
 export function useMasking(): Masking {
-  const { money, currencySymbol } = useLocale();
+  const { money, maskedMoney } = useLocale();
   const masked = useSettings((settings) => settings.amountsMasked);
-  return { masked, money: masked ? () => `${currencySymbol}••••` : money };
+  return { masked, money: masked ? () => maskedMoney : money };
 }

@@ -10,7 +10,7 @@ export function BookTotalsCard({ groups }: { groups: PartyGroup[] }): ReactEleme
   const { willGet, willPay, advancesPaid } = bookTotalsOf(groups);
   const inAdvance = willPay < 0;
   return (
-    <Card className="mt-3 flex-row flex-wrap gap-2 p-2">
+    <Card className="flex-row flex-wrap gap-2 p-2">
       <TotalTile
         {...OUTLOOK_LOOKS.get}
         label={t("dashboard.willGet")}

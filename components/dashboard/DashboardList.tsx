@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { PartyList } from "@/components/parties/PartyList";
 import { CopyNudge } from "@/components/storage/CopyNudge";
 import { Awaiting, Button, EmptyState, useKeyboardOpen } from "@/components/ui";
@@ -35,8 +36,12 @@ export function DashboardList(): ReactElement {
       clearsFloatingButton
       header={
         <>
-          {!cramped && <BookTotalsCard groups={book.data} />}
-          {!found && <CopyNudge />}
+          {!cramped && (
+            <View className="gap-2 pt-3">
+              <BookTotalsCard groups={book.data} />
+              {!found && <CopyNudge />}
+            </View>
+          )}
           <SideTabs />
           {!cramped && <FilterChips groups={found?.exactGroups ?? book.data} />}
           {found && <SearchSummary groups={found.exactGroups} side={side} filter={filter} />}

@@ -35,7 +35,8 @@ export function FilterChips({ groups }: { groups: PartyGroup[] }): ReactElement 
         return (
           <Chip
             key={name}
-            label={t(`dashboard.filter.${name}`, { parties: tallyOf(groups, scope).count })}
+            label={t(`dashboard.filter.${name}`)}
+            count={tallyOf(groups, scope).count}
             selected={name === filter}
             onPress={() => changeDashboardView(scope)}
             testID={`filter-${name}`}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { Disc, Money, OUTLOOK_LOOKS, Pill, Text, Touchable } from "@/components/ui";
 import { useDayLabel } from "@/hooks/useDayLabel";
@@ -18,6 +18,18 @@ interface PartyCardProps {
   testID: string;
 }
 
+function marked(name: string, words: string[]): ReactNode {
+  return markMatches(name, words).map(({ text, matched }, place) =>
+    matched ? (
+      <Text key={place} weight="semibold" tone="warn" className="bg-warn-tint" testID="match">
+        {text}
+      </Text>
+    ) : (
+      text
+    ),
+  );
+}
+
 export function PartyCard({ party, words, showsType, onChoose, testID }: PartyCardProps): ReactElement {
   const { t } = useLocale();
   const dayLabel = useDayLabel();
@@ -34,32 +46,16 @@ export function PartyCard({ party, words, showsType, onChoose, testID }: PartyCa
       testID={testID}
     >
       <Disc {...look} />
-      <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap justify-between gap-x-2">
-          <Text weight="semibold" className="max-w-full">
-            {words
-              ? markMatches(name, words).map(({ text, matched }, place) =>
-                  matched ? (
-                    <Text key={place} weight="semibold" tone="warn" className="bg-warn-tint" testID="match">
-                      {text}
-                    </Text>
-                  ) : (
-                    text
-                  ),
-                )
-              : name}
-          </Text>
-          <Money
-            amount={Math.abs(balance)}
-            masked={masked}
-            tone={look.tone}
-            className="max-w-full grow text-right"
-          />
-        </View>
-        <View className="flex-row items-start gap-2">
-          <Text size="caption" tone="muted" className="flex-1 py-px">
+      {/* The amount takes a line of its own only when it would leave the name too little room. */}
+      <View className="flex-1 flex-row flex-wrap justify-end gap-x-2">
+        <View className="min-w-[55%] flex-1 gap-0.5">
+          <Text weight="semibold">{words ? marked(name, words) : name}</Text>
+          <Text size="caption" tone="muted">
             {details.filter(Boolean).join(" · ")}
           </Text>
+        </View>
+        <View className="max-w-full items-end">
+          <Money amount={Math.abs(balance)} masked={masked} tone={look.tone} />
           <Pill label={t(`dashboard.standing.${standing}`)} tone={look.tone} />
         </View>
       </View>

@@ -17,7 +17,7 @@ export function SimilarHeading({ count, open, onToggle }: SimilarHeadingProps): 
       size="small"
       weight="semibold"
       tone={onToggle ? "brand" : "muted"}
-      className="shrink px-1"
+      className={`shrink px-1 ${onToggle ? "" : "pt-2"}`}
       testID="similar-heading"
     >
       {t("dashboard.similar", { count })}

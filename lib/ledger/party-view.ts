@@ -17,7 +17,7 @@ export interface PartyGroup {
   balance: Minor;
 }
 
-export type Tally = Pick<PartyGroup, "count" | "balance">;
+export type PartyTally = Pick<PartyGroup, "count" | "balance">;
 
 export interface BookTotals {
   willGet: Minor;
@@ -44,7 +44,7 @@ export function withSide(side: PartyType, filter: PartyFilter): Required<PartySc
   return { side, filter: withFilter(side, filter).side === side ? filter : "all" };
 }
 
-function tally(groups: PartyGroup[], type: PartyType | undefined, sign: number | undefined): Tally {
+function tally(groups: PartyGroup[], type: PartyType | undefined, sign: number | undefined): PartyTally {
   const counted = groups.filter(
     (group) => group.type === (type ?? group.type) && group.sign === (sign ?? group.sign),
   );
@@ -54,7 +54,7 @@ function tally(groups: PartyGroup[], type: PartyType | undefined, sign: number |
   };
 }
 
-export function tallyOf(groups: PartyGroup[], { side, filter }: PartyScope): Tally {
+export function tallyOf(groups: PartyGroup[], { side, filter }: PartyScope): PartyTally {
   return tally(groups, side, FILTER_SIGNS[filter]);
 }
 

@@ -1,3 +1,4 @@
+import { expectLegibleInDark } from "./contrast";
 import { expect, test } from "./shop";
 
 test("check 1: a fresh install in Hindi and ₹ shows the empty state and two zeros", async ({
@@ -21,7 +22,7 @@ test("check 2: Gave 500 and Got 200 leave ₹300 under Owes me", async ({ shop, 
   await shop.tap("back", "filter-settled");
   await expect(shop.find("party-row")).toHaveCount(0);
   await shop.tap("side-supplier", "filter-owes-me");
-  await expect(shop.find("party-row")).toHaveText([/Ravi Stores₹300TodayOwes me/]);
+  await expect(shop.find("party-row")).toHaveText([/Ravi StoresToday₹300Owes me/]);
   await expect(shop.find("side-customer")).toHaveAttribute("aria-selected", "true");
   await expect(shop.find("total-get")).toHaveText("₹300");
 });
@@ -35,36 +36,14 @@ test("check 3: Got 1000 and Gave 1000 leave a supplier under Settled", async ({ 
   await shop.tap("back", "filter-i-owe");
   await expect(shop.find("party-row")).toHaveCount(0);
   await shop.tap("filter-settled");
-  await expect(shop.find("party-row")).toHaveText([/Gupta Wholesale₹0TodaySettled/]);
-  await expect(shop.find("filter-settled")).toHaveText("Settled 1");
+  await expect(shop.find("party-row")).toHaveText([/Gupta WholesaleToday₹0Settled/]);
+  await expect(shop.find("filter-settled")).toHaveText("Settled (1)");
 });
-
-function luminance(color: string) {
-  const [red, green, blue] = color.match(/[\d.]+/g).map((channel) => {
-    const share = Number(channel) / 255;
-    return share <= 0.04045 ? share / 12.92 : ((share + 0.055) / 1.055) ** 2.4;
-  });
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
 
 test("check 12: the Dashboard's selector tabs are legible in the dark", async ({ shop }) => {
   await shop.start();
   await shop.tap("settings", "theme-dark", "back");
-  for (const chosen of ["side-supplier", "side-customer"]) {
-    await shop.tap(chosen);
-    for (const tab of ["side-customer", "side-supplier"]) {
-      const { ink, ground } = await shop.find(tab).evaluate((element) => {
-        let behind = element;
-        while (getComputedStyle(behind).backgroundColor === "rgba(0, 0, 0, 0)") behind = behind.parentElement;
-        return {
-          ink: getComputedStyle(element.lastElementChild).color,
-          ground: getComputedStyle(behind).backgroundColor,
-        };
-      });
-      expect(luminance(ground)).toBeLessThan(0.05);
-      expect((luminance(ink) + 0.05) / (luminance(ground) + 0.05)).toBeGreaterThan(4.5);
-    }
-  }
+  await expectLegibleInDark(shop, ["side-supplier", "side-customer"]);
 });
 
 test("the privacy eye and the order are remembered", async ({ shop, page }) => {
@@ -79,7 +58,7 @@ test("the privacy eye and the order are remembered", async ({ shop, page }) => {
   await expect(shop.find("search-summary")).toHaveText("2 matches · ₹•••• due");
 
   await page.reload();
-  await expect(shop.find("party-row")).toHaveText([/Anil₹••••/, /Meena₹••••/, /Zoya₹••••/]);
+  await expect(shop.find("party-row")).toHaveText([/Anil.*₹••••/, /Meena.*₹••••/, /Zoya.*₹••••/]);
   await expect(shop.find("total-get")).toHaveText("₹••••");
   expect(await page.locator("#root").innerHTML()).not.toMatch(/\d,\d{3}\b/);
   await shop.tap("privacy");
