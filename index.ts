@@ -2,5 +2,8 @@ import { registerRootComponent } from "expo";
 import { App } from "./app/App";
 import "./global.css";
 import "./lib/backup/task";
+import { openEarly } from "./lib/db/connection";
+import { afterDatabaseStarts } from "./lib/device/database-files";
 
-registerRootComponent(App);
+openEarly();
+afterDatabaseStarts(() => registerRootComponent(App));

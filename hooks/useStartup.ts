@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { onDamage } from "@/lib/db/connection";
-import { claimDatabaseFiles } from "@/lib/device/database-files";
+import { askToKeepFiles, claimDatabaseFiles } from "@/lib/device/database-files";
 import { loadFonts } from "@/lib/device/fonts";
 import { purgeUnlessBackedUp } from "@/lib/snapshot/upkeep";
 import { followCalendar, useCalendar } from "@/store/calendar";
@@ -32,6 +32,7 @@ export function useStartup(): Startup {
   }, []);
   useEffect(() => {
     if (!ready) return;
+    askToKeepFiles();
     // A purge that fails loses nothing, and is tried again the next day or the next start.
     const timer = setTimeout(() => void purgeUnlessBackedUp().catch(() => undefined), PURGE_DELAY_MS);
     return () => clearTimeout(timer);

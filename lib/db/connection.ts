@@ -56,6 +56,11 @@ export function read<Result>(job: Job<Result>): Promise<Result> {
   });
 }
 
+/** Starts opening before anything is drawn. If that fails, the first real job tries again and says why. */
+export function openEarly(): void {
+  read(async () => undefined).catch(() => undefined);
+}
+
 async function commit<Result>(job: Job<Result>, dirty: boolean): Promise<Result> {
   const result = await read((sql) =>
     inTransaction(sql, async () => {

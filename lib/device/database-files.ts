@@ -7,3 +7,10 @@ export const JOURNAL_SETTINGS = `
 
 /** On a phone the files are the app's alone, so there is nothing to wait for. */
 export async function claimDatabaseFiles(_onOtherTab?: () => void): Promise<void> {}
+
+/** A phone never clears an app's documents. */
+export function askToKeepFiles(): void {}
+
+export function afterDatabaseStarts(job: () => void): void {
+  job();
+}

@@ -114,7 +114,7 @@ test("the browser is asked to keep the ledger", async ({ shop, page }) => {
     navigator.storage.persist = async () => (window.askedToPersist = true);
   });
   await shop.start();
-  expect(await page.evaluate(() => window.askedToPersist)).toBe(true);
+  await expect.poll(() => page.evaluate(() => window.askedToPersist)).toBe(true);
 });
 
 test("a damaged file is explained, kept, and set aside for a copy", async ({ shop, page }) => {

@@ -1,0 +1,45 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta httpEquiv="X-UA-Compatible" content="IE=edge" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, shrink-to-fit=no" />
+    <title>%WEB_TITLE%</title>
+    <style id="expo-reset">
+      /* These styles make the body full-height */
+      html,
+      body {
+        height: 100%;
+      }
+      /* These styles disable body scrolling if you are using <ScrollView> */
+      body {
+        overflow: hidden;
+      }
+      /* These styles make the root element full-height */
+      #root {
+        display: flex;
+        height: 100%;
+        flex: 1;
+      }
+    </style>
+    <script>
+      // Claims the database's files while the app's code is still on its way. lib/device/database-files.web.ts waits for it.
+      {
+        // This tab keeps the lock until it closes.
+        const locked = new Promise((resolve) =>
+          navigator.locks.request("ledger", () => new Promise(() => resolve())),
+        );
+        const worker = new Worker("/prepare-pool.js");
+        const prepared = new Promise((resolve) => {
+          worker.onmessage = worker.onerror = () => resolve(worker.terminate());
+        });
+        locked.then(() => worker.postMessage("prepare"));
+        window.databaseFiles = { locked, prepared };
+      }
+    </script>
+  </head>
+
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
