@@ -46,7 +46,7 @@ async function blameDuplicate(
      GROUP BY id HAVING count(*) > 1 LIMIT 1`,
     [JSON.stringify(rows.map(({ id }) => id))],
   );
-  throw twice ? new Refusal(`storage.refused.duplicate.${list}`, twice) : failure;
+  throw twice ? new Refusal(`storage.refused.${list}.duplicate`, twice) : failure;
 }
 
 async function addRecords(sql: Sql, { parties, entries, notes }: Records): Promise<void> {

@@ -1,6 +1,7 @@
 import * as z from "zod/mini";
 import { LANGUAGES } from "@/constants/choices";
 import type { ListName } from "@/lib/db/frozen-view";
+import type { TextKey } from "@/lib/i18n/resources";
 import type { NumberStyle } from "@/lib/ledger/money";
 import { Refusal } from "@/lib/ledger/refusal";
 import { entryRules, instantRule, noteRules, partyRules } from "@/lib/ledger/rules";
@@ -52,26 +53,24 @@ const head = z.object({
 
 /** A little of a value from the file, fit to stand in a message. */
 function quote(value: unknown): string {
-  const text = tidyLine((JSON.stringify(value) ?? "—").slice(0, MAX_QUOTED + 1)).replaceAll("$t(", "$ t(");
+  const text = tidyLine((JSON.stringify(value) ?? "—").slice(0, MAX_QUOTED + 1));
   return text.length > MAX_QUOTED ? `${text.slice(0, MAX_QUOTED)}…` : text;
+}
+
+function causeOf(list: ListName, field: string, value: unknown): TextKey {
+  if (value === undefined) return `storage.refused.${list}.missing`;
+  if (field === "amount") return "storage.refused.entries.badAmount";
+  if (field === "openingBalance") return "storage.refused.parties.badAmount";
+  return `storage.refused.${list}.${field.endsWith("At") ? "badDate" : "badField"}`;
 }
 
 function checked<Value>(rules: z.ZodMiniType<Value>, record: unknown, list: ListName, number: number): Value {
   const { data, error } = rules.safeParse(record);
   if (!error) return data;
   const field = error.issues[0]?.path[0];
-  if (typeof field !== "string") throw new Refusal("storage.refused.notARecord", { list, number });
-  const fields = record as Record<string, unknown>;
-  throw new Refusal(
-    fields[field] === undefined ? "storage.refused.missingField" : "storage.refused.badField",
-    {
-      list,
-      number,
-      field,
-      id: quote(fields.id),
-      value: quote(fields[field]),
-    },
-  );
+  if (typeof field !== "string") throw new Refusal(`storage.refused.${list}.notARecord`, { number });
+  const { id, [field]: value } = record as Record<string, unknown>;
+  throw new Refusal(causeOf(list, field, value), { number, field, id: quote(id), value: quote(value) });
 }
 
 /** The reverse of how lib/db/frozen-view.ts writes a deletion. */

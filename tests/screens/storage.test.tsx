@@ -9,9 +9,9 @@ import { probe } from "../support/expo-sqlite";
 import { addEntry, addParty, emptyLedger } from "../support/ledger";
 import { phone } from "../support/phone-files";
 
-jest.mock("expo-file-system", () => require("../support/phone-files"));
-jest.mock("expo-document-picker", () => require("../support/phone-files"));
-jest.mock("expo-sharing", () => require("../support/phone-files"));
+jest.mock("expo-file-system", () => jest.requireActual("../support/phone-files"));
+jest.mock("expo-document-picker", () => jest.requireActual("../support/phone-files"));
+jest.mock("expo-sharing", () => jest.requireActual("../support/phone-files"));
 
 beforeEach(() => {
   Object.assign(phone, { files: new Map(), picked: undefined, folder: undefined, shared: [] });
@@ -109,7 +109,7 @@ test("a full disk keeps the form and its input, and the save works once there is
 test("a screen that throws leaves Try again and Save a copy", async () => {
   await addParty();
   jest.spyOn(console, "error").mockImplementation(() => undefined);
-  const broken = jest.spyOn(require("@/lib/ledger/money"), "showMoney").mockImplementation(() => {
+  const broken = jest.spyOn(jest.requireActual("@/lib/ledger/money"), "showMoney").mockImplementation(() => {
     throw new Error("broken");
   });
   await launch();

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { END_OF_TIME, MAX_AMOUNT } from "@/constants/limits";
 import { backupState } from "@/lib/backup/state";
 import { listFiles } from "@/lib/db/catalogue";

@@ -31,14 +31,14 @@ function start({ meddle = () => undefined, migrations = [] } = {}) {
   }
   meddle();
   jest.resetModules();
-  require("@/lib/db/migrations").MIGRATIONS.push(...migrations);
+  jest.requireActual("@/lib/db/migrations").MIGRATIONS.push(...migrations);
   const app = {
-    ...require("@/lib/db/connection"),
-    ...require("@/lib/db/catalogue"),
-    ...require("@/lib/db/replace"),
-    ...require("@/lib/snapshot/check"),
-    ...require("../support/ledger"),
-    ...require("./support"),
+    ...jest.requireActual("@/lib/db/connection"),
+    ...jest.requireActual("@/lib/db/catalogue"),
+    ...jest.requireActual("@/lib/db/replace"),
+    ...jest.requireActual("@/lib/snapshot/check"),
+    ...jest.requireActual("../support/ledger"),
+    ...jest.requireActual("./support"),
   };
   return { ...app, query: (statement) => app.read((sql) => sql.all(statement)) };
 }
@@ -184,7 +184,7 @@ test("the check finds a damaged index, and saving and opening a copy mends it, k
 
 test("a copy that was staged and never confirmed is cleared at the next start", async () => {
   start();
-  await require("@/lib/snapshot/stage").stageSnapshot([SAMPLE_TEXT]);
+  await jest.requireActual("@/lib/snapshot/stage").stageSnapshot([SAMPLE_TEXT]);
   expect(ledgerFiles()).toHaveLength(2);
   await start().query("SELECT 1");
   expect(ledgerFiles()).toEqual(["ledger.db"]);
