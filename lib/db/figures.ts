@@ -1,19 +1,20 @@
-import { END_OF_TIME, FIRST_INSTANT } from "@/constants/limits";
+import { END_OF_TIME, FIRST_INSTANT, MAX_AMOUNT } from "@/constants/limits";
 import { Refusal } from "@/lib/ledger/refusal";
 import type { EntryFields } from "@/lib/ledger/types";
 import { DAY_MS, refreshDays, utcDayOf } from "./day-totals";
 import { refreshParties } from "./party-totals";
-import { onlyRow, type Sql } from "./sql";
+import type { Sql } from "./sql";
 
 /** No balance or total can pass the larger side of the book plus every opening balance. */
 export async function refuseInexactTotals(sql: Sql): Promise<void> {
-  const { exact } = await onlyRow<{ exact: number }>(
-    sql,
-    `SELECT (SELECT coalesce(max(sum(total_in), sum(total_out)), 0) FROM day_totals)
-       + (SELECT coalesce(sum(abs(opening_balance)), 0) FROM parties WHERE deleted_at IS NULL)
-       <= ${Number.MAX_SAFE_INTEGER} AS exact`,
+  // Every save asks, so the opening balances are added up only if their largest possible sum would not fit.
+  const tooLarge = await sql.all(
+    `SELECT 1 FROM (
+       SELECT ${Number.MAX_SAFE_INTEGER} - coalesce(max(sum(total_in), sum(total_out)), 0) AS room FROM day_totals)
+     WHERE CASE WHEN room >= (SELECT coalesce(max(number), 0) FROM parties) * ${MAX_AMOUNT} THEN FALSE
+       ELSE room < (SELECT coalesce(sum(abs(opening_balance)), 0) FROM parties WHERE deleted_at IS NULL) END`,
   );
-  if (!exact) throw new Refusal("rules.totalTooLarge");
+  if (tooLarge.length > 0) throw new Refusal("rules.totalTooLarge");
 }
 
 /** Refreshes every stored figure that counts, or counted, one of these entries. */

@@ -1,7 +1,7 @@
 import { Refusal } from "@/lib/ledger/refusal";
 import { assignRoles, reserveScratch, sweepScratch } from "./catalogue";
 import { openSqlite, type Database } from "./driver";
-import { migrateFrom, MIGRATIONS, schemaVersion } from "./migrations";
+import { migrateFrom, SCHEMA_STEPS, schemaVersion } from "./migrations";
 import { makeDurable } from "./transaction";
 
 async function keepSafetyCopy(database: Database): Promise<void> {
@@ -19,7 +19,7 @@ export async function openLedger(name: string, expected: "new" | "existing"): Pr
   const database = await openSqlite(name);
   try {
     const found = await schemaVersion(database);
-    if (found > MIGRATIONS.length) throw new Refusal("common.updateApp");
+    if (found > SCHEMA_STEPS.length) throw new Refusal("common.updateApp");
     // SQLite takes a file that is gone, or cut to nothing, for a new one.
     if (found <= 0 && expected === "existing") throw new Refusal("storage.failure.damaged");
     await database.script(`
@@ -28,7 +28,7 @@ export async function openLedger(name: string, expected: "new" | "existing"): Pr
       PRAGMA temp_store = MEMORY;
       PRAGMA foreign_keys = ON`);
     await makeDurable(database);
-    for (let version = found; version < MIGRATIONS.length; version += 1) {
+    for (let version = found; version < SCHEMA_STEPS.length; version += 1) {
       if (found > 0) await keepSafetyCopy(database);
       await migrateFrom(database, version);
     }

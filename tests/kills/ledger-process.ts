@@ -4,20 +4,20 @@ import { liveFile } from "@/lib/db/catalogue";
 import { read } from "@/lib/db/connection";
 import { openSqlite } from "@/lib/db/driver";
 import { deleteEntry, restoreEntry, saveEntry } from "@/lib/db/entries";
-import { MIGRATIONS, schemaVersion } from "@/lib/db/migrations";
+import { SCHEMA_STEPS, schemaVersion } from "@/lib/db/migrations";
 import { deleteParty, restoreParty, saveParty } from "@/lib/db/parties";
 import { bringBack, keptLedgers } from "@/lib/db/replace";
 import { checkLedger } from "@/lib/snapshot/check";
 import { stageSnapshot } from "@/lib/snapshot/stage";
 
-const RELEASED = MIGRATIONS.length;
+const RELEASED = SCHEMA_STEPS.length;
 const PARTY = { type: "customer", name: "Ravi", phone: null, openingBalance: 0 } as const;
 const say = (line) => fs.writeSync(1, `${line}\n`);
 
 /** Each rewrites every entry between two marks, so that half of one would show. */
 function addMigrations(version) {
-  while (MIGRATIONS.length < version) {
-    MIGRATIONS.push(`
+  while (SCHEMA_STEPS.length < version) {
+    SCHEMA_STEPS.push(`
       CREATE TABLE IF NOT EXISTS marks (half INTEGER);
       INSERT INTO marks VALUES (1);
       UPDATE entries SET updated_at = updated_at + 1;

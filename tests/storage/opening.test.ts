@@ -31,7 +31,7 @@ function start({ meddle = () => undefined, migrations = [] } = {}) {
   }
   meddle();
   jest.resetModules();
-  jest.requireActual("@/lib/db/migrations").MIGRATIONS.push(...migrations);
+  jest.requireActual("@/lib/db/migrations").SCHEMA_STEPS.push(...migrations);
   const app = {
     ...jest.requireActual("@/lib/db/connection"),
     ...jest.requireActual("@/lib/db/catalogue"),

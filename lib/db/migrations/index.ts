@@ -3,7 +3,7 @@ import { inTransaction } from "../transaction";
 import { VERSION_1 } from "./v1";
 
 /** A released migration is never edited: a change to the schema is a new one at the end. */
-export const MIGRATIONS = [VERSION_1];
+export const SCHEMA_STEPS = [VERSION_1];
 
 export async function schemaVersion(sql: Sql): Promise<number> {
   return (await onlyRow<{ user_version: number }>(sql, "PRAGMA user_version")).user_version;
@@ -11,5 +11,7 @@ export async function schemaVersion(sql: Sql): Promise<number> {
 
 /** Takes the database from `version` to the next, in one transaction. */
 export function migrateFrom(sql: Sql, version: number): Promise<void> {
-  return inTransaction(sql, () => sql.script(`${MIGRATIONS[version]}; PRAGMA user_version = ${version + 1}`));
+  return inTransaction(sql, () =>
+    sql.script(`${SCHEMA_STEPS[version]}; PRAGMA user_version = ${version + 1}`),
+  );
 }
