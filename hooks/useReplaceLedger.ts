@@ -4,6 +4,7 @@ import type { Alongside } from "@/lib/db/replace";
 import { countsInWords } from "@/lib/i18n/counts-words";
 import { localeFor } from "@/lib/i18n/locale";
 import type { StagedLedger } from "@/lib/snapshot/stage";
+import { revealParty } from "@/store/dashboard";
 import { announce, ask } from "@/store/feedback";
 import { loadSettings, useSettings } from "@/store/settings";
 import { waitFor } from "@/store/task";
@@ -16,6 +17,8 @@ export function useSwitchLedger(): (replace: () => Promise<void>) => Promise<voi
   return async (replace) => {
     const { started } = useSettings.getState();
     await waitFor("storage.open.replacing", () => replace().then(loadSettings));
+    // An old search or filter would hide the new ledger.
+    revealParty("customer");
     // From first run, the Dashboard comes by itself.
     if (started) navigation.popTo("Tabs", { screen: "Dashboard" });
     // The ledger brings its own language.

@@ -43,9 +43,10 @@ test("a bad copy or a no changes nothing, and a replaced ledger can be brought b
   await shop.tap("cancel", "back");
   await expect(shop.find("total-get")).toHaveText("₹750");
 
-  await shop.tap("settings");
+  await shop.tap("filter-settled", "settings");
   await pickCopy(shop, SAMPLE_PATH);
   await shop.tap("confirm");
+  await expect(shop.find("party-row")).toContainText("Ravi Stores");
   await expect(shop.find("total-get")).toHaveText("₹1,299.50");
   await shop.tap("settings", "bring-back-previous", "confirm");
   await expect(shop.find("total-get")).toHaveText("₹750");
