@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { cashPage, cashSummary, type CashLine, type CashSummary } from "@/lib/db/cash-book";
-import { hasWords, narrows, NO_FILTER, type EntryFilter } from "@/lib/db/entry-match";
+import { hasWords, NO_FILTER, type EntryFilter } from "@/lib/db/entry-match";
 import type { Tally } from "@/lib/ledger/flow";
 import { daySpan, NAMED_PERIODS, periodOf, type Period, type Span } from "@/lib/ledger/periods";
 import { useCalendar } from "@/store/calendar";
-import { useEntrySearch } from "./useEntrySearch";
+import { useEntrySearch, type LiveSearch } from "./useEntrySearch";
 import type { LiveQuery } from "./useLiveQuery";
-import { usePagedQuery } from "./usePagedQuery";
+import { usePagedQuery, type Pages } from "./usePagedQuery";
 import { useSavedElsewhere } from "./useSavedElsewhere";
 
 export interface CashView {
@@ -29,20 +29,32 @@ export interface CashBook extends LiveQuery<CashView> {
   loadMore(): void;
 }
 
+function viewOf(pages: Pages<CashSummary, CashLine>, found: LiveSearch["data"]): CashView {
+  const { key, rows, ended } = found ?? pages;
+  return {
+    summary: found ? { ...pages.head, span: found.span, range: found.range } : pages.head,
+    listKey: key,
+    rows,
+    ended,
+    matches: found ? (found.totals ?? "counting") : null,
+  };
+}
+
 export function useCashBook(): CashBook {
   const { today, todaySpan, spanOf } = useCalendar();
   const [chosenPeriod, setPeriod] = useState<Period | null>(null);
   const [filter, setFilter] = useState(NO_FILTER);
+  const browsed = chosenPeriod ?? NAMED_PERIODS.month;
   // Until the owner picks a range, a search looks through the whole book.
-  const period = chosenPeriod ?? NAMED_PERIODS[hasWords(filter) ? "all" : "month"];
+  const period = chosenPeriod === null && hasWords(filter) ? NAMED_PERIODS.all : browsed;
   const span = spanOf(period);
-  const searching = narrows(filter);
+  const browsedSpan = spanOf(browsed);
 
-  const pages = usePagedQuery<CashSummary, CashLine>([span, todaySpan], {
-    head: (sql) => cashSummary(sql, span, todaySpan),
-    rows: (sql, page) => cashPage(sql, span, page),
-  });
   const search = useEntrySearch(span, filter);
+  const pages = usePagedQuery<CashSummary, CashLine>([browsedSpan, todaySpan], {
+    head: (sql) => cashSummary(sql, browsedSpan, todaySpan),
+    rows: (sql, page) => cashPage(sql, browsedSpan, page),
+  });
   const showSpan = (part: Span): void => setPeriod(periodOf(part, today));
 
   useSavedElsewhere(span, filter, (at) => {
@@ -51,18 +63,8 @@ export function useCashBook(): CashBook {
   });
 
   const failure = pages.failure ?? search.failure;
-  const list = search.data ?? pages.data;
   return {
-    data:
-      pages.data && list && failure === undefined
-        ? {
-            summary: pages.data.head,
-            listKey: list.key,
-            rows: list.rows,
-            ended: list.ended,
-            matches: searching ? (search.data?.totals ?? "counting") : null,
-          }
-        : undefined,
+    data: pages.data && failure === undefined ? viewOf(pages.data, search.data) : undefined,
     failure,
     retry() {
       pages.retry();
@@ -73,6 +75,6 @@ export function useCashBook(): CashBook {
     setPeriod,
     showSpan,
     setFilter: (changes) => setFilter((before) => ({ ...before, ...changes })),
-    loadMore: searching ? search.loadMore : pages.loadMore,
+    loadMore: search.data ? search.loadMore : pages.loadMore,
   };
 }

@@ -1,5 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useState } from "react";
+import { rangeTotals, type RangeTotals } from "@/lib/db/cash-book";
 import { read } from "@/lib/db/connection";
 import { narrows, type EntryFilter } from "@/lib/db/entry-match";
 import { startEntrySearch, type EntrySearch, type Matches } from "@/lib/db/entry-search";
@@ -11,22 +12,29 @@ const PAGE = 20;
 /** Enough for most first pages, which then need no second drawing. */
 const STEPS_IN_FIRST_JOB = 3;
 
-interface Found extends Matches {
-  /** The search that these answer. */
+interface Heading extends RangeTotals {
+  /** The range and filter that were searched for. */
   key: string;
 }
+
+interface Underway {
+  heading: Heading;
+  search: EntrySearch;
+}
+
+type Found = Heading & Matches;
 
 export interface LiveSearch extends LiveQuery<Found> {
   loadMore(): void;
 }
 
 /** What to show once a search has got this far. */
-function updated(shown: Found | undefined, key: string, search: EntrySearch, wanted: number): Found {
-  const latest = { ...search.matches(), key };
-  if (shown?.key !== key) return latest;
+function updated(shown: Found | undefined, { heading, search }: Underway, wanted: number): Found {
+ const latest = { ...heading, ...search.matches() };
+ if (shown?.key !== heading.key) return latest;
   // After a write, a list that shrank and grew again would lose its place.
   const rows = !search.isFilled(wanted) && shown.rows.length > latest.rows.length ? shown.rows : latest.rows;
-  const same = rows === shown.rows && latest.totals === shown.totals && latest.ended === shown.ended;
+  const same = latest.range === shown.range && rows === shown.rows && latest.totals === shown.totals && latest.ended === shown.ended;
   return same ? shown : { ...latest, rows };
 }
 
@@ -36,7 +44,7 @@ export function useEntrySearch(span: Span, filter: EntryFilter): LiveSearch {
   const key = narrows(filter) ? JSON.stringify([span, filter, todaySpan]) : "";
   const [shown, setShown] = useState<Found>();
   const [reach, setReach] = useState({ key, rows: PAGE });
-  const [broken, setBroken] = useState<{ search: EntrySearch; failure: unknown }>();
+  const [broken, setBroken] = useState<{ underway: Underway; failure: unknown }>();
   const wanted = reach.key === key ? reach.rows : PAGE;
 
   const started = useLiveQuery(key, async (sql) => {
@@ -45,24 +53,26 @@ export function useEntrySearch(span: Span, filter: EntryFilter): LiveSearch {
     for (let steps = 0; steps < STEPS_IN_FIRST_JOB && !search.isFilled(wanted); steps += 1) {
       await search.step(sql, wanted);
     }
-    setShown((before) => updated(before, key, search, wanted));
-    return { key, search };
+    const underway = { heading: { key, ...(await rangeTotals(sql, span)) }, search };
+setShown((before) => updated(before, underway, wanted));
+return underway;
   });
-  const search = started.data?.key === key ? started.data.search : undefined;
+  const underway = started.data?.heading.key === key ? started.data : undefined;
 
   useFocusEffect(() => {
-    if (!search) return;
+    if (!underway) return;
     let stopped = false;
-    async function work(search: EntrySearch): Promise<void> {
+    async function work(current: Underway): Promise<void> {
+const { search } = current;
       do {
         await read(async (sql) => {
           if (!stopped) await search.step(sql, wanted);
         });
         if (stopped || search.isOutdated()) return;
-        setShown((before) => updated(before, key, search, wanted));
+        setShown((before) => updated(before, current, wanted));
       } while (search.hasWork(wanted));
     }
-    work(search).catch((failure: unknown) => setBroken({ search, failure }));
+    work(underway).catch((failure: unknown) => setBroken({ underway, failure }));
     return () => {
       stopped = true;
     };
@@ -70,7 +80,7 @@ export function useEntrySearch(span: Span, filter: EntryFilter): LiveSearch {
 
   return {
     data: key === "" ? undefined : shown && (shown.key === key ? shown : { ...shown, totals: undefined }),
-    failure: started.failure ?? (broken?.search === search ? broken?.failure : undefined),
+    failure: started.failure ?? (broken?.underway === underway ? broken?.failure : undefined),
     retry: started.retry,
     loadMore() {
       if (shown?.key === key && !shown.ended && shown.rows.length >= wanted) {

@@ -55,7 +55,7 @@ export function CashList({ book, view }: { book: CashBook; view: CashView }): Re
       <List
         rows={groupByDay(rows)}
         keyOf={({ entry }) => entry.id}
-        renderRow={(row) => <CashRow {...row} />}
+        renderRow={(row) => <CashRow row={row} />}
         topKey={`${view.listKey} ${returns}`}
         onEndReached={book.loadMore}
         onScroll={(offset) => setFiguresPinned(offset > cardTop.current + FIGURES_TOP)}

@@ -55,7 +55,7 @@ function PartyLink({
 }
 
 /** An entry, under its day's header if it is the day's newest. A party's entry starts with the way to that party. */
-export function CashRow(row: DayGrouped<CashLine>): ReactElement {
+export function CashRow({ row }: { row: DayGrouped<CashLine> }): ReactElement {
   const { t } = useLocale();
   const { partyId, partyName, direction } = row.entry;
   return (

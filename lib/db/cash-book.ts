@@ -18,10 +18,13 @@ export interface CashChart {
   bars: SpanFlow[];
 }
 
-export interface CashSummary {
+export interface RangeTotals {
   span: Span;
-  today: CashTotals;
   range: CashTotals;
+}
+
+export interface CashSummary extends RangeTotals {
+  today: CashTotals;
   chart: CashChart;
   bookIsEmpty: boolean;
 }
@@ -30,6 +33,11 @@ export interface CashSummary {
 async function flowsOver(sql: Sql, spans: Span[]): Promise<SpanFlow[]> {
   const totals = await cashTotals(sql, spans);
   return spans.map((span, index) => ({ ...span, ...(totals[index] as CashTotals) }));
+}
+
+export async function rangeTotals(sql: Sql, span: Span): Promise<RangeTotals> {
+  const [range] = (await cashTotals(sql, [span])) as [CashTotals];
+  return { span, range };
 }
 
 export async function cashSummary(sql: Sql, span: Span, todaySpan: Span): Promise<CashSummary> {
