@@ -11,6 +11,7 @@ import { useCalendar } from "@/store/calendar";
 const TALLEST = 36;
 /** So that a small amount beside a large one does not look like nothing. */
 const SHORTEST = 2;
+/** With more bars than this, a label takes the width of two. */
 const MOST_LABELS = 7;
 
 function barLabel(locale: Locale, unit: CalendarUnit, { from, to }: Span, count: number): string {
@@ -54,16 +55,14 @@ export function CashChart({ unit, bars, onPick }: Chart & { onPick(span: Span): 
               <View className="w-1/3 max-w-4 rounded-t-sm bg-loss" style={sized(bar.totalOut)} />
             </View>
             {index % labelEvery === 0 && (
-              <Text
-                size="caption"
+              <View className="pointer-events-none w-14"><Text size="caption"
                 tone={now ? "brand" : "muted"}
                 weight={now ? "semibold" : "regular"}
-                className="w-14 text-center"
-                pointerEvents="none"
+                className="text-center"
                 maxFontSizeMultiplier={1.2}
               >
                 {barLabel(locale, unit, bar, bars.length)}
-              </Text>
+              </Text></View>
             )}
           </Pressable>
         );
