@@ -30,11 +30,15 @@ export interface LiveSearch extends LiveQuery<Found> {
 
 /** What to show once a search has got this far. */
 function updated(shown: Found | undefined, { heading, search }: Underway, wanted: number): Found {
- const latest = { ...heading, ...search.matches() };
- if (shown?.key !== heading.key) return latest;
+  const latest = { ...heading, ...search.matches() };
+  if (shown?.key !== heading.key) return latest;
   // After a write, a list that shrank and grew again would lose its place.
   const rows = !search.isFilled(wanted) && shown.rows.length > latest.rows.length ? shown.rows : latest.rows;
-  const same = latest.range === shown.range && rows === shown.rows && latest.totals === shown.totals && latest.ended === shown.ended;
+  const same =
+    latest.range === shown.range &&
+    rows === shown.rows &&
+    latest.totals === shown.totals &&
+    latest.ended === shown.ended;
   return same ? shown : { ...latest, rows };
 }
 
@@ -54,8 +58,8 @@ export function useEntrySearch(span: Span, filter: EntryFilter): LiveSearch {
       await search.step(sql, wanted);
     }
     const underway = { heading: { key, ...(await rangeTotals(sql, span)) }, search };
-setShown((before) => updated(before, underway, wanted));
-return underway;
+    setShown((before) => updated(before, underway, wanted));
+    return underway;
   });
   const underway = started.data?.heading.key === key ? started.data : undefined;
 
@@ -63,7 +67,7 @@ return underway;
     if (!underway) return;
     let stopped = false;
     async function work(current: Underway): Promise<void> {
-const { search } = current;
+      const { search } = current;
       do {
         await read(async (sql) => {
           if (!stopped) await search.step(sql, wanted);

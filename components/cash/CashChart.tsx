@@ -55,14 +55,17 @@ export function CashChart({ unit, bars, onPick }: Chart & { onPick(span: Span): 
               <View className="w-1/3 max-w-4 rounded-t-sm bg-loss" style={sized(bar.totalOut)} />
             </View>
             {index % labelEvery === 0 && (
-              <View className="pointer-events-none w-14"><Text size="caption"
-                tone={now ? "brand" : "muted"}
-                weight={now ? "semibold" : "regular"}
-                className="text-center"
-                maxFontSizeMultiplier={1.2}
-              >
-                {barLabel(locale, unit, bar, bars.length)}
-              </Text></View>
+              <View className="pointer-events-none w-14">
+                <Text
+                  size="caption"
+                  tone={now ? "brand" : "muted"}
+                  weight={now ? "semibold" : "regular"}
+                  className="text-center"
+                  maxFontSizeMultiplier={1.2}
+                >
+                  {barLabel(locale, unit, bar, bars.length)}
+                </Text>
+              </View>
             )}
           </Pressable>
         );

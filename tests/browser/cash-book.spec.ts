@@ -106,7 +106,10 @@ test("what tea cost this year is one search", async ({ shop }) => {
 });
 
 for (const search of ["", "sack"]) {
-  test(`the place in the list, the range and the search "${search}" survive an edit`, async ({ shop, page }) => {
+  test(`the place in the list, the range and the search "${search}" survive an edit`, async ({
+    shop,
+    page,
+  }) => {
     await openBook(
       shop,
       Array.from({ length: 150 }, (_, index) => ["2026-12-10T10:00", 1, `sack ${1000 + index}`]),
