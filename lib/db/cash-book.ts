@@ -29,29 +29,29 @@ export interface CashSummary extends RangeTotals {
   bookIsEmpty: boolean;
 }
 
-/** Each span with its totals. */
-async function flowsOver(sql: Sql, spans: Span[]): Promise<SpanFlow[]> {
+type SpanTotals = Span & CashTotals;
+
+async function totalsOver<const Spans extends Span[]>(
+  sql: Sql,
+  spans: Spans,
+): Promise<{ [Place in keyof Spans]: SpanTotals }> {
   const totals = await cashTotals(sql, spans);
-  return spans.map((span, index) => ({ ...span, ...(totals[index] as CashTotals) }));
+  return spans.map((span, place) => ({ ...span, ...totals[place] })) as {
+    [Place in keyof Spans]: SpanTotals;
+  };
 }
 
 export async function rangeTotals(sql: Sql, span: Span): Promise<RangeTotals> {
-  const [range] = (await cashTotals(sql, [span])) as [CashTotals];
+  const [range] = await totalsOver(sql, [span]);
   return { span, range };
 }
 
 export async function cashSummary(sql: Sql, span: Span, todaySpan: Span): Promise<CashSummary> {
-  const [today, range] = (await cashTotals(sql, [todaySpan, span])) as [CashTotals, CashTotals];
   const book = await bookSpan(sql);
   const isAllTime = span.from === ALL_TIME.from && span.to === ALL_TIME.to;
   const { unit, spans } = isAllTime ? wholeBarSpans(book ?? todaySpan) : barSpans(overlap(span, ALL_TIME));
-  return {
-    span,
-    today,
-    range,
-    chart: { unit, bars: await flowsOver(sql, spans) },
-    bookIsEmpty: book === null,
-  };
+  const [today, range, ...bars] = await totalsOver(sql, [todaySpan, span, ...spans]);
+  return { span, today, range, chart: { unit, bars }, bookIsEmpty: book === null };
 }
 
 export function withDays(entries: ListedEntry[], days: SpanFlow[]): CashLine[] {
@@ -64,5 +64,5 @@ export async function cashPage(sql: Sql, span: Span, page: PageRequest<EntryKey>
   const days = groupByDay(entries)
     .filter(({ opensDay }) => opensDay)
     .map(({ entry }) => daySpan(entry.occurredAt));
-  return withDays(entries, await flowsOver(sql, days));
+  return withDays(entries, await totalsOver(sql, days));
 }
