@@ -93,12 +93,14 @@ export function holds(span: Span, at: Instant): boolean {
   return span.from <= at && at < span.to;
 }
 
-/** The period of the same length, `steps` later. */
+/** The period of the same length, `steps` later. Two dates stop at the years that an entry can have. */
 export function stepPeriod(period: Period, steps: number): Period {
   if (period.unit === "all") return period;
   if (period.unit !== "dates") return { ...period, offset: period.offset + steps };
   const days = steps * (differenceInCalendarDays(parseISO(period.last), parseISO(period.first)) + 1);
-  return { unit: "dates", first: shiftDay(period.first, days), last: shiftDay(period.last, days) };
+  const shifted = (day: LocalDay): Instant => addDays(parseISO(day), days).getTime();
+  const { from, to } = overlap({ from: shifted(period.first), to: shifted(period.last) + 1 }, ALL_TIME);
+  return from < to ? { unit: "dates", first: dayOf(from), last: dayOf(to - 1) } : period;
 }
 
 export function nameOfPeriod(period: Period): PeriodName | undefined {

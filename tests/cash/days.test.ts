@@ -80,6 +80,15 @@ describe("periods", () => {
     expect(stepPeriod(period, 1)).toEqual({ unit: "dates", first: "2027-03-17", last: "2027-03-21" });
   });
 
+  test("a mistyped year cannot be stepped off the calendar", () => {
+    setZone("Asia/Kolkata");
+    const early = { unit: "dates", first: "0002-01-01", last: "2027-01-31" };
+    const late = { unit: "dates", first: "2027-01-01", last: "9999-12-31" };
+    expect(stepPeriod(early, -1)).toEqual(early);
+    expect(stepPeriod(late, 1)).toEqual(late);
+    expect(stepPeriod(late, -1)).toEqual({ unit: "dates", first: "1970-01-01", last: "2026-12-31" });
+  });
+
   test.each([
     ["2027-03-08", "2027-03-14", "day", 7],
     ["2027-03-01", "2027-03-31", "week", 5],
