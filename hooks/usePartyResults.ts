@@ -8,15 +8,34 @@ import {
   type PartyResult,
   type PartyResults,
 } from "@/lib/db/party-results";
+import type { Sql } from "@/lib/db/sql";
+import { markMatches } from "@/lib/ledger/matching/highlight";
+import { useSettings } from "@/store/settings";
 import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
 
 export interface PartyResultsQuery extends PagedQuery<PartyResults, PartyResult> {
   toggleSimilar(): void;
 }
 
-/** Reads the names while the owner is still typing. If that fails, so does the search, which says why. */
+let rehearsed = false;
+
+/** A first search is slower than later ones, while its code is loaded and its SQL compiled. */
+async function rehearse(sql: Sql): Promise<void> {
+  rehearsed = true;
+  const order = useSettings.getState().partyOrder;
+  const head = await readPartyResults(sql, {
+    side: "customer",
+    filter: "all",
+    order,
+    search: "ra",
+    similarWanted: false,
+  });
+  for (const { name } of await partyResultPage(sql, { limit: 10 }, head)) markMatches(name, ["ra"]);
+}
+
+/** Gets ready while the owner is still typing. If that fails, so does the search, which says why. */
 export function prepareSearch(): void {
-  read(readNameBook).catch(() => undefined);
+  read<unknown>(rehearsed ? readNameBook : rehearse).catch(() => undefined);
 }
 
 export function usePartyResults(wanted: Omit<PartyRequest, "similarWanted">): PartyResultsQuery {

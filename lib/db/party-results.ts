@@ -23,7 +23,7 @@ export interface PartyRequest extends PartyScope {
 export interface PartyResults {
   request: PartyRequest;
   /** Absent when nothing is searched for. */
-  found?: PartySearch & { words: string[]; exactCount: number; similarCount: number; similarOpen: boolean };
+  found?: PartySearch & { words: string[]; exactCount: number; similarOpen: boolean };
 }
 
 export interface PartyResult extends PartyAccount {
@@ -35,11 +35,10 @@ export interface PartyResult extends PartyAccount {
 export async function readPartyResults(sql: Sql, request: PartyRequest): Promise<PartyResults> {
   const words = request.search === "" ? [] : searchWords(request.search);
   if (words.length === 0) return { request };
-  const search = await searchParties(sql, request.search);
+  const search = await searchParties(sql, request.search, request.similarSide);
   const exactCount = tallyOf(search.exactGroups, request).count;
-  const similarCount = tallyOf(search.similarGroups, { side: request.similarSide, filter: "all" }).count;
-  const similarOpen = similarCount > 0 && (exactCount === 0 || request.similarWanted);
-  return { request, found: { ...search, words, exactCount, similarCount, similarOpen } };
+  const similarOpen = search.similarCount > 0 && (exactCount === 0 || request.similarWanted);
+  return { request, found: { ...search, words, exactCount, similarOpen } };
 }
 
 async function pinnedResults(sql: Sql, { pinnedId, side }: PartyRequest): Promise<PartyResult[]> {

@@ -1,25 +1,29 @@
 import { searchKeysOf } from "@/lib/ledger/matching/name-book";
 import { LIKENESSES, namesakeRanks, type Likeness } from "@/lib/ledger/matching/namesakes";
-import { matchParties, numbersOf, type Matches } from "@/lib/ledger/matching/search";
-import type { PartyGroup } from "@/lib/ledger/party-view";
-import type { PartyAccount, PartyFields } from "@/lib/ledger/types";
+import { matchParties, numbersOf, type Matches, type Ranks } from "@/lib/ledger/matching/search";
+import { tallyOf, type PartyGroup } from "@/lib/ledger/party-view";
+import type { PartyAccount, PartyFields, PartyType } from "@/lib/ledger/types";
 import { partyGroups, partyPage } from "./party-list";
 import { readNameBook } from "./party-names";
 import type { Sql } from "./sql";
 
+const sizeOf = (ranks: Ranks): number => ranks.reduce((size, rank) => size + rank.length, 0);
+
 export interface PartySearch extends Matches {
   exactGroups: PartyGroup[];
-  similarGroups: PartyGroup[];
+  similarCount: number;
 }
 
-export async function searchParties(sql: Sql, query: string): Promise<PartySearch> {
-  const matches = matchParties(await readNameBook(sql), query);
-  const groupsOf = (ranks: number[][]): Promise<PartyGroup[]> | PartyGroup[] =>
-    ranks.some((rank) => rank.length > 0) ? partyGroups(sql, ranks) : [];
+/** With `similarSide`, only the similar names of that type are counted. */
+export async function searchParties(sql: Sql, query: string, similarSide?: PartyType): Promise<PartySearch> {
+  const { exact, similar } = matchParties(await readNameBook(sql), query);
   return {
-    ...matches,
-    exactGroups: await groupsOf(matches.exact),
-    similarGroups: await groupsOf(matches.similar),
+    exact,
+    similar,
+    exactGroups: sizeOf(exact) > 0 ? await partyGroups(sql, exact) : [],
+    similarCount: similarSide
+      ? tallyOf(await partyGroups(sql, similar), { side: similarSide, filter: "all" }).count
+      : sizeOf(similar),
   };
 }
 
