@@ -6,7 +6,7 @@ import { daySpan, NAMED_PERIODS, periodOf, type Period, type Span } from "@/lib/
 import { useCalendar } from "@/store/calendar";
 import { useEntrySearch, type LiveSearch } from "./useEntrySearch";
 import type { LiveQuery } from "./useLiveQuery";
-import { usePagedQuery, type Pages } from "./usePagedQuery";
+import { readPagesAhead, usePagedQuery, type PagedSource, type Pages } from "./usePagedQuery";
 import { useSavedElsewhere } from "./useSavedElsewhere";
 
 export interface CashView {
@@ -29,6 +29,21 @@ export interface CashBook extends LiveQuery<CashView> {
   loadMore(): void;
 }
 
+const FIRST_PERIOD = NAMED_PERIODS.month;
+
+function cashSource(span: Span, todaySpan: Span): PagedSource<CashSummary, CashLine> {
+  return {
+    key: ["cash", span, todaySpan],
+    head: (sql) => cashSummary(sql, span, todaySpan),
+    rows: (sql, page) => cashPage(sql, span, page),
+  };
+}
+
+export function readCashBookAhead(): void {
+  const { spanOf, todaySpan } = useCalendar.getState();
+  readPagesAhead(cashSource(spanOf(FIRST_PERIOD), todaySpan));
+}
+
 function viewOf(pages: Pages<CashSummary, CashLine>, found: LiveSearch["data"]): CashView {
   const { key, rows, ended } = found ?? pages;
   return {
@@ -44,17 +59,13 @@ export function useCashBook(): CashBook {
   const { today, todaySpan, spanOf } = useCalendar();
   const [chosenPeriod, setPeriod] = useState<Period | null>(null);
   const [filter, setFilter] = useState(NO_FILTER);
-  const browsed = chosenPeriod ?? NAMED_PERIODS.month;
+  const browsed = chosenPeriod ?? FIRST_PERIOD;
   // Until the owner picks a range, a search looks through the whole book.
   const period = chosenPeriod === null && hasWords(filter) ? NAMED_PERIODS.all : browsed;
   const span = spanOf(period);
-  const browsedSpan = spanOf(browsed);
 
   const search = useEntrySearch(span, filter);
-  const pages = usePagedQuery<CashSummary, CashLine>([browsedSpan, todaySpan], {
-    head: (sql) => cashSummary(sql, browsedSpan, todaySpan),
-    rows: (sql, page) => cashPage(sql, browsedSpan, page),
-  });
+  const pages = usePagedQuery(cashSource(spanOf(browsed), todaySpan));
   const showSpan = (part: Span): void => setPeriod(periodOf(part, today));
 
   useSavedElsewhere(span, filter, (at) => {

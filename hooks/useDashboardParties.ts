@@ -1,9 +1,16 @@
+import { useFocusEffect } from "@react-navigation/native";
 import { partyGroups } from "@/lib/db/party-list";
-import type { PartyGroup } from "@/lib/ledger/party-view";
+import { otherSide, PARTY_FILTERS, withFilter, withSide, type PartyGroup } from "@/lib/ledger/party-view";
 import { useDashboardView } from "@/store/dashboard";
 import { useSettings } from "@/store/settings";
+import { readCashBookAhead } from "./useCashBook";
 import { useLiveQuery, type LiveQuery } from "./useLiveQuery";
-import { usePartyResults, type PartyResultsQuery } from "./usePartyResults";
+import { readPagesAhead } from "./usePagedQuery";
+import { readLedgerAhead } from "./usePartyLedger";
+import { partySource, usePartyResults, type PartyResultsQuery } from "./usePartyResults";
+
+/** Longer than the gap between two keystrokes, and shorter than it takes to aim a tap. */
+const AT_REST_MS = 250;
 
 export interface DashboardParties {
   /** The whole book, read apart from the list so that a tab or a search does not count it again. */
@@ -11,11 +18,32 @@ export interface DashboardParties {
   results: PartyResultsQuery;
 }
 
+/** Reads what one more tap could show: the first party's ledger, each other tab and filter, and the Cash Book. */
+function readNextTaps({
+  head: { request, found },
+  rows: [first],
+}: NonNullable<PartyResultsQuery["data"]>): void {
+  if (first) readLedgerAhead(first.id);
+  if (found) return;
+  const { side = "customer", filter } = request;
+  for (const scope of [
+    withSide(otherSide(side), filter),
+    ...PARTY_FILTERS.map((name) => withFilter(side, name)),
+  ]) {
+    readPagesAhead(partySource({ ...request, ...scope, pinnedId: undefined }));
+  }
+  readCashBookAhead();
+}
+
 export function useDashboardParties(): DashboardParties {
   const view = useDashboardView();
   const order = useSettings((settings) => settings.partyOrder);
-  return {
-    book: useLiveQuery(null, (sql) => partyGroups(sql)),
-    results: usePartyResults({ ...view, order }),
-  };
+  const book = useLiveQuery(null, (sql) => partyGroups(sql));
+  const results = usePartyResults({ ...view, order });
+  const shown = results.data;
+  useFocusEffect(() => {
+    const rest = setTimeout(() => shown && readNextTaps(shown), AT_REST_MS);
+    return () => clearTimeout(rest);
+  });
+  return { book, results };
 }

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useForm, type Control } from "react-hook-form";
-import { deleteEntry, restoreEntry, saveEntry } from "@/lib/db/entries";
+import { deleteEntry, rehearseEntry, restoreEntry, saveEntry } from "@/lib/db/entries";
 import { findParty } from "@/lib/db/parties";
 import { lightTap } from "@/lib/device/haptics";
 import { newId } from "@/lib/device/ids";
@@ -53,9 +53,12 @@ export function useEntryForm(
   const { dirtyFields, isDirty } = form.formState;
 
   const partyId = pickedPartyId === undefined ? sitting.partyId : pickedPartyId;
-  const { data: party } = useLiveQuery(partyId, async (sql) =>
-    partyId ? findParty(sql, partyId) : undefined,
+  const { data: party } = useLiveQuery(
+    [partyId, sitting.id],
+    async (sql) => (partyId ? findParty(sql, partyId) : undefined),
+    { unhurried: true },
   );
+  useEffect(() => rehearseEntry(partyId, defaultValues.occurredAt), [partyId, defaultValues]);
   const typed = stored
     ? isDirty || partyId !== stored.partyId
     : Boolean(dirtyFields.amount || dirtyFields.note);

@@ -7,6 +7,7 @@ import {
 import { use, useEffectEvent, useLayoutEffect, useState } from "react";
 import { onCommit, read } from "@/lib/db/connection";
 import type { Sql } from "@/lib/db/sql";
+import { answerReadAhead } from "./read-ahead";
 
 const HIDDEN_REFRESH_DELAY_MS = 300;
 
@@ -27,18 +28,28 @@ function isNearFront(navigation: NavigationProp<ParamListBase>, routeKey: string
 /**
  * Reads from the database, and again after every write or change of `key`, which must hold
  * (as JSON) whatever `query` depends on. An earlier answer never replaces a later one.
+ * An `unhurried` query lets the others go first after a write, as suits a form that is about to close.
  */
-export function useLiveQuery<Data>(key: unknown, query: (sql: Sql) => Promise<Data>): LiveQuery<Data> {
+export function useLiveQuery<Data>(
+  key: unknown,
+  query: (sql: Sql) => Promise<Data>,
+  { unhurried = false } = {},
+): LiveQuery<Data> {
   const navigation = use(NavigationContext);
   const routeKey = use(NavigationRouteContext)?.key;
-  const [answer, setAnswer] = useState<{ data?: Data; failure?: unknown }>({});
+  const keyText = JSON.stringify(key) ?? "";
+  const [answer, setAnswer] = useState<{ data?: Data; failure?: unknown }>(() => ({
+    data: answerReadAhead(keyText),
+  }));
   const [attempt, setAttempt] = useState(0);
   const currentQuery = useEffectEvent(() => query);
-  const keyText = JSON.stringify(key);
 
   useLayoutEffect(() => {
     let latest = 0;
     let delayed: ReturnType<typeof setTimeout> | undefined;
+
+    const show = (data: Data): void =>
+      setAnswer((shown) => (shown.data === data && shown.failure === undefined ? shown : { data }));
 
     function refresh(): void {
       clearTimeout(delayed);
@@ -49,16 +60,19 @@ export function useLiveQuery<Data>(key: unknown, query: (sql: Sql) => Promise<Da
       read(async (sql) => {
         if (turn !== latest) return;
         const data = await run(sql);
-        if (turn === latest) setAnswer({ data });
+        if (turn === latest) show(data);
       }).catch((failure: unknown) => {
         if (turn === latest) setAnswer({ failure });
       });
     }
 
-    refresh();
+    const ready = answerReadAhead<Data>(keyText);
+    if (ready === undefined) refresh();
+    else show(ready);
+
     // Screens further back wait a moment, so that they never hold up the one in view.
     const stopCommits = onCommit(() => {
-      if (!navigation || isNearFront(navigation, routeKey)) refresh();
+      if (!unhurried && (!navigation || isNearFront(navigation, routeKey))) refresh();
       else delayed ??= setTimeout(refresh, HIDDEN_REFRESH_DELAY_MS);
     });
     const stopFocus = navigation?.addListener("focus", () => delayed !== undefined && refresh());
@@ -68,7 +82,7 @@ export function useLiveQuery<Data>(key: unknown, query: (sql: Sql) => Promise<Da
       stopCommits();
       stopFocus?.();
     };
-  }, [keyText, attempt, navigation, routeKey]);
+  }, [keyText, attempt, navigation, routeKey, unhurried]);
 
   return { data: answer.data, failure: answer.failure, retry: () => setAttempt(attempt + 1) };
 }

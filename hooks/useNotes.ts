@@ -39,7 +39,8 @@ function useMinute(): Instant {
 /** Notes with a reminder, soonest first, and then the rest a page at a time. */
 export function useNotes(): NoteList {
   const now = useMinute();
-  const { data, ...query } = usePagedQuery<ListedNote[], ListedNote>("notes", {
+  const { data, ...query } = usePagedQuery<ListedNote[], ListedNote>({
+    key: "notes",
     head: remindingNotes,
     rows: quietNotes,
   });

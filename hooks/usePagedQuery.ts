@@ -4,12 +4,15 @@ import type { PageRequest } from "@/lib/db/entry-pages";
 import { readRevision } from "@/lib/db/revision";
 import type { Sql } from "@/lib/db/sql";
 import { announceFailure } from "@/store/feedback";
+import { readAhead } from "./read-ahead";
 import { useLiveQuery, type LiveQuery } from "./useLiveQuery";
 
 const FIRST_PAGE = 20;
 const NEXT_PAGE = 60;
 
 export interface PagedSource<Head, Row> {
+  /** Names the list, and holds whatever it depends on. */
+  key: unknown;
   /** What stands above the list, read in the same turn of the queue as its rows. */
   head(sql: Sql): Promise<Head>;
   rows(sql: Sql, page: PageRequest<Row>, head: Head): Promise<Row[]>;
@@ -27,22 +30,35 @@ export interface PagedQuery<Head, Row> extends LiveQuery<Pages<Head, Row>> {
   loadMore(): void;
 }
 
-/** A live list read a page at a time. After a write it reads again as far as it had been scrolled. */
-export function usePagedQuery<Head, Row>(
-  key: unknown,
+async function firstRows<Head, Row>(
+  sql: Sql,
   source: PagedSource<Head, Row>,
-): PagedQuery<Head, Row> {
-  const keyText = JSON.stringify(key);
+  limit: number,
+): Promise<Pages<Head, Row> & { revision: number }> {
+  const head = await source.head(sql);
+  const rows = await source.rows(sql, { limit }, head);
+  return {
+    key: JSON.stringify(source.key),
+    head,
+    rows,
+    ended: rows.length < limit,
+    revision: await readRevision(sql),
+  };
+}
+
+export function readPagesAhead<Head, Row>(source: PagedSource<Head, Row>): void {
+  readAhead(source.key, (sql) => firstRows(sql, source, FIRST_PAGE));
+}
+
+/** A live list read a page at a time. After a write it reads again as far as it had been scrolled. */
+export function usePagedQuery<Head, Row>(source: PagedSource<Head, Row>): PagedQuery<Head, Row> {
+  const keyText = JSON.stringify(source.key);
   const reach = useRef({ key: keyText, rows: FIRST_PAGE });
   const extending = useRef<unknown>(null);
 
-  const { data: first, ...state } = useLiveQuery(key, async (sql) => {
-    if (reach.current.key !== keyText) reach.current = { key: keyText, rows: FIRST_PAGE };
-    const limit = reach.current.rows;
-    const head = await source.head(sql);
-    const rows = await source.rows(sql, { limit }, head);
-    return { key: keyText, head, rows, ended: rows.length < limit, revision: await readRevision(sql) };
-  });
+  const { data: first, ...state } = useLiveQuery(source.key, (sql) =>
+    firstRows(sql, source, reach.current.key === keyText ? reach.current.rows : FIRST_PAGE),
+  );
   const [extended, setExtended] = useState<{ of: unknown; pages: Pages<Head, Row> }>();
   const data = extended && extended.of === first ? extended.pages : first;
 

@@ -7,11 +7,11 @@ import {
   type LedgerLine,
   type LedgerTotals,
 } from "@/lib/db/party-ledger";
-import { NAMED_PERIODS, type Period, type Span } from "@/lib/ledger/periods";
+import { ALL_TIME, NAMED_PERIODS, type Period, type Span } from "@/lib/ledger/periods";
 import { Refusal } from "@/lib/ledger/refusal";
 import type { Instant, PartyAccount } from "@/lib/ledger/types";
 import { useCalendar } from "@/store/calendar";
-import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
+import { readPagesAhead, usePagedQuery, type PagedQuery, type PagedSource } from "./usePagedQuery";
 
 export interface LedgerFilter {
   period: Period;
@@ -33,12 +33,9 @@ export interface PartyLedger extends PagedQuery<LedgerHead, LedgerLine> {
 
 export const WHOLE_LEDGER: LedgerFilter = { period: NAMED_PERIODS.all, search: "" };
 
-export function usePartyLedger(partyId: string): PartyLedger {
-  const [filter, setFilter] = useState<LedgerFilter | null>(null);
-  const { period, search } = filter ?? WHOLE_LEDGER;
-  const span = useCalendar().spanOf(period);
-
-  const pages = usePagedQuery<LedgerHead, LedgerLine>([partyId, span, search], {
+function ledgerSource(partyId: string, span: Span, search: string): PagedSource<LedgerHead, LedgerLine> {
+  return {
+    key: ["ledger", partyId, span, search],
     async head(sql) {
       const party = await findParty(sql, partyId);
       if (!party) throw new Refusal("rules.purged");
@@ -50,7 +47,16 @@ export function usePartyLedger(partyId: string): PartyLedger {
       };
     },
     rows: (sql, page, { party }) => ledgerPage(sql, party, { span, search }, page),
-  });
+  };
+}
 
-  return { ...pages, filter, setFilter };
+export function readLedgerAhead(partyId: string): void {
+  readPagesAhead(ledgerSource(partyId, ALL_TIME, ""));
+}
+
+export function usePartyLedger(partyId: string): PartyLedger {
+  const [filter, setFilter] = useState<LedgerFilter | null>(null);
+  const { period, search } = filter ?? WHOLE_LEDGER;
+  const span = useCalendar().spanOf(period);
+  return { ...usePagedQuery(ledgerSource(partyId, span, search)), filter, setFilter };
 }

@@ -11,7 +11,7 @@ import {
 import type { Sql } from "@/lib/db/sql";
 import { markMatches } from "@/lib/ledger/matching/highlight";
 import { useSettings } from "@/store/settings";
-import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
+import { usePagedQuery, type PagedQuery, type PagedSource } from "./usePagedQuery";
 
 export interface PartyResultsQuery extends PagedQuery<PartyResults, PartyResult> {
   toggleSimilar(): void;
@@ -20,7 +20,7 @@ export interface PartyResultsQuery extends PagedQuery<PartyResults, PartyResult>
 let rehearsed = false;
 
 /** A first search is slower than later ones, while its code is loaded and its SQL compiled. */
-async function rehearse(sql: Sql): Promise<void> {
+async function searchOnce(sql: Sql): Promise<void> {
   rehearsed = true;
   const order = useSettings.getState().partyOrder;
   const head = await readPartyResults(sql, {
@@ -35,7 +35,11 @@ async function rehearse(sql: Sql): Promise<void> {
 
 /** Gets ready while the owner is still typing. If that fails, so does the search, which says why. */
 export function prepareSearch(): void {
-  read<unknown>(rehearsed ? readNameBook : rehearse).catch(() => undefined);
+  read<unknown>(rehearsed ? readNameBook : searchOnce).catch(() => undefined);
+}
+
+export function partySource(request: PartyRequest): PagedSource<PartyResults, PartyResult> {
+  return { key: ["parties", request], head: (sql) => readPartyResults(sql, request), rows: partyResultPage };
 }
 
 export function usePartyResults(wanted: Omit<PartyRequest, "similarWanted">): PartyResultsQuery {
@@ -44,10 +48,6 @@ export function usePartyResults(wanted: Omit<PartyRequest, "similarWanted">): Pa
   const similarWanted = openedFor === wanted.search;
   if (openedFor !== undefined && !similarWanted) setOpenedFor(undefined);
 
-  const request = { ...wanted, similarWanted };
-  const query = usePagedQuery(request, {
-    head: (sql) => readPartyResults(sql, request),
-    rows: partyResultPage,
-  });
+  const query = usePagedQuery(partySource({ ...wanted, similarWanted }));
   return { ...query, toggleSimilar: () => setOpenedFor(similarWanted ? undefined : wanted.search) };
 }

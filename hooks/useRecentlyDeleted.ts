@@ -13,7 +13,8 @@ export interface RecentlyDeleted {
 
 export function useRecentlyDeleted(): RecentlyDeleted {
   const { t, money } = useLocale();
-  const query = usePagedQuery<{ backupOn: boolean }, DeletedRecord>("deleted", {
+  const query = usePagedQuery<{ backupOn: boolean }, DeletedRecord>({
+    key: "deleted",
     head: async (sql) => ({ backupOn: (await backupState.read(sql)).backupUrl !== null }),
     rows: deletedPage,
   });

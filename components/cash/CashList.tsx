@@ -57,6 +57,7 @@ export function CashList({ book, view }: { book: CashBook; view: CashView }): Re
         keyOf={({ entry }) => entry.id}
         renderRow={(row) => <CashRow row={row} />}
         topKey={`${view.listKey} ${returns}`}
+        rowsInView={4}
         onEndReached={book.loadMore}
         onScroll={(offset) => setFiguresPinned(offset > cardTop.current + FIGURES_TOP)}
         header={

@@ -6,6 +6,7 @@ import { Awaiting, Button, EmptyState, useKeyboardOpen } from "@/components/ui";
 import { useStack } from "@/hooks/routes";
 import { useDashboardParties } from "@/hooks/useDashboardParties";
 import { useLocale } from "@/hooks/useLocale";
+import { readLedgerAhead } from "@/hooks/usePartyLedger";
 import { tallyOf } from "@/lib/ledger/party-view";
 import { BookTotalsCard } from "./BookTotalsCard";
 import { FilterChips, SideTabs } from "./ScopeSelectors";
@@ -31,6 +32,7 @@ export function DashboardList(): ReactElement {
       onEndReached={results.loadMore}
       onToggleSimilar={results.toggleSimilar}
       onChoose={({ id }) => navigation.navigate("PartyLedger", { partyId: id })}
+      onAim={readLedgerAhead}
       onAdd={(typed) => navigation.navigate("PartyForm", { type: side, ...typed })}
       rowTestID="party-row"
       clearsFloatingButton

@@ -17,7 +17,7 @@ export function NoteChips({
   const direction = useWatch({ control, name: "direction" });
   const { value: note, onChange } = useController({ control, name: "note" }).field;
   const context = { partyId, direction, note };
-  const { data: notes } = useLiveQuery(context, (sql) => frequentNotes(sql, context));
+  const { data: notes } = useLiveQuery(context, (sql) => frequentNotes(sql, context), { unhurried: true });
   if (!notes?.length) return null;
   return (
     <ChipRow label={t("entries.usualNotes")}>

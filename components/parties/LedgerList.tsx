@@ -45,6 +45,7 @@ export function LedgerList({ pages, onEndReached, filter, onFilter }: LedgerList
     <List
       rows={groupByDay(rows)}
       keyOf={({ entry }) => entry.id}
+      rowsInView={6}
       onEndReached={onEndReached}
       header={
         <View className="pt-3">

@@ -15,6 +15,8 @@ interface PartyCardProps {
   /** For a list in which no tab says the party's type. */
   showsType?: boolean;
   onChoose(party: PartyAccount): void;
+  /** Told as a finger lands on the card, before it is known to be a tap. */
+  onAim?(partyId: string): void;
   testID: string;
 }
 
@@ -30,7 +32,14 @@ function marked(name: string, words: string[]): ReactNode {
   );
 }
 
-export function PartyCard({ party, words, showsType, onChoose, testID }: PartyCardProps): ReactElement {
+export function PartyCard({
+  party,
+  words,
+  showsType,
+  onChoose,
+  onAim,
+  testID,
+}: PartyCardProps): ReactElement {
   const { t } = useLocale();
   const dayLabel = useDayLabel();
   const { masked } = useMasking();
@@ -43,6 +52,8 @@ export function PartyCard({ party, words, showsType, onChoose, testID }: PartyCa
     <Touchable
       className="mt-2 flex-row items-center gap-3 rounded-2xl border border-line bg-card p-3"
       onPress={() => onChoose(party)}
+      onTouchStart={() => onAim?.(party.id)}
+      onHoverIn={() => onAim?.(party.id)}
       testID={testID}
     >
       <Disc {...look} />

@@ -13,6 +13,7 @@ interface PartyListProps {
   onEndReached(): void;
   onToggleSimilar(): void;
   onChoose(party: PartyAccount): void;
+  onAim?(partyId: string): void;
   /** Offered when a search has no exact match on either tab. */
   onAdd?(draft: PartyDraft): void;
   header?: ReactElement;
@@ -27,6 +28,7 @@ export function PartyList({
   pages,
   onToggleSimilar,
   onChoose,
+  onAim,
   onAdd,
   rowTestID,
   empty,
@@ -61,6 +63,7 @@ export function PartyList({
             words={found?.words}
             showsType={party.type !== (request.side ?? "customer")}
             onChoose={onChoose}
+            onAim={onAim}
             testID={rowTestID}
           />
         </>

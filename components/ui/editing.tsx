@@ -16,12 +16,16 @@ interface EditingProps<Stored> {
 /** Reads a record, then shows its form. The record is read once, so nothing can later take the form away. */
 export function Editing<Stored>({ id, find, title, children }: EditingProps<Stored>): ReactElement {
   const [stored, setStored] = useState<Stored>();
-  const query = useLiveQuery(id, async (sql) => {
-    if (id === undefined || stored) return;
-    const found = await find(sql, id);
-    if (!found) throw new Refusal("rules.purged");
-    setStored(found);
-  });
+  const query = useLiveQuery(
+    id,
+    async (sql) => {
+      if (id === undefined || stored) return;
+      const found = await find(sql, id);
+      if (!found) throw new Refusal("rules.purged");
+      setStored(found);
+    },
+    { unhurried: true },
+  );
   if (id === undefined || stored) return children(stored);
   return (
     <Page kind="sheet" title={title}>

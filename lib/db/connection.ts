@@ -82,6 +82,14 @@ export function writeLocal<Result>(job: Job<Result>): Promise<Result> {
   return commit(job, false);
 }
 
+/** Runs a write and takes it back, so that the real one finds its statements prepared and its pages in memory. */
+export function rehearse(job: Job<unknown>): void {
+  const takenBack = new Error("Only a rehearsal");
+  read((sql) => inTransaction(sql, () => job(sql).then(() => Promise.reject(takenBack)))).catch(
+    () => undefined,
+  );
+}
+
 /**
  * Makes another file the ledger. `prepare` runs in a transaction on that file, and names the role that
  * the present one takes. Until the catalogue commits, nothing has changed.

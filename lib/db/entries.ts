@@ -1,6 +1,6 @@
 import { Refusal } from "@/lib/ledger/refusal";
 import type { Entry, EntryFields, Instant } from "@/lib/ledger/types";
-import { write } from "./connection";
+import { rehearse, write } from "./connection";
 import { ENTRY_COLUMNS, entryRow } from "./entry-row";
 import { refreshAround } from "./figures";
 import { liveParty } from "./parties";
@@ -27,18 +27,25 @@ async function addEntry(sql: Sql, id: string, fields: EntryFields): Promise<void
   await refreshAround(sql, [fields]);
 }
 
+async function putEntry(sql: Sql, id: string, fields: EntryFields): Promise<void> {
+  if (fields.partyId !== null) await liveParty(sql, fields.partyId);
+  const stored = await findEntry(sql, id);
+  if (!stored) return addEntry(sql, id, fields);
+  if (stored.deletedAt !== null) throw new Refusal("rules.entryGone");
+  const entry = edited(stored, fields);
+  if (!entry) return;
+  await updateRow(sql, "entries", entryRow(entry));
+  await refreshAround(sql, [stored, entry]);
+}
+
 /** Adds or edits. The form picks the id, so saving twice makes one entry. */
 export function saveEntry(id: string, fields: EntryFields): Promise<void> {
-  return write(async (sql) => {
-    if (fields.partyId !== null) await liveParty(sql, fields.partyId);
-    const stored = await findEntry(sql, id);
-    if (!stored) return addEntry(sql, id, fields);
-    if (stored.deletedAt !== null) throw new Refusal("rules.entryGone");
-    const entry = edited(stored, fields);
-    if (!entry) return;
-    await updateRow(sql, "entries", entryRow(entry));
-    await refreshAround(sql, [stored, entry]);
-  });
+  return write((sql) => putEntry(sql, id, fields));
+}
+
+/** Gets a save ready while the owner is still typing. It stores nothing. */
+export function rehearseEntry(partyId: string | null, occurredAt: Instant): void {
+  rehearse((sql) => putEntry(sql, "", { partyId, occurredAt, direction: "out", amount: 1, note: "" }));
 }
 
 function setDeleted(id: string, deleted: boolean): Promise<void> {

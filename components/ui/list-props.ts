@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+
+/** A virtualised list inside 16-point gutters. Rows are recycled, so a row keeps no state. */
+export interface ListProps<Row> {
+  rows: readonly Row[];
+  renderRow(row: Row, index: number): ReactElement;
+  keyOf(row: Row): string;
+  header?: ReactElement | null;
+  footer?: ReactElement | null;
+  empty?: ReactElement | null;
+  onEndReached?(): void;
+  onScroll?(offset: number): void;
+  /** The list returns to its top when this changes. */
+  topKey?: string;
+  /** How many rows fit under the header, where the list cannot measure that before it draws. */
+  rowsInView?: number;
+  clearsFloatingButton?: boolean;
+}
+
+export function gutters(clearsFloatingButton = false): {
+  paddingLeft: number;
+  paddingRight: number;
+  paddingBottom: number;
+} {
+  return { paddingLeft: 16, paddingRight: 16, paddingBottom: clearsFloatingButton ? 88 : 16 };
+}
