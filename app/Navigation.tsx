@@ -17,7 +17,7 @@ import { PartyLedgerScreen } from "./parties/PartyLedgerScreen";
 import { PartyPickerScreen } from "./parties/PartyPickerScreen";
 import { ReportPreviewScreen } from "./reports/ReportPreviewScreen";
 import { FirstRunScreen } from "./settings/FirstRunScreen";
-import { SettingsScreen } from "./settings/SettingsScreen";
+import { PreferencesScreen } from "./settings/PreferencesScreen";
 import { CheckLedgerScreen } from "./storage/CheckLedgerScreen";
 import { RecentlyDeletedScreen } from "./storage/RecentlyDeletedScreen";
 import { TabNavigator } from "./tabs/TabNavigator";
@@ -44,7 +44,7 @@ export function Navigation(): ReactElement {
         {started ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+            <Stack.Screen name="Settings" getComponent={() => PreferencesScreen} />
             <Stack.Screen name="PartyLedger" getComponent={() => PartyLedgerScreen} />
             <Stack.Screen name="ReportPreview" getComponent={() => ReportPreviewScreen} />
             <Stack.Screen name="RecentlyDeleted" getComponent={() => RecentlyDeletedScreen} />

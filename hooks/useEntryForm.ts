@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useState } from "react";
-import { useForm, type Control } from "react-hook-form";
+import { createFormControl, useForm, type Control } from "react-hook-form";
 import { deleteEntry, rehearseEntry, restoreEntry, saveEntry } from "@/lib/db/entries";
 import { findParty } from "@/lib/db/parties";
 import { lightTap } from "@/lib/device/haptics";
@@ -32,6 +32,12 @@ export interface EntryForm {
   remove(): void;
 }
 
+/** Loads and runs the form's two libraries, so that its first opening need not. */
+export function warmEntryForm(): void {
+  createFormControl();
+  entryForm("").safeParse({ amount: "1", direction: "out", occurredAt: 0, note: "" });
+}
+
 export function useEntryForm(
   stored: Entry | undefined,
   { draft, pickedPartyId }: StackRoutes["EntryForm"],
@@ -49,7 +55,8 @@ export function useEntryForm(
     occurredAt: start.occurredAt ?? Date.now(),
     note: start.note ?? "",
   }));
-  const form = useForm({ defaultValues, resolver: zodResolver(entryForm(currencySymbol)) });
+  const rules = entryForm(currencySymbol);
+  const form = useForm({ defaultValues, resolver: zodResolver(rules) });
   const { dirtyFields, isDirty } = form.formState;
 
   const partyId = pickedPartyId === undefined ? sitting.partyId : pickedPartyId;
@@ -66,15 +73,16 @@ export function useEntryForm(
   const { run, busy, problem } = useSaving();
 
   function submit(then: (entry: EntryFields) => Promise<void> | void): void {
-    run(
-      form.handleSubmit(async (fields) => {
-        const entry = { ...fields, partyId };
-        await saveEntry(sitting.id, entry);
-        lightTap();
-        useSavedEntry.setState({ entry: { ...entry, id: sitting.id } });
-        await then(entry);
-      }),
-    );
+    run(async () => {
+      const { data: fields } = rules.safeParse(form.getValues());
+      // handleSubmit shows the causes. It draws every field again, so a sound entry goes without it.
+      if (!fields) return form.handleSubmit(() => undefined)();
+      const entry = { ...fields, partyId };
+      await saveEntry(sitting.id, entry);
+      lightTap();
+      useSavedEntry.setState({ entry: { ...entry, id: sitting.id } });
+      await then(entry);
+    });
   }
 
   function startNext({ amount, direction, occurredAt }: EntryFields): void {

@@ -5,13 +5,14 @@ import { loadFonts } from "@/lib/device/fonts";
 import { purgeUnlessBackedUp } from "@/lib/snapshot/upkeep";
 import { followCalendar, useCalendar } from "@/store/calendar";
 import { loadSettings } from "@/store/settings";
+import { warmEntryForm } from "./useEntryForm";
 
 type Stage = { stage: "opening" | "otherTab" | "ready" } | { stage: "failed"; failure: unknown };
 
 export type Startup = Stage & { retry(): void };
 
 /** Long enough for the first screen to have read what it shows. */
-const PURGE_DELAY_MS = 1500;
+const CHORES_DELAY_MS = 1500;
 
 function open(show: (stage: Stage) => void): void {
   Promise.all([claimDatabaseFiles(() => show({ stage: "otherTab" })), loadSettings(), loadFonts()]).then(
@@ -33,8 +34,11 @@ export function useStartup(): Startup {
   useEffect(() => {
     if (!ready) return;
     askToKeepFiles();
-    // A purge that fails loses nothing, and is tried again the next day or the next start.
-    const timer = setTimeout(() => void purgeUnlessBackedUp().catch(() => undefined), PURGE_DELAY_MS);
+    const timer = setTimeout(() => {
+      // A purge that fails loses nothing, and is tried again the next day or the next start.
+      purgeUnlessBackedUp().catch(() => undefined);
+      warmEntryForm();
+    }, CHORES_DELAY_MS);
     return () => clearTimeout(timer);
   }, [ready, today]);
 

@@ -6,10 +6,10 @@ import { TabBar } from "@/components/shell/TabBar";
 import type { TabRoutes } from "@/hooks/routes";
 import { useAutoBackup } from "@/hooks/useAutoBackup";
 import { useReminders } from "@/hooks/useReminders";
-import { CashBookScreen } from "./CashBookScreen";
-import { DashboardScreen } from "./DashboardScreen";
-import { NotesScreen } from "./NotesScreen";
-import { ReportsScreen } from "./ReportsScreen";
+import { CashBookTab } from "./CashBookTab";
+import { DashboardTab } from "./DashboardTab";
+import { NotesTab } from "./NotesTab";
+import { ReportsTab } from "./ReportsTab";
 
 // Off by default in a browser, where hidden tabs would stay laid out and reachable by keyboard.
 if (Platform.OS === "web") enableScreens();
@@ -22,10 +22,10 @@ export function TabNavigator(): ReactElement {
   useReminders();
   return (
     <Tab.Navigator screenOptions={NO_HEADER} tabBar={(props) => <TabBar {...props} />} detachInactiveScreens>
-      <Tab.Screen name="Dashboard" component={DashboardScreen} />
-      <Tab.Screen name="CashBook" getComponent={() => CashBookScreen} />
-      <Tab.Screen name="Notes" getComponent={() => NotesScreen} />
-      <Tab.Screen name="Reports" getComponent={() => ReportsScreen} />
+      <Tab.Screen name="Dashboard" component={DashboardTab} />
+      <Tab.Screen name="CashBook" getComponent={() => CashBookTab} />
+      <Tab.Screen name="Notes" getComponent={() => NotesTab} />
+      <Tab.Screen name="Reports" getComponent={() => ReportsTab} />
     </Tab.Navigator>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { MenuGroup, MenuItem, Notice, type IconName, type Tone } from "@/components/ui";
+import { MenuGroup, MenuItem, Notice, type Glyph, type Tone } from "@/components/ui";
 import { useBackupSettings } from "@/hooks/useBackupSettings";
 import { useLocale } from "@/hooks/useLocale";
 import type { BackupStatus } from "@/lib/backup/state";
 import { BackupOffer } from "./BackupOffer";
 
-const LOOKS: Record<BackupStatus, { icon: IconName; hintTone: Tone }> = {
+const LOOKS: Record<BackupStatus, { icon: Glyph; hintTone: Tone }> = {
   off: { icon: "cloud-off", hintTone: "muted" },
   ok: { icon: "cloud-done", hintTone: "gain" },
   pending: { icon: "cloud-queue", hintTone: "warn" },

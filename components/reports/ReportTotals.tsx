@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Card, DIRECTION_LOOKS, Icon, Text, type IconName, type Tone } from "@/components/ui";
+import { Card, DIRECTION_LOOKS, Icon, Text, type Glyph, type Tone } from "@/components/ui";
 import { useLocale } from "@/hooks/useLocale";
 import { directionsOf, netFact, wordedBalance } from "@/lib/reports/cells";
 import type { JobTotals } from "@/lib/reports/totals";
@@ -8,7 +8,7 @@ import type { JobTotals } from "@/lib/reports/totals";
 interface LineProps {
   label: string;
   value: string;
-  icon?: IconName;
+  icon?: Glyph;
   tone?: Tone;
   testID: string;
 }

@@ -1,12 +1,12 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Icon, Text, Touchable, type IconName } from "@/components/ui";
+import { Icon, Text, Touchable, type Glyph } from "@/components/ui";
 import type { TabRoutes } from "@/hooks/routes";
 import { useLocale } from "@/hooks/useLocale";
 import type { TextKey } from "@/lib/i18n/resources";
 
-const TAB_LOOKS: Record<keyof TabRoutes, { icon: IconName; label: TextKey; testID: string }> = {
+const TAB_LOOKS: Record<keyof TabRoutes, { icon: Glyph; label: TextKey; testID: string }> = {
   Dashboard: { icon: "people", label: "common.tabs.dashboard", testID: "tab-dashboard" },
   CashBook: { icon: "account-balance-wallet", label: "common.tabs.cashBook", testID: "tab-cash-book" },
   Notes: { icon: "sticky-note-2", label: "common.tabs.notes", testID: "tab-notes" },

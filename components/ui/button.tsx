@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
 import { usePalette } from "@/hooks/usePalette";
 import { classes } from "./classes";
-import { Icon, type IconName } from "./icon";
+import { Icon, type Glyph } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -34,7 +34,7 @@ interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: keyof typeof LABEL_TONES;
-  icon?: IconName;
+  icon?: Glyph;
   small?: boolean;
   busy?: boolean;
   disabled?: boolean;

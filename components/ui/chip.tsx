@@ -1,7 +1,7 @@
 import { createContext, use, useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from "react-native";
 import { useLocale } from "@/hooks/useLocale";
-import { Icon, type IconName } from "./icon";
+import { Icon, type Glyph } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -13,7 +13,7 @@ interface ChipProps {
   /** Leave it out for a chip that acts and keeps no state. */
   selected?: boolean;
   count?: number;
-  icon?: IconName;
+  icon?: Glyph;
   testID?: string;
 }
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Icon, type IconName } from "./icon";
+import { Icon, type Glyph } from "./icon";
 import { TINTS, type Tone } from "./tones";
 
 interface DiscProps {
-  icon: IconName;
+  icon: Glyph;
   tone?: Tone;
   large?: boolean;
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { Disc } from "./disc";
-import { Icon, type IconName } from "./icon";
+import { Icon, type Glyph } from "./icon";
 import type { Tone } from "./tones";
 import { Touchable } from "./touchable";
 
 interface IconButtonProps {
-  icon: IconName;
+  icon: Glyph;
   label: string;
   onPress(): void;
   tone?: Tone;

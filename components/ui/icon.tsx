@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Text } from "react-native";
 import { INKS, type Ink } from "./tones";
 
-export type IconName = keyof typeof MaterialIcons.glyphMap;
+export type Glyph = keyof typeof MaterialIcons.glyphMap;
 
 const SIZES = {
   12: "size-[12px] text-[12px] leading-[12px]",
@@ -17,7 +17,7 @@ const SIZES = {
 };
 
 interface IconProps {
-  name: IconName;
+  name: Glyph;
   tone?: Ink;
   size?: keyof typeof SIZES;
 }

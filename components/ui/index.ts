@@ -7,7 +7,7 @@ export { Field, Labelled } from "./field";
 export { FloatingButton } from "./floating-button";
 export { FormChoice } from "./form-choice";
 export { FormField } from "./form-field";
-export { Icon, type IconName } from "./icon";
+export { Icon, type Glyph } from "./icon";
 export { IconButton } from "./icon-button";
 export { KeyboardProvider, useKeyboardOpen } from "./keyboard";
 export { List } from "./list";

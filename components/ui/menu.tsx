@@ -1,7 +1,7 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { Card } from "./card";
-import { Icon, type IconName } from "./icon";
+import { Icon, type Glyph } from "./icon";
 import { Text } from "./text";
 import type { Tone } from "./tones";
 import { Touchable } from "./touchable";
@@ -32,7 +32,7 @@ export function MenuGroup({ title, children }: { title: string; children: ReactN
 }
 
 interface MenuItemProps {
-  icon: IconName;
+  icon: Glyph;
   label: string;
   hint?: string;
   hintTone?: Tone;

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import { Icon, type IconName } from "./icon";
+import { Icon, type Glyph } from "./icon";
 import { Text } from "./text";
 import { TINTS, type Tone } from "./tones";
 
-const ICONS: Record<Tone, IconName> = {
+const ICONS: Record<Tone, Glyph> = {
   loss: "error-outline",
   warn: "warning-amber",
   gain: "check-circle-outline",

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Icon, type IconName } from "./icon";
+import { Icon, type Glyph } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -13,7 +13,7 @@ const FILLS = {
 export interface Option<Value> {
   value: Value;
   label: string;
-  icon?: IconName;
+  icon?: Glyph;
   tone?: keyof typeof FILLS;
   testID?: string;
 }

@@ -5,11 +5,11 @@ import { useLocale } from "@/hooks/useLocale";
 import { describeFailure } from "@/lib/i18n/translator";
 import { Button } from "./button";
 import { Disc } from "./disc";
-import type { IconName } from "./icon";
+import type { Glyph } from "./icon";
 import { Text } from "./text";
 
 interface EmptyStateProps {
-  icon: IconName;
+  icon: Glyph;
   title: string;
   hint?: string;
   /** Marks the hint as a refusal's text. */

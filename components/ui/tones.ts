@@ -1,6 +1,6 @@
 import type { Outlook } from "@/lib/ledger/balance";
 import type { Direction } from "@/lib/ledger/types";
-import type { IconName } from "./icon";
+import type { Glyph } from "./icon";
 
 export const INKS = {
   ink: "text-ink",
@@ -31,10 +31,10 @@ export type Tone = keyof typeof TINTS;
 export const DIRECTION_LOOKS = {
   in: { tone: "gain", icon: "south-west" },
   out: { tone: "loss", icon: "north-east" },
-} as const satisfies Record<Direction, { tone: Tone; icon: IconName }>;
+} as const satisfies Record<Direction, { tone: Tone; icon: Glyph }>;
 
 export const OUTLOOK_LOOKS = {
   get: DIRECTION_LOOKS.in,
   pay: DIRECTION_LOOKS.out,
   settled: { tone: "muted", icon: "check" },
-} as const satisfies Record<Outlook, { tone: Tone; icon: IconName }>;
+} as const satisfies Record<Outlook, { tone: Tone; icon: Glyph }>;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import type { Minor } from "@/lib/ledger/types";
-import { Icon, type IconName } from "./icon";
+import { Icon, type Glyph } from "./icon";
 import { Money } from "./money";
 import { Text } from "./text";
 import { TINTS, type Tone } from "./tones";
@@ -10,7 +10,7 @@ interface TotalTileProps {
   label: string;
   amount: Minor;
   tone: Tone;
-  icon: IconName;
+  icon: Glyph;
   masked?: boolean;
   testID?: string;
   children?: ReactNode;

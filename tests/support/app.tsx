@@ -10,6 +10,11 @@ import { useSettings } from "@/store/settings";
 
 injectData(JSON.parse(readFileSync("build/android-styles.json", "utf8")));
 
+// The app's own timers, such as a toast's, rightly update it between a test's steps.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 /** Lets the database answer, and the screens draw what it said. */
 export async function settle() {
   for (let turn = 0; turn < 3; turn += 1) {

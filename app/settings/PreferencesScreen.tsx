@@ -7,7 +7,7 @@ import { THEMES } from "@/constants/choices";
 import { useLocale } from "@/hooks/useLocale";
 import { usePreferences } from "@/hooks/usePreferences";
 
-export function SettingsScreen(): ReactElement {
+export function PreferencesScreen(): ReactElement {
   const { t } = useLocale();
   const { theme, change } = usePreferences();
   return (

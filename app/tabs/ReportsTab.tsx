@@ -6,7 +6,7 @@ import { Button, Page } from "@/components/ui";
 import { useLocale } from "@/hooks/useLocale";
 import { useReportChoice } from "@/hooks/useReportChoice";
 
-export function ReportsScreen(): ReactElement {
+export function ReportsTab(): ReactElement {
   const { t } = useLocale();
   const choice = useReportChoice();
   const { scope, kind, choose, generate } = choice;

@@ -6,7 +6,7 @@ import { PrivacyEye } from "@/components/dashboard/PrivacyEye";
 import { Page } from "@/components/ui";
 import { useLocale } from "@/hooks/useLocale";
 
-export function DashboardScreen(): ReactElement {
+export function DashboardTab(): ReactElement {
   const { t } = useLocale();
   return (
     <Page kind="tab" title={t("common.appName")} actions={<PrivacyEye />}>

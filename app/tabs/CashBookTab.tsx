@@ -7,7 +7,7 @@ import { useCashBook } from "@/hooks/useCashBook";
 import { useLocale } from "@/hooks/useLocale";
 import { NAMED_PERIODS } from "@/lib/ledger/periods";
 
-export function CashBookScreen(): ReactElement {
+export function CashBookTab(): ReactElement {
   const { t } = useLocale();
   const book = useCashBook();
   return (

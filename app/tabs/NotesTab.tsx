@@ -6,7 +6,7 @@ import { useStack } from "@/hooks/routes";
 import { useLocale } from "@/hooks/useLocale";
 import { useNotes } from "@/hooks/useNotes";
 
-export function NotesScreen(): ReactElement {
+export function NotesTab(): ReactElement {
   const { t } = useLocale();
   const navigation = useStack();
   const notes = useNotes();
