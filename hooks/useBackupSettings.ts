@@ -33,6 +33,7 @@ export function useBackupSettings(): BackupControls {
   async function backUp(): Promise<void> {
     await backUpNow();
     const outcome = await read(readStanding);
+    if (outcome.status === "off") return openSetup();
     if (awaitsChoice(outcome) && navigation.isFocused()) {
       if (!(await claim(await loadCredentials(outcome.pinHash)))) return;
       await backUpNow();
@@ -58,7 +59,7 @@ export function useBackupSettings(): BackupControls {
     offer,
     openSetup,
     openRestore: () => navigation.navigate("Restore", params),
-    backUp: () => (standing?.status === "off" ? openSetup() : run(() => backUp().catch(announceFailure))),
+    backUp: () => run(() => backUp().catch(announceFailure)),
     turnOff: () => void turnOff().catch(announceFailure),
   };
 }

@@ -42,7 +42,7 @@ export function announce(toast: Toast): void {
 }
 
 export function dismissToast(): void {
-  useFeedback.setState({ toast: null });
+  if (useFeedback.getState().toast) useFeedback.setState({ toast: null });
 }
 
 export function announceFailure(failure: unknown): void {

@@ -13,22 +13,25 @@ const LOOKS: Record<BackupStatus, { icon: Glyph; hintTone: Tone }> = {
   failed: { icon: "error-outline", hintTone: "loss" },
 };
 
-export function BackupSettings(): ReactElement | null {
+const UNREAD = { status: "off", lastBackupAt: null, backupUrl: null } as const;
+const BLANK = "\u00a0";
+
+export function BackupSettings(): ReactElement {
   const { t, dayAndTime } = useLocale();
   const { standing, busy, problem, offer, ...backup } = useBackupSettings();
-  if (!standing) return null;
-  const { status, lastBackupAt, backupUrl } = standing;
+  // The rows stand while their state is read, so that none moves under a thumb.
+  const { status, lastBackupAt, backupUrl } = standing ?? UNREAD;
+  const lastBackup =
+    lastBackupAt === null ? t("backup.never") : t("backup.last", { when: dayAndTime(lastBackupAt) });
   return (
     <>
       <MenuGroup title={t("backup.title")}>
         <View>
           <MenuItem
             {...LOOKS[status]}
-            label={
-              lastBackupAt === null ? t("backup.never") : t("backup.last", { when: dayAndTime(lastBackupAt) })
-            }
-            hint={t(`backup.status.${status}`)}
-            hintTestID="backup-status"
+            label={standing ? lastBackup : BLANK}
+            hint={standing ? t(`backup.status.${status}`) : BLANK}
+            hintTestID={standing && "backup-status"}
             testID="backup-last"
           />
           {problem !== undefined && (

@@ -8,7 +8,7 @@ import { holds, type CalendarUnit, type Span } from "@/lib/ledger/periods";
 import type { Minor } from "@/lib/ledger/types";
 import { useCalendar } from "@/store/calendar";
 
-const TALLEST = 36;
+const TALLEST = 40;
 /** So that a small amount beside a large one does not look like nothing. */
 const SHORTEST = 2;
 /** With more bars than this, a label takes the width of two. */
@@ -37,25 +37,25 @@ export function CashChart({ unit, bars, onPick }: Chart & { onPick(span: Span): 
     <View role="group" aria-label={t(`cash.chart.${unit}`)} className="flex-row px-1" testID="chart">
       {bars.map((bar, index) => {
         const now = holds(bar, todaySpan.from);
+        const label = index % labelEvery === 0 && barLabel(locale, unit, bar, bars.length);
         return (
-          <Pressable
-            key={index}
-            role="button"
-            aria-label={t("cash.chart.bar", {
-              span: locale.span(bar),
-              in: money(bar.totalIn),
-              out: money(bar.totalOut),
-            })}
-            className="min-h-12 flex-1 items-center active:opacity-60"
-            onPress={() => onPick(bar)}
-            testID="chart-bar"
-          >
-            <View className="h-11 flex-row items-end justify-center gap-0.5 self-stretch border-b border-line">
+          <View key={index} className="flex-1 items-center">
+            <Pressable
+              role="button"
+              aria-label={t("cash.chart.bar", {
+                span: locale.span(bar),
+                in: money(bar.totalIn),
+                out: money(bar.totalOut),
+              })}
+              className="h-12 flex-row items-end justify-center gap-0.5 self-stretch border-b border-line active:opacity-60"
+              onPress={() => onPick(bar)}
+              testID="chart-bar"
+            >
               <View className="w-1/3 max-w-4 rounded-t-sm bg-gain" style={sized(bar.totalIn)} />
               <View className="w-1/3 max-w-4 rounded-t-sm bg-loss" style={sized(bar.totalOut)} />
-            </View>
-            {index % labelEvery === 0 && (
-              <View className="pointer-events-none w-14">
+            </Pressable>
+            {label && (
+              <View className="w-14" aria-hidden>
                 <Text
                   size="caption"
                   tone={now ? "brand" : "muted"}
@@ -63,11 +63,11 @@ export function CashChart({ unit, bars, onPick }: Chart & { onPick(span: Span): 
                   className="text-center"
                   maxFontSizeMultiplier={1.2}
                 >
-                  {barLabel(locale, unit, bar, bars.length)}
+                  {label}
                 </Text>
               </View>
             )}
-          </Pressable>
+          </View>
         );
       })}
     </View>

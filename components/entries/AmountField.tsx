@@ -12,6 +12,9 @@ const OPERATORS = [
   { sign: "×", icon: "close", name: "times" },
 ] as const;
 
+/** A longer sum is drawn smaller, so that its start stays in view. */
+const MOST_LARGE_CHARACTERS = 8;
+
 interface AmountFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
@@ -56,7 +59,7 @@ export function AmountField<Values extends FieldValues, Output>({
       inputMode="decimal"
       autoComplete="off"
       autoFocus={main}
-      large={main}
+      large={main && typed.length <= MOST_LARGE_CHARACTERS}
       placeholder={`${currencySymbol}${digits("0")}`}
       reading={amount instanceof Refusal ? undefined : money(amount)}
       error={invalid && amount instanceof Refusal ? t(amount.key, amount.values) : undefined}

@@ -40,14 +40,18 @@ export function PartyCard({
   onAim,
   testID,
 }: PartyCardProps): ReactElement {
-  const { t } = useLocale();
+  const { t, digits } = useLocale();
   const dayLabel = useDayLabel();
   const { masked } = useMasking();
   const { type, name, phone, balance } = party;
   const look = OUTLOOK_LOOKS[outlookOf(type, balance)];
   const standing = balance > 0 ? type : balance < 0 ? "advance" : "settled";
   // Namesakes are told apart by their phones, and a search by phone shows what it matched.
-  const details = [showsType && t(`parties.type.${type}`), dayLabel(party.lastActivityAt), words && phone];
+  const details = [
+    showsType && t(`parties.type.${type}`),
+    dayLabel(party.lastActivityAt),
+    words && phone && digits(phone),
+  ];
   return (
     <Touchable
       className="mt-2 flex-row items-center gap-3 rounded-2xl border border-line bg-card p-3"

@@ -9,11 +9,11 @@ import { Text } from "./text";
 
 const COUNTER_SHOWS_FROM = 0.8;
 
-const box = cva("min-w-0 flex-1 rounded-xl border bg-card px-3 py-2 text-ink web:outline-brand", {
+const box = cva("min-w-0 flex-1 rounded-xl border bg-card px-3 text-ink web:outline-brand", {
   variants: {
     invalid: { true: "border-loss", false: "border-outline" },
     multiline: { true: "min-h-16 web:[field-sizing:content]", false: "min-h-12" },
-    large: { true: "text-2xl", false: "text-base" },
+    large: { true: "py-1 text-2xl", false: "py-2 text-base" },
   },
 });
 

@@ -21,7 +21,7 @@ export function Header({ title, subtitle, kind, actions }: HeaderProps): ReactEl
   const isSheet = kind === "sheet";
   return (
     <View className="border-b border-line bg-card" style={{ paddingTop: top }}>
-      <View className={`flex-row items-center py-1 pr-2 ${kind === "tab" ? "pl-4" : "pl-1"}`}>
+      <View className={`flex-row items-center py-1.5 pr-2 ${kind === "tab" ? "pl-4" : "pl-1"}`}>
         {kind !== "tab" && (
           <IconButton
             bare

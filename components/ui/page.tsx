@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from "react";
+import { useEffect, type ReactElement, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { dismissToast } from "@/store/feedback";
 import { Header, type HeaderProps } from "./header";
 import { AboveKeyboard } from "./keyboard";
 import { Notice } from "./notice";
@@ -34,7 +35,7 @@ export function Page({ children, footer, problem, ...header }: PageProps): React
 
 export function Scroller({ children }: { children: ReactNode }): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4">
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4">
       {children}
     </ScrollView>
   );
@@ -42,6 +43,8 @@ export function Scroller({ children }: { children: ReactNode }): ReactElement {
 
 /** A form: its fields scroll, and its footer stays above the keyboard. */
 export function Sheet({ children, ...page }: Omit<PageProps, "kind">): ReactElement {
+  // A toast from the screen before would lie over the fields.
+  useEffect(dismissToast, []);
   return (
     <Page kind="sheet" {...page}>
       <Scroller>{children}</Scroller>
