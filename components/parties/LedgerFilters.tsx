@@ -4,7 +4,7 @@ import { IconButton, Money, PeriodPicker, SearchField, Text } from "@/components
 import { useLocale } from "@/hooks/useLocale";
 import { WHOLE_LEDGER, type LedgerFilter } from "@/hooks/usePartyLedger";
 import type { LedgerTotals } from "@/lib/db/party-ledger";
-import { balanceInWords } from "@/lib/i18n/balance-words";
+import { balanceFigure } from "@/lib/i18n/balance-words";
 
 interface LedgerFiltersProps {
   totals: LedgerTotals;
@@ -51,7 +51,7 @@ export function LedgerFilters({ totals, filter, onFilter }: LedgerFiltersProps):
           <PeriodPicker period={filter.period} onChange={(period) => onFilter({ ...filter, period })} />
           {filter.period.unit !== "all" && (
             <Text size="small" tone="muted" className="px-1" testID="brought-forward">
-              {`${t("parties.ledger.broughtForward")}: ${balanceInWords(locale, totals.broughtForward)}`}
+              {`${t("parties.ledger.broughtForward")}: ${balanceFigure(locale, totals.broughtForward)}`}
             </Text>
           )}
         </View>

@@ -7,7 +7,7 @@ import { useLocale } from "@/hooks/useLocale";
 import type { Pages } from "@/hooks/usePagedQuery";
 import type { LedgerFilter, LedgerHead } from "@/hooks/usePartyLedger";
 import type { LedgerLine } from "@/lib/db/party-ledger";
-import { balanceInWords } from "@/lib/i18n/balance-words";
+import { balanceFigure, balanceInWords } from "@/lib/i18n/balance-words";
 import { groupByDay } from "@/lib/ledger/day-groups";
 import { ALL_TIME } from "@/lib/ledger/periods";
 import { BalanceCard } from "./BalanceCard";
@@ -29,7 +29,7 @@ function StartingLine({ span, totals }: LedgerHead): ReactElement {
         {locale.t(span.from === ALL_TIME.from ? "parties.opening" : "parties.ledger.broughtForward")}
       </Text>
       <Text weight="semibold" className="max-w-full">
-        {totals.broughtForward === 0 ? locale.money(0) : balanceInWords(locale, totals.broughtForward)}
+        {balanceFigure(locale, totals.broughtForward)}
       </Text>
     </Card>
   );

@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Card, DIRECTION_LOOKS, Icon, Text, type Glyph, type Tone } from "@/components/ui";
 import { useLocale } from "@/hooks/useLocale";
-import { directionsOf, netFact, wordedBalance } from "@/lib/reports/cells";
+import { balanceFigure } from "@/lib/i18n/balance-words";
+import { directionsOf, netFact } from "@/lib/reports/cells";
 import type { JobTotals } from "@/lib/reports/totals";
 
 interface LineProps {
@@ -47,7 +48,7 @@ export function ReportTotals({ totals }: { totals: JobTotals }): ReactElement {
       {broughtForward !== undefined && (
         <Line
           label={t("parties.ledger.broughtForward")}
-          value={wordedBalance(locale, broughtForward)}
+          value={balanceFigure(locale, broughtForward)}
           testID="report-opening"
         />
       )}
@@ -61,7 +62,7 @@ export function ReportTotals({ totals }: { totals: JobTotals }): ReactElement {
         />
       ))}
       {closing !== undefined && (
-        <Line label={t("reports.closing")} value={wordedBalance(locale, closing)} testID="report-closing" />
+        <Line label={t("reports.closing")} value={balanceFigure(locale, closing)} testID="report-closing" />
       )}
       {scope === "cash" && <Line {...netFact(locale, totals)} testID="report-net" />}
     </Card>

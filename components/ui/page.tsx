@@ -3,7 +3,7 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { dismissToast } from "@/store/feedback";
 import { Header, type HeaderProps } from "./header";
-import { AboveKeyboard } from "./keyboard";
+import { AboveKeyboard, useKeyboardOpen } from "./keyboard";
 import { Notice } from "./notice";
 
 interface PageProps extends HeaderProps {
@@ -17,9 +17,13 @@ interface PageProps extends HeaderProps {
 /** The frame of every screen. */
 export function Page({ children, footer, problem, ...header }: PageProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const keyboardOpen = useKeyboardOpen();
   const background = header.kind === "sheet" ? "bg-card" : "bg-page";
   const frame = (
-    <View className={`flex-1 ${background}`} style={{ paddingBottom: header.kind === "tab" ? 0 : bottom }}>
+    <View
+      className={`flex-1 ${background}`}
+      style={{ paddingBottom: header.kind === "tab" || keyboardOpen ? 0 : bottom }}
+    >
       <Header {...header} />
       <View className="flex-1">{children}</View>
       {(footer !== undefined || problem !== undefined) && (

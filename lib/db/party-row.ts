@@ -2,7 +2,7 @@ import { searchKeysOf } from "@/lib/ledger/matching/name-book";
 import type { Party } from "@/lib/ledger/types";
 import { STAMP_COLUMNS, stampsRow, type StoredRow } from "./stamps";
 
-export const PARTY_COLUMNS = `type, name, phone, opening_balance AS openingBalance, ${STAMP_COLUMNS}`;
+const PARTY_COLUMNS = `type, name, phone, opening_balance AS openingBalance, ${STAMP_COLUMNS}`;
 
 export const ACCOUNT_COLUMNS = `${PARTY_COLUMNS}, balance, total_in AS totalIn, total_out AS totalOut,
   entry_count AS entryCount, last_activity_at AS lastActivityAt`;

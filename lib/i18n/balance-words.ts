@@ -7,6 +7,11 @@ export function balanceInWords({ t, money }: Locale, balance: Minor): string {
   return t(`parties.balanceOf.${standingOf(balance)}`, { amount: money(Math.abs(balance)) });
 }
 
+/** The same, but "₹0" for a line that has to show a figure. */
+export function balanceFigure(locale: Locale, balance: Minor): string {
+  return balance === 0 ? locale.money(0) : balanceInWords(locale, balance);
+}
+
 /** "Ravi will owe you ₹300". */
 export function resultInWords(
   { t, money }: Locale,

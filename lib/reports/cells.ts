@@ -1,4 +1,3 @@
-import { balanceInWords } from "@/lib/i18n/balance-words";
 import type { Locale } from "@/lib/i18n/locale";
 import { netOf } from "@/lib/ledger/flow";
 import type { Direction, EntryFields, Flow, Minor } from "@/lib/ledger/types";
@@ -28,11 +27,6 @@ export function amountCells({ money }: Locale, scope: ReportScope, entry: EntryF
 
 export function balanceCell({ t, money }: Locale, balance: Minor): Cell {
   return balance < 0 ? { text: money(-balance), aside: t("parties.standing.advance") } : money(balance);
-}
-
-/** "₹300 due", "₹200 advance" or "₹0". */
-export function wordedBalance(locale: Locale, balance: Minor): string {
-  return balance === 0 ? locale.money(0) : balanceInWords(locale, balance);
 }
 
 export function netFact({ t, money }: Locale, flow: Flow): Fact {

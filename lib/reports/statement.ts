@@ -1,7 +1,8 @@
 import { liveParty } from "@/lib/db/parties";
 import { ledgerPage, ledgerTotals, type LedgerLine } from "@/lib/db/party-ledger";
+import { balanceFigure } from "@/lib/i18n/balance-words";
 import { outlookOf } from "@/lib/ledger/balance";
-import { amountCells, balanceCell, flowCells, flowColumns, wordedBalance } from "./cells";
+import { amountCells, balanceCell, flowCells, flowColumns } from "./cells";
 import { entryRows } from "./entry-rows";
 import type { Report, Source } from "./report";
 
@@ -16,7 +17,7 @@ export async function partyStatement(source: Source, partyId: string): Promise<R
     party: { name, about: [t(`parties.type.${type}`), digits(phone ?? "")].filter(Boolean).join(" · ") },
     opening: {
       label: t("parties.ledger.broughtForward"),
-      value: wordedBalance(locale, totals.broughtForward),
+      value: balanceFigure(locale, totals.broughtForward),
     },
     entryCount: totals.entryCount,
     columns: [
@@ -36,7 +37,7 @@ export async function partyStatement(source: Source, partyId: string): Promise<R
       ],
     }),
     totals: [...flowCells(locale, type, totals), ""],
-    closing: [{ label: t("reports.closing"), value: wordedBalance(locale, totals.closing) }],
+    closing: [{ label: t("reports.closing"), value: balanceFigure(locale, totals.closing) }],
     verdict: t(`reports.verdict.${outlookOf(type, totals.closing)}`, {
       name,
       amount: money(Math.abs(totals.closing)),
