@@ -11,6 +11,7 @@ import { plainAmount } from "@/lib/ledger/money";
 import type { PartyAccount, PartyFields } from "@/lib/ledger/types";
 import { revealParty } from "@/store/dashboard";
 import { ask, offerUndo } from "@/store/feedback";
+import { waitIfSlow } from "@/store/task";
 import { useStack, type StackRoutes } from "./routes";
 import { useLeaveGuard } from "./useLeaveGuard";
 import { useLocale } from "./useLocale";
@@ -79,9 +80,11 @@ export function usePartyForm(stored: PartyAccount | undefined, params: StackRout
       destructive: true,
     });
     if (!agreed) return;
-    await deleteParty(id);
+    await waitIfSlow("parties.remove.working", deleteParty(id));
     await leave(() => navigation.popToTop());
-    offerUndo(t("parties.remove.done", { name }), () => restoreParty(id));
+    offerUndo(t("parties.remove.done", { name }), () =>
+      waitIfSlow("parties.remove.working", restoreParty(id)),
+    );
   }
 
   async function fillFromContacts(): Promise<void> {

@@ -3,6 +3,7 @@ import { deletedPage, type DeletedRecord } from "@/lib/db/deleted";
 import { restoreEntry } from "@/lib/db/entries";
 import { restoreParty } from "@/lib/db/parties";
 import { absorbSecondTap, announce, announceFailure } from "@/store/feedback";
+import { waitIfSlow } from "@/store/task";
 import { useLocale } from "./useLocale";
 import { usePagedQuery, type PagedQuery } from "./usePagedQuery";
 
@@ -22,7 +23,10 @@ export function useRecentlyDeleted(): RecentlyDeleted {
   async function putBack(record: DeletedRecord): Promise<void> {
     // The next row moves up under the thumb.
     absorbSecondTap();
-    await (record.kind === "party" ? restoreParty : restoreEntry)(record.id);
+    await waitIfSlow(
+      "parties.remove.working",
+      (record.kind === "party" ? restoreParty : restoreEntry)(record.id),
+    );
     announce({
       message:
         record.kind === "party"

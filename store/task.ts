@@ -25,6 +25,14 @@ export function waitFor<Result>(title: TextKey, job: () => Promise<Result>): Pro
   return showWhile({ title }, job);
 }
 
+const NOTICEABLE_MS = 300;
+
+/** Like `waitFor`, for a job that is nearly always too quick for a dialog. */
+export function waitIfSlow<Result>(title: TextKey, job: Promise<Result>): Promise<Result> {
+  const slow = setTimeout(() => void waitFor(title, () => job).catch(() => undefined), NOTICEABLE_MS);
+  return job.finally(() => clearTimeout(slow));
+}
+
 /** Shows a job's progress, with Cancel. Resolves to undefined if that stopped it. */
 export function watchTask<Result>(
   title: TextKey,

@@ -63,11 +63,15 @@ async function partyNameMatch(sql: Sql, word: string): Promise<EntryMatch | null
   return { ofEntry, ofDigest };
 }
 
-async function wordMatch(sql: Sql, word: string): Promise<EntryMatch> {
-  const ofEntry = noteOrAmount(word);
+export function noteOrAmountMatch(word: string): EntryMatch {
   const amount = amountIn(word);
   const inNotes = condition("instr(notes, ?)", word);
   const ofDigest = amount === null ? inNotes : either(inNotes, condition("instr(amounts, ?)", `,${amount},`));
+  return { ofEntry: noteOrAmount(word), ofDigest };
+}
+
+async function wordMatch(sql: Sql, word: string): Promise<EntryMatch> {
+  const { ofEntry, ofDigest } = noteOrAmountMatch(word);
   const named = await partyNameMatch(sql, word);
   if (!named) return { ofEntry, ofDigest };
   return { ofEntry: either(ofEntry, named.ofEntry), ofDigest: either(named.ofDigest, ofDigest) };

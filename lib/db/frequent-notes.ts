@@ -7,7 +7,7 @@ import type { Sql } from "./sql";
 const RECENT_ENTRIES = 300;
 const MAX_SUGGESTIONS = 6;
 
-/** The owner's usual notes for a direction, this party's first, narrowed by what is typed so far. */
+/** The owner's usual notes for a direction, narrowed by what is typed so far. Repeated ones lead, this party's first. */
 export async function frequentNotes(
   sql: Sql,
   { partyId, direction, note }: Pick<EntryFields, "partyId" | "direction" | "note">,
@@ -20,7 +20,8 @@ export async function frequentNotes(
   const rows = await sql.all<{ note: string }>(
     `SELECT note, max(occurred_at) AS latest FROM (${recent("party_id = ?")} UNION ${recent("TRUE")})
      WHERE direction = ? AND note <> '' AND note <> ? AND ${typed.clause}
-     GROUP BY note_key ORDER BY sum(party_id IS ?) DESC, count(*) DESC, latest DESC LIMIT ${MAX_SUGGESTIONS}`,
+     GROUP BY note_key
+     ORDER BY count(*) > 1 DESC, sum(party_id IS ?) DESC, count(*) DESC, latest DESC LIMIT ${MAX_SUGGESTIONS}`,
     [partyId, direction, note, ...typed.params, partyId],
   );
   return rows.map((row) => row.note);

@@ -3,9 +3,18 @@ import { searchWords } from "@/lib/ledger/fold";
 import type { Span } from "@/lib/ledger/periods";
 import type { Flow, Instant, Minor, PartyAccount } from "@/lib/ledger/types";
 import { ENTRY_SUMS } from "./aggregate";
-import { entryPage, noteOrAmount, type EntryKey, type ListedEntry, type PageRequest } from "./entry-pages";
+import { noteOrAmountMatch } from "./entry-match";
+import {
+  allOf,
+  entryPage,
+  type Condition,
+  type EntryKey,
+  type ListedEntry,
+  type PageRequest,
+} from "./entry-pages";
 import { QUARTER_MS, quarterOf } from "./party-totals";
 import { onlyRow, type Sql } from "./sql";
+import { DAY_MS } from "./utc-days";
 
 export interface LedgerLine extends ListedEntry {
   /** The party's balance after this entry. */
@@ -56,6 +65,18 @@ export async function ledgerTotals(sql: Sql, party: PartyAccount, span: Span): P
   };
 }
 
+/** Past this, reading every day's digest costs less than reading each of the party's entries. */
+export const LONG_LEDGER = 5000;
+
+function searchConditions({ entryCount }: PartyAccount, words: string[]): Condition[] {
+  const matches = words.map(noteOrAmountMatch);
+  const exact = matches.map(({ ofEntry }) => ofEntry);
+  if (words.length === 0 || entryCount <= LONG_LEDGER) return exact;
+  const { clause, params } = allOf(matches.map(({ ofDigest }) => ofDigest));
+  const onLikelyDays = `occurred_at / ${DAY_MS} IN (SELECT day FROM day_digests WHERE with_party AND ${clause})`;
+  return [{ clause: onLikelyDays, params }, ...exact];
+}
+
 /** A page of the party's entries, newest first. A search hides rows, but never changes a running balance. */
 export async function ledgerPage(
   sql: Sql,
@@ -65,7 +86,7 @@ export async function ledgerPage(
 ): Promise<LedgerLine[]> {
   const words = searchWords(search);
   const ofParty = { clause: "party_id = ?", params: [party.id] };
-  const entries = await entryPage(sql, span, [ofParty, ...words.map(noteOrAmount)], page);
+  const entries = await entryPage(sql, span, [ofParty, ...searchConditions(party, words)], page);
   const balanceBefore = async (key: EntryKey): Promise<Minor> =>
     balanceAfter(party, await sumsBefore(sql, party, key));
 

@@ -4,7 +4,7 @@ import { read } from "@/lib/db/connection";
 import { cashTotals } from "@/lib/db/day-totals";
 import { deleteEntry, restoreEntry, saveEntry } from "@/lib/db/entries";
 import { deleteParty, restoreParty, saveParty } from "@/lib/db/parties";
-import { dueSince, ledgerPage, ledgerTotals } from "@/lib/db/party-ledger";
+import { dueSince, ledgerPage, ledgerTotals, LONG_LEDGER } from "@/lib/db/party-ledger";
 import { QUARTER_MS } from "@/lib/db/party-totals";
 import { ALL_TIME } from "@/lib/ledger/periods";
 import { account, emptyLedger } from "../support/ledger";
@@ -98,11 +98,19 @@ async function expectLedger(paper, entries, span) {
   expect(party).toMatchObject({ ...flow(entries), balance: balanceOf(entries) });
   expect(await everyLine(party, { span: ALL_TIME })).toEqual(entries.map(lineOf));
   expect(await everyLine(party, { span })).toEqual(within(entries, span).map(lineOf));
-  expect(await everyLine(party, { span, search: "tea" })).toEqual(
-    within(entries, span)
-      .filter(({ note }) => note)
-      .map(lineOf),
-  );
+  // A long ledger is searched another way.
+  for (const searched of [party, { ...party, entryCount: LONG_LEDGER + 1 }]) {
+    expect(await everyLine(searched, { span, search: "tea" })).toEqual(
+      within(entries, span)
+        .filter(({ note }) => note)
+        .map(lineOf),
+    );
+    expect(await everyLine(searched, { span, search: "0.05" })).toEqual(
+      within(entries, span)
+        .filter(({ amount }) => amount === 5)
+        .map(lineOf),
+    );
+  }
   expect(await read((sql) => ledgerTotals(sql, party, span))).toEqual({
     ...flow(within(entries, span)),
     broughtForward: balanceOf(within(entries, { from: 0, to: span.from })),

@@ -130,12 +130,12 @@ test("due since is the oldest credit that payments have not covered", async () =
   expect(await since()).toBeNull();
 });
 
-test("usual notes put this party's first, keep to the direction, and narrow by what is typed", async () => {
+test("usual notes put this party's repeated ones first, keep to the direction, and narrow by what is typed", async () => {
   for (const note of ["Tea", "Tea", "tea", "Rent"]) await addEntry({ note });
-  await gave(1, { note: "Rice" });
+  for (const note of ["Rice", "Rice", "Bill 17"]) await gave(1, { note });
   await got(1, { note: "Part payment" });
   const offered = (note) => read((sql) => frequentNotes(sql, { partyId, direction: "out", note }));
-  expect(await offered("")).toEqual(["Rice", expect.stringMatching(/^tea$/i), "Rent"]);
+  expect(await offered("")).toEqual(["Rice", expect.stringMatching(/^tea$/i), "Bill 17", "Rent"]);
   expect(await offered("r")).toEqual(["Rice", "Rent"]);
   expect(await offered("Rice")).toEqual([]);
 });
