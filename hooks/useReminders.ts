@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from "react";
+import { createQueue } from "@/lib/db/queue";
 import { deviceAlarms } from "@/lib/reminders/alarms";
 import { deviceScheduler } from "@/lib/reminders/device-scheduler";
 import { keepReconciled } from "@/lib/reminders/reconcile";
@@ -33,10 +34,8 @@ export function useReminders(): void {
 
   useEffect(() => {
     let stops: (() => void)[] = [];
-    let offers = Promise.resolve();
-    function show(ring: Ring): void {
-      offers = offers.then(() => offer(ring));
-    }
+    const inTurn = createQueue();
+    const show = (ring: Ring): void => void inTurn(() => offer(ring));
     const launch = setTimeout(() => {
       stops = [
         deviceAlarms.listen({ open: (noteId) => open(noteId), show }),

@@ -1,5 +1,6 @@
 import { BACKUP_INTERVAL_MINUTES, LONGEST_RETRY_MINUTES } from "@/constants/backup";
 import { read } from "@/lib/db/connection";
+import { createQueue } from "@/lib/db/queue";
 import { seemsConnected } from "@/lib/device/network";
 import type { Instant } from "@/lib/ledger/types";
 import { readStanding, type Standing } from "./state";
@@ -8,13 +9,7 @@ import { runBackup } from "./upload";
 /** "leaving" is the app going to the background. */
 export type Occasion = "timer" | "leaving";
 
-let lastRun: Promise<unknown> = Promise.resolve();
-
-function afterOtherRuns(run: () => Promise<void>): Promise<void> {
-  const result = lastRun.then(run);
-  lastRun = result.catch(() => undefined);
-  return result;
-}
+const afterOtherRuns = createQueue();
 
 function waitAfter(failures: number): number {
   return 60_000 * Math.min(BACKUP_INTERVAL_MINUTES * 2 ** Math.max(failures - 1, 0), LONGEST_RETRY_MINUTES);

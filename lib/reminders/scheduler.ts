@@ -6,6 +6,7 @@ import {
   matchAlarmsToNotes,
   takeAlarm,
 } from "@/lib/db/note-alarms";
+import { createQueue } from "@/lib/db/queue";
 import { preferences } from "@/lib/db/settings";
 import { Refusal } from "@/lib/ledger/refusal";
 import type { Note } from "@/lib/ledger/types";
@@ -18,7 +19,7 @@ function willRing(note: Note): boolean {
 
 /** Each call records its change with the notes, then hands the clock a whole new timetable. */
 export function schedulerOn(clock: AlarmClock): ReminderScheduler {
-  let lastTurn: Promise<unknown> = Promise.resolve();
+  const inTurn = createQueue();
 
   async function setClock(): Promise<void> {
     const { language } = await read(preferences.read);
@@ -29,9 +30,7 @@ export function schedulerOn(clock: AlarmClock): ReminderScheduler {
 
   // One at a time, so that an older timetable never lands after a newer one.
   function publish(): Promise<void> {
-    const turn = lastTurn.then(setClock, setClock);
-    lastTurn = turn;
-    return turn.catch((failure: unknown) => {
+    return inTurn(setClock).catch((failure: unknown) => {
       throw new Refusal("notes.alarmFailed", { cause: failure instanceof Error ? failure.message : "" });
     });
   }
