@@ -3,7 +3,8 @@ import { View } from "react-native";
 import { Chip, OUTLOOK_LOOKS, Text } from "@/components/ui";
 import { useLocale } from "@/hooks/useLocale";
 import { useMasking } from "@/hooks/useMasking";
-import { outlookOf, standingOf } from "@/lib/ledger/balance";
+import { balanceFigure } from "@/lib/i18n/balance-words";
+import { outlookOf } from "@/lib/ledger/balance";
 import { otherSide, tallyOf, type PartyGroup, type PartyScope } from "@/lib/ledger/party-view";
 import { changeDashboardView } from "@/store/dashboard";
 
@@ -14,7 +15,8 @@ interface SearchSummaryProps extends Required<PartyScope> {
 
 /** The count and summed balance of the listed matches, and the way to those that are not listed. */
 export function SearchSummary({ groups, side, filter }: SearchSummaryProps): ReactElement {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const { money } = useMasking();
   const { count, balance } = tallyOf(groups, { side, filter });
   const filteredOut = tallyOf(groups, { side, filter: "all" }).count - count;
@@ -33,9 +35,7 @@ export function SearchSummary({ groups, side, filter }: SearchSummaryProps): Rea
           {`${t("dashboard.matches", { count })} · `}
           <Text size="small" weight="semibold" tone={OUTLOOK_LOOKS[outlookOf(side, balance)].tone}>
             {/* Dues and advances can cancel out with nobody settled. */}
-            {balance === 0
-              ? money(0)
-              : t(`parties.balanceOf.${standingOf(balance)}`, { amount: money(Math.abs(balance)) })}
+            {balanceFigure({ ...locale, money }, balance)}
           </Text>
         </Text>
       )}

@@ -1,9 +1,10 @@
 import { ENTRY_SUMS } from "./aggregate";
 import { wrongDigestDays } from "./day-digests";
-import { DAY_MS, DAY_SUMS } from "./day-totals";
+import { DAY_SUMS } from "./day-totals";
 import { isDamage } from "./failures";
 import { QUARTER_MS } from "./party-totals";
 import { onlyRow, type Sql } from "./sql";
+import { DAY_MS } from "./utc-days";
 
 // These only read. Each compares what is stored with what the entries add up to now.
 

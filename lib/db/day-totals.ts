@@ -5,8 +5,6 @@ import { refreshDigests } from "./day-digests";
 import type { Sql } from "./sql";
 import { cutAtUtcDays, DAY_MS } from "./utc-days";
 
-export { DAY_MS, utcDayOf } from "./utc-days";
-
 /** Grouping sorts the days' entries in memory, so many days are refreshed a few at a time. */
 const DAYS_AT_ONCE = 32;
 

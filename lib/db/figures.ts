@@ -1,9 +1,10 @@
 import { END_OF_TIME, FIRST_INSTANT, MAX_AMOUNT } from "@/constants/limits";
 import { Refusal } from "@/lib/ledger/refusal";
 import type { EntryFields } from "@/lib/ledger/types";
-import { DAY_MS, refreshDays, utcDayOf } from "./day-totals";
+import { refreshDays } from "./day-totals";
 import { refreshParties } from "./party-totals";
 import type { Sql } from "./sql";
+import { DAY_MS, utcDayOf } from "./utc-days";
 
 /** No balance or total can pass the larger side of the book plus every opening balance. */
 export async function refuseInexactTotals(sql: Sql): Promise<void> {

@@ -1,9 +1,10 @@
 import type { Instant } from "@/lib/ledger/types";
 import { ENTRY_SUMS } from "./aggregate";
 import type { Sql } from "./sql";
+import { DAY_MS } from "./utc-days";
 
 /** A party's entries are summed in runs of 90 days, so a save costs the same in the tenth year. */
-export const QUARTER_MS = 90 * 86_400_000;
+export const QUARTER_MS = 90 * DAY_MS;
 
 export function quarterOf(at: Instant): number {
   return Math.floor(at / QUARTER_MS);

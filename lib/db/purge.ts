@@ -1,8 +1,8 @@
 import type { Instant } from "@/lib/ledger/types";
 import { read, writeLocal } from "./connection";
-import { DAY_MS } from "./day-totals";
 import type { Deletion } from "./frozen-view";
 import { onlyRow } from "./sql";
+import { DAY_MS } from "./utc-days";
 
 // Deleted rows count in no figure, so a purge refreshes none, and it is not a change to back up.
 

@@ -1,4 +1,5 @@
-import { bookSpan, cashTotals, DAY_MS } from "@/lib/db/day-totals";
+import { bookSpan, cashTotals } from "@/lib/db/day-totals";
+import { DAY_MS } from "@/lib/db/utc-days";
 import { addTallies, netOf } from "@/lib/ledger/flow";
 import { ALL_TIME, splitSpan } from "@/lib/ledger/periods";
 import type { Flow } from "@/lib/ledger/types";

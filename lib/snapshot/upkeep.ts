@@ -2,9 +2,9 @@ import { backupState } from "@/lib/backup/state";
 import { liveFile } from "@/lib/db/catalogue";
 import { read } from "@/lib/db/connection";
 import { copyState, hasEntries } from "@/lib/db/copies";
-import { DAY_MS } from "@/lib/db/day-totals";
 import { purgeExpired } from "@/lib/db/purge";
 import type { Sql } from "@/lib/db/sql";
+import { DAY_MS } from "@/lib/db/utc-days";
 import type { Instant } from "@/lib/ledger/types";
 
 export const NUDGE_AFTER_DAYS = 14;
