@@ -13,8 +13,8 @@ import type { Database } from "./driver";
 import { isDamage } from "./failures";
 import { openLedger } from "./open";
 import { createQueue } from "./queue";
-import { bumpRevision } from "./revision";
-import type { Sql } from "./sql";
+import { BUMP_REVISION } from "./revision";
+import type { Sql, Statement } from "./sql";
 import { inTransaction } from "./transaction";
 
 export type Job<Result> = (sql: Sql) => Promise<Result>;
@@ -62,30 +62,30 @@ export function openEarly(): void {
 }
 
 async function commit<Result>(job: Job<Result>, dirty: boolean): Promise<Result> {
-  const result = await read((sql) =>
-    inTransaction(sql, async () => {
-      if (dirty) await bumpRevision(sql);
-      return job(sql);
-    }),
-  );
+  const result = await read(job);
   commitListeners.forEach((listener) => listener({ dirty }));
   return result;
 }
 
 /** Changes the owner's data in one transaction, marks it for backup and refreshes the screens. */
 export function write<Result>(job: Job<Result>): Promise<Result> {
-  return commit(job, true);
+  return commit((sql) => inTransaction(sql, () => sql.run(BUMP_REVISION).then(() => job(sql))), true);
+}
+
+/** Like `write`, in a single call to SQLite. The statement is its own transaction, and must raise the revision. */
+export async function writeAtOnce(statement: Statement): Promise<void> {
+  await commit((sql) => sql.run(...statement), true);
 }
 
 /** Like `write`, for what belongs to this phone alone and is in no backup. */
 export function writeLocal<Result>(job: Job<Result>): Promise<Result> {
-  return commit(job, false);
+  return commit((sql) => inTransaction(sql, job), false);
 }
 
-/** Runs a write and takes it back, so that the real one finds its statements prepared and its pages in memory. */
-export function rehearse(job: Job<unknown>): void {
+/** Runs a write and takes it back, so that the real one finds itself prepared and its pages in memory. */
+export function rehearse(statement: Statement): void {
   const takenBack = new Error("Only a rehearsal");
-  read((sql) => inTransaction(sql, () => job(sql).then(() => Promise.reject(takenBack)))).catch(
+  read((sql) => inTransaction(sql, () => sql.run(...statement).then(() => Promise.reject(takenBack)))).catch(
     () => undefined,
   );
 }

@@ -1,12 +1,10 @@
 import type { Span } from "@/lib/ledger/periods";
 import type { Flow, Minor } from "@/lib/ledger/types";
 import { ENTRY_SUMS } from "./aggregate";
-import { refreshDigests } from "./day-digests";
+import { freshDigests } from "./day-digests";
+import { routine } from "./routine";
 import type { Sql } from "./sql";
 import { cutAtUtcDays, DAY_MS } from "./utc-days";
-
-/** Grouping sorts the days' entries in memory, so many days are refreshed a few at a time. */
-const DAYS_AT_ONCE = 32;
 
 export const DAY_SUMS = `${ENTRY_SUMS},
   coalesce(sum(amount) FILTER (WHERE direction = 'in' AND party_id IS NOT NULL), 0) AS party_in,
@@ -19,21 +17,18 @@ export interface CashTotals extends Flow {
   partyOut: Minor;
 }
 
-/** Works out the UTC days' totals and digests again from their entries. */
-export async function refreshDays(sql: Sql, days: number[]): Promise<void> {
-  for (let start = 0; start < days.length; start += DAYS_AT_ONCE) {
-    const some = days.slice(start, start + DAYS_AT_ONCE);
-    await sql.run(
-      `INSERT OR REPLACE INTO day_totals
-       SELECT day.value, ${DAY_SUMS}
-       FROM json_each(?) AS day LEFT JOIN entries
-         ON occurred_at >= day.value * ${DAY_MS} AND occurred_at < (day.value + 1) * ${DAY_MS} AND deleted_at IS NULL
-       GROUP BY day.value`,
-      [JSON.stringify(some)],
-    );
-    await refreshDigests(sql, some);
-  }
-}
+/** Works out a UTC day's totals and digests again from its entries. */
+export const REFRESH_DAY = routine(
+  "refresh_day",
+  ["day"],
+  [
+    "DELETE FROM day_digests WHERE day = $day",
+    `INSERT OR REPLACE INTO day_totals
+     SELECT $day, ${DAY_SUMS} FROM entries
+     WHERE occurred_at >= $day * ${DAY_MS} AND occurred_at < ($day + 1) * ${DAY_MS} AND deleted_at IS NULL`,
+    `INSERT INTO day_digests ${freshDigests("SELECT $day AS value")}`,
+  ],
+);
 
 /** Each span's totals, in order: its whole UTC days from the stored figures, and its two ends from the entries. */
 export function cashTotals(sql: Sql, spans: Span[]): Promise<CashTotals[]> {

@@ -1,11 +1,11 @@
 import { Refusal } from "@/lib/ledger/refusal";
 import type { Entry, EntryFields, Instant } from "@/lib/ledger/types";
-import { rehearse, write } from "./connection";
-import { ENTRY_COLUMNS, entryRow } from "./entry-row";
-import { refreshAround } from "./figures";
+import { rehearse, write, writeAtOnce } from "./connection";
+import { ENTRY_COLUMNS } from "./entry-row";
+import { entrySave } from "./entry-save";
+import { REFRESH_AROUND, refuseInexactTotals } from "./figures";
 import { liveParty } from "./parties";
-import { insertRows, onlyRow, updateRow, type Sql } from "./sql";
-import { edited } from "./stamps";
+import { updateRow, type Sql } from "./sql";
 
 /** Finds deleted entries too. */
 export async function findEntry(sql: Sql, id: string): Promise<Entry | undefined> {
@@ -13,39 +13,14 @@ export async function findEntry(sql: Sql, id: string): Promise<Entry | undefined
   return entry;
 }
 
-async function addEntry(sql: Sql, id: string, fields: EntryFields): Promise<void> {
-  // Entries at one time keep the order in which they were saved, whatever the clock does.
-  const { latest } = await onlyRow<{ latest: Instant }>(
-    sql,
-    "SELECT coalesce(max(created_at), 0) AS latest FROM entries WHERE occurred_at = ?",
-    [fields.occurredAt],
-  );
-  const createdAt = Math.max(Date.now(), latest + 1);
-  await insertRows(sql, "entries", [
-    entryRow({ ...fields, id, createdAt, updatedAt: createdAt, deletedAt: null }),
-  ]);
-  await refreshAround(sql, [fields]);
-}
-
-async function putEntry(sql: Sql, id: string, fields: EntryFields): Promise<void> {
-  if (fields.partyId !== null) await liveParty(sql, fields.partyId);
-  const stored = await findEntry(sql, id);
-  if (!stored) return addEntry(sql, id, fields);
-  if (stored.deletedAt !== null) throw new Refusal("rules.entryGone");
-  const entry = edited(stored, fields);
-  if (!entry) return;
-  await updateRow(sql, "entries", entryRow(entry));
-  await refreshAround(sql, [stored, entry]);
-}
-
 /** Adds or edits. The form picks the id, so saving twice makes one entry. */
 export function saveEntry(id: string, fields: EntryFields): Promise<void> {
-  return write((sql) => putEntry(sql, id, fields));
+  return writeAtOnce(entrySave(id, fields));
 }
 
 /** Gets a save ready while the owner is still typing. It stores nothing. */
 export function rehearseEntry(partyId: string | null, occurredAt: Instant): void {
-  rehearse((sql) => putEntry(sql, "", { partyId, occurredAt, direction: "out", amount: 1, note: "" }));
+  rehearse(entrySave("", { partyId, occurredAt, direction: "out", amount: 1, note: "" }));
 }
 
 function setDeleted(id: string, deleted: boolean): Promise<void> {
@@ -55,7 +30,8 @@ function setDeleted(id: string, deleted: boolean): Promise<void> {
     if (deleted === (entry.deletedAt !== null)) return;
     if (entry.partyId !== null) await liveParty(sql, entry.partyId);
     await updateRow(sql, "entries", { id, deleted_at: deleted ? Date.now() : null });
-    await refreshAround(sql, [entry]);
+    await sql.run(REFRESH_AROUND.forEach("SELECT party_id, occurred_at FROM entries WHERE id = ?"), [id]);
+    await refuseInexactTotals(sql);
   });
 }
 

@@ -2,6 +2,7 @@ import { Refusal } from "@/lib/ledger/refusal";
 import { assignRoles, reserveScratch, sweepScratch } from "./catalogue";
 import { openSqlite, type Database } from "./driver";
 import { migrateFrom, SCHEMA_STEPS, schemaVersion } from "./migrations";
+import { ROUTINES } from "./routines";
 import { makeDurable } from "./transaction";
 
 async function keepSafetyCopy(database: Database): Promise<void> {
@@ -32,6 +33,7 @@ export async function openLedger(name: string, expected: "new" | "existing"): Pr
       if (found > 0) await keepSafetyCopy(database);
       await migrateFrom(database, version);
     }
+    await database.script(ROUTINES.map(({ definition }) => definition).join(""));
     return database;
   } catch (failure) {
     await database.close();

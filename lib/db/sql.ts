@@ -3,6 +3,8 @@ export type SqlValue = string | number | null;
 /** Positional values, or named ones whose keys carry their "$". */
 export type SqlParams = SqlValue[] | Record<`$${string}`, SqlValue>;
 
+export type Statement = [source: string, params: SqlParams];
+
 /** The connection, as lent to one job of the queue. */
 export interface Sql {
   all<Row>(statement: string, params?: SqlParams): Promise<Row[]>;

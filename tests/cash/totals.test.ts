@@ -2,7 +2,7 @@ import * as fc from "fast-check";
 import { cashPage, cashSummary } from "@/lib/db/cash-book";
 import { read, write } from "@/lib/db/connection";
 import { wrongDigestDays } from "@/lib/db/day-digests";
-import { refreshDays } from "@/lib/db/day-totals";
+import { REFRESH_DAY } from "@/lib/db/day-totals";
 import { utcDayOf } from "@/lib/db/utc-days";
 import { deleteEntry, saveEntry } from "@/lib/db/entries";
 import { deleteParty } from "@/lib/db/parties";
@@ -90,6 +90,6 @@ test.each([
   await fillBook([{ occurredAt, note: "tea" }]);
   await write((sql) => sql.run(damage));
   expect(await read((sql) => wrongDigestDays(sql, days))).toEqual(days);
-  await write((sql) => refreshDays(sql, days));
+  await write((sql) => sql.run(REFRESH_DAY.forEach("VALUES (?)"), days));
   expect(await read((sql) => wrongDigestDays(sql, days))).toEqual([]);
 });

@@ -91,6 +91,23 @@ test("an edit marks the entry, and an undone delete does not", async () => {
   expect((await lines(partyId)).map((line) => line.updatedAt > line.createdAt)).toEqual([true, false]);
 });
 
+test("an edit shows even if the clock was put back, and one that changes nothing does not", async () => {
+  const [edited, untouched] = [await gave(1), await gave(2)];
+  jest.spyOn(Date, "now").mockReturnValue(january(-900));
+  await edit(edited, { note: "rice" });
+  await edit(untouched, {});
+  expect((await lines(partyId)).map((line) => line.updatedAt - line.createdAt)).toEqual([1, 0]);
+});
+
+test("a save names its cause when the entry was deleted, or its party is no longer stored", async () => {
+  const entry = await gave(500);
+  await expect(edit(entry, { partyId: "purged" })).rejects.toMatchObject({ key: "rules.partyGone" });
+  await deleteEntry(entry);
+  await expect(edit(entry, { amount: 7 })).rejects.toMatchObject({ key: "rules.entryGone" });
+  await restoreEntry(entry);
+  expect(await running(partyId)).toEqual([500]);
+});
+
 test("a party comes back without the entries that were deleted before it", async () => {
   jest.spyOn(Date, "now").mockReturnValue(january(6));
   await gave(500);

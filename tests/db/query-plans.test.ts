@@ -4,6 +4,7 @@ import { deleteEntry, restoreEntry } from "@/lib/db/entries";
 import { frequentNotes } from "@/lib/db/frequent-notes";
 import { deleteParty, restoreParty } from "@/lib/db/parties";
 import { dueSince, ledgerPage, ledgerTotals } from "@/lib/db/party-ledger";
+import { ROUTINES } from "@/lib/db/routines";
 import { ALL_TIME, daySpan } from "@/lib/ledger/periods";
 import { account, addEntry, addParty } from "../support/ledger";
 
@@ -26,6 +27,10 @@ test("a party's ledger and its writes reach entries only through that party, one
   await frequentNotes(sql, { partyId, direction: "out", note: "" });
 
   const statements = new Map(spies.flatMap((spy) => spy.mock.calls));
+  // A plan leaves out what a routine does, so its statements are explained one by one.
+  for (const statement of ROUTINES.flatMap((routine) => routine.statements)) {
+    statements.set(statement.replace(/raise\(.*?\)/, "NULL"), []);
+  }
   const unbounded = [];
   let reaching = 0;
   for (const [statement, params] of statements) {

@@ -96,7 +96,7 @@ test("a full disk keeps the form and its input, and the save works once there is
   await tap("gave");
   await type("amount", "500");
   probe.beforeStatement = (statement) => {
-    if (statement === "COMMIT") throw new Error("Error code 13: database or disk is full");
+    if (statement.startsWith("INSERT")) throw new Error("Error code 13: database or disk is full");
   };
   await tap("save");
   expect(find("error")).toHaveTextContent(/storage is full/);

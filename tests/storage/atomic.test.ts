@@ -1,7 +1,7 @@
 import { listFiles } from "@/lib/db/catalogue";
-import { onCommit, read, write } from "@/lib/db/connection";
+import { onCommit, queueDrained, read, write } from "@/lib/db/connection";
 import { readDeviceId } from "@/lib/db/copies";
-import { deleteEntry, restoreEntry, saveEntry } from "@/lib/db/entries";
+import { deleteEntry, rehearseEntry, restoreEntry, saveEntry } from "@/lib/db/entries";
 import { deleteNote, saveNote } from "@/lib/db/notes";
 import { deleteParty, restoreParty, saveParty } from "@/lib/db/parties";
 import { purgeCarried, purgeExpired } from "@/lib/db/purge";
@@ -44,8 +44,6 @@ const WRITES = {
   "editing a party": () => saveParty(RAVI, PARTY),
   "deleting a party": () => deleteParty(RAVI),
   "putting a party back": () => restoreParty(SUNITA),
-  "adding an entry": () => saveEntry("new", ENTRY),
-  "moving an entry to another party and day": () => saveEntry(ENTRY_IDS[0], ENTRY),
   "deleting an entry": () => deleteEntry(ENTRY_IDS[0]),
   "putting an entry back": () => restoreEntry(ENTRY_IDS[3]),
   "adding a note": () => saveNote("new", NOTE),
@@ -88,6 +86,61 @@ test.each(Object.entries(WRITES))(
     expect((await checkLedger()).verdict).toBe("sound");
   },
 );
+
+const SAVES = { "adding an entry": "new", "moving an entry to another party and day": ENTRY_IDS[0] };
+
+// A save is one statement, so here the failure comes from within it.
+test.each(Object.entries(SAVES))("a failure at each row of %s leaves the ledger as it was", async (_, id) => {
+  const before = await everyRow();
+  const triggers = Object.keys(before).flatMap((table) =>
+    ["INSERT", "UPDATE", "DELETE"].map((event) => [`fail_${table}_${event}`, `AFTER ${event} ON ${table}`]),
+  );
+  const script = (statements) => read((sql) => sql.script(statements.join(";")));
+  await script([
+    "CREATE TEMP TABLE fuse AS SELECT 0 AS rows_left",
+    ...triggers.map(
+      ([name, when]) => `CREATE TEMP TRIGGER ${name} ${when} BEGIN
+        SELECT raise(ABORT, 'database or disk is full') FROM fuse WHERE rows_left = 0;
+        UPDATE fuse SET rows_left = rows_left - 1;
+      END`,
+    ),
+  ]);
+  const announced = jest.fn();
+  const stopListening = onCommit(announced);
+  let failing = 0;
+  for (; ; failing += 1) {
+    await script([`UPDATE fuse SET rows_left = ${failing}`]);
+    const failure = await saveEntry(id, ENTRY).catch((failure) => failure);
+    if (!failure) break;
+    expect(failure.message).toBe("storage.failure.full");
+    expect(await everyRow()).toEqual(before);
+    expect(announced).not.toHaveBeenCalled();
+  }
+  stopListening();
+  await script([...triggers.map(([name]) => `DROP TRIGGER ${name}`), "DROP TABLE fuse"]);
+  expect(failing).toBeGreaterThanOrEqual(6);
+  expect(announced.mock.calls).toEqual([[{ dirty: true }]]);
+  expect((await everyRow()).revision).toEqual([{ number: before.revision[0].number + 1 }]);
+  expect((await checkLedger()).verdict).toBe("sound");
+});
+
+test.each(Object.entries(SAVES))("%s is one call to SQLite", async (_, id) => {
+  probe.beforeStatement = jest.fn();
+  await saveEntry(id, ENTRY);
+  expect(probe.beforeStatement).toHaveBeenCalledTimes(1);
+});
+
+test("a rehearsed save stores nothing", async () => {
+  const before = await everyRow();
+  probe.beforeStatement = jest.fn();
+  rehearseEntry(RAHIM, ENTRY.occurredAt);
+  await queueDrained();
+  expect(probe.beforeStatement).toHaveBeenCalledWith(
+    expect.stringContaining("save_entry"),
+    expect.anything(),
+  );
+  expect(await everyRow()).toEqual(before);
+});
 
 test("when SQLite itself runs out of room, the save is refused in words, and works once there is room", async () => {
   const limitPages = (count) => read((sql) => sql.all(`PRAGMA max_page_count = ${count}`));
