@@ -1,7 +1,6 @@
 import { useRef, useState } from "react";
-import { read } from "@/lib/db/connection";
+import { onCommit, read } from "@/lib/db/connection";
 import type { PageRequest } from "@/lib/db/entry-pages";
-import { readRevision } from "@/lib/db/revision";
 import type { Sql } from "@/lib/db/sql";
 import { announceFailure } from "@/store/feedback";
 import { readAhead } from "./read-ahead";
@@ -9,6 +8,9 @@ import { useLiveQuery, type LiveQuery } from "./useLiveQuery";
 
 const FIRST_PAGE = 20;
 const NEXT_PAGE = 60;
+
+let commits = 0;
+onCommit(() => (commits += 1));
 
 export interface PagedSource<Head, Row> {
   /** Names the list, and holds whatever it depends on. */
@@ -34,7 +36,7 @@ async function firstRows<Head, Row>(
   sql: Sql,
   source: PagedSource<Head, Row>,
   limit: number,
-): Promise<Pages<Head, Row> & { revision: number }> {
+): Promise<Pages<Head, Row> & { commits: number }> {
   const head = await source.head(sql);
   const rows = await source.rows(sql, { limit }, head);
   return {
@@ -42,7 +44,7 @@ async function firstRows<Head, Row>(
     head,
     rows,
     ended: rows.length < limit,
-    revision: await readRevision(sql),
+    commits,
   };
 }
 
@@ -66,9 +68,9 @@ export function usePagedQuery<Head, Row>(source: PagedSource<Head, Row>): PagedQ
     if (!first || !data || data.ended || data.key !== keyText || extending.current === data) return;
     extending.current = data;
     read(async (sql) => {
-      // A page from after a write would not fit the rows from before it, which are about to be read again.
-      if ((await readRevision(sql)) !== first.revision) return;
       const next = await source.rows(sql, { after: data.rows.at(-1), limit: NEXT_PAGE }, data.head);
+      // A page from after a write would not fit the rows from before it, which are about to be read again.
+      if (commits !== first.commits) return;
       const rows = [...data.rows, ...next];
       reach.current = { key: keyText, rows: data.rows.length + NEXT_PAGE };
       setExtended({ of: first, pages: { ...data, rows, ended: next.length < NEXT_PAGE } });

@@ -1,3 +1,4 @@
+import { FIRST_INSTANT } from "@/constants/limits";
 import { balanceAfter, creditDirection, effectOn } from "@/lib/ledger/balance";
 import { searchWords } from "@/lib/ledger/fold";
 import type { Span } from "@/lib/ledger/periods";
@@ -30,6 +31,8 @@ export interface LedgerTotals extends Flow {
 
 type Counted = Flow & { entryCount: number };
 
+const NOTHING: Counted = { totalIn: 0, totalOut: 0, entryCount: 0 };
+
 /** What the party's entries before `key` add up to: whole quarters from the stored figures, then the rest. */
 async function sumsBefore(sql: Sql, party: PartyAccount, key: EntryKey): Promise<Counted> {
   if (key.occurredAt > party.lastActivityAt) return party;
@@ -54,7 +57,7 @@ async function sumsBefore(sql: Sql, party: PartyAccount, key: EntryKey): Promise
 const startOf = (at: Instant): EntryKey => ({ occurredAt: at, createdAt: -1, id: "" });
 
 export async function ledgerTotals(sql: Sql, party: PartyAccount, span: Span): Promise<LedgerTotals> {
-  const before = await sumsBefore(sql, party, startOf(span.from));
+  const before = span.from > FIRST_INSTANT ? await sumsBefore(sql, party, startOf(span.from)) : NOTHING;
   const through = await sumsBefore(sql, party, startOf(span.to));
   return {
     totalIn: through.totalIn - before.totalIn,
@@ -114,12 +117,11 @@ export async function dueSince(sql: Sql, party: PartyAccount): Promise<Instant |
          SELECT quarter, total_${direction} AS credit, sum(total_${direction}) OVER (ORDER BY quarter DESC) AS since
          FROM party_quarters WHERE party_id = $party)
        WHERE since >= $due ORDER BY quarter DESC LIMIT 1)
-     SELECT max(occurred_at) AS at FROM (
-       SELECT occurred_at, later + sum(amount) OVER (ORDER BY occurred_at DESC) AS since
-       FROM reached CROSS JOIN entries
+     SELECT occurred_at AS at FROM (
+       SELECT occurred_at, sum(amount) OVER (ORDER BY occurred_at DESC ROWS UNBOUNDED PRECEDING) AS since FROM entries
        WHERE party_id = $party AND deleted_at IS NULL AND direction = $direction
-         AND occurred_at >= quarter * ${QUARTER_MS} AND occurred_at < (quarter + 1) * ${QUARTER_MS})
-     WHERE since >= $due`,
+         AND occurred_at < (SELECT (quarter + 1) * ${QUARTER_MS} FROM reached))
+     WHERE since >= (SELECT $due - later FROM reached) LIMIT 1`,
     { $party: party.id, $due: party.balance, $direction: direction },
   );
   return at;
