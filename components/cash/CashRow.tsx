@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import isEqual from "fast-deep-equal";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { EntryLine } from "@/components/entries/EntryLine";
 import { DIRECTION_LOOKS, Disc, Icon, Text, Touchable } from "@/components/ui";
@@ -55,7 +56,7 @@ function PartyLink({
 }
 
 /** An entry, under its day's header if it is the day's newest. A party's entry starts with the way to that party. */
-export function CashRow({ row }: { row: DayGrouped<CashLine> }): ReactElement {
+export const CashRow = memo(function CashRow({ row }: { row: DayGrouped<CashLine> }): ReactElement {
   const { t } = useLocale();
   const { partyId, partyName, direction } = row.entry;
   return (
@@ -71,4 +72,4 @@ export function CashRow({ row }: { row: DayGrouped<CashLine> }): ReactElement {
       />
     </>
   );
-}
+}, isEqual);

@@ -1,17 +1,16 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { EntryLine } from "@/components/entries/EntryLine";
-import { Card, EmptyState, List, SectionTitle, Text } from "@/components/ui";
-import { useDayLabel } from "@/hooks/useDayLabel";
+import { Card, EmptyState, List, Text } from "@/components/ui";
 import { useLocale } from "@/hooks/useLocale";
 import type { Pages } from "@/hooks/usePagedQuery";
 import type { LedgerFilter, LedgerHead } from "@/hooks/usePartyLedger";
 import type { LedgerLine } from "@/lib/db/party-ledger";
-import { balanceFigure, balanceInWords } from "@/lib/i18n/balance-words";
+import { balanceFigure } from "@/lib/i18n/balance-words";
 import { groupByDay } from "@/lib/ledger/day-groups";
 import { ALL_TIME } from "@/lib/ledger/periods";
 import { BalanceCard } from "./BalanceCard";
 import { LedgerFilters } from "./LedgerFilters";
+import { LedgerRow } from "./LedgerRow";
 
 interface LedgerListProps {
   pages: Pages<LedgerHead, LedgerLine>;
@@ -36,9 +35,7 @@ function StartingLine({ span, totals }: LedgerHead): ReactElement {
 }
 
 export function LedgerList({ pages, onEndReached, filter, onFilter }: LedgerListProps): ReactElement {
-  const locale = useLocale();
-  const dayLabel = useDayLabel();
-  const { t } = locale;
+  const { t } = useLocale();
   const { head, rows, ended } = pages;
   const emptiness = head.party.entryCount === 0 ? "empty" : "noMatch";
   return (
@@ -53,20 +50,7 @@ export function LedgerList({ pages, onEndReached, filter, onFilter }: LedgerList
           <LedgerFilters totals={head.totals} filter={filter} onFilter={onFilter} />
         </View>
       }
-      renderRow={(row) => (
-        <>
-          {row.opensDay && (
-            <View className="pb-1">
-              <SectionTitle title={dayLabel(row.entry.occurredAt)} />
-            </View>
-          )}
-          <EntryLine
-            {...row}
-            title={t(`entries.party.${row.entry.direction}`)}
-            caption={balanceInWords(locale, row.entry.balance)}
-          />
-        </>
-      )}
+      renderRow={(row) => <LedgerRow {...row} />}
       empty={
         <EmptyState
           icon="receipt-long"

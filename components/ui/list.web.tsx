@@ -12,7 +12,7 @@ import {
 import { gutters, type ListProps } from "./list-props";
 
 // In a browser FlashList leaves its recycled rows out of order, which misleads a screen reader, and
-// FlatList loses its place while another screen covers it. Here rows are keyed by place, in blocks.
+// FlatList loses its place while another screen covers it. Here rows stand in numbered slots, in blocks.
 
 const BLOCK_ROWS = 5;
 const GUESSED_ROW_HEIGHT = 72;
@@ -48,9 +48,20 @@ function Block({ children }: { children: ReactNode[] }): ReactElement {
   );
 }
 
+/** The first row's slot. Rows that arrive above it take lower ones, so that the others keep theirs. */
+function useFirstSlot(keys: string[], topKey: string | undefined): number {
+  const [first, setFirst] = useState({ key: keys[0], topKey, slot: 0 });
+  if (first.key === keys[0] && first.topKey === topKey) return first.slot;
+  const arrived = first.topKey === topKey ? keys.indexOf(first.key ?? "") : 0;
+  const slot = first.slot - Math.max(arrived, 0);
+  setFirst({ key: keys[0], topKey, slot });
+  return slot;
+}
+
 export function List<Row>({
   rows,
   renderRow,
+  keyOf,
   topKey,
   onScroll,
   rowsInView = 7,
@@ -67,10 +78,16 @@ export function List<Row>({
   }, [topKey]);
   useEffect(() => watchNearness(end.current, (near) => near && reachEnd()), [rows]);
 
-  const drawn = rows.map((row, place) => <Fragment key={place}>{renderRow(row, place)}</Fragment>);
+  const firstSlot = useFirstSlot(rows.map(keyOf), topKey);
+  const drawn = rows.map((row, place) => (
+    <Fragment key={firstSlot + place}>{renderRow(row, place)}</Fragment>
+  ));
   const blocks = [];
-  for (let first = rowsInView; first < rows.length; first += BLOCK_ROWS) {
-    blocks.push(<Block key={`${first} ${topKey}`}>{drawn.slice(first, first + BLOCK_ROWS)}</Block>);
+  for (let first = rowsInView; first < rows.length;) {
+    const block = Math.floor((firstSlot + first) / BLOCK_ROWS);
+    const next = (block + 1) * BLOCK_ROWS - firstSlot;
+    blocks.push(<Block key={`${block} ${topKey}`}>{drawn.slice(first, next)}</Block>);
+    first = next;
   }
   return (
     <div
