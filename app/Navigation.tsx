@@ -4,6 +4,7 @@ import {
   type NativeStackNavigationOptions,
 } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
+import { StackedScreen, STACKING } from "@/components/shell/stacking";
 import type { StackRoutes } from "@/hooks/routes";
 import { useLocale } from "@/hooks/useLocale";
 import { usePalette } from "@/hooks/usePalette";
@@ -24,9 +25,13 @@ import { TabNavigator } from "./tabs/TabNavigator";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-const NO_HEADER = { headerShown: false };
+const EVERY_SCREEN = { ...STACKING, headerShown: false };
 // Not a native modal: on iOS that would cover our dialogs and toasts.
 const SHEET: NativeStackNavigationOptions = { animation: "fade_from_bottom" };
+
+const stacked = ({ children }: { children: ReactElement }): ReactElement => (
+  <StackedScreen>{children}</StackedScreen>
+);
 
 export function Navigation(): ReactElement {
   const { t } = useLocale();
@@ -40,7 +45,7 @@ export function Navigation(): ReactElement {
   // With getComponent, a screen's code runs only when it is first opened.
   return (
     <NavigationContainer theme={theme} documentTitle={{ formatter: () => t("common.appName") }}>
-      <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Navigator screenOptions={EVERY_SCREEN} screenLayout={stacked}>
         {started ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
