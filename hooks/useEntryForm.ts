@@ -2,7 +2,6 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useState } from "react";
 import { createFormControl, useForm, type Control } from "react-hook-form";
 import { deleteEntry, rehearseEntry, restoreEntry, saveEntry } from "@/lib/db/entries";
-import { findParty } from "@/lib/db/parties";
 import { lightTap } from "@/lib/device/haptics";
 import { newId } from "@/lib/device/ids";
 import { entryForm, type EntryInput } from "@/lib/ledger/forms";
@@ -10,9 +9,9 @@ import { plainAmount } from "@/lib/ledger/money";
 import type { Entry, EntryFields, PartyAccount } from "@/lib/ledger/types";
 import { absorbSecondTap, announce, offerUndo } from "@/store/feedback";
 import { useSavedEntry } from "@/store/saved-entry";
+import { useEntryParty } from "./entry-context";
 import { useStack, type StackRoutes } from "./routes";
 import { useLeaveGuard } from "./useLeaveGuard";
-import { useLiveQuery } from "./useLiveQuery";
 import { useLocale } from "./useLocale";
 import { useSaving } from "./useSaving";
 
@@ -48,6 +47,7 @@ export function useEntryForm(
   const [sitting, setSitting] = useState(() => ({
     id: stored?.id ?? newId(),
     partyId: start.partyId ?? null,
+    saves: 0,
   }));
   const [defaultValues] = useState<EntryInput>(() => ({
     amount: start.amount ? plainAmount(start.amount) : "",
@@ -60,11 +60,7 @@ export function useEntryForm(
   const { dirtyFields, isDirty } = form.formState;
 
   const partyId = pickedPartyId === undefined ? sitting.partyId : pickedPartyId;
-  const { data: party } = useLiveQuery(
-    [partyId, sitting.id],
-    async (sql) => (partyId ? findParty(sql, partyId) : undefined),
-    { unhurried: true },
-  );
+  const party = useEntryParty(partyId, sitting.saves);
   useEffect(() => rehearseEntry(partyId, defaultValues.occurredAt), [partyId, defaultValues]);
   const typed = stored
     ? isDirty || partyId !== stored.partyId
@@ -87,7 +83,7 @@ export function useEntryForm(
 
   function startNext({ amount, direction, occurredAt }: EntryFields): void {
     announce({ message: t("entries.saved", { amount: money(amount) }) });
-    setSitting({ id: newId(), partyId });
+    setSitting({ id: newId(), partyId, saves: sitting.saves + 1 });
     absorbSecondTap();
     form.reset({ amount: "", note: "", direction, occurredAt }, { keepFieldsRef: true });
     form.setFocus("amount");
@@ -96,7 +92,7 @@ export function useEntryForm(
   return {
     control: form.control,
     partyId,
-    party: party?.id === partyId ? party : undefined,
+    party,
     busy,
     problem,
     pickParty: () => navigation.navigate("PartyPicker"),

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { Button, DIRECTION_LOOKS } from "@/components/ui";
+import { readEntryContextAhead } from "@/hooks/entry-context";
 import { useStack } from "@/hooks/routes";
 import { useLocale } from "@/hooks/useLocale";
 
@@ -17,6 +18,7 @@ export function EntryButtons({ partyId = null }: { partyId?: string | null }): R
       icon={DIRECTION_LOOKS[direction].icon}
       label={t(`entries.${book}.${direction}`)}
       className="flex-1 px-2"
+      onPressIn={() => readEntryContextAhead(partyId, direction)}
       onPress={() => navigation.navigate("EntryForm", { draft: { partyId, direction } })}
       testID={TEST_IDS[book][direction]}
     />
