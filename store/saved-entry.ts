@@ -1,7 +1,10 @@
 import { create } from "zustand";
 import type { EntryFields } from "@/lib/ledger/types";
 
-/** The entry that the form last saved, for a list that has to say where it went. */
-export const useSavedEntry = create<{ entry: (EntryFields & { id: string }) | null }>(() => ({
-  entry: null,
-}));
+interface SavedEntry {
+  entry: (EntryFields & { id: string }) | null;
+  isNew: boolean;
+}
+
+/** The entry that the form last saved, for a list that has to show where it went. */
+export const useSavedEntry = create<SavedEntry>(() => ({ entry: null, isNew: false }));

@@ -4,6 +4,7 @@ import { Card, EmptyState, List, Text } from "@/components/ui";
 import { useLocale } from "@/hooks/useLocale";
 import type { Pages } from "@/hooks/usePagedQuery";
 import type { LedgerFilter, LedgerHead } from "@/hooks/usePartyLedger";
+import { useTopAfterAdding } from "@/hooks/useTopAfterAdding";
 import type { LedgerLine } from "@/lib/db/party-ledger";
 import { balanceFigure } from "@/lib/i18n/balance-words";
 import { groupByDay } from "@/lib/ledger/day-groups";
@@ -37,9 +38,11 @@ function StartingLine({ span, totals }: LedgerHead): ReactElement {
 export function LedgerList({ pages, onEndReached, filter, onFilter }: LedgerListProps): ReactElement {
   const { t } = useLocale();
   const { head, rows, ended } = pages;
+  const scrolling = useTopAfterAdding(head.party.id);
   const emptiness = head.party.entryCount === 0 ? "empty" : "noMatch";
   return (
     <List
+      {...scrolling}
       rows={groupByDay(rows)}
       keyOf={({ entry }) => entry.id}
       rowsInView={6}

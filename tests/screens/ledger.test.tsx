@@ -5,8 +5,8 @@ import { impactAsync } from "expo-haptics";
 import { openURL } from "expo-linking";
 import { Share } from "react-native";
 import { PALETTES } from "@/constants/colors";
-import { find, launch, tap, type } from "../support/app";
-import { addParty, emptyLedger } from "../support/ledger";
+import { find, launch, settle, tap, type } from "../support/app";
+import { addEntry, addParty, emptyLedger } from "../support/ledger";
 
 jest.mock("expo-haptics", () => ({
   impactAsync: jest.fn(async () => {}),
@@ -35,6 +35,21 @@ test.each([
   expect(find("party-balance")).toHaveTextContent(shown);
   expect(find("party-balance")).toHaveStyle({ color: PALETTES[theme].gain });
   expect(screen.getAllByTestId("entry-row")).toHaveLength(2);
+});
+
+test("the entry form's first drawing has its party and usual notes, read as the finger landed", async () => {
+  await addEntry({ partyId: await addParty({ name: "Ravi" }), direction: "out", amount: 500, note: "Rice" });
+  await launch();
+  await tap("party-row");
+  fireEvent(find("gave"), "pressIn");
+  await settle();
+  fireEvent.press(find("gave"));
+  expect(find("result")).toHaveTextContent(/Ravi: ₹5 due/);
+  expect(find("usual-note")).toHaveTextContent("Rice");
+
+  await type("amount", "2");
+  await tap("save-and-add");
+  expect(find("result")).toHaveTextContent(/Ravi: ₹7 due/);
 });
 
 test("first run and Settings switch every language, symbol and theme", async () => {
