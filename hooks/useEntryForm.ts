@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useState } from "react";
 import { createFormControl, useForm, type Control } from "react-hook-form";
 import { deleteEntry, rehearseEntry, restoreEntry, saveEntry } from "@/lib/db/entries";
-import { lightTap } from "@/lib/device/haptics";
+import { lightTap, warmHaptics } from "@/lib/device/haptics";
 import { newId } from "@/lib/device/ids";
 import { entryForm, type EntryInput } from "@/lib/ledger/forms";
 import { plainAmount } from "@/lib/ledger/money";
@@ -31,9 +31,11 @@ export interface EntryForm {
   remove(): void;
 }
 
-/** Loads and runs the form's two libraries, so that its first opening need not. */
+/** Loads and runs the form's libraries, so that its first opening and save need not. */
 export function warmEntryForm(): void {
   createFormControl();
+  newId();
+  warmHaptics();
   entryForm("").safeParse({ amount: "1", direction: "out", occurredAt: 0, note: "" });
 }
 
