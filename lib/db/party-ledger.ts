@@ -110,6 +110,7 @@ export async function dueSince(sql: Sql, party: PartyAccount): Promise<Instant |
   const direction = creditDirection(party.type);
   if (party.balance > (direction === "in" ? party.totalIn : party.totalOut)) return "opening";
   // Payments cover the oldest credits first, so what is due is the newest credits, counted backwards.
+  // The rows come in the window's order, so the count stops at the first that reaches the balance.
   const { at } = await onlyRow<{ at: Instant }>(
     sql,
     `WITH reached AS (
