@@ -1,6 +1,6 @@
+import type { Job } from "@/lib/db/connection";
 import { frequentNotes } from "@/lib/db/frequent-notes";
 import { findParty } from "@/lib/db/parties";
-import type { Sql } from "@/lib/db/sql";
 import type { Direction, EntryFields, PartyAccount } from "@/lib/ledger/types";
 import { readAhead } from "./read-ahead";
 import { useLiveQuery } from "./useLiveQuery";
@@ -8,7 +8,7 @@ import { useLiveQuery } from "./useLiveQuery";
 // What the Entry Form shows beside the owner's input.
 
 type NoteContext = Pick<EntryFields, "partyId" | "direction" | "note">;
-type Source<Data> = [key: unknown, query: (sql: Sql) => Promise<Data>];
+type Source<Data> = [key: unknown, query: Job<Data>];
 
 const partySource = (partyId: string | null, saves: number): Source<PartyAccount | undefined> => [
   ["entry party", partyId, saves],

@@ -78,7 +78,7 @@ export function useEntryForm(
       const entry = { ...fields, partyId };
       await saveEntry(sitting.id, entry);
       lightTap();
-      useSavedEntry.setState({ entry: { ...entry, id: sitting.id }, isNew: !stored });
+      useSavedEntry.setState({ entry: { ...entry, id: sitting.id, isNew: !stored } });
       await then(entry);
     });
   }

@@ -1,21 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useEffectEvent } from "react";
 import { read } from "@/lib/db/connection";
 import { isMatch, type EntryFilter } from "@/lib/db/entry-match";
 import { holds, type Span } from "@/lib/ledger/periods";
-import type { EntryFields, Instant } from "@/lib/ledger/types";
+import type { Instant } from "@/lib/ledger/types";
 import { announce, announceFailure } from "@/store/feedback";
-import { useSavedEntry } from "@/store/saved-entry";
+import type { SavedEntry } from "@/store/saved-entry";
 import { useLocale } from "./useLocale";
-
-type SavedEntry = EntryFields & { id: string };
+import { useReturnFromSave } from "./useReturnFromSave";
 
 /** When the Entry Form closes on an entry that this tab's list leaves out, says where it went. */
 export function useSavedElsewhere(span: Span, filter: EntryFilter, showDay: (at: Instant) => void): void {
   const { t, money, day } = useLocale();
   const navigation = useNavigation();
 
-  const tell = useEffectEvent(async (entry: SavedEntry) => {
+  async function tell(entry: SavedEntry): Promise<void> {
     const inRange = holds(span, entry.occurredAt);
     if (inRange && (await read((sql) => isMatch(sql, entry.id, filter)))) return;
     announce({
@@ -25,22 +23,13 @@ export function useSavedElsewhere(span: Span, filter: EntryFilter, showDay: (at:
       }),
       action: { label: t("cash.saved.show"), onPress: () => showDay(entry.occurredAt), testID: "show-saved" },
     });
-  });
+  }
 
-  useEffect(() => {
-    let saved: SavedEntry | null = null;
-    const stopSaves = useSavedEntry.subscribe(({ entry }) => {
-      const tabs = navigation.getState();
-      const formIsOnTabs = navigation.getParent()?.getState().index === 1;
-      if (formIsOnTabs && tabs?.routes[tabs.index]?.name === "CashBook") saved = entry;
-    });
-    const stopFocus = navigation.addListener("focus", () => {
-      if (saved) tell(saved).catch(announceFailure);
-      saved = null;
-    });
-    return () => {
-      stopSaves();
-      stopFocus();
-    };
-  }, [navigation]);
+  function formIsOnCashBook(): boolean {
+    const tabs = navigation.getState();
+    const formIsOnTabs = navigation.getParent()?.getState().index === 1;
+    return formIsOnTabs && tabs?.routes[tabs.index]?.name === "CashBook";
+  }
+
+  useReturnFromSave(formIsOnCashBook, (entry) => void tell(entry).catch(announceFailure));
 }

@@ -1,10 +1,10 @@
 import { create } from "zustand";
 import type { EntryFields } from "@/lib/ledger/types";
 
-interface SavedEntry {
-  entry: (EntryFields & { id: string }) | null;
+export interface SavedEntry extends EntryFields {
+  id: string;
   isNew: boolean;
 }
 
 /** The entry that the form last saved, for a list that has to show where it went. */
-export const useSavedEntry = create<SavedEntry>(() => ({ entry: null, isNew: false }));
+export const useSavedEntry = create<{ entry: SavedEntry | null }>(() => ({ entry: null }));

@@ -25,7 +25,7 @@ function watchNearness(
   const observer = new IntersectionObserver(
     (changes) => {
       for (const { isIntersecting, boundingClientRect: box } of changes) {
-        // A covered screen has no size at all.
+        // A hidden tab has no size at all.
         if (box.width > 0) report(isIntersecting, box.height);
       }
     },
