@@ -4,7 +4,7 @@ import { DAY_SUMS } from "./day-totals";
 import { isDamage } from "./failures";
 import { QUARTER_MS } from "./party-totals";
 import { onlyRow, type Sql } from "./sql";
-import { DAY_MS } from "./utc-days";
+import { DAY_MS, liveOnUtcDay } from "./utc-days";
 
 // These only read. Each compares what is stored with what the entries add up to now.
 
@@ -54,8 +54,7 @@ export async function wrongDays(sql: Sql, days: number[]): Promise<number[]> {
   const wrong = await sql.all<{ day: number }>(
     `SELECT chosen.value AS day FROM json_each(?) AS chosen LEFT JOIN day_totals ON day = chosen.value
      WHERE (ifnull(total_in, 0), ifnull(total_out, 0), ifnull(entry_count, 0), ifnull(party_in, 0), ifnull(party_out, 0))
-       IS NOT (SELECT ${DAY_SUMS} FROM entries WHERE deleted_at IS NULL
-         AND occurred_at >= chosen.value * ${DAY_MS} AND occurred_at < (chosen.value + 1) * ${DAY_MS})`,
+       IS NOT (SELECT ${DAY_SUMS} FROM entries WHERE ${liveOnUtcDay("chosen.value")})`,
     [JSON.stringify(days)],
   );
   return [...new Set([...wrong.map(({ day }) => day), ...(await wrongDigestDays(sql, days))])];

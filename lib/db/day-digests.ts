@@ -1,6 +1,6 @@
 import { ENTRY_SUMS } from "./aggregate";
 import type { Sql } from "./sql";
-import { DAY_MS } from "./utc-days";
+import { liveOnUtcDay } from "./utc-days";
 
 // A digest stands for one UTC day's entries of one direction, with a party or without. It holds their sums
 // and each distinct folded note and amount, so that a search can pass over a day without reading it.
@@ -11,8 +11,7 @@ export function freshDigests(days: string): string {
     SELECT day.value AS day, direction, party_id IS NOT NULL AS with_party, ${ENTRY_SUMS},
       group_concat(DISTINCT note_key ORDER BY note_key),
       ',' || group_concat(DISTINCT amount ORDER BY amount) || ','
-    FROM (${days}) AS day CROSS JOIN entries
-      ON occurred_at >= day.value * ${DAY_MS} AND occurred_at < (day.value + 1) * ${DAY_MS} AND deleted_at IS NULL
+    FROM (${days}) AS day CROSS JOIN entries ON ${liveOnUtcDay("day.value")}
     GROUP BY day.value, direction, with_party`;
 }
 

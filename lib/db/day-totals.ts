@@ -4,7 +4,7 @@ import { ENTRY_SUMS } from "./aggregate";
 import { freshDigests } from "./day-digests";
 import { routine } from "./routine";
 import type { Sql } from "./sql";
-import { cutAtUtcDays, DAY_MS } from "./utc-days";
+import { cutAtUtcDays, DAY_MS, liveOnUtcDay } from "./utc-days";
 
 export const DAY_SUMS = `${ENTRY_SUMS},
   coalesce(sum(amount) FILTER (WHERE direction = 'in' AND party_id IS NOT NULL), 0) AS party_in,
@@ -24,8 +24,7 @@ export const REFRESH_DAY = routine(
   [
     "DELETE FROM day_digests WHERE day = $day",
     `INSERT OR REPLACE INTO day_totals
-     SELECT $day, ${DAY_SUMS} FROM entries
-     WHERE occurred_at >= $day * ${DAY_MS} AND occurred_at < ($day + 1) * ${DAY_MS} AND deleted_at IS NULL`,
+     SELECT $day, ${DAY_SUMS} FROM entries WHERE ${liveOnUtcDay("$day")}`,
     `INSERT INTO day_digests ${freshDigests("SELECT $day AS value")}`,
   ],
 );

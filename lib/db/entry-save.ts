@@ -1,18 +1,17 @@
-import { foldText } from "@/lib/ledger/fold";
 import type { EntryFields } from "@/lib/ledger/types";
+import { entryFieldsRow, FIELD_COLUMNS } from "./entry-row";
 import { refuseIfAny } from "./failures";
 import { INEXACT_TOTALS, REFRESH_AROUND } from "./figures";
 import { BUMP_REVISION } from "./revision";
 import { routine } from "./routine";
 import type { Statement } from "./sql";
 
-const FIELDS = ["party_id", "direction", "amount", "occurred_at", "note", "note_key"];
-const COLUMNS = FIELDS.join();
-const VALUES = FIELDS.map((field) => `$${field}`).join();
+const COLUMNS = FIELD_COLUMNS.join();
+const VALUES = FIELD_COLUMNS.map((field) => `$${field}`).join();
 
 export const SAVE_ENTRY = routine(
   "save_entry",
-  ["id", ...FIELDS, "now", "former_party", "former_at"],
+  ["id", ...FIELD_COLUMNS, "now", "former_party", "former_at"],
   [
     refuseIfAny(
       "rules.partyGone",
@@ -37,19 +36,11 @@ export const SAVE_ENTRY = routine(
 
 /** One statement that adds or edits an entry, refreshes its figures and raises the revision. */
 export function entrySave(id: string, fields: EntryFields): Statement {
+  const row = { id, ...entryFieldsRow(fields), now: Date.now() };
   return [
     SAVE_ENTRY.forEach(
       `SELECT $id, ${VALUES}, $now, party_id, occurred_at FROM (SELECT 1) LEFT JOIN entries ON id = $id`,
     ),
-    {
-      $id: id,
-      $party_id: fields.partyId,
-      $direction: fields.direction,
-      $amount: fields.amount,
-      $occurred_at: fields.occurredAt,
-      $note: fields.note,
-      $note_key: foldText(fields.note),
-      $now: Date.now(),
-    },
+    Object.fromEntries(Object.entries(row).map(([name, value]) => [`$${name}`, value])),
   ];
 }

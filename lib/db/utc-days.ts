@@ -8,6 +8,11 @@ export function utcDayOf(at: Instant): number {
   return Math.floor(at / DAY_MS);
 }
 
+/** The condition that an entry is live and falls on the UTC day that this SQL yields. */
+export function liveOnUtcDay(day: string): string {
+  return `occurred_at >= ${day} * ${DAY_MS} AND occurred_at < (${day} + 1) * ${DAY_MS} AND deleted_at IS NULL`;
+}
+
 export function utcDaySpan(day: number): Span {
   return { from: day * DAY_MS, to: (day + 1) * DAY_MS };
 }
