@@ -143,6 +143,8 @@ test("the old phone stops and asks once the new one has backed up", async ({ sho
   await expect(shop.find("error")).toContainText("Another phone");
   expect(firebase.get(RECORD).entries).toHaveLength(2);
 
+  // The row takes no tap until the downloaded copy has been discarded.
+  await expect(shop.find("backup-now")).not.toContainText("Backing up…");
   await shop.tap("backup-now", "replace-found", "confirm");
   await expect(shop.find("backup-status")).toContainText("Backed up");
   expect(firebase.get(RECORD).entries).toHaveLength(1);
