@@ -80,6 +80,7 @@ export function EntrySheet({ stored, params }: EntrySheetProps): ReactElement {
         placeholder={t("entries.noteHint")}
         limit={MAX_LENGTH.entryNote}
         multiline
+        capped
         testID="note"
       />
       <NoteChips control={control} partyId={partyId} />

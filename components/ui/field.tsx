@@ -13,6 +13,7 @@ const box = cva("min-w-0 flex-1 rounded-xl border bg-card px-3 text-ink web:outl
   variants: {
     invalid: { true: "border-loss", false: "border-outline" },
     multiline: { true: "min-h-16 web:[field-sizing:content]", false: "min-h-12" },
+    capped: { true: "max-h-36", false: "" },
     large: { true: "py-1 text-2xl", false: "py-2 text-base" },
   },
 });
@@ -59,6 +60,8 @@ export interface FieldProps
   /** Shows a counter near this many characters. Text past it is kept, and refused on saving. */
   limit?: number;
   large?: boolean;
+  /** Past a few lines the box scrolls, so that its counter and error stay in view. */
+  capped?: boolean;
   /** Controls that stand beside the box. */
   beside?: ReactNode;
   ref?: Ref<TextInput>;
@@ -71,6 +74,7 @@ export function Field({
   error,
   limit,
   large = false,
+  capped = false,
   beside,
   ...input
 }: FieldProps): ReactElement {
@@ -86,7 +90,12 @@ export function Field({
       <View className="flex-row items-center">
         <TextInput
           aria-label={label}
-          className={box({ invalid: error !== undefined, large, multiline: input.multiline ?? false })}
+          className={box({
+            invalid: error !== undefined,
+            large,
+            capped,
+            multiline: input.multiline ?? false,
+          })}
           style={FONTS[language][large ? "bold" : "regular"]}
           placeholderTextColor={palette.muted}
           textAlignVertical={input.multiline ? "top" : "center"}

@@ -114,6 +114,12 @@ test("a long note is counted and refused, never cut", async ({ shop }) => {
   await expect(shop.find("note")).toHaveValue(note.slice(0, -2));
 });
 
+test("a note near the limit leaves its counter in view", async ({ shop, page }) => {
+  await shop.tap("gave");
+  await shop.find("note").fill("ক".repeat(480));
+  await expect(page.getByText(/^480\D+500/)).toBeInViewport({ ratio: 1 });
+});
+
 test("an edit can move an entry to a party made on the spot, and turn it round", async ({ shop }) => {
   await shop.record("gave", "500");
   await shop.tap("entry-row");
