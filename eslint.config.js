@@ -15,6 +15,10 @@ const importDirection = LAYERS.map((layer, depth) => ({
             regex: `^(@/|(\\.\\./)+)(${[...LAYERS.slice(0, depth), "tests", "bench"].join("|")})(/|$)`,
             message: `Imports go one way: ${LAYERS.join(", ")}.`,
           },
+          {
+            regex: "^(@/lib/|(\\.\\./)+(lib/)?)db/[^/]+/",
+            message: "Outside lib/db, import a folder's index.ts.",
+          },
           ...(depth >= LAYERS.indexOf("lib")
             ? [
                 {

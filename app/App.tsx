@@ -4,7 +4,7 @@ import { FeedbackHost } from "@/components/shell/FeedbackHost";
 import { Providers } from "@/components/shell/Providers";
 import { ErrorBoundary } from "@/components/storage/ErrorBoundary";
 import { StorageDialogs } from "@/components/storage/StorageDialogs";
-import { useStartup } from "@/hooks/useStartup";
+import { useStartup } from "@/hooks/shell/useStartup";
 import { Navigation } from "./Navigation";
 import { OpenFailedScreen } from "./storage/OpenFailedScreen";
 import { OtherTabScreen } from "./storage/OtherTabScreen";

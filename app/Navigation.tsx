@@ -5,9 +5,9 @@ import {
 } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { StackedScreen, STACKING } from "@/components/shell/stacking";
-import type { StackRoutes } from "@/hooks/routes";
-import { useLocale } from "@/hooks/useLocale";
-import { usePalette } from "@/hooks/usePalette";
+import type { StackRoutes } from "@/hooks/shell/routes";
+import { useLocale } from "@/hooks/shell/useLocale";
+import { usePalette } from "@/hooks/shell/usePalette";
 import { useSettings } from "@/store/settings";
 import { BackupSetupScreen } from "./backup/BackupSetupScreen";
 import { RestoreScreen } from "./backup/RestoreScreen";

@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { read, write, writeLocal } from "@/lib/db/connection";
+import { read, write, writeLocal } from "@/lib/db/core";
 import { preferences, type Preferences } from "@/lib/db/settings";
 import { phoneNumberStyle } from "@/lib/device/region";
 

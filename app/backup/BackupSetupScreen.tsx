@@ -4,9 +4,9 @@ import { BackupOffer } from "@/components/backup/BackupOffer";
 import { LockHelp } from "@/components/backup/LockHelp";
 import { SetupSteps } from "@/components/backup/SetupSteps";
 import { Button, Notice, Sheet } from "@/components/ui";
-import type { ScreenProps } from "@/hooks/routes";
-import { useBackupSetup } from "@/hooks/useBackupSetup";
-import { useLocale } from "@/hooks/useLocale";
+import { useBackupSetup } from "@/hooks/backup/useBackupSetup";
+import type { ScreenProps } from "@/hooks/shell/routes";
+import { useLocale } from "@/hooks/shell/useLocale";
 
 export function BackupSetupScreen({ route }: ScreenProps<"BackupSetup">): ReactElement {
   const { t } = useLocale();

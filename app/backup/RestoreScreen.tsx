@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { AccessFields } from "@/components/backup/AccessFields";
 import { Button, Notice, Sheet } from "@/components/ui";
-import type { ScreenProps } from "@/hooks/routes";
-import { useLocale } from "@/hooks/useLocale";
-import { useRestore } from "@/hooks/useRestore";
+import { useRestore } from "@/hooks/backup/useRestore";
+import type { ScreenProps } from "@/hooks/shell/routes";
+import { useLocale } from "@/hooks/shell/useLocale";
 
 export function RestoreScreen({ route }: ScreenProps<"Restore">): ReactElement {
   const { t } = useLocale();

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { EntrySheet } from "@/components/entries/EntrySheet";
 import { Editing } from "@/components/ui";
-import type { ScreenProps } from "@/hooks/routes";
-import { useLocale } from "@/hooks/useLocale";
+import type { ScreenProps } from "@/hooks/shell/routes";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { findEntry } from "@/lib/db/entries";
 
 export function EntryFormScreen({ route: { params } }: ScreenProps<"EntryForm">): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { NoteSheet } from "@/components/notes/NoteSheet";
 import { Editing } from "@/components/ui";
-import type { ScreenProps } from "@/hooks/routes";
-import { useLocale } from "@/hooks/useLocale";
+import type { ScreenProps } from "@/hooks/shell/routes";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { findNote } from "@/lib/db/notes";
 
 export function NoteEditorScreen({ route: { params } }: ScreenProps<"NoteEditor">): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { PartySheet } from "@/components/parties/PartySheet";
 import { Editing } from "@/components/ui";
-import type { ScreenProps } from "@/hooks/routes";
-import { useLocale } from "@/hooks/useLocale";
+import type { ScreenProps } from "@/hooks/shell/routes";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { findParty } from "@/lib/db/parties";
 
 export function PartyFormScreen({ route: { params } }: ScreenProps<"PartyForm">): ReactElement {

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { EntryButtons } from "@/components/entries/EntryButtons";
 import { LedgerList } from "@/components/parties/LedgerList";
 import { Awaiting, IconButton, Page } from "@/components/ui";
-import type { ScreenProps } from "@/hooks/routes";
-import { useLocale } from "@/hooks/useLocale";
-import { usePartyLedger, WHOLE_LEDGER } from "@/hooks/usePartyLedger";
+import { usePartyLedger, WHOLE_LEDGER } from "@/hooks/parties/usePartyLedger";
+import type { ScreenProps } from "@/hooks/shell/routes";
+import { useLocale } from "@/hooks/shell/useLocale";
 
 export function PartyLedgerScreen({ navigation, route }: ScreenProps<"PartyLedger">): ReactElement {
   const { t, digits } = useLocale();

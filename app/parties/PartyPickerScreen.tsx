@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { PartyChooser } from "@/components/parties/PartyChooser";
 import { Page } from "@/components/ui";
-import type { ScreenProps } from "@/hooks/routes";
-import { useLocale } from "@/hooks/useLocale";
+import type { ScreenProps } from "@/hooks/shell/routes";
+import { useLocale } from "@/hooks/shell/useLocale";
 
 export function PartyPickerScreen({ navigation }: ScreenProps<"PartyPicker">): ReactElement {
   const { t } = useLocale();

@@ -3,9 +3,9 @@ import { View } from "react-native";
 import { ReportFrame } from "@/components/reports/ReportFrame";
 import { ReportStatus } from "@/components/reports/ReportStatus";
 import { Button, Page, PeriodPicker, Progress } from "@/components/ui";
-import type { ScreenProps } from "@/hooks/routes";
-import { useLocale } from "@/hooks/useLocale";
-import { useReportPreview } from "@/hooks/useReportPreview";
+import { useReportPreview } from "@/hooks/reports/useReportPreview";
+import type { ScreenProps } from "@/hooks/shell/routes";
+import { useLocale } from "@/hooks/shell/useLocale";
 
 export function ReportPreviewScreen({ navigation, route }: ScreenProps<"ReportPreview">): ReactElement {
   const { t } = useLocale();

@@ -4,9 +4,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { LocaleChoices } from "@/components/settings/LocaleChoices";
 import { OpenCopyButton } from "@/components/storage/OpenCopyButton";
 import { Button, Disc, Scroller, SectionTitle, Text } from "@/components/ui";
-import type { ScreenProps } from "@/hooks/routes";
-import { useLocale } from "@/hooks/useLocale";
-import { usePreferences } from "@/hooks/usePreferences";
+import { usePreferences } from "@/hooks/settings/usePreferences";
+import type { ScreenProps } from "@/hooks/shell/routes";
+import { useLocale } from "@/hooks/shell/useLocale";
 
 export function FirstRunScreen({ navigation }: ScreenProps<"FirstRun">): ReactElement {
   const { t } = useLocale();

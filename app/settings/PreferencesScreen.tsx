@@ -4,8 +4,8 @@ import { LocaleChoices } from "@/components/settings/LocaleChoices";
 import { StorageSettings } from "@/components/storage/StorageSettings";
 import { Card, Choice, Labelled, Page, Scroller } from "@/components/ui";
 import { THEMES } from "@/constants/choices";
-import { useLocale } from "@/hooks/useLocale";
-import { usePreferences } from "@/hooks/usePreferences";
+import { usePreferences } from "@/hooks/settings/usePreferences";
+import { useLocale } from "@/hooks/shell/useLocale";
 
 export function PreferencesScreen(): ReactElement {
   const { t } = useLocale();

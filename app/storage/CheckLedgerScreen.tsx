@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { CheckFinding } from "@/components/storage/CheckFinding";
 import { Button, EmptyState, Page, Scroller } from "@/components/ui";
-import { useLedgerCheck } from "@/hooks/useLedgerCheck";
-import { useLocale } from "@/hooks/useLocale";
+import { useLocale } from "@/hooks/shell/useLocale";
+import { useLedgerCheck } from "@/hooks/storage/useLedgerCheck";
 import { describeFailure } from "@/lib/i18n/translator";
 
 export function CheckLedgerScreen(): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { Halt } from "@/components/storage/Halt";
 import { Button } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import { useSetAside } from "@/hooks/useSetAside";
+import { useLocale } from "@/hooks/shell/useLocale";
+import { useSetAside } from "@/hooks/storage/useSetAside";
 import { describeFailure } from "@/lib/i18n/translator";
 import { Refusal } from "@/lib/ledger/refusal";
 

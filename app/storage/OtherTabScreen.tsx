@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Halt } from "@/components/storage/Halt";
-import { useLocale } from "@/hooks/useLocale";
+import { useLocale } from "@/hooks/shell/useLocale";
 
 export function OtherTabScreen(): ReactElement {
   const { t } = useLocale();

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { DeletedCard } from "@/components/storage/DeletedCard";
 import { Awaiting, EmptyState, List, Notice, Page } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import { useRecentlyDeleted } from "@/hooks/useRecentlyDeleted";
-import { DAYS_KEPT } from "@/lib/db/purge";
+import { useLocale } from "@/hooks/shell/useLocale";
+import { useRecentlyDeleted } from "@/hooks/storage/useRecentlyDeleted";
+import { DAYS_KEPT } from "@/lib/db/changes";
 
 export function RecentlyDeletedScreen(): ReactElement {
   const { t } = useLocale();

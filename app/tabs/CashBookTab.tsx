@@ -3,8 +3,8 @@ import { CashList } from "@/components/cash/CashList";
 import { FlowStrip } from "@/components/cash/FlowStrip";
 import { EntryButtons } from "@/components/entries/EntryButtons";
 import { Awaiting, Page } from "@/components/ui";
-import { useCashBook } from "@/hooks/useCashBook";
-import { useLocale } from "@/hooks/useLocale";
+import { useCashBook } from "@/hooks/cash/useCashBook";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { NAMED_PERIODS } from "@/lib/ledger/periods";
 
 export function CashBookTab(): ReactElement {

@@ -4,7 +4,7 @@ import { DashboardList } from "@/components/dashboard/DashboardList";
 import { DashboardSearch } from "@/components/dashboard/DashboardSearch";
 import { PrivacyEye } from "@/components/dashboard/PrivacyEye";
 import { Page } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
+import { useLocale } from "@/hooks/shell/useLocale";
 
 export function DashboardTab(): ReactElement {
   const { t } = useLocale();

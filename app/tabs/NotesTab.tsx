@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { NoteCard } from "@/components/notes/NoteCard";
 import { ReminderNotices } from "@/components/notes/ReminderNotices";
 import { Awaiting, EmptyState, FloatingButton, List, Page } from "@/components/ui";
-import { useStack } from "@/hooks/routes";
-import { useLocale } from "@/hooks/useLocale";
-import { useNotes } from "@/hooks/useNotes";
+import { useNotes } from "@/hooks/notes/useNotes";
+import { useStack } from "@/hooks/shell/routes";
+import { useLocale } from "@/hooks/shell/useLocale";
 
 export function NotesTab(): ReactElement {
   const { t } = useLocale();

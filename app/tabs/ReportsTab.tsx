@@ -3,8 +3,8 @@ import { PartyChooser } from "@/components/parties/PartyChooser";
 import { ReportDetails } from "@/components/reports/ReportDetails";
 import { ReportSelectors } from "@/components/reports/ReportSelectors";
 import { Button, Page } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import { useReportChoice } from "@/hooks/useReportChoice";
+import { useReportChoice } from "@/hooks/reports/useReportChoice";
+import { useLocale } from "@/hooks/shell/useLocale";
 
 export function ReportsTab(): ReactElement {
   const { t } = useLocale();

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import type { Control, FieldPathByValue, FieldValues } from "react-hook-form";
 import { FormField } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
+import { useLocale } from "@/hooks/shell/useLocale";
 
 // Nothing typed here may be corrected, or learnt by the keyboard.
 const AS_TYPED = { autoCapitalize: "none", autoComplete: "off", autoCorrect: false } as const;

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button, Prompt, Text } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import type { Offer } from "@/hooks/useRemoteBackup";
+import type { Offer } from "@/hooks/backup/useRemoteBackup";
+import { useLocale } from "@/hooks/shell/useLocale";
 
 export function BackupOffer({ message, answer }: Offer): ReactElement {
   const { t } = useLocale();

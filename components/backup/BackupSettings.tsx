@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { MenuGroup, MenuItem, Notice, type Glyph, type Tone } from "@/components/ui";
-import { useBackupSettings } from "@/hooks/useBackupSettings";
-import { useLocale } from "@/hooks/useLocale";
+import { useBackupSettings } from "@/hooks/backup/useBackupSettings";
+import { useLocale } from "@/hooks/shell/useLocale";
 import type { BackupStatus } from "@/lib/backup/state";
 import { BackupOffer } from "./BackupOffer";
 
@@ -18,9 +18,9 @@ const BLANK = "\u00a0";
 
 export function BackupSettings(): ReactElement {
   const { t, dayAndTime } = useLocale();
-  const { standing, busy, problem, offer, ...backup } = useBackupSettings();
+  const { health, busy, problem, offer, ...backup } = useBackupSettings();
   // The rows stand while their state is read, so that none moves under a thumb.
-  const { status, lastBackupAt, backupUrl } = standing ?? UNREAD;
+  const { status, lastBackupAt, backupUrl } = health ?? UNREAD;
   const lastBackup =
     lastBackupAt === null ? t("backup.never") : t("backup.last", { when: dayAndTime(lastBackupAt) });
   return (
@@ -29,9 +29,9 @@ export function BackupSettings(): ReactElement {
         <View>
           <MenuItem
             {...LOOKS[status]}
-            label={standing ? lastBackup : BLANK}
-            hint={standing ? t(`backup.status.${status}`) : BLANK}
-            hintTestID={standing && "backup-status"}
+            label={health ? lastBackup : BLANK}
+            hint={health ? t(`backup.status.${status}`) : BLANK}
+            hintTestID={health && "backup-status"}
             testID="backup-last"
           />
           {problem !== undefined && (

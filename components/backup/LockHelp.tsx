@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Button, Prompt, Text } from "@/components/ui";
 import { KEY_ONLY_RULES, LOCKED_RULES } from "@/constants/backup";
-import { useLocale } from "@/hooks/useLocale";
+import { useLocale } from "@/hooks/shell/useLocale";
 
 function Rules({ text }: { text: string }): ReactElement {
   return (

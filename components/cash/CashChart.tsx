@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { Text } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import type { CashChart as Chart } from "@/lib/db/cash-book";
+import { useLocale } from "@/hooks/shell/useLocale";
 import type { Locale } from "@/lib/i18n/locale";
 import { holds, type CalendarUnit, type Span } from "@/lib/ledger/periods";
 import type { Minor } from "@/lib/ledger/types";

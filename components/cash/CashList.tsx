@@ -1,8 +1,8 @@
 import { useRef, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Button, EmptyState, List, PeriodPicker, Progress } from "@/components/ui";
-import type { CashBook, CashView } from "@/hooks/useCashBook";
-import { useLocale } from "@/hooks/useLocale";
+import type { CashBook, CashView } from "@/hooks/cash/useCashBook";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { groupByDay } from "@/lib/ledger/day-groups";
 import { NAMED_PERIODS } from "@/lib/ledger/periods";
 import { CashRow } from "./CashRow";

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Chip, ChipRow, DIRECTION_LOOKS, IconButton, SearchField } from "@/components/ui";
-import type { CashBook } from "@/hooks/useCashBook";
-import { useLocale } from "@/hooks/useLocale";
+import type { CashBook } from "@/hooks/cash/useCashBook";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { DIRECTIONS } from "@/lib/ledger/types";
 
 /** The search field, and the filters that fold out beneath it. Folding them away switches them off. */

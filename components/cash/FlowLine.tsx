@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { figuresOf, type Figure } from "@/lib/ledger/flow";
 import type { Flow } from "@/lib/ledger/types";
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { DIRECTION_LOOKS, Icon, Money, Text, Touchable } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import { figuresOf, FIGURES } from "@/lib/ledger/flow";
+import { useLocale } from "@/hooks/shell/useLocale";
+import { FIGURES, figuresOf } from "@/lib/ledger/flow";
 import type { Flow } from "@/lib/ledger/types";
 
 const LOOKS = { ...DIRECTION_LOOKS, net: { tone: "ink", icon: null } } as const;

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Card, DIRECTION_LOOKS, IconButton, Money, Text, TotalTile } from "@/components/ui";
-import type { CashBook, CashView } from "@/hooks/useCashBook";
-import { useLocale } from "@/hooks/useLocale";
-import type { CashSummary } from "@/lib/db/cash-book";
+import type { CashBook, CashView } from "@/hooks/cash/useCashBook";
+import { useLocale } from "@/hooks/shell/useLocale";
+import type { CashOverview } from "@/lib/db/entries";
 import { figuresOf, netOf } from "@/lib/ledger/flow";
 import { stepPeriod } from "@/lib/ledger/periods";
 import { DIRECTIONS, type Flow } from "@/lib/ledger/types";
@@ -30,7 +30,7 @@ function Share({ label, flow, testID }: { label: string; flow: Flow; testID: str
 }
 
 /** Goods on credit are not cash, so the totals are told apart by whether they have a party. */
-function Split({ range }: Pick<CashSummary, "range">): ReactElement {
+function Split({ range }: Pick<CashOverview, "range">): ReactElement {
   const { t } = useLocale();
   const { totalIn, totalOut, partyIn, partyOut } = range;
   return (

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { FloatingButton, useKeyboardOpen } from "@/components/ui";
-import { useStack } from "@/hooks/routes";
-import { useLocale } from "@/hooks/useLocale";
+import { useStack } from "@/hooks/shell/routes";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { useDashboardView } from "@/store/dashboard";
 
 export function AddPartyButton(): ReactElement | null {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Card, OUTLOOK_LOOKS, Text, TotalTile } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import { useMasking } from "@/hooks/useMasking";
+import { useLocale } from "@/hooks/shell/useLocale";
+import { useMasking } from "@/hooks/shell/useMasking";
 import { bookTotalsOf, type PartyGroup } from "@/lib/ledger/party-view";
 
 export function BookTotalsCard({ groups }: { groups: PartyGroup[] }): ReactElement {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { Choice, IconButton, Prompt } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import { usePreferences } from "@/hooks/usePreferences";
+import { usePreferences } from "@/hooks/settings/usePreferences";
+import { useLocale } from "@/hooks/shell/useLocale";
 import type { PartyOrder } from "@/lib/db/settings";
 import { changeDashboardView } from "@/store/dashboard";
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { IconButton } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import { usePreferences } from "@/hooks/usePreferences";
+import { usePreferences } from "@/hooks/settings/usePreferences";
+import { useLocale } from "@/hooks/shell/useLocale";
 
 export function PrivacyEye(): ReactElement {
   const { t } = useLocale();

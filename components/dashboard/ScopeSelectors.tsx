@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Chip, ChipRow, SelectorTabs } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { PARTY_FILTERS, tallyOf, withFilter, withSide, type PartyGroup } from "@/lib/ledger/party-view";
 import { PARTY_TYPES } from "@/lib/ledger/types";
 import { changeDashboardView, useDashboardView } from "@/store/dashboard";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Chip, OUTLOOK_LOOKS, Text } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import { useMasking } from "@/hooks/useMasking";
+import { useLocale } from "@/hooks/shell/useLocale";
+import { useMasking } from "@/hooks/shell/useMasking";
 import { balanceFigure } from "@/lib/i18n/balance-words";
 import { outlookOf } from "@/lib/ledger/balance";
 import { otherSide, tallyOf, type PartyGroup, type PartyScope } from "@/lib/ledger/party-view";

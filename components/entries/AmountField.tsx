@@ -2,7 +2,7 @@ import { useRef, type ReactElement } from "react";
 import { useController, type Control, type FieldPathByValue, type FieldValues } from "react-hook-form";
 import type { TextInput } from "react-native";
 import { Field, IconButton } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { readAmount } from "@/lib/ledger/amount";
 import { Refusal } from "@/lib/ledger/refusal";
 

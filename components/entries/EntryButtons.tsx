@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { Button, DIRECTION_LOOKS } from "@/components/ui";
-import { readEntryContextAhead } from "@/hooks/entry-context";
-import { useStack } from "@/hooks/routes";
-import { useLocale } from "@/hooks/useLocale";
+import { readEntryContextAhead } from "@/hooks/entries/entry-context";
+import { useStack } from "@/hooks/shell/routes";
+import { useLocale } from "@/hooks/shell/useLocale";
 
 const TEST_IDS = { party: { out: "gave", in: "got" }, cash: { out: "cash-out", in: "cash-in" } };
 

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { DIRECTION_LOOKS, Disc, Money, Text, Touchable } from "@/components/ui";
-import { useStack } from "@/hooks/routes";
-import { useLocale } from "@/hooks/useLocale";
+import { useStack } from "@/hooks/shell/routes";
+import { useLocale } from "@/hooks/shell/useLocale";
 import type { DayGrouped } from "@/lib/ledger/day-groups";
 import type { Entry } from "@/lib/ledger/types";
 import { useCalendar } from "@/store/calendar";

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
 import { Chip, Labelled, MomentField } from "@/components/ui";
-import type { EntryControl } from "@/hooks/useEntryForm";
-import { useLocale } from "@/hooks/useLocale";
+import type { EntryControl } from "@/hooks/entries/useEntryForm";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { dayOf, onDay, shiftDay } from "@/lib/ledger/periods";
 import { useCalendar } from "@/store/calendar";
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { Notice } from "@/components/ui";
-import type { EntryControl } from "@/hooks/useEntryForm";
-import { useLocale } from "@/hooks/useLocale";
+import type { EntryControl } from "@/hooks/entries/useEntryForm";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { balanceInWords, resultInWords } from "@/lib/i18n/balance-words";
 import { readAmount } from "@/lib/ledger/amount";
 import { effectOn } from "@/lib/ledger/balance";

@@ -9,9 +9,9 @@ import {
   Sheet,
 } from "@/components/ui";
 import { MAX_LENGTH } from "@/constants/limits";
-import type { StackRoutes } from "@/hooks/routes";
-import { useEntryForm } from "@/hooks/useEntryForm";
-import { useLocale } from "@/hooks/useLocale";
+import { useEntryForm } from "@/hooks/entries/useEntryForm";
+import type { StackRoutes } from "@/hooks/shell/routes";
+import { useLocale } from "@/hooks/shell/useLocale";
 import type { Entry } from "@/lib/ledger/types";
 import { AmountField } from "./AmountField";
 import { EntryMoment } from "./EntryMoment";

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { Chip, ChipRow } from "@/components/ui";
-import { useUsualNotes } from "@/hooks/entry-context";
-import type { EntryControl } from "@/hooks/useEntryForm";
-import { useLocale } from "@/hooks/useLocale";
+import { useUsualNotes } from "@/hooks/entries/entry-context";
+import type { EntryControl } from "@/hooks/entries/useEntryForm";
+import { useLocale } from "@/hooks/shell/useLocale";
 
 export function NoteChips({
   control,

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useFieldArray } from "react-hook-form";
 import { View } from "react-native";
 import { Button, Labelled } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import type { NoteControl } from "@/hooks/useNoteForm";
+import type { NoteControl } from "@/hooks/notes/useNoteForm";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { ChecklistLine } from "./ChecklistLine";
 
 export function Checklist({ control }: { control: NoteControl }): ReactElement {

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { TextInput, View } from "react-native";
 import { Icon, IconButton, Text, Touchable } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import type { NoteControl } from "@/hooks/useNoteForm";
+import type { NoteControl } from "@/hooks/notes/useNoteForm";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { FONTS } from "@/lib/device/fonts";
 import type { TextKey } from "@/lib/i18n/resources";
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Card, Disc, Pill, Text, Touchable } from "@/components/ui";
-import { useDayLabel } from "@/hooks/useDayLabel";
-import { useLocale } from "@/hooks/useLocale";
+import { useDayLabel } from "@/hooks/shell/useDayLabel";
+import { useLocale } from "@/hooks/shell/useLocale";
 import type { Instant } from "@/lib/ledger/types";
-import { standingOf, type ListedNote } from "@/lib/reminders/standing";
+import { urgencyOf, type ListedNote } from "@/lib/reminders/urgency";
 
 const LOOKS = {
   overdue: { tone: "loss", icon: "notification-important" },
@@ -21,7 +21,7 @@ interface NoteCardProps {
 export function NoteCard({ note, now, onOpen }: NoteCardProps): ReactElement {
   const { t, time } = useLocale();
   const dayLabel = useDayLabel();
-  const { state, at } = standingOf(note, now);
+  const { state, at } = urgencyOf(note, now);
   const { tone, icon } = LOOKS[state];
   const ticked = note.items.filter(({ done }) => done).length;
   const details = [

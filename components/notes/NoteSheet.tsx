@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { FormChoice, FormField, SaveButtons, Sheet } from "@/components/ui";
 import { MAX_LENGTH } from "@/constants/limits";
-import { useLocale } from "@/hooks/useLocale";
-import { useNoteForm } from "@/hooks/useNoteForm";
-import type { ListedNote } from "@/lib/reminders/standing";
+import { useNoteForm } from "@/hooks/notes/useNoteForm";
+import { useLocale } from "@/hooks/shell/useLocale";
+import type { ListedNote } from "@/lib/reminders/urgency";
 import { Checklist } from "./Checklist";
 import { ReminderFields } from "./ReminderFields";
 

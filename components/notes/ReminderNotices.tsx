@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button, Notice } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import { useReminderPermissions } from "@/hooks/useReminderPermissions";
+import { useReminderPermissions } from "@/hooks/notes/useReminderPermissions";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { deviceAlarms } from "@/lib/reminders/alarms";
 
 /** Says what would keep a reminder from ringing. Permissions come one at a time, the gravest first. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button, Card, IconButton, Money, OUTLOOK_LOOKS, Pill, Text } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import { usePartyActions } from "@/hooks/usePartyActions";
-import type { LedgerHead } from "@/hooks/usePartyLedger";
+import { usePartyActions } from "@/hooks/parties/usePartyActions";
+import type { LedgerHead } from "@/hooks/parties/usePartyLedger";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { outlookOf, standingOf } from "@/lib/ledger/balance";
 
 export function BalanceCard({ party, dueSince }: Pick<LedgerHead, "party" | "dueSince">): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Notice } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import { useNamesakes } from "@/hooks/useNamesakes";
+import { useNamesakes } from "@/hooks/parties/useNamesakes";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { PartyCard } from "./PartyCard";
 
 interface DuplicateWarningProps {

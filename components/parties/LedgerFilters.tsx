@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { IconButton, Money, PeriodPicker, SearchField, Text } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import { WHOLE_LEDGER, type LedgerFilter } from "@/hooks/usePartyLedger";
-import type { LedgerTotals } from "@/lib/db/party-ledger";
+import { WHOLE_LEDGER, type LedgerFilter } from "@/hooks/parties/usePartyLedger";
+import { useLocale } from "@/hooks/shell/useLocale";
+import type { LedgerTotals } from "@/lib/db/entries";
 import { balanceFigure } from "@/lib/i18n/balance-words";
 
 interface LedgerFiltersProps {

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Card, EmptyState, List, Text } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import type { Pages } from "@/hooks/usePagedQuery";
-import type { LedgerFilter, LedgerHead } from "@/hooks/usePartyLedger";
-import { useTopAfterAdding } from "@/hooks/useTopAfterAdding";
-import type { LedgerLine } from "@/lib/db/party-ledger";
+import type { LedgerFilter, LedgerHead } from "@/hooks/parties/usePartyLedger";
+import { useTopAfterAdding } from "@/hooks/parties/useTopAfterAdding";
+import type { Pages } from "@/hooks/query/usePagedQuery";
+import { useLocale } from "@/hooks/shell/useLocale";
+import type { LedgerLine } from "@/lib/db/entries";
 import { balanceFigure } from "@/lib/i18n/balance-words";
 import { groupByDay } from "@/lib/ledger/day-groups";
 import { ALL_TIME } from "@/lib/ledger/periods";

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { Disc, Money, OUTLOOK_LOOKS, Pill, Text, Touchable } from "@/components/ui";
-import { useDayLabel } from "@/hooks/useDayLabel";
-import { useLocale } from "@/hooks/useLocale";
-import { useMasking } from "@/hooks/useMasking";
+import { useDayLabel } from "@/hooks/shell/useDayLabel";
+import { useLocale } from "@/hooks/shell/useLocale";
+import { useMasking } from "@/hooks/shell/useMasking";
 import { outlookOf } from "@/lib/ledger/balance";
 import { markMatches } from "@/lib/ledger/matching/highlight";
 import type { PartyAccount } from "@/lib/ledger/types";

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { Awaiting, EmptyState, IconButton } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import { usePartyResults } from "@/hooks/usePartyResults";
+import { usePartyResults } from "@/hooks/parties/usePartyResults";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { draftFromSearch, type PartyDraft } from "@/lib/ledger/matching/draft";
 import type { PartyAccount, PartyType } from "@/lib/ledger/types";
 import { PartyList } from "./PartyList";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { Button, List, Text } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import type { Pages } from "@/hooks/usePagedQuery";
-import type { PartyResult, PartyResults } from "@/lib/db/party-results";
+import type { Pages } from "@/hooks/query/usePagedQuery";
+import { useLocale } from "@/hooks/shell/useLocale";
+import type { PartyResult, PartyResults } from "@/lib/db/parties";
 import { draftFromSearch, type PartyDraft } from "@/lib/ledger/matching/draft";
 import type { PartyAccount } from "@/lib/ledger/types";
 import { PartyCard } from "./PartyCard";

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { SearchField } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import { prepareSearch } from "@/hooks/usePartyResults";
+import { prepareSearch } from "@/hooks/parties/usePartyResults";
+import { useLocale } from "@/hooks/shell/useLocale";
 
 interface PartySearchBarProps {
   search: string;

@@ -3,9 +3,9 @@ import { useWatch } from "react-hook-form";
 import { AmountField } from "@/components/entries/AmountField";
 import { FormChoice, FormField, IconButton, OUTLOOK_LOOKS, SaveButtons, Sheet } from "@/components/ui";
 import { MAX_LENGTH } from "@/constants/limits";
-import type { StackRoutes } from "@/hooks/routes";
-import { useLocale } from "@/hooks/useLocale";
-import { usePartyForm } from "@/hooks/usePartyForm";
+import { usePartyForm } from "@/hooks/parties/usePartyForm";
+import type { StackRoutes } from "@/hooks/shell/routes";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { PARTY_TYPES, type PartyAccount } from "@/lib/ledger/types";
 import { DuplicateWarning } from "./DuplicateWarning";
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Icon, Text, Touchable } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
+import { useLocale } from "@/hooks/shell/useLocale";
 
 interface SimilarHeadingProps {
   count: number;

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Awaiting, Card, MenuItem, PeriodPicker, Scroller, Text } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import type { ReportChoice } from "@/hooks/useReportChoice";
+import type { ReportChoice } from "@/hooks/reports/useReportChoice";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { ReportTotals } from "./ReportTotals";
 
 /** What the report is about, its dates, and what it will add up to. */

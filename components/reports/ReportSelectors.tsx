@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Choice, SelectorTabs } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import type { ReportChoice } from "@/hooks/useReportChoice";
+import type { ReportChoice } from "@/hooks/reports/useReportChoice";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { kindsOf, REPORT_SCOPES } from "@/lib/reports/job";
 
 const ICONS = { customer: "people-outline", supplier: "local-shipping", cash: "payments" } as const;

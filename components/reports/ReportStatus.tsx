@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button, EmptyState, Progress, Scroller } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import type { LiveReport } from "@/hooks/useReport";
+import type { LiveReport } from "@/hooks/reports/useReport";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { describeFailure } from "@/lib/i18n/translator";
 import { TooLong } from "@/lib/reports/entry-rows";
 

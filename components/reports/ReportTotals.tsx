@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Card, DIRECTION_LOOKS, Icon, Text, type Glyph, type Tone } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { balanceFigure } from "@/lib/i18n/balance-words";
 import { directionsOf, netFact } from "@/lib/reports/cells";
 import type { JobTotals } from "@/lib/reports/totals";

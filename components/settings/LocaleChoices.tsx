@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { Card, Choice, Field, Labelled } from "@/components/ui";
 import { CURRENCY_SYMBOLS, LANGUAGES } from "@/constants/choices";
-import { useLocale } from "@/hooks/useLocale";
+import { useLocale } from "@/hooks/shell/useLocale";
 import type { NumberStyle } from "@/lib/ledger/money";
 import { Refusal } from "@/lib/ledger/refusal";
 import { readSymbol } from "@/lib/ledger/symbol";

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button, Prompt, Text, Touchable, useKeyboardOpen } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { dismissToast, useFeedback } from "@/store/feedback";
 
 const BRIEF_MS = 3000;

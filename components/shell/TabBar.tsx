@@ -2,8 +2,8 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Icon, Text, Touchable, type Glyph } from "@/components/ui";
-import type { TabRoutes } from "@/hooks/routes";
-import { useLocale } from "@/hooks/useLocale";
+import type { TabRoutes } from "@/hooks/shell/routes";
+import { useLocale } from "@/hooks/shell/useLocale";
 import type { TextKey } from "@/lib/i18n/resources";
 
 const TAB_LOOKS: Record<keyof TabRoutes, { icon: Glyph; label: TextKey; testID: string }> = {

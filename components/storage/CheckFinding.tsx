@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button, Card, Disc, MenuGroup, MenuItem, Text } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import { useOpenCopy } from "@/hooks/useOpenCopy";
+import { useLocale } from "@/hooks/shell/useLocale";
+import { useOpenCopy } from "@/hooks/storage/useOpenCopy";
 import { countsInWords } from "@/lib/i18n/counts-words";
 import type { Finding } from "@/lib/snapshot/check";
 import { saveCopy } from "@/store/saved-copy";

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button, IconButton, Text } from "@/components/ui";
-import { useStack } from "@/hooks/routes";
-import { useCopyNudge } from "@/hooks/useCopyNudge";
-import { useLocale } from "@/hooks/useLocale";
+import { useStack } from "@/hooks/shell/routes";
+import { useLocale } from "@/hooks/shell/useLocale";
+import { useCopyNudge } from "@/hooks/storage/useCopyNudge";
 import { NUDGE_AFTER_DAYS } from "@/lib/snapshot/upkeep";
 import { saveCopy } from "@/store/saved-copy";
 

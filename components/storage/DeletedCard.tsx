@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button, Card, DIRECTION_LOOKS, Disc, Money, Text } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import type { DeletedEntry, DeletedParty, DeletedRecord } from "@/lib/db/deleted";
+import { useLocale } from "@/hooks/shell/useLocale";
+import type { DeletedEntry, DeletedParty, DeletedRecord } from "@/lib/db/changes";
 
 function PartyFace({ party }: { party: DeletedParty }): ReactElement {
   const { t } = useLocale();

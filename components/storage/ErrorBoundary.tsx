@@ -1,6 +1,6 @@
 import { Component, type ReactElement, type ReactNode } from "react";
 import { Button } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { saveCopy } from "@/store/saved-copy";
 import { Halt } from "./Halt";
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Button } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import { useOpenCopy } from "@/hooks/useOpenCopy";
+import { useLocale } from "@/hooks/shell/useLocale";
+import { useOpenCopy } from "@/hooks/storage/useOpenCopy";
 
 export function OpenCopyButton(): ReactElement {
   const { t } = useLocale();

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Button, Notice, Prompt, Text } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
-import { useSaving } from "@/hooks/useSaving";
+import { useSaving } from "@/hooks/forms/useSaving";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { countsInWords } from "@/lib/i18n/counts-words";
 import type { SavedCopy } from "@/lib/snapshot/files";
 import { dismissCopy, shareCopy, storeCopy } from "@/store/saved-copy";

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { MenuGroup, MenuItem } from "@/components/ui";
-import { useStack } from "@/hooks/routes";
-import { useLocale } from "@/hooks/useLocale";
-import { useOpenCopy } from "@/hooks/useOpenCopy";
-import { useStorageSettings } from "@/hooks/useStorageSettings";
+import { useStack } from "@/hooks/shell/routes";
+import { useLocale } from "@/hooks/shell/useLocale";
+import { useOpenCopy } from "@/hooks/storage/useOpenCopy";
+import { useStorageSettings } from "@/hooks/storage/useStorageSettings";
 import { saveCopy } from "@/store/saved-copy";
 
 export function StorageSettings(): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Button, Progress, Prompt } from "@/components/ui";
-import { useLocale } from "@/hooks/useLocale";
+import { useLocale } from "@/hooks/shell/useLocale";
 import type { Task } from "@/store/task";
 
 export function TaskDialog({ title, done, cancel }: Task): ReactElement {

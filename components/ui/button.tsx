@@ -1,7 +1,7 @@
 import { cva } from "class-variance-authority";
 import type { ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
-import { usePalette } from "@/hooks/usePalette";
+import { usePalette } from "@/hooks/shell/usePalette";
 import { classes } from "./classes";
 import { Icon, type Glyph } from "./icon";
 import { Text } from "./text";

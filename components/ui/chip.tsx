@@ -1,6 +1,6 @@
 import { createContext, use, useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from "react-native";
-import { useLocale } from "@/hooks/useLocale";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { Icon, type Glyph } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";

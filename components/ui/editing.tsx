@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
-import { useLiveQuery } from "@/hooks/useLiveQuery";
-import type { Sql } from "@/lib/db/sql";
+import { useLiveQuery } from "@/hooks/query/useLiveQuery";
+import type { Sql } from "@/lib/db/core";
 import { Refusal } from "@/lib/ledger/refusal";
 import { Page } from "./page";
 import { Awaiting } from "./states";

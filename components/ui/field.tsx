@@ -1,8 +1,8 @@
 import { cva } from "class-variance-authority";
 import type { ReactElement, ReactNode, Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
-import { useLocale } from "@/hooks/useLocale";
-import { usePalette } from "@/hooks/usePalette";
+import { useLocale } from "@/hooks/shell/useLocale";
+import { usePalette } from "@/hooks/shell/usePalette";
 import { FONTS } from "@/lib/device/fonts";
 import { countCharacters } from "@/lib/ledger/text";
 import { Text } from "./text";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useController, type Control, type FieldPathByValue, type FieldValues } from "react-hook-form";
-import { useLocale } from "@/hooks/useLocale";
+import { useLocale } from "@/hooks/shell/useLocale";
 import type { TextKey } from "@/lib/i18n/resources";
 import { Field, type FieldProps } from "./field";
 

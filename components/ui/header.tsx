@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useStack } from "@/hooks/routes";
-import { useLocale } from "@/hooks/useLocale";
+import { useStack } from "@/hooks/shell/routes";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useLocale } from "@/hooks/useLocale";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { dayOf, onDay } from "@/lib/ledger/periods";
 import type { Instant } from "@/lib/ledger/types";
 import { Icon } from "./icon";

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import { useState, type ReactElement } from "react";
 import { Platform } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
-import { useLocale } from "@/hooks/useLocale";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { Button } from "./button";
 import { MOMENT_BOX, MomentFace, withPart, type MomentFieldProps } from "./moment-face";
 import { Touchable } from "./touchable";

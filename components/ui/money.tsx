@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useLocale } from "@/hooks/useLocale";
+import { useLocale } from "@/hooks/shell/useLocale";
 import type { Minor } from "@/lib/ledger/types";
 import { Text, type TextProps } from "./text";
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useLocale } from "@/hooks/useLocale";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { dayOf, NAMED_PERIODS, nameOfPeriod, type Period, type PeriodName } from "@/lib/ledger/periods";
 import { useCalendar } from "@/store/calendar";
 import { Chip, ChipRow } from "./chip";

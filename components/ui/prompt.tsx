@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
-import { usePalette } from "@/hooks/usePalette";
+import { usePalette } from "@/hooks/shell/usePalette";
 import { Text } from "./text";
 
 interface PromptProps {

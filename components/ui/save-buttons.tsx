@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useLocale } from "@/hooks/useLocale";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { Button } from "./button";
 
 interface SaveButtonsProps {

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import { TextInput, View } from "react-native";
 import { SEARCH_DEBOUNCE_MS } from "@/constants/limits";
-import { useLocale } from "@/hooks/useLocale";
-import { usePalette } from "@/hooks/usePalette";
+import { useLocale } from "@/hooks/shell/useLocale";
+import { usePalette } from "@/hooks/shell/usePalette";
 import { FONTS } from "@/lib/device/fonts";
 import { Icon } from "./icon";
 import { IconButton } from "./icon-button";

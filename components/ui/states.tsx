@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import type { LiveQuery } from "@/hooks/useLiveQuery";
-import { useLocale } from "@/hooks/useLocale";
+import type { LiveQuery } from "@/hooks/query/useLiveQuery";
+import { useLocale } from "@/hooks/shell/useLocale";
 import { describeFailure } from "@/lib/i18n/translator";
 import { Button } from "./button";
 import { Disc } from "./disc";

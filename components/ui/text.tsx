@@ -1,7 +1,7 @@
 import { cva, type VariantProps } from "class-variance-authority";
 import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
-import { useLocale } from "@/hooks/useLocale";
+import { useLocale } from "@/hooks/shell/useLocale";
 import type { FontWeight } from "@/lib/device/font-files";
 import { FONTS } from "@/lib/device/fonts";
 import { INKS } from "./tones";

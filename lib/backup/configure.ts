@@ -1,5 +1,5 @@
-import { writeLocal } from "@/lib/db/connection";
-import type { Alongside } from "@/lib/db/replace";
+import { writeLocal } from "@/lib/db/core";
+import type { Alongside } from "@/lib/db/files";
 import { forgetCredentials, storeCredentials, type Credentials } from "./credentials";
 import { backupState, markOf, problemOf, type BackupState, type Mark } from "./state";
 import { backupTask } from "./task";

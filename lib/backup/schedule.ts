@@ -1,9 +1,8 @@
 import { BACKUP_INTERVAL_MINUTES, LONGEST_RETRY_MINUTES } from "@/constants/backup";
-import { read } from "@/lib/db/connection";
-import { createQueue } from "@/lib/db/queue";
+import { createQueue, read } from "@/lib/db/core";
 import { seemsConnected } from "@/lib/device/network";
 import type { Instant } from "@/lib/ledger/types";
-import { readStanding, type Standing } from "./state";
+import { readBackupHealth, type BackupHealth } from "./state";
 import { runBackup } from "./upload";
 
 /** "leaving" is the app going to the background. */
@@ -15,8 +14,8 @@ function waitAfter(failures: number): number {
   return 60_000 * Math.min(BACKUP_INTERVAL_MINUTES * 2 ** Math.max(failures - 1, 0), LONGEST_RETRY_MINUTES);
 }
 
-function isDue(standing: Standing, occasion: Occasion, now: Instant): boolean {
-  const { status, backupHeld, backupTriedAt, backupFailures } = standing;
+function isDue(health: BackupHealth, occasion: Occasion, now: Instant): boolean {
+  const { status, backupHeld, backupTriedAt, backupFailures } = health;
   if (status === "off" || status === "ok" || backupHeld) return false;
   if (occasion === "leaving" && status === "pending") return true;
   // A try dated in the future means that the clock was put back.
@@ -25,11 +24,12 @@ function isDue(standing: Standing, occasion: Occasion, now: Instant): boolean {
 
 export function backUpIfDue(occasion: Occasion): Promise<void> {
   return afterOtherRuns(async () => {
-    if (isDue(await read(readStanding), occasion, Date.now()) && (await seemsConnected())) await runBackup();
+    if (isDue(await read(readBackupHealth), occasion, Date.now()) && (await seemsConnected()))
+      await runBackup();
   });
 }
 
-/** Tries whatever the schedule and the phone's idea of its connection say. The outcome is in the standing. */
+/** Tries whatever the schedule and the phone's idea of its connection say. The outcome is in the health. */
 export function backUpNow(): Promise<void> {
   return afterOtherRuns(runBackup);
 }

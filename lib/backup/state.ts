@@ -1,6 +1,5 @@
-import { readRevision } from "@/lib/db/revision";
+import { readRevision, type Sql } from "@/lib/db/core";
 import { settingsGroup } from "@/lib/db/settings";
-import type { Sql } from "@/lib/db/sql";
 import type { TextKey } from "@/lib/i18n/resources";
 import { Refusal, type RefusalValues } from "@/lib/ledger/refusal";
 import type { Instant } from "@/lib/ledger/types";
@@ -54,7 +53,7 @@ export const backupState = settingsGroup<BackupState>({
   backupProblem: null,
 });
 
-export interface Standing extends BackupState {
+export interface BackupHealth extends BackupState {
   dirty: boolean;
   status: BackupStatus;
 }
@@ -68,7 +67,7 @@ function statusOf({ backupUrl, backupProblem }: BackupState, dirty: boolean): Ba
   return dirty ? "pending" : "ok";
 }
 
-export async function readStanding(sql: Sql): Promise<Standing> {
+export async function readBackupHealth(sql: Sql): Promise<BackupHealth> {
   const state = await backupState.read(sql);
   if (state.backupHeld) state.backupProblem = { key: "backup.problem.held" };
   const dirty = (await readRevision(sql)) !== state.backedUpRevision;

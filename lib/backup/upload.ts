@@ -1,7 +1,7 @@
 import { MAX_BACKUP_BYTES, MAX_BACKUP_ENTRIES } from "@/constants/backup";
-import { read, writeLocal } from "@/lib/db/connection";
-import { countLedger } from "@/lib/db/copies";
-import { purgeCarried } from "@/lib/db/purge";
+import { purgeCarried } from "@/lib/db/changes";
+import { read, writeLocal } from "@/lib/db/core";
+import { countLedger } from "@/lib/db/files";
 import { Refusal } from "@/lib/ledger/refusal";
 import { writeSnapshot, type WrittenSnapshot } from "@/lib/snapshot/write";
 import { loadCredentials } from "./credentials";

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
-import { createQueue } from "@/lib/db/queue";
+import { createQueue } from "@/lib/db/core";
 import { Refusal } from "@/lib/ledger/refusal";
 import type { Printable } from "@/lib/reports/build";
 import { PAPER } from "@/lib/reports/paper";

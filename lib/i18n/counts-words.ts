@@ -1,4 +1,4 @@
-import type { Counts } from "@/lib/db/copies";
+import type { Counts } from "@/lib/db/files";
 import type { Translate } from "./translator";
 
 /** "3 parties, 12 entries, 1 note" */

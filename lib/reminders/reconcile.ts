@@ -1,6 +1,6 @@
 import { AppState } from "react-native";
-import { onCommit, read } from "@/lib/db/connection";
-import { remindersFingerprint } from "@/lib/db/note-alarms";
+import { onCommit, read } from "@/lib/db/core";
+import { remindersFingerprint } from "@/lib/db/notes";
 import type { ReminderScheduler } from "./types";
 
 // Long enough that the check never stands between a save and the screen that shows it.

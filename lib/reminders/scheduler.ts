@@ -1,12 +1,5 @@
-import { read } from "@/lib/db/connection";
-import {
-  armedReminders,
-  giveAlarm,
-  keepClockTimes,
-  matchAlarmsToNotes,
-  takeAlarm,
-} from "@/lib/db/note-alarms";
-import { createQueue } from "@/lib/db/queue";
+import { createQueue, read } from "@/lib/db/core";
+import { armedReminders, giveAlarm, keepClockTimes, matchAlarmsToNotes, takeAlarm } from "@/lib/db/notes";
 import { preferences } from "@/lib/db/settings";
 import { Refusal } from "@/lib/ledger/refusal";
 import type { Note } from "@/lib/ledger/types";

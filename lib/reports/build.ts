@@ -1,4 +1,4 @@
-import { read } from "@/lib/db/connection";
+import { read } from "@/lib/db/core";
 import { cashSummary } from "./cash-summary";
 import { reportFileName } from "./file-name";
 import { fontRules } from "./fonts";

@@ -1,5 +1,4 @@
-import { bookSpan, cashTotals } from "@/lib/db/day-totals";
-import { DAY_MS } from "@/lib/db/utc-days";
+import { bookSpan, cashTotals, DAY_MS } from "@/lib/db/figures";
 import { addTallies, netOf } from "@/lib/ledger/flow";
 import { ALL_TIME, splitSpan } from "@/lib/ledger/periods";
 import type { Flow } from "@/lib/ledger/types";

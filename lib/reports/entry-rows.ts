@@ -1,4 +1,4 @@
-import type { ListedEntry, PageRequest } from "@/lib/db/entry-pages";
+import type { ListedEntry, PageRequest } from "@/lib/db/entries";
 import { Refusal } from "@/lib/ledger/refusal";
 import type { Cell, Source } from "./report";
 

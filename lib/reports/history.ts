@@ -1,5 +1,5 @@
-import { entryPage, type ListedEntry } from "@/lib/db/entry-pages";
-import { ofPartyType } from "@/lib/db/type-totals";
+import { entryPage, type ListedEntry } from "@/lib/db/entries";
+import { ofPartyType } from "@/lib/db/figures";
 import { amountCells, flowCells, flowColumns, netFact } from "./cells";
 import { entryRows } from "./entry-rows";
 import type { ReportScope } from "./job";

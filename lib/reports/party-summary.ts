@@ -1,5 +1,5 @@
-import type { LedgerTotals } from "@/lib/db/party-ledger";
-import { partyPeriods } from "@/lib/db/type-totals";
+import type { LedgerTotals } from "@/lib/db/entries";
+import { partyPeriods } from "@/lib/db/figures";
 import { addTallies } from "@/lib/ledger/flow";
 import type { PartyType } from "@/lib/ledger/types";
 import { balanceCell, flowCells, flowColumns } from "./cells";

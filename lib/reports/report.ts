@@ -1,4 +1,4 @@
-import type { Sql } from "@/lib/db/sql";
+import type { Sql } from "@/lib/db/core";
 import type { Locale } from "@/lib/i18n/locale";
 import type { Span } from "@/lib/ledger/periods";
 import type { Direction } from "@/lib/ledger/types";

@@ -1,5 +1,5 @@
+import { ledgerPage, ledgerTotals, type LedgerLine } from "@/lib/db/entries";
 import { liveParty } from "@/lib/db/parties";
-import { ledgerPage, ledgerTotals, type LedgerLine } from "@/lib/db/party-ledger";
 import { balanceFigure } from "@/lib/i18n/balance-words";
 import { outlookOf } from "@/lib/ledger/balance";
 import { amountCells, balanceCell, flowCells, flowColumns } from "./cells";

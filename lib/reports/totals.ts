@@ -1,8 +1,7 @@
-import { cashTotals } from "@/lib/db/day-totals";
+import type { Sql } from "@/lib/db/core";
+import { ledgerTotals, type LedgerTotals } from "@/lib/db/entries";
+import { cashTotals, typeTotals } from "@/lib/db/figures";
 import { liveParty } from "@/lib/db/parties";
-import { ledgerTotals, type LedgerTotals } from "@/lib/db/party-ledger";
-import type { Sql } from "@/lib/db/sql";
-import { typeTotals } from "@/lib/db/type-totals";
 import { addTallies, type Tally } from "@/lib/ledger/flow";
 import type { Span } from "@/lib/ledger/periods";
 import type { ReportJob, ReportScope } from "./job";

@@ -1,9 +1,6 @@
-import { allDays, allPartyIds, fileIsSound, wrongDays, wrongParties } from "@/lib/db/audit";
-import { markLiveFile } from "@/lib/db/catalogue";
-import { holdingLedger, read, writeLocal } from "@/lib/db/connection";
-import { countLedger, type Counts } from "@/lib/db/copies";
-import { rebuildFigures } from "@/lib/db/figures";
-import type { Sql } from "@/lib/db/sql";
+import { holdingLedger, read, writeLocal, type Sql } from "@/lib/db/core";
+import { allDays, allPartyIds, fileIsSound, rebuildFigures, wrongDays, wrongParties } from "@/lib/db/figures";
+import { countLedger, markLiveFile, type Counts } from "@/lib/db/files";
 import { stopIfCancelled, type Watch } from "./format";
 
 export type Finding =

@@ -1,6 +1,5 @@
-import { writeLocal } from "@/lib/db/connection";
-import { copyState, type Counts } from "@/lib/db/copies";
-import { explainFailure } from "@/lib/db/failures";
+import { explainFailure, writeLocal } from "@/lib/db/core";
+import { copyState, type Counts } from "@/lib/db/files";
 import { beginFile } from "@/lib/device/copy-files";
 import type { FinishedFile } from "@/lib/device/file-types";
 import { dayOf } from "@/lib/ledger/periods";

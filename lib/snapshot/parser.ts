@@ -1,6 +1,5 @@
 import { JSONParser, TokenType } from "@streamparser/json";
-import { LISTS, type ListName } from "@/lib/db/frozen-view";
-import type { Records } from "@/lib/db/staging";
+import { LISTS, type ListName, type Records } from "@/lib/db/files";
 import { Refusal } from "@/lib/ledger/refusal";
 import { checkVersion, readEntry, readHead, readNote, readParty, type SnapshotHead } from "./records";
 

@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 import { LANGUAGES } from "@/constants/choices";
-import type { ListName } from "@/lib/db/frozen-view";
+import type { ListName } from "@/lib/db/files";
 import type { TextKey } from "@/lib/i18n/resources";
 import type { NumberStyle } from "@/lib/ledger/money";
 import { Refusal } from "@/lib/ledger/refusal";

@@ -1,7 +1,5 @@
 import { holdBackup } from "@/lib/backup/state";
-import type { Counts } from "@/lib/db/copies";
-import { replaceLedger, type Alongside } from "@/lib/db/replace";
-import { stageLedger, type Records } from "@/lib/db/staging";
+import { replaceLedger, stageLedger, type Alongside, type Counts, type Records } from "@/lib/db/files";
 import { Refusal } from "@/lib/ledger/refusal";
 import type { Instant } from "@/lib/ledger/types";
 import { MAX_SNAPSHOT_BYTES, stopIfCancelled, type Watch } from "./format";

@@ -1,10 +1,8 @@
 import { backupState } from "@/lib/backup/state";
-import { liveFile } from "@/lib/db/catalogue";
-import { read } from "@/lib/db/connection";
-import { copyState, hasEntries } from "@/lib/db/copies";
-import { purgeExpired } from "@/lib/db/purge";
-import type { Sql } from "@/lib/db/sql";
-import { DAY_MS } from "@/lib/db/utc-days";
+import { purgeExpired } from "@/lib/db/changes";
+import { read, type Sql } from "@/lib/db/core";
+import { DAY_MS } from "@/lib/db/figures";
+import { copyState, hasEntries, liveFile } from "@/lib/db/files";
 import type { Instant } from "@/lib/ledger/types";
 
 export const NUDGE_AFTER_DAYS = 14;

@@ -1,9 +1,17 @@
-import { liveFile } from "@/lib/db/catalogue";
-import { holdingLedger, read } from "@/lib/db/connection";
-import { countLedger, readDeviceId, type Counts } from "@/lib/db/copies";
-import { freezeView, frozenPage, LISTS, thawView, type Deletion, type ListName } from "@/lib/db/frozen-view";
-import type { DeletedRows } from "@/lib/db/purge";
-import { readRevision } from "@/lib/db/revision";
+import type { DeletedRows } from "@/lib/db/changes";
+import { holdingLedger, read, readRevision } from "@/lib/db/core";
+import {
+  countLedger,
+  freezeView,
+  frozenPage,
+  LISTS,
+  liveFile,
+  readDeviceId,
+  thawView,
+  type Counts,
+  type Deletion,
+  type ListName,
+} from "@/lib/db/files";
 import { preferences } from "@/lib/db/settings";
 import { Refusal } from "@/lib/ledger/refusal";
 import type { Instant } from "@/lib/ledger/types";

@@ -3,9 +3,9 @@ import { turnBackupOff, turnBackupOn } from "@/lib/backup/configure";
 import { credentialsFor } from "@/lib/backup/credentials";
 import { backUpIfDue, backUpNow } from "@/lib/backup/schedule";
 import { holdBackup } from "@/lib/backup/state";
-import { read, write } from "@/lib/db/connection";
+import { read, write } from "@/lib/db/core";
 import { deleteEntry } from "@/lib/db/entries";
-import { ACCESS, freshPhoneAndDatabase, reinstall, setUpAndBackUp, standing } from "../support/backup";
+import { ACCESS, freshPhoneAndDatabase, reinstall, setUpAndBackUp, health } from "../support/backup";
 import { RECORD, RULES, SECRET } from "../support/firebase";
 import { addEntry } from "../support/ledger";
 
@@ -30,7 +30,7 @@ async function expectStopped(problem) {
   await addEntry();
   await backUpIfDue("leaving");
   await backUpNow();
-  expect(await standing()).toMatchObject({
+  expect(await health()).toMatchObject({
     status: "failed",
     backupProblem: { key: `backup.problem.${problem}` },
   });
@@ -70,18 +70,18 @@ test("a PUT that was kept but never answered is not mistaken for another phone's
     await addEntry();
     await backUpNow();
     expect(firebase.get(RECORD).entries).toHaveLength(count);
-    expect(await standing()).toMatchObject({ status: "pending", dirty: true });
+    expect(await health()).toMatchObject({ status: "pending", dirty: true });
   }
   firebase.losesAnswers = false;
   await backUpIfDue("leaving");
-  expect((await standing()).status).toBe("ok");
+  expect((await health()).status).toBe("ok");
 });
 
 test("an entry saves during an upload, and is not marked as backed up", async () => {
   onceDuringWrite(addEntry);
   await backUpNow();
   expect(firebase.get(RECORD).entries).toHaveLength(1);
-  expect(await standing()).toMatchObject({ status: "pending", dirty: true });
+  expect(await health()).toMatchObject({ status: "pending", dirty: true });
   await backUpIfDue("leaving");
   expect(firebase.get(RECORD).entries).toHaveLength(2);
 });
@@ -102,7 +102,7 @@ test("only the deleted rows that a successful upload carried are purged", async 
 
   await backUpNow();
   expect(await storedIds()).not.toContain(during);
-  expect((await standing()).dirty).toBe(false);
+  expect((await health()).dirty).toBe(false);
 });
 
 test("a ledger swapped during an upload stays held once that upload ends", async () => {
@@ -114,14 +114,14 @@ test("a ledger swapped during an upload stays held once that upload ends", async
 test("backup turned off during an upload stays off, and leaves nothing in the keystore", async () => {
   onceDuringWrite(turnBackupOff);
   await backUpNow();
-  expect(await standing()).toMatchObject({ status: "off", lastBackupAt: null });
+  expect(await health()).toMatchObject({ status: "off", lastBackupAt: null });
   expect(items.size).toBe(0);
 });
 
 test("an upload to the old PIN does not count as a backup under a new one", async () => {
   onceDuringWrite(async () => turnBackupOn(await credentialsFor({ ...ACCESS, pin: "654321" }), null));
   await backUpNow();
-  expect(await standing()).toMatchObject({ status: "pending", lastBackupAt: null });
+  expect(await health()).toMatchObject({ status: "pending", lastBackupAt: null });
 });
 
 test("a keystore that lost the credentials stops the backup, and says so", async () => {
@@ -139,9 +139,9 @@ test("credentials that another setup left in the keystore are not used", async (
 test("a keystore that is locked for a while costs one try", async () => {
   getItemAsync.mockRejectedValueOnce(new Error("User interaction is not allowed."));
   await backUpNow();
-  expect((await standing()).status).toBe("failed");
+  expect((await health()).status).toBe("failed");
   await backUpNow();
-  expect((await standing()).status).toBe("ok");
+  expect((await health()).status).toBe("ok");
 });
 
 test("the key and secret are in neither the snapshot nor SQLite, and the PIN is nowhere", async () => {

@@ -1,5 +1,5 @@
 import { backUpNow } from "@/lib/backup/schedule";
-import { freshPhoneAndDatabase, setUpAndBackUp, standing } from "../support/backup";
+import { freshPhoneAndDatabase, setUpAndBackUp, health } from "../support/backup";
 import { addEntry } from "../support/ledger";
 
 jest.mock("@/constants/backup", () => ({
@@ -17,7 +17,7 @@ test.each([
   await setUpAndBackUp();
   await addEntry({ note: lastNote });
   await backUpNow();
-  expect(await standing()).toMatchObject({
+  expect(await health()).toMatchObject({
     status: "failed",
     backupProblem: { key: "backup.problem.tooLarge" },
   });

@@ -2,7 +2,7 @@ import { registered } from "expo-background-task";
 import { tasks } from "expo-task-manager";
 import { turnBackupOff } from "@/lib/backup/configure";
 import { backUpIfDue, backUpNow } from "@/lib/backup/schedule";
-import { freshPhoneAndDatabase, setConnected, setUpAndBackUp, standing } from "../support/backup";
+import { freshPhoneAndDatabase, setConnected, setUpAndBackUp, health } from "../support/backup";
 import { RECORD } from "../support/firebase";
 import { addEntry } from "../support/ledger";
 
@@ -33,7 +33,7 @@ test("an unchanged ledger is not sent again", async () => {
   expect(await triesWithin(90)).toEqual([]);
   await backUpIfDue("leaving");
   expect(firebase.uploads).toBe(1);
-  expect(await standing()).toMatchObject({ status: "ok", dirty: false, lastBackupAt: Date.UTC(2027, 0, 6) });
+  expect(await health()).toMatchObject({ status: "ok", dirty: false, lastBackupAt: Date.UTC(2027, 0, 6) });
 });
 
 test("a ledger that keeps changing is sent every 15 minutes, in one PUT each", async () => {
@@ -55,10 +55,10 @@ test.each([
   await addEntry();
   firebase.forcedStatus = forced;
   expect(await triesWithin(240)).toEqual([15, 30, 60, 120, 180, 240]);
-  expect((await standing()).status).toBe(status);
+  expect((await health()).status).toBe(status);
   firebase.forcedStatus = null;
   expect(await triesWithin(90, addEntry)).toEqual([60, 75, 90]);
-  expect((await standing()).status).toBe("ok");
+  expect((await health()).status).toBe("ok");
 });
 
 test("leaving the app does not cut short the wait after a refusal", async () => {
@@ -74,7 +74,7 @@ test("with no connection the backup is pending, and goes at the first check with
   setConnected(false);
   await addEntry();
   expect(await triesWithin(100)).toEqual([]);
-  expect((await standing()).status).toBe("pending");
+  expect((await health()).status).toBe("pending");
   setConnected(true);
   expect(await triesWithin(5)).toEqual([1]);
 });
@@ -108,5 +108,5 @@ test("the system's task backs up with no screen mounted, until backup is turned 
   await turnBackupOff();
   expect(registered.size).toBe(0);
   expect(await triesWithin(20, addEntry)).toEqual([]);
-  expect((await standing()).status).toBe("off");
+  expect((await health()).status).toBe("off");
 });

@@ -1,8 +1,8 @@
 import * as fc from "fast-check";
-import { write } from "@/lib/db/connection";
-import { entryRow } from "@/lib/db/entry-row";
+import { write } from "@/lib/db/core";
+import { insertRows } from "@/lib/db/core/sql";
+import { entryRow } from "@/lib/db/entries/entry-row";
 import { rebuildFigures } from "@/lib/db/figures";
-import { insertRows } from "@/lib/db/sql";
 import { addParty, emptyLedger } from "../support/ledger";
 
 // Santiago's clocks skip midnight itself, and Lord Howe's move by half an hour.

@@ -1,6 +1,6 @@
 import { AppState } from "react-native";
-import { cashPage, cashSummary } from "@/lib/db/cash-book";
-import { read } from "@/lib/db/connection";
+import { read } from "@/lib/db/core";
+import { cashOverview, cashPage } from "@/lib/db/entries";
 import { barSpans } from "@/lib/ledger/chart";
 import { ALL_TIME, dayOf, NAMED_PERIODS, periodOf, spanOf, stepPeriod } from "@/lib/ledger/periods";
 import { followCalendar, useCalendar } from "@/store/calendar";
@@ -10,7 +10,7 @@ import { at, fillBook } from "./book";
 const dates = (first, last = first) => spanOf({ unit: "dates", first, last }, first);
 
 async function shown(span) {
-  const { range } = await read((sql) => cashSummary(sql, span, span));
+  const { range } = await read((sql) => cashOverview(sql, span, span));
   const rows = await read((sql) => cashPage(sql, span, { limit: 20 }));
   return {
     total: range.totalOut,

@@ -1,7 +1,6 @@
 import * as fc from "fast-check";
-import { read } from "@/lib/db/connection";
-import { NO_FILTER } from "@/lib/db/entry-match";
-import { startEntrySearch } from "@/lib/db/entry-search";
+import { read } from "@/lib/db/core";
+import { NO_FILTER, startEntrySearch } from "@/lib/db/entries";
 import { foldText } from "@/lib/ledger/fold";
 import { ALL_TIME, spanOf } from "@/lib/ledger/periods";
 import { addEntry } from "../support/ledger";

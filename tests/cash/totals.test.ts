@@ -1,10 +1,9 @@
 import * as fc from "fast-check";
-import { cashPage, cashSummary } from "@/lib/db/cash-book";
-import { read, write } from "@/lib/db/connection";
-import { wrongDigestDays } from "@/lib/db/day-digests";
-import { REFRESH_DAY } from "@/lib/db/day-totals";
-import { utcDayOf } from "@/lib/db/utc-days";
-import { deleteEntry, saveEntry } from "@/lib/db/entries";
+import { read, write } from "@/lib/db/core";
+import { cashOverview, cashPage, deleteEntry, saveEntry } from "@/lib/db/entries";
+import { wrongDigestDays } from "@/lib/db/figures/day-digests";
+import { REFRESH_DAY } from "@/lib/db/figures/day-totals";
+import { utcDayOf } from "@/lib/db/figures/utc-days";
 import { deleteParty } from "@/lib/db/parties";
 import { MAX_BARS } from "@/lib/ledger/chart";
 import { groupByDay } from "@/lib/ledger/day-groups";
@@ -33,7 +32,7 @@ test.each(ZONES)("in %s, day subtotals, chart bars and range totals agree with t
       const span = spanOf(period, TODAY);
       const todaySpan = unitSpan("day", TODAY);
       const inRange = within(live, span);
-      const { today, range, chart } = await read((sql) => cashSummary(sql, span, todaySpan));
+      const { today, range, chart } = await read((sql) => cashOverview(sql, span, todaySpan));
       const rows = await everyPage(span, limit);
 
       const ofParties = added(inRange.filter(({ partyId }) => partyId !== null));
@@ -67,7 +66,7 @@ test("through edits and deletions, the book reconciles with the parties' balance
       }
       await deleteParty(partyIds[2]);
 
-      const { range } = await read((sql) => cashSummary(sql, ALL_TIME, ALL_TIME));
+      const { range } = await read((sql) => cashOverview(sql, ALL_TIME, ALL_TIME));
       const [customer, supplier] = await Promise.all(partyIds.map(account));
       expect(netOf({ totalIn: range.partyIn, totalOut: range.partyOut })).toBe(
         supplier.balance - supplier.openingBalance - (customer.balance - customer.openingBalance),

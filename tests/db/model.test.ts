@@ -1,11 +1,11 @@
 import * as fc from "fast-check";
 import { MAX_AMOUNT } from "@/constants/limits";
-import { read } from "@/lib/db/connection";
-import { cashTotals } from "@/lib/db/day-totals";
-import { deleteEntry, restoreEntry, saveEntry } from "@/lib/db/entries";
+import { read } from "@/lib/db/core";
+import { deleteEntry, dueSince, ledgerPage, ledgerTotals, restoreEntry, saveEntry } from "@/lib/db/entries";
+import { LONG_LEDGER } from "@/lib/db/entries/party-ledger";
+import { cashTotals } from "@/lib/db/figures";
+import { QUARTER_MS } from "@/lib/db/figures/party-totals";
 import { deleteParty, restoreParty, saveParty } from "@/lib/db/parties";
-import { dueSince, ledgerPage, ledgerTotals, LONG_LEDGER } from "@/lib/db/party-ledger";
-import { QUARTER_MS } from "@/lib/db/party-totals";
 import { ALL_TIME } from "@/lib/ledger/periods";
 import { account, emptyLedger } from "../support/ledger";
 

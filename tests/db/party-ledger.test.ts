@@ -1,10 +1,16 @@
 import { MAX_AMOUNT } from "@/constants/limits";
-import { read, write } from "@/lib/db/connection";
-import { deleteEntry, findEntry, restoreEntry, saveEntry } from "@/lib/db/entries";
-import { frequentNotes } from "@/lib/db/frequent-notes";
+import { read, readRevision, write } from "@/lib/db/core";
+import {
+  deleteEntry,
+  dueSince,
+  findEntry,
+  frequentNotes,
+  ledgerPage,
+  ledgerTotals,
+  restoreEntry,
+  saveEntry,
+} from "@/lib/db/entries";
 import { deleteParty, restoreParty, saveParty } from "@/lib/db/parties";
-import { dueSince, ledgerPage, ledgerTotals } from "@/lib/db/party-ledger";
-import { readRevision } from "@/lib/db/revision";
 import { ALL_TIME } from "@/lib/ledger/periods";
 import { account, addEntry, addParty, emptyLedger } from "../support/ledger";
 

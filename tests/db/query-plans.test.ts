@@ -1,10 +1,16 @@
-import { cashPage, cashSummary } from "@/lib/db/cash-book";
-import { read } from "@/lib/db/connection";
-import { deleteEntry, restoreEntry } from "@/lib/db/entries";
-import { frequentNotes } from "@/lib/db/frequent-notes";
+import { read } from "@/lib/db/core";
+import { ROUTINES } from "@/lib/db/core/routines";
+import {
+  cashOverview,
+  cashPage,
+  deleteEntry,
+  dueSince,
+  frequentNotes,
+  ledgerPage,
+  ledgerTotals,
+  restoreEntry,
+} from "@/lib/db/entries";
 import { deleteParty, restoreParty } from "@/lib/db/parties";
-import { dueSince, ledgerPage, ledgerTotals } from "@/lib/db/party-ledger";
-import { ROUTINES } from "@/lib/db/routines";
 import { ALL_TIME, daySpan } from "@/lib/ledger/periods";
 import { account, addEntry, addParty } from "../support/ledger";
 
@@ -22,7 +28,7 @@ test("a party's ledger and its writes reach entries only through that party, one
   await ledgerTotals(sql, party, daySpan(now));
   await dueSince(sql, party);
   await ledgerPage(sql, party, { span: ALL_TIME, search: "tea" }, { limit: 20 });
-  await cashSummary(sql, ALL_TIME, daySpan(now));
+  await cashOverview(sql, ALL_TIME, daySpan(now));
   await cashPage(sql, ALL_TIME, { limit: 20 });
   await frequentNotes(sql, { partyId, direction: "out", note: "" });
 

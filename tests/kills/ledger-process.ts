@@ -1,12 +1,11 @@
 // The app's storage code on real files. It reads one order from its input: to work until it is killed, or to report.
 import fs from "node:fs";
-import { liveFile } from "@/lib/db/catalogue";
-import { read } from "@/lib/db/connection";
-import { openSqlite } from "@/lib/db/driver";
+import { read } from "@/lib/db/core";
+import { openSqlite } from "@/lib/db/core/driver";
 import { deleteEntry, restoreEntry, saveEntry } from "@/lib/db/entries";
+import { bringBack, keptLedgers, liveFile } from "@/lib/db/files";
 import { SCHEMA_STEPS, schemaVersion } from "@/lib/db/migrations";
 import { deleteParty, restoreParty, saveParty } from "@/lib/db/parties";
-import { bringBack, keptLedgers } from "@/lib/db/replace";
 import { checkLedger } from "@/lib/snapshot/check";
 import { stageSnapshot } from "@/lib/snapshot/stage";
 

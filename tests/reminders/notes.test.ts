@@ -1,7 +1,7 @@
-import { read } from "@/lib/db/connection";
+import { read } from "@/lib/db/core";
 import { markNoteSeen, quietNotes, remindingNotes, saveNote } from "@/lib/db/notes";
 import { noteForm, startingFields, suggestedTime } from "@/lib/reminders/note-form";
-import { soonestFirst, standingOf } from "@/lib/reminders/standing";
+import { soonestFirst, urgencyOf } from "@/lib/reminders/urgency";
 import { emptyLedger } from "../support/ledger";
 import { addNote, at, setNow, setZone, storedNote } from "../support/reminders";
 
@@ -61,7 +61,7 @@ describe("the editor's rules", () => {
 });
 
 describe("the list", () => {
-  const standing = async ({ id }) => standingOf(await storedNote(id), Date.now());
+  const standing = async ({ id }) => urgencyOf(await storedNote(id), Date.now());
 
   test("a missed reminder is overdue until its note is done", async () => {
     const note = await addNote({ remindAt: at("2027-01-07T09:00") });

@@ -1,7 +1,6 @@
 import { waitFor } from "@testing-library/react-native";
-import { queueDrained, read, write } from "@/lib/db/connection";
+import { queueDrained, read, readRevision, write } from "@/lib/db/core";
 import { deleteNote, saveNote } from "@/lib/db/notes";
-import { readRevision } from "@/lib/db/revision";
 import { preferences } from "@/lib/db/settings";
 import { keepReconciled } from "@/lib/reminders/reconcile";
 import { schedulerOn, updateAlarm } from "@/lib/reminders/scheduler";

@@ -1,10 +1,10 @@
 import * as fc from "fast-check";
 import { MAX_AMOUNT } from "@/constants/limits";
-import { read } from "@/lib/db/connection";
+import { read } from "@/lib/db/core";
+import { ledgerTotals } from "@/lib/db/entries";
+import { partyPeriods, typeTotals } from "@/lib/db/figures";
+import { QUARTER_MS } from "@/lib/db/figures/party-totals";
 import { deleteParty } from "@/lib/db/parties";
-import { ledgerTotals } from "@/lib/db/party-ledger";
-import { QUARTER_MS } from "@/lib/db/party-totals";
-import { partyPeriods, typeTotals } from "@/lib/db/type-totals";
 import { ALL_TIME, spanOf } from "@/lib/ledger/periods";
 import { account, addParty, emptyLedger } from "../support/ledger";
 import { addEntries, english, noon, reportOf } from "./support";

@@ -1,4 +1,4 @@
-import { write } from "@/lib/db/connection";
+import { write } from "@/lib/db/core";
 import { describeFailure } from "@/lib/i18n/translator";
 import { ALL_TIME } from "@/lib/ledger/periods";
 import { buildReport } from "@/lib/reports/build";

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { read, write } from "@/lib/db/connection";
-import { entryRow } from "@/lib/db/entry-row";
+import { read, write } from "@/lib/db/core";
+import { insertRows } from "@/lib/db/core/sql";
+import { entryRow } from "@/lib/db/entries/entry-row";
 import { rebuildFigures } from "@/lib/db/figures";
-import { insertRows } from "@/lib/db/sql";
 import { localeFor } from "@/lib/i18n/locale";
 import { ALL_TIME } from "@/lib/ledger/periods";
 import { composeReport } from "@/lib/reports/build";

@@ -1,12 +1,12 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { items, setItemAsync } from "expo-secure-store";
 import { AppState } from "react-native";
-import { read } from "@/lib/db/connection";
-import { countLedger } from "@/lib/db/copies";
+import { read } from "@/lib/db/core";
+import { countLedger } from "@/lib/db/files";
 import { localeFor } from "@/lib/i18n/locale";
 import { stageSnapshot } from "@/lib/snapshot/stage";
 import { find, launch, settle, tap, type } from "../support/app";
-import { ACCESS, freshPhoneAndDatabase, reinstall, setUpAndBackUp, standing } from "../support/backup";
+import { ACCESS, freshPhoneAndDatabase, reinstall, setUpAndBackUp, health } from "../support/backup";
 import { RECORD } from "../support/firebase";
 import { addEntry, addParty } from "../support/ledger";
 
@@ -71,11 +71,11 @@ test.each([
   await addEntry();
   spoil();
   await openFromSettings("restore");
-  const before = await standing();
+  const before = await health();
   await enterAccess("restore-fetch");
   await shows("error", message);
   expect(await entryCount()).toBe(2);
-  expect(await standing()).toEqual(before);
+  expect(await health()).toEqual(before);
 });
 
 test("a restore that is not confirmed leaves the ledger, and backup off", async () => {
@@ -85,7 +85,7 @@ test("a restore that is not confirmed leaves the ledger, and backup off", async 
   await enterAccess("restore-fetch");
   await shows("question", "1 party, 1 entry");
   await tap("cancel");
-  expect([await entryCount(), (await standing()).status, items.size]).toEqual([0, "off", 0]);
+  expect([await entryCount(), (await health()).status, items.size]).toEqual([0, "off", 0]);
 });
 
 test("a broken keystore does not stand in the way of a restore from first run", async () => {
@@ -110,7 +110,7 @@ test("setup replaces a backup only after two answers", async () => {
   await shows("question", "1 party, 1 entry");
   await tap("replace-found");
   await tap("cancel");
-  expect([firebase.uploads, (await standing()).status]).toEqual([1, "off"]);
+  expect([firebase.uploads, (await health()).status]).toEqual([1, "off"]);
 
   await tap("backup-test");
   await shows("question", "1 party, 1 entry");
@@ -134,7 +134,7 @@ test("after an old copy is opened, the newer backup is kept and offered", async 
   await tap("restore-found");
   await tap("confirm");
   await shows("total-get", "₹500");
-  expect([await entryCount(), (await standing()).status, firebase.uploads]).toEqual([2, "ok", 2]);
+  expect([await entryCount(), (await health()).status, firebase.uploads]).toEqual([2, "ok", 2]);
 });
 
 test("leaving the app backs up, and the owner hears of a refusal on coming back", async () => {

@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
-import { read, writeLocal } from "@/lib/db/connection";
-import { copyState } from "@/lib/db/copies";
+import { read, writeLocal } from "@/lib/db/core";
 import { deleteEntry } from "@/lib/db/entries";
+import { copyState } from "@/lib/db/files";
 import { Refusal } from "@/lib/ledger/refusal";
 import { openText, recordsOf, sample, SAMPLE_TEXT } from "../storage/support";
 import { find, launch, settle, tap, type } from "../support/app";

@@ -1,5 +1,5 @@
-import { read } from "@/lib/db/connection";
-import { partyResultPage, readPartyResults } from "@/lib/db/party-results";
+import { read } from "@/lib/db/core";
+import { partyResultPage, readPartyResults } from "@/lib/db/parties";
 import { addParty } from "../support/ledger";
 
 /** Every row of a list, read a few at a time as scrolling would. */

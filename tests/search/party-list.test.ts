@@ -1,8 +1,7 @@
 import * as fc from "fast-check";
-import { read, write } from "@/lib/db/connection";
-import { deleteParty, restoreParty, saveParty } from "@/lib/db/parties";
-import { partyGroups, partyPage } from "@/lib/db/party-list";
-import { readNameBook } from "@/lib/db/party-names";
+import { read, write } from "@/lib/db/core";
+import { deleteParty, partyGroups, readNameBook, restoreParty, saveParty } from "@/lib/db/parties";
+import { partyPage } from "@/lib/db/parties/party-list";
 import { bookTotalsOf, PARTY_FILTERS, tallyOf, withFilter, withSide } from "@/lib/ledger/party-view";
 import { PARTY_TYPES } from "@/lib/ledger/types";
 import { addEntry, addParty, emptyLedger } from "../support/ledger";

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
-import { read } from "@/lib/db/connection";
-import { findNamesakes } from "@/lib/db/party-search";
+import { read } from "@/lib/db/core";
+import { findNamesakes } from "@/lib/db/parties";
 import { nameBookOf, searchKeysOf } from "@/lib/ledger/matching/name-book";
 import { matchParties } from "@/lib/ledger/matching/search";
 import { indexSounds, soundingLike } from "@/lib/ledger/matching/sound-index";

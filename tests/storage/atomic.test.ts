@@ -1,11 +1,10 @@
-import { listFiles } from "@/lib/db/catalogue";
-import { onCommit, queueDrained, read, write } from "@/lib/db/connection";
-import { readDeviceId } from "@/lib/db/copies";
+import { purgeCarried, purgeExpired } from "@/lib/db/changes";
+import { onCommit, queueDrained, read, write } from "@/lib/db/core";
 import { deleteEntry, rehearseEntry, restoreEntry, saveEntry } from "@/lib/db/entries";
+import { bringBack, keptLedgers, readDeviceId } from "@/lib/db/files";
+import { listFiles } from "@/lib/db/files/catalogue";
 import { deleteNote, saveNote } from "@/lib/db/notes";
 import { deleteParty, restoreParty, saveParty } from "@/lib/db/parties";
-import { purgeCarried, purgeExpired } from "@/lib/db/purge";
-import { bringBack, keptLedgers } from "@/lib/db/replace";
 import { preferences } from "@/lib/db/settings";
 import { checkLedger, repairFigures } from "@/lib/snapshot/check";
 import { writeSnapshot } from "@/lib/snapshot/write";

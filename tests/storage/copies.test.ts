@@ -1,14 +1,12 @@
 import * as fc from "fast-check";
 import { END_OF_TIME, MAX_AMOUNT } from "@/constants/limits";
 import { backupState } from "@/lib/backup/state";
-import { listFiles } from "@/lib/db/catalogue";
-import { read, write, writeLocal } from "@/lib/db/connection";
-import { readDeviceId } from "@/lib/db/copies";
+import { read, readRevision, write, writeLocal } from "@/lib/db/core";
 import { deleteEntry, saveEntry } from "@/lib/db/entries";
+import { bringBack, keptLedgers, readDeviceId } from "@/lib/db/files";
+import { listFiles } from "@/lib/db/files/catalogue";
 import { deleteNote, saveNote } from "@/lib/db/notes";
 import { deleteParty, restoreParty, saveParty } from "@/lib/db/parties";
-import { bringBack, keptLedgers } from "@/lib/db/replace";
-import { readRevision } from "@/lib/db/revision";
 import { preferences } from "@/lib/db/settings";
 import { tidyLine, tidyText } from "@/lib/ledger/text";
 import { stageSnapshot } from "@/lib/snapshot/stage";

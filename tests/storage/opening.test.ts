@@ -33,9 +33,9 @@ function start({ meddle = () => undefined, migrations = [] } = {}) {
   jest.resetModules();
   jest.requireActual("@/lib/db/migrations").SCHEMA_STEPS.push(...migrations);
   const app = {
-    ...jest.requireActual("@/lib/db/connection"),
-    ...jest.requireActual("@/lib/db/catalogue"),
-    ...jest.requireActual("@/lib/db/replace"),
+    ...jest.requireActual("@/lib/db/core/connection"),
+    ...jest.requireActual("@/lib/db/files/catalogue"),
+    ...jest.requireActual("@/lib/db/files/replace"),
     ...jest.requireActual("@/lib/snapshot/check"),
     ...jest.requireActual("../support/ledger"),
     ...jest.requireActual("./support"),

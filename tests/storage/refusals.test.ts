@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { LANGUAGES } from "@/constants/choices";
-import { listFiles } from "@/lib/db/catalogue";
-import { read } from "@/lib/db/connection";
+import { read } from "@/lib/db/core";
+import { listFiles } from "@/lib/db/files/catalogue";
 import { describeFailure, translator } from "@/lib/i18n/translator";
 import { Refusal } from "@/lib/ledger/refusal";
 import { checkLedger } from "@/lib/snapshot/check";

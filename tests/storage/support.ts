@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import { read } from "@/lib/db/connection";
+import { read } from "@/lib/db/core";
 import { stageSnapshot } from "@/lib/snapshot/stage";
 import { writeSnapshot } from "@/lib/snapshot/write";
 

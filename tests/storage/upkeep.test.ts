@@ -1,11 +1,9 @@
 import { backupState } from "@/lib/backup/state";
-import { read, writeLocal } from "@/lib/db/connection";
-import { copyState } from "@/lib/db/copies";
-import { deletedPage } from "@/lib/db/deleted";
+import { deletedPage, purgeCarried } from "@/lib/db/changes";
+import { read, readRevision, writeLocal } from "@/lib/db/core";
 import { deleteEntry, findEntry, restoreEntry } from "@/lib/db/entries";
+import { copyState } from "@/lib/db/files";
 import { deleteParty, restoreParty } from "@/lib/db/parties";
-import { purgeCarried } from "@/lib/db/purge";
-import { readRevision } from "@/lib/db/revision";
 import { checkLedger, repairFigures } from "@/lib/snapshot/check";
 import { nudgeDueAt, purgeUnlessBackedUp } from "@/lib/snapshot/upkeep";
 import { writeSnapshot } from "@/lib/snapshot/write";

@@ -1,9 +1,9 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { readFileSync } from "node:fs";
-import { injectData } from "react-native-css-interop/dist/runtime/native/styles";
 import "react-native-css-interop/dist/runtime/components";
+import { injectData } from "react-native-css-interop/dist/runtime/native/styles";
 import { App } from "@/app/App";
-import { queueDrained, writeLocal } from "@/lib/db/connection";
+import { queueDrained, writeLocal } from "@/lib/db/core";
 import { preferences } from "@/lib/db/settings";
 import { dismissToast } from "@/store/feedback";
 import { useSettings } from "@/store/settings";

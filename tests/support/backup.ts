@@ -4,15 +4,15 @@ import { items } from "expo-secure-store";
 import { turnBackupOn } from "@/lib/backup/configure";
 import { credentialsFor } from "@/lib/backup/credentials";
 import { backUpNow } from "@/lib/backup/schedule";
-import { readStanding } from "@/lib/backup/state";
-import { read } from "@/lib/db/connection";
+import { readBackupHealth } from "@/lib/backup/state";
+import { read } from "@/lib/db/core";
 import { DATABASE_URL, PIN, SECRET } from "./firebase";
 import { connectFirebase } from "./firebase-adapter";
 import { emptyLedger } from "./ledger";
 
 export const ACCESS = { url: DATABASE_URL, pin: PIN, secret: SECRET };
 
-export const standing = () => read(readStanding);
+export const health = () => read(readBackupHealth);
 
 export const setConnected = (isConnected) => getNetworkStateAsync.mockResolvedValue({ isConnected });
 

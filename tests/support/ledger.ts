@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { read, write } from "@/lib/db/connection";
+import { read, write } from "@/lib/db/core";
 import { saveEntry } from "@/lib/db/entries";
 import { rebuildFigures } from "@/lib/db/figures";
 import { findParty, saveParty } from "@/lib/db/parties";

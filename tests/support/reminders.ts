@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { runInThisContext } from "node:vm";
 import { AppState } from "react-native";
-import { read } from "@/lib/db/connection";
+import { read } from "@/lib/db/core";
 import { findNote, saveNote } from "@/lib/db/notes";
 import { schedulerOn } from "@/lib/reminders/scheduler";
 import { wallClockOf } from "@/lib/reminders/times";

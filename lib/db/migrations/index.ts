@@ -1,5 +1,5 @@
-import { onlyRow, type Sql } from "../sql";
-import { inTransaction } from "../transaction";
+import { onlyRow, type Sql } from "../core/sql";
+import { inTransaction } from "../core/transaction";
 import { VERSION_1 } from "./v1";
 
 /** A released migration is never edited: a change to the schema is a new one at the end. */

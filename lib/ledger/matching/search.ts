@@ -6,7 +6,7 @@ import { similarRanks } from "./similar";
 /** Parties' row numbers in ranks, the best first. The owner's sort order decides within a rank. */
 export type Ranks = number[][];
 
-export interface Matches {
+export interface PartyMatches {
   exact: Ranks;
   /** Holds no exact match. */
   similar: Ranks;
@@ -14,7 +14,7 @@ export interface Matches {
 
 export const numbersOf = (listings: Listing[]): number[] => listings.map(({ number }) => number);
 
-export function matchParties(book: NameBook, query: string): Matches {
+export function matchParties(book: NameBook, query: string): PartyMatches {
   const search = foldSearch(query);
   const isExact = holderOf(search.split(" "));
   return {

@@ -1,0 +1,87 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect, useState } from "react";
+import { useForm, type Control, type FieldErrors } from "react-hook-form";
+import { useLeaveGuard } from "@/hooks/forms/useLeaveGuard";
+import { useSaving } from "@/hooks/forms/useSaving";
+import { useLocale } from "@/hooks/shell/useLocale";
+import { deleteNote, markNoteSeen, saveNote, type NoteFields } from "@/lib/db/notes";
+import { newId } from "@/lib/device/ids";
+import type { TextKey } from "@/lib/i18n/resources";
+import type { Instant } from "@/lib/ledger/types";
+import { deviceAlarms } from "@/lib/reminders/alarms";
+import { deviceScheduler } from "@/lib/reminders/device-scheduler";
+import { noteForm, startingFields, suggestedTime, timingToStore } from "@/lib/reminders/note-form";
+import { updateAlarm } from "@/lib/reminders/scheduler";
+import { timesAround, type Timing } from "@/lib/reminders/times";
+import { urgencyOf, type ListedNote } from "@/lib/reminders/urgency";
+import { announce, announceFailure, ask, dismissToast } from "@/store/feedback";
+
+export type NoteControl = Control<NoteFields, unknown, NoteFields>;
+
+export interface NoteForm {
+  control: NoteControl;
+  busy: boolean;
+  problem: string | undefined;
+  addReminder(): void;
+  /** When a reminder, as chosen in the form, would ring again. */
+  timeAfter(chosen: Timing): Instant | undefined;
+  save(): void;
+  remove(): void;
+}
+
+export function useNoteForm(stored: ListedNote | undefined): NoteForm {
+  const { t } = useLocale();
+  const [id] = useState(() => stored?.id ?? newId());
+  const [shown] = useState(() => startingFields(stored, Date.now()));
+  const form = useForm<NoteFields, unknown, NoteFields>({
+    resolver: zodResolver(noteForm(shown, stored)),
+    defaultValues: shown,
+  });
+  const leave = useLeaveGuard(form.formState.isDirty);
+  const { run, busy, problem } = useSaving();
+
+  useEffect(() => {
+    if (!stored || stored.repeat === "none" || urgencyOf(stored, Date.now()).state !== "overdue") return;
+    markNoteSeen(stored.id).catch(announceFailure);
+  }, [stored]);
+
+  async function save(fields: NoteFields): Promise<void> {
+    dismissToast();
+    const note = await saveNote(id, fields);
+    // The note is safe by now, so a failed alarm is told without keeping the form open.
+    await updateAlarm(deviceScheduler, note).catch(announceFailure);
+    await leave();
+  }
+
+  // A refused text field takes the focus, but the reminder may lie out of sight below a long checklist.
+  function tellOfTime({ remindAt }: FieldErrors<NoteFields>): void {
+    if (remindAt) announce({ message: t(remindAt.message as TextKey) });
+  }
+
+  async function remove(): Promise<void> {
+    if (!stored) return;
+    const agreed = await ask({
+      title: t("notes.remove.title", { title: stored.title }),
+      message: t("notes.remove.message"),
+      confirmLabel: t("common.delete"),
+      destructive: true,
+    });
+    if (!agreed) return;
+    await deleteNote(id);
+    if (stored.alarmId !== null) await deviceScheduler.cancel(stored.alarmId).catch(announceFailure);
+    await leave();
+  }
+
+  return {
+    control: form.control,
+    busy,
+    problem,
+    addReminder() {
+      form.setValue("remindAt", suggestedTime(Date.now()), { shouldDirty: true });
+      deviceAlarms.askToNotify().catch(announceFailure);
+    },
+    timeAfter: (chosen) => timesAround(timingToStore(chosen, shown, stored), chosen.remindAt ?? 0).next,
+    save: () => run(form.handleSubmit(save, tellOfTime)),
+    remove: () => run(remove),
+  };
+}

@@ -1,0 +1,113 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
+import { useForm, type Control } from "react-hook-form";
+import { useLeaveGuard } from "@/hooks/forms/useLeaveGuard";
+import { useSaving } from "@/hooks/forms/useSaving";
+import { useStack, type StackRoutes } from "@/hooks/shell/routes";
+import { useLocale } from "@/hooks/shell/useLocale";
+import { deleteParty, restoreParty, saveParty } from "@/lib/db/parties";
+import { pickContact } from "@/lib/device/contacts";
+import { newId } from "@/lib/device/ids";
+import { resultInWords } from "@/lib/i18n/balance-words";
+import { balanceAfter } from "@/lib/ledger/balance";
+import { partyForm, type PartyInput } from "@/lib/ledger/forms";
+import { plainAmount } from "@/lib/ledger/money";
+import type { PartyAccount, PartyFields } from "@/lib/ledger/types";
+import { revealParty } from "@/store/dashboard";
+import { ask, offerUndo } from "@/store/feedback";
+import { waitIfSlow } from "@/store/task";
+
+export interface PartyForm {
+  id: string;
+  control: Control<PartyInput, unknown, PartyFields>;
+  busy: boolean;
+  problem: string | undefined;
+  /** Absent where there is no contact picker. */
+  fillFromContacts?(): void;
+  /** Goes on with a party that already exists, in place of this one. */
+  switchTo(partyId: string): void;
+  save(): void;
+  remove(): void;
+}
+
+export function usePartyForm(stored: PartyAccount | undefined, params: StackRoutes["PartyForm"]): PartyForm {
+  const locale = useLocale();
+  const { t } = locale;
+  const navigation = useStack();
+  const [id] = useState(() => stored?.id ?? newId());
+  const start = stored ?? { ...params, openingBalance: 0 };
+  const form = useForm<PartyInput, unknown, PartyFields>({
+    resolver: zodResolver(partyForm(locale.currencySymbol)),
+    defaultValues: {
+      type: start.type ?? "customer",
+      name: start.name ?? "",
+      phone: start.phone ?? "",
+      opening: start.openingBalance === 0 ? "" : plainAmount(start.openingBalance),
+      openingSide: start.openingBalance < 0 ? "advance" : "due",
+    },
+  });
+  const leave = useLeaveGuard(form.formState.isDirty);
+  const { run, busy, problem } = useSaving();
+  const handToEntry = (pickedPartyId: string): void =>
+    navigation.popTo("EntryForm", { pickedPartyId }, { merge: true });
+
+  async function typeAgreed(fields: PartyFields): Promise<boolean> {
+    if (!stored || stored.type === fields.type || stored.entryCount === 0) return true;
+    return ask({
+      title: t(`parties.changeType.title.${fields.type}`),
+      message: t("parties.changeType.message", {
+        result: resultInWords(locale, fields, balanceAfter(fields, stored)),
+      }),
+      confirmLabel: t("parties.changeType.confirm"),
+    });
+  }
+
+  async function save(fields: PartyFields): Promise<void> {
+    if (!(await typeAgreed(fields))) return;
+    await saveParty(id, fields);
+    if (params.forEntry) return leave(() => handToEntry(id));
+    if (stored?.type !== fields.type) revealParty(fields.type, id);
+    return leave();
+  }
+
+  async function remove(): Promise<void> {
+    if (!stored) return;
+    const { name, entryCount: count } = stored;
+    const agreed = await ask({
+      title: t("parties.remove.title", { name }),
+      message: count === 0 ? t("parties.remove.noEntries") : t("parties.remove.message", { count }),
+      confirmLabel: t("common.delete"),
+      destructive: true,
+    });
+    if (!agreed) return;
+    await waitIfSlow("parties.remove.working", deleteParty(id));
+    await leave(() => navigation.popToTop());
+    offerUndo(t("parties.remove.done", { name }), () =>
+      waitIfSlow("parties.remove.working", restoreParty(id)),
+    );
+  }
+
+  async function fillFromContacts(): Promise<void> {
+    const contact = await pickContact?.();
+    for (const field of ["name", "phone"] as const) {
+      if (contact?.[field]) form.setValue(field, contact[field], { shouldDirty: true, shouldValidate: true });
+    }
+  }
+
+  return {
+    id,
+    control: form.control,
+    busy,
+    problem,
+    fillFromContacts: pickContact ? () => run(fillFromContacts) : undefined,
+    switchTo(partyId) {
+      if (stored) navigation.push("PartyLedger", { partyId });
+      else
+        void leave(() =>
+          params.forEntry ? handToEntry(partyId) : navigation.replace("PartyLedger", { partyId }),
+        );
+    },
+    save: () => run(form.handleSubmit(save)),
+    remove: () => run(remove),
+  };
+}

@@ -1,0 +1,67 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
+import { useLiveQuery, type LiveQuery } from "@/hooks/query/useLiveQuery";
+import { useStack } from "@/hooks/shell/routes";
+import { findParty } from "@/lib/db/parties";
+import { NAMED_PERIODS, type Period } from "@/lib/ledger/periods";
+import type { Party } from "@/lib/ledger/types";
+import { kindsOf, type ReportJob, type ReportKind, type ReportScope } from "@/lib/reports/job";
+import { jobTotals, type JobTotals } from "@/lib/reports/totals";
+import { useCalendar } from "@/store/calendar";
+
+interface Choices {
+  scope: ReportScope;
+  kind: ReportKind;
+  period: Period;
+  party: Party | undefined;
+}
+
+export interface ReportChoice extends Choices {
+  choose(changes: Partial<Choices>): void;
+  totals: LiveQuery<JobTotals | undefined>;
+  /** Absent while a statement has no party. */
+  generate?(): void;
+}
+
+const AT_FIRST: Choices = {
+  scope: "customer",
+  kind: "history",
+  period: NAMED_PERIODS.month,
+  party: undefined,
+};
+
+/** The chosen party as it is now: it may have been renamed, or deleted, on another screen. */
+function useCurrent(chosen: Party | undefined): Party | undefined {
+  const { data } = useLiveQuery(chosen?.id ?? null, async (sql) =>
+    chosen ? { id: chosen.id, party: await findParty(sql, chosen.id) } : undefined,
+  );
+  const party = data?.id === chosen?.id ? data?.party : chosen;
+  return party?.deletedAt === null ? party : undefined;
+}
+
+export function useReportChoice(): ReportChoice {
+  const navigation = useStack();
+  const focused = useIsFocused();
+  const [choices, setChoices] = useState(AT_FIRST);
+  const { scope, period } = choices;
+  const span = useCalendar().spanOf(period);
+  const current = useCurrent(choices.party);
+  const party = current?.type === scope ? current : undefined;
+  const kind = kindsOf(scope).includes(choices.kind) ? choices.kind : "history";
+  const job: ReportJob | undefined =
+    kind === "statement" ? party && { kind, partyId: party.id, period } : { kind, scope, period };
+
+  // Out of view it reads nothing, so that adding up every party never holds up a save.
+  const wanted = focused ? job : undefined;
+  const totals = useLiveQuery([wanted, span], async (sql) => wanted && jobTotals(sql, wanted, span));
+
+  return {
+    scope,
+    kind,
+    period,
+    party,
+    totals,
+    choose: (changes) => setChoices({ ...choices, ...changes }),
+    generate: job && (() => navigation.navigate("ReportPreview", { job })),
+  };
+}

@@ -1,0 +1,45 @@
+import { useState } from "react";
+import { useSaving, type Saving } from "@/hooks/forms/useSaving";
+import { useLocale } from "@/hooks/shell/useLocale";
+import { savePdf, sharePdf, type Delivery } from "@/lib/device/pdf";
+import { Refusal } from "@/lib/ledger/refusal";
+import type { Printable } from "@/lib/reports/build";
+import type { ReportJob } from "@/lib/reports/job";
+import { announce } from "@/store/feedback";
+import { useReport, type LiveReport } from "./useReport";
+
+export interface ReportPreview extends Omit<Saving, "run"> {
+  report: LiveReport;
+  /** Whether the report is on screen, and so can be shared. */
+  shown: boolean;
+  onShown(): void;
+  onLost(): void;
+  share(): void;
+  save(): void;
+}
+
+export function useReportPreview(job: ReportJob): ReportPreview {
+  const { t } = useLocale();
+  const report = useReport(job);
+  const { run, ...saving } = useSaving();
+  const [onScreen, setOnScreen] = useState<Printable>();
+  const printable = report.data;
+
+  function deliver(send: (printable: Printable) => Promise<Delivery>): void {
+    if (!printable) return;
+    run(async () => {
+      const delivery = await send(printable);
+      if (delivery !== "asked") announce({ message: t(`reports.saved.${delivery}`) });
+    });
+  }
+
+  return {
+    ...saving,
+    report,
+    shown: printable !== undefined && printable === onScreen,
+    onShown: () => setOnScreen(printable),
+    onLost: () => report.fail(new Refusal("reports.previewLost")),
+    share: () => deliver(sharePdf),
+    save: () => deliver(savePdf),
+  };
+}

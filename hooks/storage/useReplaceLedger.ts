@@ -1,0 +1,54 @@
+import { useStack } from "@/hooks/shell/routes";
+import { useLocale } from "@/hooks/shell/useLocale";
+import { read } from "@/lib/db/core";
+import { countLedger, type Alongside } from "@/lib/db/files";
+import { countsInWords } from "@/lib/i18n/counts-words";
+import { localeFor } from "@/lib/i18n/locale";
+import type { StagedLedger } from "@/lib/snapshot/stage";
+import { revealParty } from "@/store/dashboard";
+import { announce, ask } from "@/store/feedback";
+import { loadSettings, useSettings } from "@/store/settings";
+import { waitFor } from "@/store/task";
+
+/** Runs a replacement behind a dialog, and ends on the Dashboard. */
+export function useSwitchLedger(): (replace: () => Promise<void>) => Promise<void> {
+  const navigation = useStack();
+  return async (replace) => {
+    const { started } = useSettings.getState();
+    await waitFor("storage.open.replacing", () => replace().then(loadSettings));
+    // An old search or filter would hide the new ledger.
+    revealParty("customer");
+    // From first run, the Dashboard comes by itself.
+    if (started) navigation.popTo("Tabs", { screen: "Dashboard" });
+    // The ledger brings its own language.
+    announce({ message: localeFor(useSettings.getState()).t("storage.open.done") });
+  };
+}
+
+/** Shows a staged ledger's counts beside the present one's, and replaces it on a yes. */
+export function useReplaceLedger(): (staged: StagedLedger, alongside?: Alongside) => Promise<boolean> {
+  const { t, dayAndTime } = useLocale();
+  const switchLedger = useSwitchLedger();
+
+  async function askAndReplace(staged: StagedLedger, alongside?: Alongside): Promise<boolean> {
+    const present = await read(countLedger);
+    const replacesSomething = Object.values(present).some((count) => count > 0);
+    const lines = [
+      t("storage.open.holds", {
+        when: dayAndTime(staged.exportedAt),
+        counts: countsInWords(t, staged.counts),
+      }),
+      replacesSomething && t("storage.open.replaces", { counts: countsInWords(t, present) }),
+    ];
+    const confirmed = await ask({
+      title: t(replacesSomething ? "storage.open.askReplace" : "storage.open.ask"),
+      message: lines.filter(Boolean).join("\n\n"),
+      confirmLabel: t(replacesSomething ? "storage.open.replace" : "storage.open.confirm"),
+      destructive: replacesSomething,
+    });
+    if (confirmed) await switchLedger(() => staged.replace(alongside));
+    return confirmed;
+  }
+
+  return (staged, alongside) => askAndReplace(staged, alongside).finally(staged.discard);
+}

@@ -1,0 +1,68 @@
+import { barSpans, wholeBarSpans } from "@/lib/ledger/chart";
+import { groupByDay } from "@/lib/ledger/day-groups";
+import { ALL_TIME, daySpan, holds, overlap, type CalendarUnit, type Span } from "@/lib/ledger/periods";
+import type { Flow } from "@/lib/ledger/types";
+import type { Sql } from "../core/sql";
+import { bookSpan, cashTotals, type CashTotals } from "../figures/day-totals";
+import { entryPage, type EntryKey, type ListedEntry, type PageRequest } from "./entry-pages";
+
+export type SpanFlow = Span & Flow;
+
+export interface CashLine extends ListedEntry {
+  /** The totals of the entry's whole local day. */
+  day: Flow | undefined;
+}
+
+export interface ChartBars {
+  unit: CalendarUnit;
+  bars: SpanFlow[];
+}
+
+export interface RangeTotals {
+  span: Span;
+  range: CashTotals;
+}
+
+export interface CashOverview extends RangeTotals {
+  today: CashTotals;
+  chart: ChartBars;
+  bookIsEmpty: boolean;
+}
+
+type SpanTotals = Span & CashTotals;
+
+async function totalsOver<const Spans extends Span[]>(
+  sql: Sql,
+  spans: Spans,
+): Promise<{ [Place in keyof Spans]: SpanTotals }> {
+  const totals = await cashTotals(sql, spans);
+  return spans.map((span, place) => ({ ...span, ...totals[place] })) as {
+    [Place in keyof Spans]: SpanTotals;
+  };
+}
+
+export async function rangeTotals(sql: Sql, span: Span): Promise<RangeTotals> {
+  const [range] = await totalsOver(sql, [span]);
+  return { span, range };
+}
+
+export async function cashOverview(sql: Sql, span: Span, todaySpan: Span): Promise<CashOverview> {
+  const book = await bookSpan(sql);
+  const isAllTime = span.from === ALL_TIME.from && span.to === ALL_TIME.to;
+  const { unit, spans } = isAllTime ? wholeBarSpans(book ?? todaySpan) : barSpans(overlap(span, ALL_TIME));
+  const [today, range, ...bars] = await totalsOver(sql, [todaySpan, span, ...spans]);
+  return { span, today, range, chart: { unit, bars }, bookIsEmpty: book === null };
+}
+
+export function withDays(entries: ListedEntry[], days: SpanFlow[]): CashLine[] {
+  return entries.map((entry) => ({ ...entry, day: days.find((day) => holds(day, entry.occurredAt)) }));
+}
+
+/** A page of every entry in a span, newest first. */
+export async function cashPage(sql: Sql, span: Span, page: PageRequest<EntryKey>): Promise<CashLine[]> {
+  const entries = await entryPage(sql, span, [], page);
+  const days = groupByDay(entries)
+    .filter(({ opensDay }) => opensDay)
+    .map(({ entry }) => daySpan(entry.occurredAt));
+  return withDays(entries, await totalsOver(sql, days));
+}

@@ -1,0 +1,59 @@
+import { readAmount } from "@/lib/ledger/amount";
+import type { Span } from "@/lib/ledger/periods";
+import type { Entry } from "@/lib/ledger/types";
+import type { Sql, SqlValue } from "../core/sql";
+import { ENTRY_COLUMNS } from "./entry-row";
+
+export interface ListedEntry extends Entry {
+  partyName: string | null;
+}
+
+export type EntryKey = Pick<Entry, "occurredAt" | "createdAt" | "id">;
+
+/** Part of a WHERE clause on `entries`, with its positional values. */
+export interface Condition {
+  clause: string;
+  params: SqlValue[];
+}
+
+export interface PageRequest<Key> {
+  /** The last row of the page before. */
+  after?: Key | undefined;
+  limit: number;
+}
+
+export function allOf(conditions: Condition[]): Condition {
+  return {
+    clause: conditions.map(({ clause }) => `(${clause})`).join(" AND ") || "TRUE",
+    params: conditions.flatMap(({ params }) => params),
+  };
+}
+
+/** The amount that a search word names, if any. */
+export function amountIn(word: string): number | null {
+  const amount = readAmount(word);
+  return typeof amount === "number" ? amount : null;
+}
+
+/** A folded word is in the note, or is the amount. */
+export function noteOrAmount(word: string): Condition {
+  return { clause: "instr(note_key, ?) OR amount = ?", params: [word, amountIn(word)] };
+}
+
+/** Live entries in a span, newest first. */
+export function entryPage(
+  sql: Sql,
+  span: Span,
+  conditions: Condition[],
+  { after, limit }: PageRequest<EntryKey>,
+): Promise<ListedEntry[]> {
+  const { clause, params } = allOf(conditions);
+  const start = after ? [after.occurredAt, after.createdAt, after.id] : [span.to, -1, ""];
+  return sql.all<ListedEntry>(
+    `SELECT ${ENTRY_COLUMNS}, (SELECT name FROM parties WHERE parties.id = party_id) AS partyName
+     FROM entries
+     WHERE deleted_at IS NULL AND occurred_at >= ? AND (occurred_at, created_at, id) < (?, ?, ?) AND ${clause}
+     ORDER BY occurred_at DESC, created_at DESC, id DESC LIMIT ?`,
+    [span.from, ...start, ...params, limit],
+  );
+}

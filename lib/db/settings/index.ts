@@ -1,0 +1,1 @@
+export { preferences, settingsGroup, type PartyOrder, type Preferences } from "./settings";
