@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { Text } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
+import type { ChartBars } from "@/lib/db/entries";
 import type { Locale } from "@/lib/i18n/locale";
 import { holds, type CalendarUnit, type Span } from "@/lib/ledger/periods";
 import type { Minor } from "@/lib/ledger/types";
@@ -23,7 +24,7 @@ function barLabel(locale: Locale, unit: CalendarUnit, { from, to }: Span, count:
 }
 
 /** In and out side by side for each part of the range. Each pair is a button that reads out its figures. */
-export function CashChart({ unit, bars, onPick }: Chart & { onPick(span: Span): void }): ReactElement {
+export function CashChart({ unit, bars, onPick }: ChartBars & { onPick(span: Span): void }): ReactElement {
   const locale = useLocale();
   const { t, money } = locale;
   const { todaySpan } = useCalendar();

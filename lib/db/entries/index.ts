@@ -4,6 +4,7 @@ export {
   rangeTotals,
   type CashLine,
   type CashOverview,
+  type ChartBars,
   type RangeTotals,
 } from "./cash-book";
 export { deleteEntry, findEntry, rehearseEntry, restoreEntry, saveEntry } from "./entries";
