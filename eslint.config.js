@@ -39,7 +39,11 @@ module.exports = defineConfig([
   ...importDirection,
   {
     files: ["**/*.ts", "**/*.tsx"],
-    rules: { "@typescript-eslint/no-explicit-any": "error" },
+    rules: {
+      "@typescript-eslint/no-explicit-any": "error",
+      // Only Metro knows this name.
+      "import/no-unresolved": ["error", { ignore: ["^expo-sqlite-pool$"] }],
+    },
   },
   {
     files: LAYERS.map((layer) => `${layer}/**/*.{ts,tsx}`),

@@ -4,6 +4,8 @@ import {
   type NativeStackNavigationOptions,
 } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
+import { PartyChangesScreen } from "@/app/parties/PartyChangesScreen";
+import { EarlierLedgersScreen } from "@/app/storage/EarlierLedgersScreen";
 import { StackedScreen, STACKING } from "@/components/shell/stacking";
 import type { StackRoutes } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
@@ -51,6 +53,7 @@ export function Navigation(): ReactElement {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Settings" getComponent={() => PreferencesScreen} />
             <Stack.Screen name="PartyLedger" getComponent={() => PartyLedgerScreen} />
+            <Stack.Screen name="PartyChanges" getComponent={() => PartyChangesScreen} />
             <Stack.Screen name="ReportPreview" getComponent={() => ReportPreviewScreen} />
             <Stack.Screen name="RecentlyDeleted" getComponent={() => RecentlyDeletedScreen} />
             <Stack.Screen name="CheckLedger" getComponent={() => CheckLedgerScreen} />
@@ -70,6 +73,11 @@ export function Navigation(): ReactElement {
           navigationKey={String(started)}
           options={SHEET}
           getComponent={() => RestoreScreen}
+        />
+        <Stack.Screen
+          name="EarlierLedgers"
+          navigationKey={String(started)}
+          getComponent={() => EarlierLedgersScreen}
         />
       </Stack.Navigator>
     </NavigationContainer>

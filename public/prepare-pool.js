@@ -1,11 +1,8 @@
 // expo-sqlite keeps its files in a pool that it opens once: if a closing page still holds one, it never recovers.
-// So this waits until each can be opened, which only a worker can try. The pool never grows by itself,
-// and replacing a ledger needs more than the six files that it starts with.
+// So this waits until each can be opened, which only a worker can try.
 
-const POOL_FILES = 8;
-const SPARE_FILES = 5;
-/** An unused file holds only the pool's header. */
-const EMPTY_SIZE = 4096;
+/** The pool's own header, which comes before a file's first byte. */
+const HEADER_SIZE = 4096;
 
 async function sizeWhenFree(file) {
   for (;;) {
@@ -21,30 +18,19 @@ async function sizeWhenFree(file) {
   }
 }
 
-/** On a full disk it leaves no file behind, since the pool would fail to set that up. */
-async function addSpare(pool) {
-  const name = crypto.randomUUID();
-  const access = await (await pool.getFileHandle(name, { create: true })).createSyncAccessHandle();
-  let written = 0;
-  try {
-    written = access.write(new Uint8Array(EMPTY_SIZE));
-  } finally {
-    access.close();
-    if (written !== EMPTY_SIZE) await pool.removeEntry(name);
-  }
+/** A spare that a full disk left unfinished holds nothing, and the pool would fail to set it up. */
+async function prepareFile(pool, file) {
+  if ((await sizeWhenFree(file)) < HEADER_SIZE) await pool.removeEntry(file.name);
 }
 
 async function prepare() {
   const root = await navigator.storage.getDirectory();
   const pool = await root.getDirectoryHandle("expo-sqlite", { create: true });
-  const sizes = [];
-  for await (const file of pool.values()) sizes.push(sizeWhenFree(file));
-  const used = (await Promise.all(sizes)).filter((size) => size > EMPTY_SIZE).length;
-  for (let count = sizes.length; count < Math.max(POOL_FILES, used + SPARE_FILES); count += 1) {
-    await addSpare(pool);
-  }
+  const files = [];
+  for await (const file of pool.values()) files.push(file);
+  await Promise.all(files.map((file) => prepareFile(pool, file)));
 }
 
-// A full disk must not keep the ledger shut. If storage cannot be used at all, opening it will say why.
+// If storage cannot be used at all, opening the ledger will say why.
 const done = () => postMessage("done");
 onmessage = () => prepare().then(done, done);

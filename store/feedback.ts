@@ -1,7 +1,6 @@
 import { create } from "zustand";
-import { localeFor } from "@/lib/i18n/locale";
 import { describeFailure } from "@/lib/i18n/translator";
-import { useSettings } from "./settings";
+import { currentLocale } from "./settings";
 
 export interface Toast {
   message: string;
@@ -46,11 +45,11 @@ export function dismissToast(): void {
 }
 
 export function announceFailure(failure: unknown): void {
-  announce({ message: describeFailure(localeFor(useSettings.getState()).t, failure), isFailure: true });
+  announce({ message: describeFailure(currentLocale().t, failure), isFailure: true });
 }
 
-export function offerUndo(message: string, undo: () => Promise<void>): void {
-  const label = localeFor(useSettings.getState()).t("common.undo");
+export function offerUndo(message: string, undo: () => Promise<unknown>): void {
+  const label = currentLocale().t("common.undo");
   announce({ message, action: { label, testID: "undo", onPress: () => void undo().catch(announceFailure) } });
 }
 

@@ -1,8 +1,7 @@
 import { create } from "zustand";
-import { localeFor } from "@/lib/i18n/locale";
 import { writeCopy, type SavedCopy } from "@/lib/snapshot/files";
-import { announce, announceFailure } from "./feedback";
-import { useSettings } from "./settings";
+import { announce, announceFailure, ask } from "./feedback";
+import { currentLocale } from "./settings";
 import { watchTask } from "./task";
 
 /** A copy that is written, and waits for the owner to say where it goes. */
@@ -13,14 +12,32 @@ export function dismissCopy(): void {
 }
 
 export async function storeCopy(copy: SavedCopy): Promise<void> {
-  if (!(await copy.file.store())) return;
-  await copy.recordKept();
+  const { t } = currentLocale();
+  const { name } = copy.file;
+  const outcome = await copy.file.store();
+  if (outcome === "declined") return;
+  if (outcome === "stored") {
+    await copy.recordKept();
+    announce({ message: t("storage.save.done", { name }) });
+  } else {
+    const onPress = (): void => void copy.recordKept().catch(announceFailure);
+    const action = { label: t("storage.save.haveIt"), onPress, testID: "have-copy" };
+    announce({ message: t("storage.save.downloading", { name }), action });
+  }
   dismissCopy();
-  announce({ message: localeFor(useSettings.getState()).t("storage.save.done", { name: copy.file.name }) });
 }
 
+/** The share sheet ends alike whether the file was sent or not, so only the owner can say. */
 export async function shareCopy(copy: SavedCopy): Promise<void> {
+  const { t } = currentLocale();
   await copy.file.share?.();
+  const sent = await ask({
+    title: t("storage.save.sent.ask"),
+    message: t("storage.save.sent.explain"),
+    confirmLabel: t("storage.save.sent.yes"),
+    cancelLabel: t("storage.save.sent.no"),
+  });
+  if (!sent) return;
   await copy.recordKept();
   dismissCopy();
 }

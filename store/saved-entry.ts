@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import type { EntryFields } from "@/lib/ledger/types";
+import type { EntryFields } from "@/lib/db/entries";
 
 export interface SavedEntry extends EntryFields {
   id: string;

@@ -1,10 +1,16 @@
 import { create } from "zustand";
-import { read, write, writeLocal } from "@/lib/db/core";
+import { read } from "@/lib/db/core";
 import { preferences, type Preferences } from "@/lib/db/settings";
 import { phoneNumberStyle } from "@/lib/device/region";
+import { localeFor, type Locale } from "@/lib/i18n/locale";
 
 /** A mirror of the stored preferences. Until first run is done, it holds what the phone suggests. */
 export const useSettings = create<Preferences>(() => preferences.defaults);
+
+/** For words that are put together outside any component. */
+export function currentLocale(): Locale {
+  return localeFor(useSettings.getState());
+}
 
 /** For start-up, and for when the ledger has been replaced. */
 export async function loadSettings(): Promise<void> {
@@ -23,9 +29,8 @@ export async function changeSettings(changes: Partial<Preferences>): Promise<voi
   if (!useSettings.getState().started) return;
 
   const unsaved = before.started ? changes : useSettings.getState();
-  const commit = "language" in unsaved || "currencySymbol" in unsaved ? write : writeLocal;
   try {
-    await commit((sql) => preferences.save(sql, unsaved));
+    await preferences.save(unsaved);
   } catch (failure) {
     useSettings.setState(before);
     throw failure;

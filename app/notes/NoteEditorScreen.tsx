@@ -9,7 +9,7 @@ export function NoteEditorScreen({ route: { params } }: ScreenProps<"NoteEditor"
   const { t } = useLocale();
   return (
     <Editing id={params.noteId} find={findNote} title={t("notes.edit")}>
-      {(stored) => <NoteSheet stored={stored} />}
+      {(stored) => <NoteSheet stored={stored} draft={params.draft} />}
     </Editing>
   );
 }

@@ -42,7 +42,7 @@ export function PartyLedgerScreen({ navigation, route }: ScreenProps<"PartyLedge
       {ledger.data ? (
         <LedgerList
           pages={ledger.data}
-          onEndReached={ledger.loadMore}
+          paging={ledger.paging}
           filter={ledger.filter}
           onFilter={ledger.setFilter}
         />

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { LocaleChoices } from "@/components/settings/LocaleChoices";
-import { OpenCopyButton } from "@/components/storage/OpenCopyButton";
+import { LocalLedgerButtons } from "@/components/storage/LocalLedgerButtons";
 import { Button, Disc, Scroller, SectionTitle, Text } from "@/components/ui";
 import { usePreferences } from "@/hooks/settings/usePreferences";
 import type { ScreenProps } from "@/hooks/shell/routes";
@@ -36,7 +36,7 @@ export function FirstRunScreen({ navigation }: ScreenProps<"FirstRun">): ReactEl
         />
         <SectionTitle title={t("settings.firstRun.haveLedger")} />
         <View className="flex-row flex-wrap gap-3">
-          <OpenCopyButton />
+          <LocalLedgerButtons />
           <Button
             small
             variant="tinted"

@@ -8,24 +8,22 @@ import { DAYS_KEPT } from "@/lib/db/changes";
 
 export function RecentlyDeletedScreen(): ReactElement {
   const { t } = useLocale();
-  const { query, putBack } = useRecentlyDeleted();
-  const { data } = query;
-  const keptFor = data?.head.backupOn
-    ? t("storage.deleted.untilBackup")
-    : t("storage.deleted.forDays", { days: DAYS_KEPT });
+  const deleted = useRecentlyDeleted();
+  const { data, paging, putBack } = deleted;
+  const keptFor = t("storage.deleted.forDays", { days: DAYS_KEPT });
   return (
     <Page kind="page" title={t("storage.deleted.title")}>
       {data ? (
         <List
           rows={data.rows}
-          keyOf={({ kind, id }) => kind + id}
-          onEndReached={query.loadMore}
+          keyOf={({ list, id }) => list + id}
+          paging={paging}
           header={<View className="py-3">{data.rows.length > 0 && <Notice message={keptFor} />}</View>}
           renderRow={(record) => <DeletedCard record={record} onPutBack={() => putBack(record)} />}
           empty={<EmptyState icon="delete-outline" title={t("storage.deleted.empty")} hint={keptFor} />}
         />
       ) : (
-        <Awaiting query={query} />
+        <Awaiting query={deleted} />
       )}
     </Page>
   );

@@ -20,7 +20,7 @@ export function NotesTab(): ReactElement {
           renderRow={(note) => <NoteCard note={note} now={notes.now} onOpen={edit} />}
           header={notes.hasReminders ? <ReminderNotices /> : null}
           empty={<EmptyState icon="event-note" title={t("notes.empty.title")} hint={t("notes.empty.hint")} />}
-          onEndReached={notes.loadMore}
+          paging={notes.paging}
           clearsFloatingButton
         />
       ) : (

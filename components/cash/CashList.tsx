@@ -58,7 +58,7 @@ export function CashList({ book, view }: { book: CashBook; view: CashView }): Re
         renderRow={(row) => <CashRow row={row} />}
         topKey={`${view.listKey} ${returns}`}
         rowsInView={4}
-        onEndReached={book.loadMore}
+        paging={book.paging}
         onScroll={(offset) => setFiguresPinned(offset > cardTop.current + FIGURES_TOP)}
         header={
           <>

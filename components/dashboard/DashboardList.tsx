@@ -2,13 +2,15 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { PartyList } from "@/components/parties/PartyList";
 import { CopyNudge } from "@/components/storage/CopyNudge";
+import { FoundLedgers } from "@/components/storage/FoundLedgers";
 import { Awaiting, Button, EmptyState, useKeyboardOpen } from "@/components/ui";
 import { useDashboardParties } from "@/hooks/dashboard/useDashboardParties";
-import { readLedgerAhead } from "@/hooks/parties/usePartyLedger";
+import { prefetchLedger } from "@/hooks/parties/usePartyLedger";
 import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { tallyOf } from "@/lib/ledger/party-view";
 import { BookTotalsCard } from "./BookTotalsCard";
+import { DraftOffers } from "./DraftOffers";
 import { FilterChips, SideTabs } from "./ScopeSelectors";
 import { SearchSummary } from "./SearchSummary";
 
@@ -29,10 +31,10 @@ export function DashboardList(): ReactElement {
   return (
     <PartyList
       pages={results.data}
-      onEndReached={results.loadMore}
+      paging={results.paging}
       onToggleSimilar={results.toggleSimilar}
       onChoose={({ id }) => navigation.navigate("PartyLedger", { partyId: id })}
-      onAim={readLedgerAhead}
+      onAim={prefetchLedger}
       onAdd={(typed) => navigation.navigate("PartyForm", { type: side, ...typed })}
       rowTestID="party-row"
       clearsFloatingButton
@@ -41,7 +43,13 @@ export function DashboardList(): ReactElement {
           {!cramped && (
             <View className="gap-2 pt-3">
               <BookTotalsCard groups={book.data} />
-              {!found && <CopyNudge />}
+              {!found && (
+                <>
+                  <DraftOffers />
+                  <FoundLedgers />
+                  <CopyNudge />
+                </>
+              )}
             </View>
           )}
           <SideTabs />

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Button, DIRECTION_LOOKS } from "@/components/ui";
-import { readEntryContextAhead } from "@/hooks/entries/entry-context";
+import { prefetchEntryContext } from "@/hooks/entries/entry-context";
 import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
 
@@ -18,8 +18,8 @@ export function EntryButtons({ partyId = null }: { partyId?: string | null }): R
       icon={DIRECTION_LOOKS[direction].icon}
       label={t(`entries.${book}.${direction}`)}
       className="flex-1 px-2"
-      onPressIn={() => readEntryContextAhead(partyId, direction)}
-      onPress={() => navigation.navigate("EntryForm", { draft: { partyId, direction } })}
+      onAim={() => prefetchEntryContext(partyId, direction)}
+      onPress={() => navigation.navigate("EntryForm", { preset: { partyId, direction } })}
       testID={TEST_IDS[book][direction]}
     />
   ));

@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { DIRECTION_LOOKS, Disc, Money, Text, Touchable } from "@/components/ui";
 import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
+import type { Entry } from "@/lib/db/entries";
 import type { DayGrouped } from "@/lib/ledger/day-groups";
-import type { Entry } from "@/lib/ledger/types";
 import { useCalendar } from "@/store/calendar";
 
 interface EntryLineProps extends DayGrouped<Entry> {

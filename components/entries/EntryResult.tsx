@@ -1,13 +1,14 @@
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { Notice } from "@/components/ui";
-import type { EntryControl } from "@/hooks/entries/useEntryForm";
+import type { EntryControl } from "@/hooks/entries/entry-input";
 import { useLocale } from "@/hooks/shell/useLocale";
+import type { Entry } from "@/lib/db/entries";
+import type { PartyAccount } from "@/lib/db/parties";
 import { balanceInWords, resultInWords } from "@/lib/i18n/balance-words";
 import { readAmount } from "@/lib/ledger/amount";
 import { effectOn } from "@/lib/ledger/balance";
 import { Refusal } from "@/lib/ledger/refusal";
-import type { Entry, PartyAccount } from "@/lib/ledger/types";
 
 interface EntryResultProps {
   control: EntryControl;

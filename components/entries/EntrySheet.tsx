@@ -12,20 +12,23 @@ import { MAX_LENGTH } from "@/constants/limits";
 import { useEntryForm } from "@/hooks/entries/useEntryForm";
 import type { StackRoutes } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
-import type { Entry } from "@/lib/ledger/types";
+import type { Entry, WithEdits } from "@/lib/db/entries";
+import { movementInWords } from "@/lib/i18n/history-words";
 import { AmountField } from "./AmountField";
+import { EntryHistory } from "./EntryHistory";
 import { EntryMoment } from "./EntryMoment";
 import { EntryResult } from "./EntryResult";
 import { NoteChips } from "./NoteChips";
 import { PartyField } from "./PartyField";
 
 interface EntrySheetProps {
-  stored: Entry | undefined;
+  stored: WithEdits<Entry> | undefined;
   params: StackRoutes["EntryForm"];
 }
 
 export function EntrySheet({ stored, params }: EntrySheetProps): ReactElement {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const form = useEntryForm(stored, params);
   const { control, partyId, party } = form;
   return (
@@ -59,7 +62,7 @@ export function EntrySheet({ stored, params }: EntrySheetProps): ReactElement {
         label={t("entries.direction")}
         options={(["out", "in"] as const).map((value) => ({
           value,
-          label: t(`entries.${partyId ? "party" : "cash"}.${value}`),
+          label: movementInWords(locale, { partyId, direction: value }),
           testID: `direction-${value}`,
           ...DIRECTION_LOOKS[value],
         }))}
@@ -73,6 +76,7 @@ export function EntrySheet({ stored, params }: EntrySheetProps): ReactElement {
         testID="amount"
       />
       {party && <EntryResult control={control} party={party} stored={stored} />}
+      {stored && <EntryHistory entry={stored} onGoBack={form.goBackTo} />}
       <FormField
         control={control}
         name="note"

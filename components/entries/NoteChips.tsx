@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { Chip, ChipRow } from "@/components/ui";
 import { useUsualNotes } from "@/hooks/entries/entry-context";
-import type { EntryControl } from "@/hooks/entries/useEntryForm";
+import type { EntryControl } from "@/hooks/entries/entry-input";
 import { useLocale } from "@/hooks/shell/useLocale";
 
 export function NoteChips({

@@ -3,8 +3,9 @@ import { View } from "react-native";
 import { Card, Disc, Pill, Text, Touchable } from "@/components/ui";
 import { useDayLabel } from "@/hooks/shell/useDayLabel";
 import { useLocale } from "@/hooks/shell/useLocale";
+import type { ListedNote } from "@/lib/db/notes";
 import type { Instant } from "@/lib/ledger/types";
-import { urgencyOf, type ListedNote } from "@/lib/reminders/urgency";
+import { urgencyOf } from "@/lib/reminders/urgency";
 
 const LOOKS = {
   overdue: { tone: "loss", icon: "notification-important" },

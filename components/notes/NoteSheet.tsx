@@ -1,15 +1,22 @@
 import type { ReactElement } from "react";
 import { FormChoice, FormField, SaveButtons, Sheet } from "@/components/ui";
 import { MAX_LENGTH } from "@/constants/limits";
+import type { DraftOf } from "@/hooks/forms/drafts";
 import { useNoteForm } from "@/hooks/notes/useNoteForm";
 import { useLocale } from "@/hooks/shell/useLocale";
-import type { ListedNote } from "@/lib/reminders/urgency";
+import type { ListedNote } from "@/lib/db/notes";
 import { Checklist } from "./Checklist";
 import { ReminderFields } from "./ReminderFields";
 
-export function NoteSheet({ stored }: { stored: ListedNote | undefined }): ReactElement {
+export function NoteSheet({
+  stored,
+  draft,
+}: {
+  stored: ListedNote | undefined;
+  draft?: DraftOf<"note">;
+}): ReactElement {
   const { t } = useLocale();
-  const form = useNoteForm(stored);
+  const form = useNoteForm(stored, draft);
   const { control } = form;
   return (
     <Sheet

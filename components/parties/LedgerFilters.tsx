@@ -2,20 +2,23 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { IconButton, Money, PeriodPicker, SearchField, Text } from "@/components/ui";
 import { WHOLE_LEDGER, type LedgerFilter } from "@/hooks/parties/usePartyLedger";
+import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { LedgerTotals } from "@/lib/db/entries";
 import { balanceFigure } from "@/lib/i18n/balance-words";
 
 interface LedgerFiltersProps {
+  partyId: string;
   totals: LedgerTotals;
   filter: LedgerFilter | null;
   onFilter(filter: LedgerFilter | null): void;
 }
 
 /** The totals of the dates in view, and the search and dates that fold out beneath them. */
-export function LedgerFilters({ totals, filter, onFilter }: LedgerFiltersProps): ReactElement {
+export function LedgerFilters({ partyId, totals, filter, onFilter }: LedgerFiltersProps): ReactElement {
   const locale = useLocale();
   const { t } = locale;
+  const navigation = useStack();
   return (
     <View className="pt-2">
       <View className="flex-row items-center pl-1">
@@ -33,6 +36,12 @@ export function LedgerFilters({ totals, filter, onFilter }: LedgerFiltersProps):
             <Money amount={totals.totalIn} tone="gain" testID="total-got" />
           </View>
         </View>
+        <IconButton
+          icon="history"
+          label={t("history.title")}
+          onPress={() => navigation.navigate("PartyChanges", { partyId })}
+          testID="party-changes"
+        />
         <IconButton
           icon={filter ? "search-off" : "search"}
           label={t(filter ? "parties.ledger.showAll" : "parties.ledger.find")}

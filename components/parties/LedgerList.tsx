@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Card, EmptyState, List, Text } from "@/components/ui";
 import type { LedgerFilter, LedgerHead } from "@/hooks/parties/usePartyLedger";
 import { useTopAfterAdding } from "@/hooks/parties/useTopAfterAdding";
-import type { Pages } from "@/hooks/query/usePagedQuery";
+import type { Pages, Paging } from "@/hooks/query/usePages";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { LedgerLine } from "@/lib/db/entries";
 import { balanceFigure } from "@/lib/i18n/balance-words";
@@ -15,7 +15,7 @@ import { LedgerRow } from "./LedgerRow";
 
 interface LedgerListProps {
   pages: Pages<LedgerHead, LedgerLine>;
-  onEndReached(): void;
+  paging: Paging;
   filter: LedgerFilter | null;
   onFilter(filter: LedgerFilter | null): void;
 }
@@ -35,7 +35,7 @@ function StartingLine({ span, totals }: LedgerHead): ReactElement {
   );
 }
 
-export function LedgerList({ pages, onEndReached, filter, onFilter }: LedgerListProps): ReactElement {
+export function LedgerList({ pages, paging, filter, onFilter }: LedgerListProps): ReactElement {
   const { t } = useLocale();
   const { head, rows, ended } = pages;
   const scrolling = useTopAfterAdding(head.party.id);
@@ -46,11 +46,11 @@ export function LedgerList({ pages, onEndReached, filter, onFilter }: LedgerList
       rows={groupByDay(rows)}
       keyOf={({ entry }) => entry.id}
       rowsInView={6}
-      onEndReached={onEndReached}
+      paging={paging}
       header={
         <View className="pt-3">
           <BalanceCard party={head.party} dueSince={head.dueSince} />
-          <LedgerFilters totals={head.totals} filter={filter} onFilter={onFilter} />
+          <LedgerFilters partyId={head.party.id} totals={head.totals} filter={filter} onFilter={onFilter} />
         </View>
       }
       renderRow={(row) => <LedgerRow {...row} />}

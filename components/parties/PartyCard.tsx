@@ -4,9 +4,9 @@ import { Disc, Money, OUTLOOK_LOOKS, Pill, Text, Touchable } from "@/components/
 import { useDayLabel } from "@/hooks/shell/useDayLabel";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { useMasking } from "@/hooks/shell/useMasking";
+import type { PartyAccount } from "@/lib/db/parties";
 import { outlookOf } from "@/lib/ledger/balance";
 import { markMatches } from "@/lib/ledger/matching/highlight";
-import type { PartyAccount } from "@/lib/ledger/types";
 
 interface PartyCardProps {
   party: PartyAccount;
@@ -15,7 +15,6 @@ interface PartyCardProps {
   /** For a list in which no tab says the party's type. */
   showsType?: boolean;
   onChoose(party: PartyAccount): void;
-  /** Told as a finger lands on the card, before it is known to be a tap. */
   onAim?(partyId: string): void;
   testID: string;
 }
@@ -56,8 +55,7 @@ export function PartyCard({
     <Touchable
       className="mt-2 flex-row items-center gap-3 rounded-2xl border border-line bg-card p-3"
       onPress={() => onChoose(party)}
-      onTouchStart={() => onAim?.(party.id)}
-      onHoverIn={() => onAim?.(party.id)}
+      onAim={() => onAim?.(party.id)}
       testID={testID}
     >
       <Disc {...look} />

@@ -2,8 +2,9 @@ import { useState, type ReactElement } from "react";
 import { Awaiting, EmptyState, IconButton } from "@/components/ui";
 import { usePartyResults } from "@/hooks/parties/usePartyResults";
 import { useLocale } from "@/hooks/shell/useLocale";
-import { draftFromSearch, type PartyDraft } from "@/lib/ledger/matching/draft";
-import type { PartyAccount, PartyType } from "@/lib/ledger/types";
+import type { PartyAccount } from "@/lib/db/parties";
+import { partyFromSearch, type TypedParty } from "@/lib/ledger/matching/draft";
+import type { PartyType } from "@/lib/ledger/types";
 import { PartyList } from "./PartyList";
 import { PartySearchBar } from "./PartySearchBar";
 
@@ -12,7 +13,7 @@ interface PartyChooserProps {
   type?: PartyType;
   onChoose(party: PartyAccount): void;
   /** Without it, no party can be added from here. */
-  onAdd?(draft: PartyDraft): void;
+  onAdd?(draft: TypedParty): void;
   autoFocus?: boolean;
 }
 
@@ -28,7 +29,7 @@ export function PartyChooser({ type, onChoose, onAdd, autoFocus }: PartyChooserP
           <IconButton
             icon="person-add-alt"
             label={t("dashboard.picker.add")}
-            onPress={() => onAdd(draftFromSearch(search))}
+            onPress={() => onAdd(partyFromSearch(search))}
             testID="party-new"
           />
         )}
@@ -36,7 +37,7 @@ export function PartyChooser({ type, onChoose, onAdd, autoFocus }: PartyChooserP
       {results.data ? (
         <PartyList
           pages={results.data}
-          onEndReached={results.loadMore}
+          paging={results.paging}
           onToggleSimilar={results.toggleSimilar}
           onChoose={onChoose}
           onAdd={onAdd}

@@ -1,21 +1,20 @@
 import type { ReactElement } from "react";
 import { Button, List, Text } from "@/components/ui";
-import type { Pages } from "@/hooks/query/usePagedQuery";
+import type { Pages, Paging } from "@/hooks/query/usePages";
 import { useLocale } from "@/hooks/shell/useLocale";
-import type { PartyResult, PartyResults } from "@/lib/db/parties";
-import { draftFromSearch, type PartyDraft } from "@/lib/ledger/matching/draft";
-import type { PartyAccount } from "@/lib/ledger/types";
+import type { PartyAccount, PartyResult, PartyResults } from "@/lib/db/parties";
+import { partyFromSearch, type TypedParty } from "@/lib/ledger/matching/draft";
 import { PartyCard } from "./PartyCard";
 import { SimilarHeading } from "./SimilarHeading";
 
 interface PartyListProps {
   pages: Pages<PartyResults, PartyResult>;
-  onEndReached(): void;
+  paging: Paging;
   onToggleSimilar(): void;
   onChoose(party: PartyAccount): void;
   onAim?(partyId: string): void;
   /** Offered when a search has no exact match on either tab. */
-  onAdd?(draft: PartyDraft): void;
+  onAdd?(draft: TypedParty): void;
   header?: ReactElement;
   /** Shown when there is no search and no party. */
   empty: ReactElement;
@@ -78,10 +77,10 @@ export function PartyList({
                 variant="tinted"
                 icon="person-add-alt"
                 label={t("dashboard.addTyped", {
-                  typed: Object.values(draftFromSearch(request.search)).join(" "),
+                  typed: Object.values(partyFromSearch(request.search)).join(" "),
                 })}
                 className="mt-2"
-                onPress={() => onAdd(draftFromSearch(request.search))}
+                onPress={() => onAdd(partyFromSearch(request.search))}
                 testID="add-typed"
               />
             )}

@@ -6,7 +6,8 @@ import { MAX_LENGTH } from "@/constants/limits";
 import { usePartyForm } from "@/hooks/parties/usePartyForm";
 import type { StackRoutes } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
-import { PARTY_TYPES, type PartyAccount } from "@/lib/ledger/types";
+import type { PartyAccount } from "@/lib/db/parties";
+import { PARTY_TYPES } from "@/lib/ledger/types";
 import { DuplicateWarning } from "./DuplicateWarning";
 
 interface PartySheetProps {

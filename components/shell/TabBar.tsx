@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Icon, Text, Touchable, type Glyph } from "@/components/ui";
+import { prefetchCashBook } from "@/hooks/cash/useCashBook";
 import type { TabRoutes } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { TextKey } from "@/lib/i18n/resources";
@@ -32,6 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             role="tab"
             aria-selected={selected}
             className="flex-1 items-center pb-1 pt-2"
+            onAim={name === "CashBook" ? prefetchCashBook : undefined}
             onPress={() => navigation.navigate(name)}
             testID={testID}
           >

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Button, IconButton, Text } from "@/components/ui";
+import { Banner } from "@/components/ui";
 import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { useCopyNudge } from "@/hooks/storage/useCopyNudge";
@@ -13,34 +12,18 @@ export function CopyNudge(): ReactElement | null {
   const { due, dismiss } = useCopyNudge();
   if (!due) return null;
   return (
-    <View className="mt-3 flex-row items-center rounded-xl bg-warn-tint pl-3" testID="copy-nudge">
-      <Text size="caption" tone="warn" className="flex-1 py-1">
-        {t("storage.nudge.line", { days: NUDGE_AFTER_DAYS })}
-      </Text>
-      <Button
-        small
-        variant="plain"
-        className="max-w-24 px-2"
-        label={t("storage.nudge.copy")}
-        onPress={saveCopy}
-        testID="nudge-copy"
-      />
-      <Button
-        small
-        variant="plain"
-        className="max-w-24 px-2"
-        label={t("storage.nudge.backup")}
-        onPress={() => navigation.navigate("BackupSetup")}
-        testID="nudge-backup"
-      />
-      <IconButton
-        bare
-        icon="close"
-        tone="warn"
-        label={t("storage.nudge.dismiss")}
-        onPress={dismiss}
-        testID="nudge-dismiss"
-      />
-    </View>
+    <Banner
+      title={t("storage.nudge.line", { days: NUDGE_AFTER_DAYS })}
+      actions={[
+        { label: t("storage.nudge.copy"), onPress: saveCopy, testID: "nudge-copy" },
+        {
+          label: t("storage.nudge.backup"),
+          onPress: () => navigation.navigate("BackupSetup"),
+          testID: "nudge-backup",
+        },
+      ]}
+      close={{ label: t("storage.nudge.dismiss"), onPress: dismiss, testID: "nudge-dismiss" }}
+      testID="copy-nudge"
+    />
   );
 }

@@ -2,9 +2,12 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button, Card, DIRECTION_LOOKS, Disc, Money, Text } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
-import type { DeletedEntry, DeletedParty, DeletedRecord } from "@/lib/db/changes";
+import type { DeletedRecord } from "@/lib/db/changes";
+import type { ListedEntry } from "@/lib/db/entries";
+import type { Note } from "@/lib/db/notes";
+import { movementInWords } from "@/lib/i18n/history-words";
 
-function PartyFace({ party }: { party: DeletedParty }): ReactElement {
+function PartyFace({ party }: { party: Extract<DeletedRecord, { list: "parties" }> }): ReactElement {
   const { t } = useLocale();
   return (
     <>
@@ -21,22 +24,39 @@ function PartyFace({ party }: { party: DeletedParty }): ReactElement {
   );
 }
 
-function EntryFace({ entry }: { entry: DeletedEntry }): ReactElement {
-  const { t, day } = useLocale();
+function EntryFace({ entry }: { entry: ListedEntry }): ReactElement {
+  const locale = useLocale();
   const look = DIRECTION_LOOKS[entry.direction];
-  const movement = t(`entries.${entry.name === null ? "cash" : "party"}.${entry.direction}`);
+  const movement = movementInWords(locale, entry);
   return (
     <>
       <Disc {...look} />
       <View className="flex-1">
         <View className="flex-row flex-wrap justify-between gap-x-2">
           <Text weight="semibold" className="max-w-full">
-            {entry.name ?? movement}
+            {entry.partyName ?? movement}
           </Text>
           <Money amount={entry.amount} tone={look.tone} className="grow text-right" />
         </View>
         <Text size="small" tone="muted" numberOfLines={2}>
-          {[entry.name !== null && movement, day(entry.occurredAt), entry.note].filter(Boolean).join(" · ")}
+          {[entry.partyName !== null && movement, locale.day(entry.occurredAt), entry.note]
+            .filter(Boolean)
+            .join(" · ")}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+function NoteFace({ note }: { note: Note }): ReactElement {
+  const { t } = useLocale();
+  return (
+    <>
+      <Disc icon="sticky-note-2" tone="muted" />
+      <View className="flex-1">
+        <Text weight="semibold">{note.title}</Text>
+        <Text size="small" tone="muted" numberOfLines={2}>
+          {[t("storage.deleted.note"), note.body].filter(Boolean).join(" · ")}
         </Text>
       </View>
     </>
@@ -54,7 +74,9 @@ export function DeletedCard({
   return (
     <Card className="mb-3 p-0" testID="deleted-row">
       <View className="flex-row items-center gap-3 px-4 py-3">
-        {record.kind === "party" ? <PartyFace party={record} /> : <EntryFace entry={record} />}
+        {record.list === "parties" && <PartyFace party={record} />}
+        {record.list === "entries" && <EntryFace entry={record} />}
+        {record.list === "notes" && <NoteFace note={record} />}
       </View>
       <View className="flex-row items-center border-t border-line pl-4">
         <Text size="caption" tone="muted" className="flex-1">

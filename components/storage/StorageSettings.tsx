@@ -2,15 +2,15 @@ import type { ReactElement } from "react";
 import { MenuGroup, MenuItem } from "@/components/ui";
 import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
+import { useLastCopy } from "@/hooks/storage/useLastCopy";
 import { useOpenCopy } from "@/hooks/storage/useOpenCopy";
-import { useStorageSettings } from "@/hooks/storage/useStorageSettings";
 import { saveCopy } from "@/store/saved-copy";
 
 export function StorageSettings(): ReactElement {
   const { t, dayAndTime } = useLocale();
   const navigation = useStack();
   const openCopy = useOpenCopy();
-  const { lastCopyAt, kept, offerToBringBack } = useStorageSettings();
+  const lastCopyAt = useLastCopy();
   return (
     <MenuGroup title={t("storage.title")}>
       <MenuItem
@@ -39,22 +39,19 @@ export function StorageSettings(): ReactElement {
         testID="recently-deleted"
       />
       <MenuItem
+        icon="history"
+        label={t("storage.earlier.title")}
+        hint={t("storage.earlier.hint")}
+        onPress={() => navigation.navigate("EarlierLedgers")}
+        testID="earlier-ledgers"
+      />
+      <MenuItem
         icon="fact-check"
         label={t("storage.check.title")}
         hint={t("storage.check.hint")}
         onPress={() => navigation.navigate("CheckLedger")}
         testID="check-ledger"
       />
-      {kept.map((ledger) => (
-        <MenuItem
-          key={ledger.name}
-          icon="history"
-          label={t(`storage.kept.${ledger.role}`)}
-          hint={t("storage.kept.asOf", { when: dayAndTime(ledger.since) })}
-          onPress={() => offerToBringBack(ledger)}
-          testID={`bring-back-${ledger.role}`}
-        />
-      ))}
     </MenuGroup>
   );
 }

@@ -33,7 +33,7 @@ const LABEL_TONES = {
 interface ButtonProps {
   label: string;
   onPress(): void;
-  onPressIn?(): void;
+  onAim?(): void;
   variant?: keyof typeof LABEL_TONES;
   icon?: Glyph;
   small?: boolean;

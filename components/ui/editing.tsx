@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from "react";
-import { useLiveQuery } from "@/hooks/query/useLiveQuery";
-import type { Sql } from "@/lib/db/core";
+import { useId, type ReactElement } from "react";
+import { useReading } from "@/hooks/query/useReading";
+import { read, type Sql } from "@/lib/db/core";
 import { Refusal } from "@/lib/ledger/refusal";
 import { Page } from "./page";
 import { Awaiting } from "./states";
@@ -13,23 +13,18 @@ interface EditingProps<Stored> {
   children(stored: Stored | undefined): ReactElement;
 }
 
-/** Reads a record, then shows its form. The record is read once, so nothing can later take the form away. */
+/** Reads a record, then shows its form. Each form reads it once, so nothing can later take the form away. */
 export function Editing<Stored>({ id, find, title, children }: EditingProps<Stored>): ReactElement {
-  const [stored, setStored] = useState<Stored>();
-  const query = useLiveQuery(
-    id,
-    async (sql) => {
-      if (id === undefined || stored) return;
-      const found = await find(sql, id);
-      if (!found) throw new Refusal("rules.purged");
-      setStored(found);
-    },
-    { unhurried: true },
-  );
-  if (id === undefined || stored) return children(stored);
+  async function load(): Promise<Stored> {
+    const found = await read((sql) => find(sql, id ?? ""));
+    if (!found) throw new Refusal("rules.purged");
+    return found;
+  }
+  const stored = useReading({ key: ["form", useId(), id], tables: [], load }, { enabled: id !== undefined });
+  if (id === undefined || stored.data) return children(stored.data);
   return (
     <Page kind="sheet" title={title}>
-      <Awaiting query={query} />
+      <Awaiting query={stored} />
     </Page>
   );
 }

@@ -1,3 +1,4 @@
+export { Banner } from "./banner";
 export { Button } from "./button";
 export { Card } from "./card";
 export { Chip, ChipRow } from "./chip";

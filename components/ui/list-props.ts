@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import type { Paging } from "@/hooks/query/usePages";
 
 /** A virtualised list inside 16-point gutters. Rows are recycled, so a row keeps no state. */
 export interface ListProps<Row> {
@@ -8,7 +9,7 @@ export interface ListProps<Row> {
   header?: ReactElement | null;
   footer?: ReactElement | null;
   empty?: ReactElement | null;
-  onEndReached?(): void;
+  paging?: Paging;
   onScroll?(offset: number): void;
   /** The list returns to its top when this changes. */
   topKey?: string;
@@ -16,6 +17,9 @@ export interface ListProps<Row> {
   rowsInView?: number;
   clearsFloatingButton?: boolean;
 }
+
+/** For a row that has not been measured. */
+export const GUESSED_ROW_HEIGHT = 72;
 
 export function gutters(clearsFloatingButton = false): {
   paddingLeft: number;

@@ -1,6 +1,6 @@
 import {
   Fragment,
-  useDeferredValue,
+  memo,
   useEffect,
   useEffectEvent,
   useLayoutEffect,
@@ -9,52 +9,66 @@ import {
   type ReactElement,
   type ReactNode,
 } from "react";
-import { gutters, type ListProps } from "./list-props";
+import { GUESSED_ROW_HEIGHT, gutters, type ListProps } from "./list-props";
 
 // In a browser FlashList leaves its recycled rows out of order, which misleads a screen reader, and
 // FlatList loses its place while another screen covers it. Here rows stand in numbered slots, in blocks.
 
 const BLOCK_ROWS = 5;
-const GUESSED_ROW_HEIGHT = 72;
+const NEAR_PX = 800;
 
-/** Reports when a child of the list comes within a screen's height of the view, or leaves it. */
+/** Reports when a child of the list comes near the view, or leaves it. */
 function watchNearness(
   child: HTMLElement | null,
   report: (near: boolean, height: number) => void,
 ): () => void {
   const observer = new IntersectionObserver(
     (changes) => {
-      for (const { isIntersecting, boundingClientRect: box } of changes) {
-        // A hidden tab has no size at all.
-        if (box.width > 0) report(isIntersecting, box.height);
-      }
+      // A list that is hidden or covered stays as it was.
+      if (!child?.checkVisibility()) return;
+      for (const { isIntersecting, boundingClientRect } of changes)
+        report(isIntersecting, boundingClientRect.height);
     },
-    { root: child?.parentElement, rootMargin: "100% 0px" },
+    { root: child?.parentElement, rootMargin: `${NEAR_PX}px 0px` },
   );
   if (child) observer.observe(child);
   return () => observer.disconnect();
 }
 
-/** Rows that are drawn after the first screenful, and only while they are near. Otherwise it keeps their room. */
-function Block({ children }: { children: ReactNode[] }): ReactElement {
-  const box = useRef<HTMLDivElement>(null);
-  const [room, setRoom] = useState<number | null>(children.length * GUESSED_ROW_HEIGHT);
-  const rows = useDeferredValue(children);
-  useEffect(() => watchNearness(box.current, (near, height) => setRoom(near ? null : height)), []);
-  return (
-    <div ref={box} className="flex flex-col" style={{ height: room ?? undefined }}>
-      {room === null && rows}
-    </div>
-  );
+interface BlockProps {
+  /** Null while its rows are skipped. It then asks for them, from `index`, as it comes near. */
+  children: ReactNode;
+  index: number;
+  onGapReached?(index: number): void;
 }
 
+/** Rows that are drawn only while they are near. Otherwise it keeps their room. The first block never waits. */
+const Block = memo(function Block({ children, index, onGapReached }: BlockProps): ReactElement {
+  const box = useRef<HTMLDivElement>(null);
+  const [{ near, height }, setPlace] = useState({
+    near: index === 0,
+    height: BLOCK_ROWS * GUESSED_ROW_HEIGHT,
+  });
+  const missing = children === null;
+  useEffect(() => watchNearness(box.current, (near, height) => setPlace({ near, height })), []);
+  useEffect(() => {
+    if (near && missing) onGapReached?.(index);
+  }, [near, missing, index, onGapReached]);
+  const drawn = (near || index === 0) && !missing;
+  return (
+    <div ref={box} className="flex flex-col" style={{ height: drawn ? undefined : height }}>
+      {drawn && children}
+    </div>
+  );
+});
+
 /** The first row's slot. Rows that arrive above it take lower ones, so that the others keep theirs. */
-function useFirstSlot(keys: string[], topKey: string | undefined): number {
-  const [first, setFirst] = useState({ key: keys[0], topKey, slot: 0 });
-  if (first.key === keys[0] && first.topKey === topKey) return first.slot;
-  const arrived = first.topKey === topKey ? keys.indexOf(first.key ?? "") : 0;
+function useFirstSlot(keys: string[], place: string): number {
+  const [first, setFirst] = useState({ key: keys[0], place, slot: 0 });
+  if (first.key === keys[0] && first.place === place) return first.slot;
+  const arrived = first.place === place ? keys.indexOf(first.key ?? "") : 0;
   const slot = first.slot - Math.max(arrived, 0);
-  setFirst({ key: keys[0], topKey, slot });
+  setFirst({ key: keys[0], place, slot });
   return slot;
 }
 
@@ -64,13 +78,14 @@ export function List<Row>({
   keyOf,
   topKey,
   onScroll,
+  paging,
   rowsInView = 7,
   ...props
 }: ListProps<Row>): ReactElement {
   const scroller = useRef<HTMLDivElement>(null);
   const scrolled = useRef(false);
   const end = useRef<HTMLDivElement>(null);
-  const reachEnd = useEffectEvent(() => props.onEndReached?.());
+  const reachEnd = useEffectEvent(() => paging?.onEndReached());
 
   useLayoutEffect(() => {
     if (scrolled.current) scroller.current?.scrollTo({ top: 0 });
@@ -78,16 +93,25 @@ export function List<Row>({
   }, [topKey]);
   useEffect(() => watchNearness(end.current, (near) => near && reachEnd()), [rows]);
 
-  const firstSlot = useFirstSlot(rows.map(keyOf), topKey);
+  const skipped = paging?.skipped ?? 0;
+  const firstSlot = useFirstSlot(rows.map(keyOf), `${topKey} ${skipped}`);
   const drawn = rows.map((row, place) => (
-    <Fragment key={firstSlot + place}>{renderRow(row, place)}</Fragment>
+    <Fragment key={firstSlot + skipped + place}>{renderRow(row, place)}</Fragment>
   ));
   const blocks = [];
-  for (let first = rowsInView; first < rows.length;) {
-    const block = Math.floor((firstSlot + first) / BLOCK_ROWS);
-    const next = (block + 1) * BLOCK_ROWS - firstSlot;
-    blocks.push(<Block key={`${block} ${topKey}`}>{drawn.slice(first, next)}</Block>);
-    first = next;
+  for (let index = 0; index < skipped + rows.length;) {
+    const block = Math.floor((firstSlot + index) / BLOCK_ROWS);
+    const next = index === 0 ? rowsInView : (block + 1) * BLOCK_ROWS - firstSlot;
+    blocks.push(
+      <Block
+        key={index === 0 ? "first" : `${block} ${topKey}`}
+        index={index}
+        onGapReached={paging?.onGapReached}
+      >
+        {index < skipped ? null : drawn.slice(index - skipped, next - skipped)}
+      </Block>,
+    );
+    index = next;
   }
   return (
     <div
@@ -100,8 +124,7 @@ export function List<Row>({
       }}
     >
       {props.header}
-      {rows.length === 0 ? props.empty : drawn.slice(0, rowsInView)}
-      {blocks}
+      {blocks.length === 0 ? props.empty : blocks}
       <div ref={end} />
       {props.footer}
     </div>

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import type { LiveQuery } from "@/hooks/query/useLiveQuery";
+import type { Answer } from "@/hooks/query/useReading";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { describeFailure } from "@/lib/i18n/translator";
 import { Button } from "./button";
@@ -35,7 +35,7 @@ export function EmptyState({ icon, title, hint, failed = false, children }: Empt
 }
 
 /** What stands in for a query's data: a skeleton while it is read, or its failure with a retry. */
-export function Awaiting({ query }: { query: Pick<LiveQuery<unknown>, "failure" | "retry"> }): ReactElement {
+export function Awaiting({ query }: { query: Pick<Answer<unknown>, "failure" | "retry"> }): ReactElement {
   const { t } = useLocale();
   if (query.failure !== undefined) {
     return (

@@ -28,8 +28,6 @@ export function useAutoBackup(): void {
   useEffect(() => {
     let warned = false;
     async function attend(occasion: Occasion): Promise<void> {
-      // A backup purges what was deleted, so it waits while that can still be undone.
-      if (occasion === "timer" && useFeedback.getState().toast?.action) return;
       await backUpIfDue(occasion);
       // Few owners open Settings, so a backup that has stopped is mentioned once each time they return.
       const { status } = await read(readBackupHealth);

@@ -1,5 +1,5 @@
 import { useSaving } from "@/hooks/forms/useSaving";
-import { useLiveQuery } from "@/hooks/query/useLiveQuery";
+import { useReading } from "@/hooks/query/useReading";
 import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { turnBackupOff } from "@/lib/backup/configure";
@@ -24,7 +24,11 @@ export interface BackupControls {
 export function useBackupSettings(): BackupControls {
   const { t } = useLocale();
   const navigation = useStack();
-  const { data: health } = useLiveQuery(null, readBackupHealth);
+  const { data: health } = useReading({
+    key: ["backup health"],
+    tables: ["settings", "revision"],
+    load: () => read(readBackupHealth),
+  });
   const { run, busy } = useSaving();
   const { offer, claim } = useRemoteBackup();
   const params = { url: health?.backupUrl ?? undefined };

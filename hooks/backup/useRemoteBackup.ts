@@ -12,12 +12,12 @@ import type { StagedLedger } from "@/lib/snapshot/stage";
 import { ask } from "@/store/feedback";
 import { watchTask } from "@/store/task";
 
-type Answer = "restore" | "replace" | "cancel";
+type Decision = "restore" | "replace" | "cancel";
 
 /** A backup that is in the way, waiting for the owner's word. */
 export interface Offer {
   message: string;
-  answer(answer: Answer): void;
+  answer(answer: Decision): void;
 }
 
 export interface RemoteBackup {
@@ -42,13 +42,13 @@ export function useRemoteBackup(): RemoteBackup {
     return restoreAndTurnOn(credentials, found, (alongside) => replaceLedger(found, alongside));
   }
 
-  async function choose(found: StagedLedger): Promise<Answer> {
+  async function choose(found: StagedLedger): Promise<Decision> {
     const facts = {
       when: dayAndTime(found.exportedAt),
       remote: countsInWords(t, found.counts),
       local: countsInWords(t, await read(countLedger)),
     };
-    const choice = await new Promise<Answer>((answer) =>
+    const choice = await new Promise<Decision>((answer) =>
       setOffer({
         message: `${t("backup.found.remote", facts)}\n\n${t("backup.found.local", facts)}`,
         answer,
@@ -77,7 +77,11 @@ export function useRemoteBackup(): RemoteBackup {
       if (found === undefined) return false;
       const choice = found ? await choose(found) : "replace";
       if (found && choice === "restore") await restoreFrom(credentials, found);
-      else await found?.discard();
+      else {
+        // The backup is about to be overwritten, and may be the only place that holds some entries.
+        if (choice === "replace") await found?.keepAs("replacedBackup");
+        await found?.discard();
+      }
       if (choice === "replace") await turnBackupOn(credentials, found);
       return choice === "replace";
     },

@@ -1,10 +1,13 @@
 import { useState } from "react";
-import type { LiveQuery } from "@/hooks/query/useLiveQuery";
-import { readPagesAhead, usePagedQuery, type PagedSource, type Pages } from "@/hooks/query/usePagedQuery";
+import { prefetch } from "@/hooks/query/client";
+import { pagesOf, usePages, type PagedReading, type Pages, type Paging } from "@/hooks/query/usePages";
+import type { Answer } from "@/hooks/query/useReading";
+import { read } from "@/lib/db/core";
 import {
   cashOverview,
   cashPage,
   hasWords,
+  narrows,
   NO_FILTER,
   type CashLine,
   type CashOverview,
@@ -13,7 +16,7 @@ import {
 import type { Tally } from "@/lib/ledger/flow";
 import { daySpan, NAMED_PERIODS, periodOf, type Period, type Span } from "@/lib/ledger/periods";
 import { useCalendar } from "@/store/calendar";
-import { useEntrySearch, type LiveSearch } from "./useEntrySearch";
+import { useEntrySearch, type FoundEntries } from "./useEntrySearch";
 import { useSavedElsewhere } from "./useSavedElsewhere";
 
 export interface CashView {
@@ -26,39 +29,47 @@ export interface CashView {
   matches: Tally | "counting" | null;
 }
 
-export interface CashBook extends LiveQuery<CashView> {
+export interface CashBook extends Answer<CashView> {
   period: Period;
   filter: EntryFilter;
   setPeriod(period: Period): void;
   /** Narrows the range to a span of whole local days. */
   showSpan(span: Span): void;
   setFilter(changes: Partial<EntryFilter>): void;
-  loadMore(): void;
+  paging: Paging | undefined;
 }
 
 const FIRST_PERIOD = NAMED_PERIODS.month;
 
-function cashSource(span: Span, todaySpan: Span): PagedSource<CashOverview, CashLine> {
+function cashReading(span: Span, todaySpan: Span): PagedReading<CashOverview, CashLine> {
   return {
     key: ["cash", span, todaySpan],
-    head: (sql) => cashOverview(sql, span, todaySpan),
-    rows: (sql, page) => cashPage(sql, span, page),
+    tables: ["entries", "parties"],
+    load: (page) =>
+      read(async (sql) => ({
+        head: await cashOverview(sql, span, todaySpan),
+        rows: await cashPage(sql, span, page),
+      })),
   };
 }
 
-export function readCashBookAhead(): void {
+export function prefetchCashBook(): void {
   const { spanOf, todaySpan } = useCalendar.getState();
-  readPagesAhead(cashSource(spanOf(FIRST_PERIOD), todaySpan));
+  prefetch(pagesOf(cashReading(spanOf(FIRST_PERIOD), todaySpan)));
 }
 
-function viewOf(pages: Pages<CashOverview, CashLine>, found: LiveSearch["data"]): CashView {
-  const { key, rows, ended } = found ?? pages;
+function viewOf(
+  pages: Pages<CashOverview, CashLine>,
+  found: FoundEntries | undefined,
+  searching: boolean,
+): CashView {
+  const { key, rows, ended } = found ?? (searching ? { key: "", rows: [], ended: false } : pages);
   return {
-    summary: found ? { ...pages.head, span: found.span, range: found.range } : pages.head,
+    summary: { ...pages.head, ...found?.head },
     listKey: key,
     rows,
     ended,
-    matches: found ? (found.totals ?? "counting") : null,
+    matches: searching ? (found?.totals ?? "counting") : null,
   };
 }
 
@@ -72,7 +83,7 @@ export function useCashBook(): CashBook {
   const span = spanOf(period);
 
   const search = useEntrySearch(span, filter);
-  const pages = usePagedQuery(cashSource(spanOf(browsed), todaySpan));
+  const pages = usePages(cashReading(spanOf(browsed), todaySpan));
   const showSpan = (part: Span): void => setPeriod(periodOf(part, today));
 
   useSavedElsewhere(span, filter, (at) => {
@@ -82,17 +93,14 @@ export function useCashBook(): CashBook {
 
   const failure = pages.failure ?? search.failure;
   return {
-    data: pages.data && failure === undefined ? viewOf(pages.data, search.data) : undefined,
+    data: pages.data && failure === undefined ? viewOf(pages.data, search.data, narrows(filter)) : undefined,
     failure,
-    retry() {
-      pages.retry();
-      search.retry();
-    },
+    retry: pages.failure ? pages.retry : search.retry,
     period,
     filter,
     setPeriod,
     showSpan,
     setFilter: (changes) => setFilter((before) => ({ ...before, ...changes })),
-    loadMore: search.data ? search.loadMore : pages.loadMore,
+    paging: narrows(filter) ? search.data && search.paging : pages.paging,
   };
 }

@@ -1,21 +1,33 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect, useState } from "react";
-import { createFormControl, useForm, type Control } from "react-hook-form";
+import { useLayoutEffect, useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import type { DraftOf } from "@/hooks/forms/drafts";
+import { useDraft } from "@/hooks/forms/useDraft";
 import { useLeaveGuard } from "@/hooks/forms/useLeaveGuard";
 import { useSaving } from "@/hooks/forms/useSaving";
+import { useParty } from "@/hooks/parties/useParty";
+import { refreshAllScreens } from "@/hooks/query/client";
 import { useStack, type StackRoutes } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
-import { deleteEntry, rehearseEntry, restoreEntry, saveEntry } from "@/lib/db/entries";
-import { lightTap, warmHaptics } from "@/lib/device/haptics";
+import { markRecords, putRecords, undoBatch } from "@/lib/db/changes";
+import { valuesOf } from "@/lib/db/core";
+import {
+  ENTRY_FIELDS,
+  ENTRY_KEEPER,
+  nextTimeOn,
+  type Entry,
+  type EntryFields,
+  type ListedEntry,
+} from "@/lib/db/entries";
+import type { PartyAccount } from "@/lib/db/parties";
+import { lightTap } from "@/lib/device/haptics";
 import { newId } from "@/lib/device/ids";
-import { entryForm, type EntryInput } from "@/lib/ledger/forms";
+import { entryInWords } from "@/lib/i18n/history-words";
 import { plainAmount } from "@/lib/ledger/money";
-import type { Entry, EntryFields, PartyAccount } from "@/lib/ledger/types";
-import { absorbSecondTap, announce, offerUndo } from "@/store/feedback";
+import { dayOf } from "@/lib/ledger/periods";
+import { absorbSecondTap, announce, ask, offerUndo } from "@/store/feedback";
 import { useSavedEntry } from "@/store/saved-entry";
-import { useEntryParty } from "./entry-context";
-
-export type EntryControl = Control<EntryInput, unknown, Omit<EntryFields, "partyId">>;
+import { entryForm, type EntryControl, type EntryInput } from "./entry-input";
 
 export interface EntryForm {
   control: EntryControl;
@@ -28,67 +40,96 @@ export interface EntryForm {
   save(): void;
   saveAndAdd(): void;
   repeat(): void;
+  /** Asks, and saves the entry as it once was. */
+  goBackTo(version: ListedEntry): void;
   remove(): void;
 }
 
-/** Loads and runs the form's libraries, so that its first opening and save need not. */
-export function warmEntryForm(): void {
-  createFormControl();
-  newId();
-  warmHaptics();
-  entryForm("").safeParse({ amount: "1", direction: "out", occurredAt: 0, note: "" });
+function startingInput(stored: Entry | undefined, preset: Partial<EntryFields> = {}): EntryInput {
+  const blank = { partyId: null, direction: "out", occurredAt: Date.now(), note: "" } as const;
+  const { amount, ...fields } = stored ? valuesOf(ENTRY_FIELDS, stored) : { ...blank, ...preset };
+  return { ...fields, amount: amount ? plainAmount(amount) : "", chosen: stored ? "time" : "nothing" };
+}
+
+/** The sale took place when it was typed, however much later the app is opened again. */
+function resumedInput({ values, typedAt }: DraftOf<"entry">): EntryInput {
+  return values.chosen === "nothing" ? { ...values, occurredAt: typedAt, chosen: "time" } : values;
 }
 
 export function useEntryForm(
   stored: Entry | undefined,
-  { draft, pickedPartyId }: StackRoutes["EntryForm"],
+  { preset, draft, pickedPartyId }: StackRoutes["EntryForm"],
 ): EntryForm {
-  const { t, money, currencySymbol } = useLocale();
+  const locale = useLocale();
+  const { t, money } = locale;
   const navigation = useStack();
-  const start = stored ?? draft ?? {};
-  const [sitting, setSitting] = useState(() => ({
-    id: stored?.id ?? newId(),
-    partyId: start.partyId ?? null,
-    saves: 0,
-  }));
-  const [defaultValues] = useState<EntryInput>(() => ({
-    amount: start.amount ? plainAmount(start.amount) : "",
-    direction: start.direction ?? "out",
-    occurredAt: start.occurredAt ?? Date.now(),
-    note: start.note ?? "",
-  }));
-  const rules = entryForm(currencySymbol);
+  const [id, setId] = useState(() => stored?.id ?? draft?.id ?? newId());
+  const [defaultValues] = useState(() => startingInput(stored, preset));
+  const rules = entryForm(locale.currencySymbol);
   const form = useForm({ defaultValues, resolver: zodResolver(rules) });
   const { dirtyFields, isDirty } = form.formState;
-
-  const partyId = pickedPartyId === undefined ? sitting.partyId : pickedPartyId;
-  const party = useEntryParty(partyId, sitting.saves);
-  useEffect(() => rehearseEntry(partyId, defaultValues.occurredAt), [partyId, defaultValues]);
-  const typed = stored
-    ? isDirty || partyId !== stored.partyId
-    : Boolean(dirtyFields.amount || dirtyFields.note);
-  const leave = useLeaveGuard(typed);
+  const partyId = useWatch({ control: form.control, name: "partyId" });
+  const party = useParty(partyId, { unhurried: true }) ?? undefined;
+  const unsaved = draft?.id === id || (stored ? isDirty : Boolean(dirtyFields.amount || dirtyFields.note));
+  const { finish, discard } = useDraft(
+    form,
+    { form: "entry", id, isEdit: stored !== undefined },
+    { unsaved, resumed: draft && resumedInput(draft) },
+  );
+  const leave = useLeaveGuard(unsaved, discard);
   const { run, busy, problem } = useSaving();
 
-  function submit(then: (entry: EntryFields) => Promise<void> | void): void {
+  useLayoutEffect(() => {
+    if (pickedPartyId === undefined) return;
+    form.setValue("partyId", pickedPartyId, { shouldDirty: true });
+    navigation.setParams({ pickedPartyId: undefined });
+  }, [pickedPartyId, form, navigation]);
+
+  function submit(then: (entry: EntryFields) => Promise<unknown>): void {
     run(async () => {
-      const { data: fields } = rules.safeParse(form.getValues());
+      const input = form.getValues();
+      const { data: entry } = rules.safeParse(input);
       // handleSubmit shows the causes. It draws every field again, so a sound entry goes without it.
-      if (!fields) return form.handleSubmit(() => undefined)();
-      const entry = { ...fields, partyId };
-      await saveEntry(sitting.id, entry);
+      if (!entry) return form.handleSubmit(() => undefined)();
+      await finish(async (batch) => {
+        if (input.chosen === "nothing") entry.occurredAt = Date.now();
+        if (input.chosen === "day") entry.occurredAt = await nextTimeOn(batch.sql, dayOf(input.occurredAt));
+        await putRecords(batch, ENTRY_KEEPER, [{ ...entry, id }]);
+      });
       lightTap();
-      useSavedEntry.setState({ entry: { ...entry, id: sitting.id, isNew: !stored } });
+      useSavedEntry.setState({ entry: { ...entry, id, isNew: !stored } });
       await then(entry);
     });
   }
 
-  function startNext({ amount, direction, occurredAt }: EntryFields): void {
+  function startNext({ amount }: EntryFields): Promise<unknown> {
+    const chosen = draft?.id === id ? draft.values.chosen : form.getValues("chosen");
     announce({ message: t("entries.saved", { amount: money(amount) }) });
-    setSitting({ id: newId(), partyId, saves: sitting.saves + 1 });
+    setId(newId());
     absorbSecondTap();
-    form.reset({ amount: "", note: "", direction, occurredAt }, { keepFieldsRef: true });
+    form.reset({ ...form.getValues(), amount: "", note: "", chosen }, { keepFieldsRef: true });
     form.setFocus("amount");
+    return refreshAllScreens();
+  }
+
+  async function goBackTo(version: ListedEntry): Promise<void> {
+    const agreed = await ask({
+      title: t("history.goBack.ask"),
+      message: entryInWords(locale, version),
+      confirmLabel: t("history.goBack.confirm"),
+    });
+    if (!agreed) return;
+    const done = await finish((batch) =>
+      putRecords(batch, ENTRY_KEEPER, [{ ...valuesOf(ENTRY_FIELDS, version), id }]),
+    );
+    await leave();
+    offerUndo(t("history.goBack.done", { amount: money(version.amount) }), () => undoBatch(done));
+  }
+
+  async function remove({ amount }: Entry): Promise<void> {
+    const done = await finish((batch) => markRecords(batch, ENTRY_KEEPER, "deleted", [id]));
+    await leave();
+    offerUndo(t("entries.deleted", { amount: money(amount) }), () => undoBatch(done));
   }
 
   return {
@@ -98,20 +139,11 @@ export function useEntryForm(
     busy,
     problem,
     pickParty: () => navigation.navigate("PartyPicker"),
-    clearParty: () => navigation.setParams({ pickedPartyId: null }),
+    clearParty: () => form.setValue("partyId", null, { shouldDirty: true }),
     save: () => submit(() => leave()),
     saveAndAdd: () => submit(startNext),
-    repeat() {
-      if (!stored) return;
-      const { direction, amount, note } = stored;
-      navigation.replace("EntryForm", { draft: { partyId: stored.partyId, direction, amount, note } });
-    },
-    remove: () =>
-      run(async () => {
-        if (!stored) return;
-        await deleteEntry(stored.id);
-        await leave();
-        offerUndo(t("entries.deleted", { amount: money(stored.amount) }), () => restoreEntry(stored.id));
-      }),
+    repeat: () => stored && navigation.replace("EntryForm", { preset: valuesOf(ENTRY_FIELDS, stored) }),
+    goBackTo: (version) => run(() => goBackTo(version)),
+    remove: () => stored && run(() => remove(stored)),
   };
 }

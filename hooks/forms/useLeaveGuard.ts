@@ -1,15 +1,18 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
+import { refreshAllScreens, refreshNearScreens } from "@/hooks/query/client";
 import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
-import { queueDrained } from "@/lib/db/core";
 import { absorbSecondTap, ask } from "@/store/feedback";
 
 /**
  * Asks before a form with unsaved input is left. The returned function leaves without asking, by `exit`
  * or one step back, once the screen behind has read what was saved.
  */
-export function useLeaveGuard(unsaved: boolean): (exit?: () => void) => Promise<void> {
+export function useLeaveGuard(
+  unsaved: boolean,
+  onDiscard?: () => void,
+): (exit?: () => void) => Promise<void> {
   const { t } = useLocale();
   const navigation = useStack();
   const finished = useRef(false);
@@ -24,14 +27,17 @@ export function useLeaveGuard(unsaved: boolean): (exit?: () => void) => Promise<
         cancelLabel: t("common.discard.stay"),
         destructive: true,
       }));
-    if (mayLeave) navigation.dispatch(data.action);
+    if (!mayLeave) return;
+    if (!finished.current) onDiscard?.();
+    navigation.dispatch(data.action);
   });
 
-  return async (exit = () => navigation.goBack()) => {
+  return async (exit) => {
     if (finished.current) return;
     finished.current = true;
-    await queueDrained();
+    await (exit ? refreshAllScreens() : refreshNearScreens());
     absorbSecondTap();
-    exit();
+    if (exit) exit();
+    else navigation.goBack();
   };
 }

@@ -1,10 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useState } from "react";
 import { useForm, type Control, type FieldErrors } from "react-hook-form";
+import type { DraftOf } from "@/hooks/forms/drafts";
+import { useDraft } from "@/hooks/forms/useDraft";
 import { useLeaveGuard } from "@/hooks/forms/useLeaveGuard";
 import { useSaving } from "@/hooks/forms/useSaving";
 import { useLocale } from "@/hooks/shell/useLocale";
-import { deleteNote, markNoteSeen, saveNote, type NoteFields } from "@/lib/db/notes";
+import { DAYS_KEPT, markRecords, putRecords, undoBatch } from "@/lib/db/changes";
+import { markNoteSeen, NOTE_KEEPER, type ListedNote, type NoteFields } from "@/lib/db/notes";
 import { newId } from "@/lib/device/ids";
 import type { TextKey } from "@/lib/i18n/resources";
 import type { Instant } from "@/lib/ledger/types";
@@ -13,8 +16,8 @@ import { deviceScheduler } from "@/lib/reminders/device-scheduler";
 import { noteForm, startingFields, suggestedTime, timingToStore } from "@/lib/reminders/note-form";
 import { updateAlarm } from "@/lib/reminders/scheduler";
 import { timesAround, type Timing } from "@/lib/reminders/times";
-import { urgencyOf, type ListedNote } from "@/lib/reminders/urgency";
-import { announce, announceFailure, ask, dismissToast } from "@/store/feedback";
+import { urgencyOf } from "@/lib/reminders/urgency";
+import { announce, announceFailure, ask, dismissToast, offerUndo } from "@/store/feedback";
 
 export type NoteControl = Control<NoteFields, unknown, NoteFields>;
 
@@ -29,15 +32,21 @@ export interface NoteForm {
   remove(): void;
 }
 
-export function useNoteForm(stored: ListedNote | undefined): NoteForm {
+export function useNoteForm(stored: ListedNote | undefined, draft: DraftOf<"note"> | undefined): NoteForm {
   const { t } = useLocale();
-  const [id] = useState(() => stored?.id ?? newId());
+  const [id] = useState(() => stored?.id ?? draft?.id ?? newId());
   const [shown] = useState(() => startingFields(stored, Date.now()));
   const form = useForm<NoteFields, unknown, NoteFields>({
     resolver: zodResolver(noteForm(shown, stored)),
     defaultValues: shown,
   });
-  const leave = useLeaveGuard(form.formState.isDirty);
+  const unsaved = form.formState.isDirty || draft !== undefined;
+  const { finish, discard } = useDraft(
+    form,
+    { form: "note", id, isEdit: stored !== undefined },
+    { unsaved, resumed: draft?.values },
+  );
+  const leave = useLeaveGuard(unsaved, discard);
   const { run, busy, problem } = useSaving();
 
   useEffect(() => {
@@ -47,9 +56,11 @@ export function useNoteForm(stored: ListedNote | undefined): NoteForm {
 
   async function save(fields: NoteFields): Promise<void> {
     dismissToast();
-    const note = await saveNote(id, fields);
+    await finish((batch) => putRecords(batch, NOTE_KEEPER, [{ ...fields, id }]));
     // The note is safe by now, so a failed alarm is told without keeping the form open.
-    await updateAlarm(deviceScheduler, note).catch(announceFailure);
+    await updateAlarm(deviceScheduler, { ...fields, id, alarmId: stored?.alarmId ?? null }).catch(
+      announceFailure,
+    );
     await leave();
   }
 
@@ -62,14 +73,15 @@ export function useNoteForm(stored: ListedNote | undefined): NoteForm {
     if (!stored) return;
     const agreed = await ask({
       title: t("notes.remove.title", { title: stored.title }),
-      message: t("notes.remove.message"),
+      message: t("notes.remove.message", { days: DAYS_KEPT }),
       confirmLabel: t("common.delete"),
       destructive: true,
     });
     if (!agreed) return;
-    await deleteNote(id);
+    const done = await finish((batch) => markRecords(batch, NOTE_KEEPER, "deleted", [id]));
     if (stored.alarmId !== null) await deviceScheduler.cancel(stored.alarmId).catch(announceFailure);
     await leave();
+    offerUndo(t("notes.remove.done", { title: stored.title }), () => undoBatch(done));
   }
 
   return {

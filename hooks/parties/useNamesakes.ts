@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { MAX_LENGTH, SEARCH_DEBOUNCE_MS } from "@/constants/limits";
-import { useLiveQuery } from "@/hooks/query/useLiveQuery";
+import { useReading } from "@/hooks/query/useReading";
+import { read } from "@/lib/db/core";
 import { findNamesakes, type Namesake } from "@/lib/db/parties";
 import { fitsLength } from "@/lib/ledger/text";
 
@@ -16,8 +17,13 @@ export function useNamesakes(name: string, phone: string, id: string): Namesake[
     typed.name + typed.phone !== "" &&
     fitsLength(typed.name, MAX_LENGTH.partyName) &&
     fitsLength(typed.phone, MAX_LENGTH.phone);
-  const { data } = useLiveQuery([typed, id], async (sql) =>
-    worthSeeking ? findNamesakes(sql, typed, id) : [],
+  const { data } = useReading(
+    {
+      key: ["namesakes", typed, id],
+      tables: ["parties"],
+      load: async () => (worthSeeking ? read((sql) => findNamesakes(sql, typed, id)) : []),
+    },
+    { unhurried: true },
   );
   return data ?? [];
 }

@@ -1,9 +1,9 @@
 import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
+import type { PartyAccount } from "@/lib/db/parties";
 import { dial, diallable } from "@/lib/device/dialler";
 import { shareText } from "@/lib/device/share-text";
 import { outlookOf, settlement } from "@/lib/ledger/balance";
-import type { PartyAccount } from "@/lib/ledger/types";
 import { announce, announceFailure } from "@/store/feedback";
 
 /** An action that does not apply is absent. */
@@ -28,7 +28,7 @@ export function usePartyActions({ id, type, name, phone, balance }: PartyAccount
     settleUp:
       balance === 0
         ? undefined
-        : () => navigation.navigate("EntryForm", { draft: { partyId: id, ...settlement(type, balance) } }),
+        : () => navigation.navigate("EntryForm", { preset: { partyId: id, ...settlement(type, balance) } }),
     call: number === undefined ? undefined : () => void dial(number).catch(announceFailure),
     sendBalance: () => void sendBalance().catch(announceFailure),
   };

@@ -1,21 +1,22 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm, type Control } from "react-hook-form";
+import { useDraft } from "@/hooks/forms/useDraft";
 import { useLeaveGuard } from "@/hooks/forms/useLeaveGuard";
 import { useSaving } from "@/hooks/forms/useSaving";
 import { useStack, type StackRoutes } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
-import { deleteParty, restoreParty, saveParty } from "@/lib/db/parties";
+import { markRecords, putRecords, undoBatch } from "@/lib/db/changes";
+import { PARTY_KEEPER, type PartyAccount, type PartyFields } from "@/lib/db/parties";
 import { pickContact } from "@/lib/device/contacts";
 import { newId } from "@/lib/device/ids";
 import { resultInWords } from "@/lib/i18n/balance-words";
 import { balanceAfter } from "@/lib/ledger/balance";
-import { partyForm, type PartyInput } from "@/lib/ledger/forms";
 import { plainAmount } from "@/lib/ledger/money";
-import type { PartyAccount, PartyFields } from "@/lib/ledger/types";
 import { revealParty } from "@/store/dashboard";
 import { ask, offerUndo } from "@/store/feedback";
 import { waitIfSlow } from "@/store/task";
+import { partyForm, type PartyInput } from "./party-input";
 
 export interface PartyForm {
   id: string;
@@ -34,7 +35,7 @@ export function usePartyForm(stored: PartyAccount | undefined, params: StackRout
   const locale = useLocale();
   const { t } = locale;
   const navigation = useStack();
-  const [id] = useState(() => stored?.id ?? newId());
+  const [id] = useState(() => stored?.id ?? params.draft?.id ?? newId());
   const start = stored ?? { ...params, openingBalance: 0 };
   const form = useForm<PartyInput, unknown, PartyFields>({
     resolver: zodResolver(partyForm(locale.currencySymbol)),
@@ -46,7 +47,13 @@ export function usePartyForm(stored: PartyAccount | undefined, params: StackRout
       openingSide: start.openingBalance < 0 ? "advance" : "due",
     },
   });
-  const leave = useLeaveGuard(form.formState.isDirty);
+  const unsaved = form.formState.isDirty || params.draft !== undefined;
+  const { finish, discard } = useDraft(
+    form,
+    { form: "party", id, isEdit: stored !== undefined },
+    { unsaved, resumed: params.draft?.values },
+  );
+  const leave = useLeaveGuard(unsaved, discard);
   const { run, busy, problem } = useSaving();
   const handToEntry = (pickedPartyId: string): void =>
     navigation.popTo("EntryForm", { pickedPartyId }, { merge: true });
@@ -64,7 +71,7 @@ export function usePartyForm(stored: PartyAccount | undefined, params: StackRout
 
   async function save(fields: PartyFields): Promise<void> {
     if (!(await typeAgreed(fields))) return;
-    await saveParty(id, fields);
+    await finish((batch) => putRecords(batch, PARTY_KEEPER, [{ ...fields, id }]));
     if (params.forEntry) return leave(() => handToEntry(id));
     if (stored?.type !== fields.type) revealParty(fields.type, id);
     return leave();
@@ -80,10 +87,13 @@ export function usePartyForm(stored: PartyAccount | undefined, params: StackRout
       destructive: true,
     });
     if (!agreed) return;
-    await waitIfSlow("parties.remove.working", deleteParty(id));
+    const done = await waitIfSlow(
+      "parties.remove.working",
+      finish((batch) => markRecords(batch, PARTY_KEEPER, "deleted", [id])),
+    );
     await leave(() => navigation.popToTop());
     offerUndo(t("parties.remove.done", { name }), () =>
-      waitIfSlow("parties.remove.working", restoreParty(id)),
+      waitIfSlow("parties.remove.working", undoBatch(done)),
     );
   }
 
@@ -101,11 +111,11 @@ export function usePartyForm(stored: PartyAccount | undefined, params: StackRout
     problem,
     fillFromContacts: pickContact ? () => run(fillFromContacts) : undefined,
     switchTo(partyId) {
-      if (stored) navigation.push("PartyLedger", { partyId });
-      else
-        void leave(() =>
-          params.forEntry ? handToEntry(partyId) : navigation.replace("PartyLedger", { partyId }),
-        );
+      if (stored) return navigation.push("PartyLedger", { partyId });
+      discard();
+      void leave(() =>
+        params.forEntry ? handToEntry(partyId) : navigation.replace("PartyLedger", { partyId }),
+      );
     },
     save: () => run(form.handleSubmit(save)),
     remove: () => run(remove),

@@ -1,15 +1,12 @@
 import { useState } from "react";
-import {
-  readPagesAhead,
-  usePagedQuery,
-  type PagedQuery,
-  type PagedSource,
-} from "@/hooks/query/usePagedQuery";
+import { prefetch } from "@/hooks/query/client";
+import { pagesOf, usePages, type PagedAnswer, type PagedReading } from "@/hooks/query/usePages";
+import { read } from "@/lib/db/core";
 import { dueSince, ledgerPage, ledgerTotals, type LedgerLine, type LedgerTotals } from "@/lib/db/entries";
-import { findParty } from "@/lib/db/parties";
+import { findParty, type PartyAccount } from "@/lib/db/parties";
 import { ALL_TIME, NAMED_PERIODS, type Period, type Span } from "@/lib/ledger/periods";
 import { Refusal } from "@/lib/ledger/refusal";
-import type { Instant, PartyAccount } from "@/lib/ledger/types";
+import type { Instant } from "@/lib/ledger/types";
 import { useCalendar } from "@/store/calendar";
 
 export interface LedgerFilter {
@@ -24,7 +21,7 @@ export interface LedgerHead {
   dueSince: Instant | "opening" | null;
 }
 
-export interface PartyLedger extends PagedQuery<LedgerHead, LedgerLine> {
+export interface PartyLedger extends PagedAnswer<LedgerHead, LedgerLine> {
   /** Null while the search and the dates are folded away. */
   filter: LedgerFilter | null;
   setFilter(filter: LedgerFilter | null): void;
@@ -32,30 +29,34 @@ export interface PartyLedger extends PagedQuery<LedgerHead, LedgerLine> {
 
 export const WHOLE_LEDGER: LedgerFilter = { period: NAMED_PERIODS.all, search: "" };
 
-function ledgerSource(partyId: string, span: Span, search: string): PagedSource<LedgerHead, LedgerLine> {
+function ledgerReading(partyId: string, span: Span, search: string): PagedReading<LedgerHead, LedgerLine> {
   return {
     key: ["ledger", partyId, span, search],
-    async head(sql) {
-      const party = await findParty(sql, partyId);
-      if (!party) throw new Refusal("rules.purged");
-      return {
-        party,
-        span,
-        totals: await ledgerTotals(sql, party, span),
-        dueSince: await dueSince(sql, party),
-      };
-    },
-    rows: (sql, page, { party }) => ledgerPage(sql, party, { span, search }, page),
+    tables: ["parties", "entries"],
+    load: (page) =>
+      read(async (sql) => {
+        const party = await findParty(sql, partyId);
+        if (!party) throw new Refusal("rules.purged");
+        return {
+          head: {
+            party,
+            span,
+            totals: await ledgerTotals(sql, party, span),
+            dueSince: await dueSince(sql, party),
+          },
+          rows: await ledgerPage(sql, party, { span, search }, page),
+        };
+      }),
   };
 }
 
-export function readLedgerAhead(partyId: string): void {
-  readPagesAhead(ledgerSource(partyId, ALL_TIME, ""));
+export function prefetchLedger(partyId: string): void {
+  prefetch(pagesOf(ledgerReading(partyId, ALL_TIME, "")));
 }
 
 export function usePartyLedger(partyId: string): PartyLedger {
   const [filter, setFilter] = useState<LedgerFilter | null>(null);
   const { period, search } = filter ?? WHOLE_LEDGER;
   const span = useCalendar().spanOf(period);
-  return { ...usePagedQuery(ledgerSource(partyId, span, search)), filter, setFilter };
+  return { ...usePages(ledgerReading(partyId, span, search)), filter, setFilter };
 }

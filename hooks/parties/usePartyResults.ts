@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { usePagedQuery, type PagedQuery, type PagedSource } from "@/hooks/query/usePagedQuery";
-import { read, type Sql } from "@/lib/db/core";
+import { usePages, type PagedAnswer, type PagedReading } from "@/hooks/query/usePages";
+import { read } from "@/lib/db/core";
 import {
   partyResultPage,
   readNameBook,
@@ -9,44 +9,34 @@ import {
   type PartyResult,
   type PartyResults,
 } from "@/lib/db/parties";
-import { markMatches } from "@/lib/ledger/matching/highlight";
-import { useSettings } from "@/store/settings";
 
-export interface PartyResultsQuery extends PagedQuery<PartyResults, PartyResult> {
+export interface PartyResultsAnswer extends PagedAnswer<PartyResults, PartyResult> {
   toggleSimilar(): void;
 }
 
-let rehearsed = false;
-
-/** A first search is slower than later ones, while its code is loaded and its SQL compiled. */
-async function searchOnce(sql: Sql): Promise<void> {
-  rehearsed = true;
-  const order = useSettings.getState().partyOrder;
-  const head = await readPartyResults(sql, {
-    side: "customer",
-    filter: "all",
-    order,
-    search: "ra",
-    similarWanted: false,
-  });
-  for (const { name } of await partyResultPage(sql, { limit: 10 }, head)) markMatches(name, ["ra"]);
-}
-
-/** Gets ready while the owner is still typing. If that fails, so does the search, which says why. */
+/** Reads the names as the search field is touched. If that fails, so does the search, which says why. */
 export function prepareSearch(): void {
-  read<unknown>(rehearsed ? readNameBook : searchOnce).catch(() => undefined);
+  read(readNameBook).catch(() => undefined);
 }
 
-export function partySource(request: PartyRequest): PagedSource<PartyResults, PartyResult> {
-  return { key: ["parties", request], head: (sql) => readPartyResults(sql, request), rows: partyResultPage };
+function partiesReading(request: PartyRequest): PagedReading<PartyResults, PartyResult> {
+  return {
+    key: ["parties", request],
+    tables: ["parties"],
+    load: (page) =>
+      read(async (sql) => {
+        const head = await readPartyResults(sql, request);
+        return { head, rows: await partyResultPage(sql, page, head) };
+      }),
+  };
 }
 
-export function usePartyResults(wanted: Omit<PartyRequest, "similarWanted">): PartyResultsQuery {
+export function usePartyResults(wanted: Omit<PartyRequest, "similarWanted">): PartyResultsAnswer {
   // Each new search starts with its similar names put away.
   const [openedFor, setOpenedFor] = useState<string>();
   const similarWanted = openedFor === wanted.search;
   if (openedFor !== undefined && !similarWanted) setOpenedFor(undefined);
 
-  const query = usePagedQuery(partySource({ ...wanted, similarWanted }));
-  return { ...query, toggleSimilar: () => setOpenedFor(similarWanted ? undefined : wanted.search) };
+  const answer = usePages(partiesReading({ ...wanted, similarWanted }));
+  return { ...answer, toggleSimilar: () => setOpenedFor(similarWanted ? undefined : wanted.search) };
 }

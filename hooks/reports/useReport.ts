@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { useLiveQuery, type LiveQuery } from "@/hooks/query/useLiveQuery";
+import { useReading, type Answer } from "@/hooks/query/useReading";
 import { useLocale } from "@/hooks/shell/useLocale";
-import { readRevision } from "@/lib/db/core";
+import { read, readRevision } from "@/lib/db/core";
 import { buildReport, type Printable } from "@/lib/reports/build";
 import type { ReportJob } from "@/lib/reports/job";
 import type { RowProgress } from "@/lib/reports/report";
 import { useCalendar } from "@/store/calendar";
 
-export interface LiveReport extends LiveQuery<Printable> {
+export interface LiveReport extends Answer<Printable> {
   progress: RowProgress | undefined;
   /** Takes the report away, when it turns out that it cannot be shown. */
   fail(failure: unknown): void;
@@ -19,7 +19,7 @@ type Outcome = Partial<Omit<LiveReport, "retry" | "fail">>;
 export function useReport(job: ReportJob): LiveReport {
   const locale = useLocale();
   const span = useCalendar().spanOf(job.period);
-  const revision = useLiveQuery(null, readRevision);
+  const revision = useReading({ key: ["revision"], tables: ["revision"], load: () => read(readRevision) });
   const [attempt, setAttempt] = useState(0);
   const [latest, setLatest] = useState<Outcome & { key?: string }>({});
   const ready = revision.data !== undefined;

@@ -1,10 +1,11 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
-import { useLiveQuery, type LiveQuery } from "@/hooks/query/useLiveQuery";
+import { useParty } from "@/hooks/parties/useParty";
+import { useReading, type Answer } from "@/hooks/query/useReading";
 import { useStack } from "@/hooks/shell/routes";
-import { findParty } from "@/lib/db/parties";
+import { read } from "@/lib/db/core";
+import type { Party } from "@/lib/db/parties";
 import { NAMED_PERIODS, type Period } from "@/lib/ledger/periods";
-import type { Party } from "@/lib/ledger/types";
 import { kindsOf, type ReportJob, type ReportKind, type ReportScope } from "@/lib/reports/job";
 import { jobTotals, type JobTotals } from "@/lib/reports/totals";
 import { useCalendar } from "@/store/calendar";
@@ -18,7 +19,7 @@ interface Choices {
 
 export interface ReportChoice extends Choices {
   choose(changes: Partial<Choices>): void;
-  totals: LiveQuery<JobTotals | undefined>;
+  totals: Answer<JobTotals | null>;
   /** Absent while a statement has no party. */
   generate?(): void;
 }
@@ -32,10 +33,8 @@ const AT_FIRST: Choices = {
 
 /** The chosen party as it is now: it may have been renamed, or deleted, on another screen. */
 function useCurrent(chosen: Party | undefined): Party | undefined {
-  const { data } = useLiveQuery(chosen?.id ?? null, async (sql) =>
-    chosen ? { id: chosen.id, party: await findParty(sql, chosen.id) } : undefined,
-  );
-  const party = data?.id === chosen?.id ? data?.party : chosen;
+  const current = useParty(chosen?.id ?? null);
+  const party = current === undefined ? chosen : current;
   return party?.deletedAt === null ? party : undefined;
 }
 
@@ -53,7 +52,11 @@ export function useReportChoice(): ReportChoice {
 
   // Out of view it reads nothing, so that adding up every party never holds up a save.
   const wanted = focused ? job : undefined;
-  const totals = useLiveQuery([wanted, span], async (sql) => wanted && jobTotals(sql, wanted, span));
+  const totals = useReading({
+    key: ["report totals", wanted, span],
+    tables: ["parties", "entries"],
+    load: async () => (wanted ? read((sql) => jobTotals(sql, wanted, span)) : null),
+  });
 
   return {
     scope,

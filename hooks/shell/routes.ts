@@ -1,6 +1,8 @@
 import { useNavigation, type NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { EntryFields, PartyFields } from "@/lib/ledger/types";
+import type { DraftOf } from "@/hooks/forms/drafts";
+import type { EntryFields } from "@/lib/db/entries";
+import type { PartyFields } from "@/lib/db/parties";
 import type { ReportJob } from "@/lib/reports/job";
 
 export type TabRoutes = Record<"Dashboard" | "CashBook" | "Notes" | "Reports", undefined>;
@@ -10,16 +12,25 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Settings: undefined;
   /** With `partyId` it edits. With `forEntry` it hands the new party to the open Entry Form. */
-  PartyForm: { partyId?: string; forEntry?: boolean } & Partial<Pick<PartyFields, "type" | "name" | "phone">>;
+  PartyForm: { partyId?: string; forEntry?: boolean; draft?: DraftOf<"party"> } & Partial<
+    Pick<PartyFields, "type" | "name" | "phone">
+  >;
   PartyLedger: { partyId: string };
+  PartyChanges: { partyId: string };
   PartyPicker: undefined;
-  /** With `entryId` it edits; otherwise it starts from `draft`. `pickedPartyId` is the picker's answer. */
-  EntryForm: { entryId?: string; draft?: Partial<EntryFields>; pickedPartyId?: string | null };
-  NoteEditor: { noteId?: string };
+  /** With `entryId` it edits; otherwise it starts from `preset`. `pickedPartyId` is the picker's answer. */
+  EntryForm: {
+    entryId?: string;
+    preset?: Partial<EntryFields>;
+    draft?: DraftOf<"entry">;
+    pickedPartyId?: string;
+  };
+  NoteEditor: { noteId?: string; draft?: DraftOf<"note"> };
   ReportPreview: { job: ReportJob };
   BackupSetup: { url?: string } | undefined;
   Restore: { url?: string } | undefined;
   RecentlyDeleted: undefined;
+  EarlierLedgers: undefined;
   CheckLedger: undefined;
 };
 

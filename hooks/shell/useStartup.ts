@@ -1,9 +1,8 @@
 import { useEffect, useState } from "react";
-import { warmEntryForm } from "@/hooks/entries/useEntryForm";
-import { onDamage } from "@/lib/db/core";
+import { damage } from "@/lib/db/core";
 import { askToKeepFiles, claimDatabaseFiles } from "@/lib/device/database-files";
 import { loadFonts } from "@/lib/device/fonts";
-import { purgeUnlessBackedUp } from "@/lib/snapshot/upkeep";
+import { dailyUpkeep } from "@/lib/snapshot/upkeep";
 import { followCalendar, useCalendar } from "@/store/calendar";
 import { loadSettings } from "@/store/settings";
 
@@ -29,15 +28,14 @@ export function useStartup(): Startup {
   useEffect(followCalendar, []);
   useEffect(() => {
     open(setStage);
-    return onDamage((failure) => setStage({ stage: "failed", failure }));
+    return damage.listen((failure) => setStage({ stage: "failed", failure }));
   }, []);
   useEffect(() => {
     if (!ready) return;
     askToKeepFiles();
     const timer = setTimeout(() => {
-      // A purge that fails loses nothing, and is tried again the next day or the next start.
-      purgeUnlessBackedUp().catch(() => undefined);
-      warmEntryForm();
+      // Upkeep that fails loses nothing, and is tried again the next day or the next start.
+      dailyUpkeep().catch(() => undefined);
     }, CHORES_DELAY_MS);
     return () => clearTimeout(timer);
   }, [ready, today]);

@@ -1,16 +1,20 @@
-import { useLiveQuery } from "@/hooks/query/useLiveQuery";
-import { writeLocal } from "@/lib/db/core";
-import { copyState } from "@/lib/db/files";
+import { useReading } from "@/hooks/query/useReading";
+import { read } from "@/lib/db/core";
+import { copyState } from "@/lib/db/settings";
 import { nudgeDueAt } from "@/lib/snapshot/upkeep";
 import { useCalendar } from "@/store/calendar";
 import { announceFailure } from "@/store/feedback";
 
 function dismiss(): void {
-  writeLocal((sql) => copyState.save(sql, { nudgeDismissedAt: Date.now() })).catch(announceFailure);
+  copyState.save({ nudgeDismissedAt: Date.now() }).catch(announceFailure);
+}
+
+async function isDue(): Promise<boolean> {
+  return Date.now() >= ((await read(nudgeDueAt)) ?? Infinity);
 }
 
 export function useCopyNudge(): { due: boolean; dismiss(): void } {
   const today = useCalendar((calendar) => calendar.today);
-  const { data } = useLiveQuery(today, async (sql) => Date.now() >= ((await nudgeDueAt(sql)) ?? Infinity));
+  const { data } = useReading({ key: ["copy nudge", today], tables: ["entries", "settings"], load: isDue });
   return { due: data === true, dismiss };
 }

@@ -1,39 +1,34 @@
-import { usePagedQuery, type PagedQuery } from "@/hooks/query/usePagedQuery";
+import { usePages, type PagedAnswer, type PagedReading } from "@/hooks/query/usePages";
 import { useLocale } from "@/hooks/shell/useLocale";
-import { backupState } from "@/lib/backup/state";
-import { deletedPage, type DeletedRecord } from "@/lib/db/changes";
-import { restoreEntry } from "@/lib/db/entries";
-import { restoreParty } from "@/lib/db/parties";
+import { deletedPage, RECORD_LISTS, restoreRecord, type DeletedRecord } from "@/lib/db/changes";
+import { read } from "@/lib/db/core";
 import { absorbSecondTap, announce, announceFailure } from "@/store/feedback";
 import { waitIfSlow } from "@/store/task";
 
-export interface RecentlyDeleted {
-  query: PagedQuery<{ backupOn: boolean }, DeletedRecord>;
+export interface RecentlyDeleted extends PagedAnswer<null, DeletedRecord> {
   putBack(record: DeletedRecord): void;
 }
 
+const DELETED: PagedReading<null, DeletedRecord> = {
+  key: ["deleted"],
+  tables: RECORD_LISTS,
+  load: async (page) => ({ head: null, rows: await read((sql) => deletedPage(sql, page)) }),
+};
+
 export function useRecentlyDeleted(): RecentlyDeleted {
   const { t, money } = useLocale();
-  const query = usePagedQuery<{ backupOn: boolean }, DeletedRecord>({
-    key: "deleted",
-    head: async (sql) => ({ backupOn: (await backupState.read(sql)).backupUrl !== null }),
-    rows: deletedPage,
-  });
 
   async function putBack(record: DeletedRecord): Promise<void> {
     // The next row moves up under the thumb.
     absorbSecondTap();
-    await waitIfSlow(
-      "parties.remove.working",
-      (record.kind === "party" ? restoreParty : restoreEntry)(record.id),
-    );
+    await waitIfSlow("parties.remove.working", restoreRecord(record.list, record.id));
     announce({
       message:
-        record.kind === "party"
-          ? t("storage.deleted.partyBack", { name: record.name })
-          : t("storage.deleted.entryBack", { amount: money(record.amount) }),
+        record.list === "entries"
+          ? t("storage.deleted.entryBack", { amount: money(record.amount) })
+          : t("storage.deleted.partyBack", { name: record.list === "notes" ? record.title : record.name }),
     });
   }
 
-  return { query, putBack: (record) => void putBack(record).catch(announceFailure) };
+  return { ...usePages(DELETED), putBack: (record) => void putBack(record).catch(announceFailure) };
 }

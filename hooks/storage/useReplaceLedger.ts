@@ -1,13 +1,13 @@
+import { refreshAllScreens } from "@/hooks/query/client";
 import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { read } from "@/lib/db/core";
 import { countLedger, type Alongside } from "@/lib/db/files";
 import { countsInWords } from "@/lib/i18n/counts-words";
-import { localeFor } from "@/lib/i18n/locale";
 import type { StagedLedger } from "@/lib/snapshot/stage";
 import { revealParty } from "@/store/dashboard";
 import { announce, ask } from "@/store/feedback";
-import { loadSettings, useSettings } from "@/store/settings";
+import { currentLocale, loadSettings, useSettings } from "@/store/settings";
 import { waitFor } from "@/store/task";
 
 /** Runs a replacement behind a dialog, and ends on the Dashboard. */
@@ -15,13 +15,13 @@ export function useSwitchLedger(): (replace: () => Promise<void>) => Promise<voi
   const navigation = useStack();
   return async (replace) => {
     const { started } = useSettings.getState();
-    await waitFor("storage.open.replacing", () => replace().then(loadSettings));
+    await waitFor("storage.open.replacing", () => replace().then(loadSettings).then(refreshAllScreens));
     // An old search or filter would hide the new ledger.
     revealParty("customer");
     // From first run, the Dashboard comes by itself.
     if (started) navigation.popTo("Tabs", { screen: "Dashboard" });
     // The ledger brings its own language.
-    announce({ message: localeFor(useSettings.getState()).t("storage.open.done") });
+    announce({ message: currentLocale().t("storage.open.done") });
   };
 }
 
@@ -34,17 +34,19 @@ export function useReplaceLedger(): (staged: StagedLedger, alongside?: Alongside
     const present = await read(countLedger);
     const replacesSomething = Object.values(present).some((count) => count > 0);
     const lines = [
+      staged.altered && t("storage.open.altered.explain"),
       t("storage.open.holds", {
         when: dayAndTime(staged.exportedAt),
         counts: countsInWords(t, staged.counts),
       }),
       replacesSomething && t("storage.open.replaces", { counts: countsInWords(t, present) }),
     ];
+    const kind = staged.altered ? "altered" : replacesSomething ? "other" : "first";
     const confirmed = await ask({
-      title: t(replacesSomething ? "storage.open.askReplace" : "storage.open.ask"),
+      title: t(`storage.open.${kind}.ask`),
       message: lines.filter(Boolean).join("\n\n"),
-      confirmLabel: t(replacesSomething ? "storage.open.replace" : "storage.open.confirm"),
-      destructive: replacesSomething,
+      confirmLabel: t(`storage.open.${kind}.confirm`),
+      destructive: kind !== "first",
     });
     if (confirmed) await switchLedger(() => staged.replace(alongside));
     return confirmed;

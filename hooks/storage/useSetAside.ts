@@ -1,5 +1,5 @@
 import { useLocale } from "@/hooks/shell/useLocale";
-import { setLedgerAside } from "@/lib/db/core";
+import { setLedgerAside } from "@/lib/db/files";
 import { announceFailure, ask } from "@/store/feedback";
 import { useSettings } from "@/store/settings";
 

@@ -1,4 +1,3 @@
-import { writeLocal } from "@/lib/db/core";
 import type { Alongside } from "@/lib/db/files";
 import { forgetCredentials, storeCredentials, type Credentials } from "./credentials";
 import { backupState, markOf, problemOf, type BackupState, type Mark } from "./state";
@@ -11,7 +10,7 @@ function freshState({ url, pinHash }: Credentials, remote: Mark | null): BackupS
 /** `replaces` is the record that the owner has agreed to overwrite. Any other stops the backup. */
 export async function turnBackupOn(credentials: Credentials, replaces: Mark | null): Promise<void> {
   await storeCredentials(credentials);
-  await writeLocal((sql) => backupState.save(sql, freshState(credentials, replaces)));
+  await backupState.save(freshState(credentials, replaces));
   await backupTask.start();
 }
 
@@ -22,19 +21,19 @@ export async function restoreAndTurnOn(
   replace: (alongside: Alongside) => Promise<boolean>,
 ): Promise<void> {
   const state = { ...freshState(credentials, record), lastBackupAt: record.exportedAt };
-  const restored = await replace((sql, backedUpRevision) =>
-    backupState.save(sql, { ...state, backedUpRevision }),
+  const restored = await replace((batch, backedUpRevision) =>
+    backupState.put(batch, { ...state, backedUpRevision }),
   );
   if (!restored) return;
   // Last, so that a broken keystore cannot keep the owner from their ledger.
   await storeCredentials(credentials).catch((failure: unknown) =>
-    writeLocal((sql) => backupState.save(sql, { backupProblem: problemOf(failure) })),
+    backupState.save({ backupProblem: problemOf(failure) }),
   );
   await backupTask.start();
 }
 
 /** The remote record stays where it is. */
 export async function turnBackupOff(): Promise<void> {
-  await writeLocal((sql) => backupState.save(sql, backupState.defaults));
+  await backupState.save(backupState.defaults);
   await Promise.all([forgetCredentials(), backupTask.stop()]);
 }

@@ -1,3 +1,4 @@
+import type { Batch } from "@/lib/db/changes";
 import { readRevision, type Sql } from "@/lib/db/core";
 import { settingsGroup } from "@/lib/db/settings";
 import type { TextKey } from "@/lib/i18n/resources";
@@ -80,6 +81,7 @@ export function awaitsChoice({ backupHeld, backupProblem }: BackupState): boolea
 }
 
 /** For the transaction that swaps the ledger: an old copy must not overwrite a newer backup unasked. */
-export async function holdBackup(sql: Sql): Promise<void> {
-  if ((await backupState.read(sql)).backupUrl !== null) await backupState.save(sql, { backupHeld: true });
+export async function holdBackup(batch: Batch): Promise<void> {
+  if ((await backupState.read(batch.sql)).backupUrl !== null)
+    await backupState.put(batch, { backupHeld: true });
 }

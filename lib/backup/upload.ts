@@ -1,8 +1,9 @@
 import { MAX_BACKUP_BYTES, MAX_BACKUP_ENTRIES } from "@/constants/backup";
-import { purgeCarried } from "@/lib/db/changes";
-import { read, writeLocal } from "@/lib/db/core";
+import { apply } from "@/lib/db/changes";
+import { read } from "@/lib/db/core";
 import { countLedger } from "@/lib/db/files";
 import { Refusal } from "@/lib/ledger/refusal";
+import { purgeIfSafe } from "@/lib/snapshot/upkeep";
 import { writeSnapshot, type WrittenSnapshot } from "@/lib/snapshot/write";
 import { loadCredentials } from "./credentials";
 import { getMark, isPublic, putRecord } from "./firebase";
@@ -12,10 +13,10 @@ const isSame = (a: Mark, b: Mark): boolean => a.deviceId === b.deviceId && a.exp
 
 /** Saves nothing, and says so, if backup was set up afresh, turned off or held since the run began. */
 function saveProgress(start: BackupState, changes: Partial<BackupState>): Promise<boolean> {
-  return writeLocal(async (sql) => {
-    const { pinHash, backupHeld } = await backupState.read(sql);
+  return apply(async (batch) => {
+    const { pinHash, backupHeld } = await backupState.read(batch.sql);
     const stillWanted = pinHash === start.pinHash && !backupHeld;
-    if (stillWanted) await backupState.save(sql, changes);
+    if (stillWanted) await backupState.put(batch, changes);
     return stillWanted;
   });
 }
@@ -54,7 +55,7 @@ async function upload(start: BackupState): Promise<void> {
     backupFailures: 0,
     backupProblem: null,
   });
-  if (recorded) await purgeCarried(snapshot.deleted);
+  if (recorded) await apply(purgeIfSafe);
 }
 
 /** One try, whose outcome goes into the backup's state. */

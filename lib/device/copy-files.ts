@@ -46,7 +46,7 @@ export function beginFile(name: string, mimeType: string): GrowingFile {
       handle.close();
       return {
         name,
-        store: () => saveToFolder(file.uri),
+        store: async () => ((await saveToFolder(file.uri)) ? "stored" : "declined"),
         share: () => shareFile(file.uri, { mimeType, title: name }),
       };
     },

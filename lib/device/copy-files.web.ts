@@ -22,7 +22,7 @@ export function beginFile(name: string, type: string): GrowingFile {
       name,
       async store() {
         downloadFile(new Blob(pieces, { type }), name);
-        return true;
+        return "handedOver";
       },
     }),
     abandon: () => void pieces.splice(0),

@@ -8,8 +8,8 @@ export interface PickedFile {
 
 export interface FinishedFile {
   name: string;
-  /** Resolves to false if the owner backed out. */
-  store(): Promise<boolean>;
+  /** A browser takes a download, and never says whether it was kept. */
+  store(): Promise<"stored" | "handedOver" | "declined">;
   /** Absent where there is no share sheet. */
   share?(): Promise<void>;
 }
@@ -18,4 +18,9 @@ export interface GrowingFile {
   append(bytes: Uint8Array<ArrayBuffer>): void;
   finish(): FinishedFile;
   abandon(): void;
+}
+
+export interface DatabaseFile {
+  name: string;
+  bytes: number;
 }

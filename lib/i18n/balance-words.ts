@@ -1,5 +1,6 @@
+import type { PartyFields } from "@/lib/db/parties";
 import { standingOf } from "@/lib/ledger/balance";
-import type { Minor, PartyFields } from "@/lib/ledger/types";
+import type { Minor } from "@/lib/ledger/types";
 import type { Locale } from "./locale";
 
 /** "₹300 due", "₹200 advance" or "Settled". */

@@ -1,4 +1,4 @@
-import type { Direction, EntryFields, Flow, Minor, PartyFields, PartyType } from "./types";
+import type { Direction, Flow, Minor, Movement, PartyType } from "./types";
 
 export type Standing = "due" | "advance" | "settled";
 
@@ -10,12 +10,12 @@ export function creditDirection(type: PartyType): Direction {
   return type === "customer" ? "out" : "in";
 }
 
-export function effectOn(type: PartyType, entry: Pick<EntryFields, "direction" | "amount">): Minor {
+export function effectOn(type: PartyType, entry: Movement): Minor {
   return entry.direction === creditDirection(type) ? entry.amount : -entry.amount;
 }
 
 /** The balance that a party would have after `flow`. */
-export function balanceAfter(party: Pick<PartyFields, "type" | "openingBalance">, flow: Flow): Minor {
+export function balanceAfter(party: { type: PartyType; openingBalance: Minor }, flow: Flow): Minor {
   return (
     party.openingBalance +
     effectOn(party.type, { direction: "in", amount: flow.totalIn }) +
@@ -34,6 +34,6 @@ export function outlookOf(type: PartyType, balance: Minor): Outlook {
 }
 
 /** The entry that brings a balance to zero. */
-export function settlement(type: PartyType, balance: Minor): Pick<EntryFields, "direction" | "amount"> {
+export function settlement(type: PartyType, balance: Minor): Movement {
   return { direction: outlookOf(type, balance) === "get" ? "in" : "out", amount: Math.abs(balance) };
 }

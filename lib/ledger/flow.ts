@@ -1,8 +1,10 @@
-import type { Flow, Minor } from "./types";
+import type { Direction, Flow, Minor, Movement } from "./types";
 
 export interface Tally extends Flow {
   entryCount: number;
 }
+
+export const NO_TALLY: Tally = { totalIn: 0, totalOut: 0, entryCount: 0 };
 
 export function netOf({ totalIn, totalOut }: Flow): Minor {
   return totalIn - totalOut;
@@ -18,4 +20,10 @@ export function figuresOf(flow: Flow): Record<Figure, Minor> {
 export function addTallies(tallies: readonly Tally[]): Tally {
   const sum = (figure: keyof Tally): number => tallies.reduce((total, tally) => total + tally[figure], 0);
   return { totalIn: sum("totalIn"), totalOut: sum("totalOut"), entryCount: sum("entryCount") };
+}
+
+export function tallyMovements(movements: readonly Movement[]): Tally {
+  const total = (way: Direction): Minor =>
+    movements.reduce((sum, { direction, amount }) => sum + (direction === way ? amount : 0), 0);
+  return { totalIn: total("in"), totalOut: total("out"), entryCount: movements.length };
 }

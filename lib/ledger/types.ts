@@ -13,59 +13,13 @@ export type Direction = (typeof DIRECTIONS)[number];
 export const REPEATS = ["none", "daily", "weekly", "monthly"] as const;
 export type Repeat = (typeof REPEATS)[number];
 
-export interface Stamps {
-  id: string;
-  createdAt: Instant;
-  /** The last edit. Deleting and putting back leave it alone. */
-  updatedAt: Instant;
-  /** A party and the entries deleted with it share one value. */
-  deletedAt: Instant | null;
-}
-
-export interface PartyFields {
-  type: PartyType;
-  name: string;
-  phone: string | null;
-  /** Negative for an advance. */
-  openingBalance: Minor;
-}
-export interface Party extends PartyFields, Stamps {}
-
 export interface Flow {
   totalIn: Minor;
   totalOut: Minor;
 }
 
-/** A party with its figures. */
-export interface PartyAccount extends Party, Flow {
-  balance: Minor;
-  entryCount: number;
-  /** The latest entry's time, or else when the party was added. */
-  lastActivityAt: Instant;
-}
-
-export interface EntryFields {
-  partyId: string | null;
+/** What the rules need to know of an entry. */
+export interface Movement {
   direction: Direction;
   amount: Minor;
-  occurredAt: Instant;
-  note: string;
-}
-export interface Entry extends EntryFields, Stamps {}
-
-export interface ChecklistItem {
-  text: string;
-  done: boolean;
-}
-
-export interface Note {
-  id: string;
-  title: string;
-  body: string;
-  items: ChecklistItem[];
-  remindAt: Instant | null;
-  repeat: Repeat;
-  alarmId: string | null;
-  status: "open" | "done";
-  updatedAt: Instant;
 }

@@ -1,9 +1,10 @@
 import { addMinutes } from "date-fns/addMinutes";
 import { roundToNearestHours } from "date-fns/roundToNearestHours";
 import * as z from "zod/mini";
-import type { NoteFields } from "@/lib/db/notes";
+import { rulesOf, valuesOf } from "@/lib/db/core";
+import { NOTE_FIELDS, type NoteFields } from "@/lib/db/notes";
 import type { TextKey } from "@/lib/i18n/resources";
-import { instantRule, noteRules } from "@/lib/ledger/rules";
+import { instantRule } from "@/lib/ledger/rules";
 import type { Instant } from "@/lib/ledger/types";
 import { timesAround, type Timing } from "./times";
 
@@ -12,8 +13,7 @@ const PAST_TIME: TextKey = "notes.pastTime";
 /** What the editor opens with. A repeating note shows its next time, since its first may be long past. */
 export function startingFields(stored: NoteFields | undefined, now: Instant): NoteFields {
   if (!stored) return { title: "", body: "", items: [], remindAt: null, repeat: "none", status: "open" };
-  const { title, body, items, remindAt, repeat, status } = stored;
-  return { title, body, items, remindAt: timesAround(stored, now).next ?? remindAt, repeat, status };
+  return { ...valuesOf(NOTE_FIELDS, stored), remindAt: timesAround(stored, now).next ?? stored.remindAt };
 }
 
 /** The next whole hour that is at least ten minutes away. */
@@ -34,7 +34,7 @@ export function noteForm(shown: Timing, stored: Timing | undefined): z.ZodMiniTy
     .nullable(instantRule)
     .check(z.refine((at) => at === null || at === shown.remindAt || at > Date.now(), PAST_TIME));
   return z.pipe(
-    z.object({ ...noteRules, remindAt }),
+    z.object({ ...rulesOf(NOTE_FIELDS), remindAt }),
     z.transform((fields) => ({
       ...fields,
       ...timingToStore(fields, shown, stored),

@@ -1,5 +1,5 @@
 import { AppState } from "react-native";
-import { onCommit, read } from "@/lib/db/core";
+import { commits, read } from "@/lib/db/core";
 import { remindersFingerprint } from "@/lib/db/notes";
 import type { ReminderScheduler } from "./types";
 
@@ -29,7 +29,8 @@ export function keepReconciled(
   }
 
   reconcile(true);
-  const stopCommits = onCommit(() => {
+  const stopCommits = commits.listen((tables) => {
+    if (!tables.includes("notes") && !tables.includes("settings")) return;
     clearTimeout(delayed);
     delayed = setTimeout(() => reconcile(false), AFTER_COMMIT_MS);
   });

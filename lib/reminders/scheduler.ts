@@ -1,12 +1,19 @@
 import { createQueue, read } from "@/lib/db/core";
-import { armedReminders, giveAlarm, keepClockTimes, matchAlarmsToNotes, takeAlarm } from "@/lib/db/notes";
+import {
+  armedReminders,
+  giveAlarm,
+  keepClockTimes,
+  matchAlarmsToNotes,
+  takeAlarm,
+  type ListedNote,
+  type NoteFields,
+} from "@/lib/db/notes";
 import { preferences } from "@/lib/db/settings";
 import { Refusal } from "@/lib/ledger/refusal";
-import type { Note } from "@/lib/ledger/types";
 import { comingRings, timesAround } from "./times";
 import type { AlarmClock, ReminderScheduler } from "./types";
 
-function willRing(note: Note): boolean {
+function willRing(note: NoteFields): boolean {
   return note.status === "open" && timesAround(note, Date.now()).next !== undefined;
 }
 
@@ -48,7 +55,10 @@ export function schedulerOn(clock: AlarmClock): ReminderScheduler {
 }
 
 /** Sets, moves or cancels the alarm of a note that has just been saved. */
-export async function updateAlarm(scheduler: ReminderScheduler, note: Note): Promise<void> {
+export async function updateAlarm(
+  scheduler: ReminderScheduler,
+  note: NoteFields & Pick<ListedNote, "id" | "alarmId">,
+): Promise<void> {
   if (willRing(note)) await scheduler.schedule(note);
   else if (note.alarmId !== null) await scheduler.cancel(note.alarmId);
 }

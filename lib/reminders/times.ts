@@ -6,7 +6,8 @@ import { differenceInCalendarMonths } from "date-fns/differenceInCalendarMonths"
 import { differenceInCalendarWeeks } from "date-fns/differenceInCalendarWeeks";
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
-import type { Instant, Note } from "@/lib/ledger/types";
+import type { Note } from "@/lib/db/notes";
+import type { Instant } from "@/lib/ledger/types";
 
 export type Timing = Pick<Note, "remindAt" | "repeat">;
 

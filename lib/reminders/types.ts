@@ -1,10 +1,10 @@
 import type { Language } from "@/constants/choices";
-import type { Note } from "@/lib/ledger/types";
+import type { NoteFields } from "@/lib/db/notes";
 import type { Ring } from "./times";
 
 export interface ReminderScheduler {
   /** Sets a saved note's alarm and resolves to its id. Refuses a reminder with no time to come. */
-  schedule(note: Note): Promise<string>;
+  schedule(note: NoteFields & { id: string }): Promise<string>;
   cancel(alarmId: string): Promise<void>;
   /** Makes the alarms match the stored notes. */
   rescheduleAll(): Promise<void>;

@@ -1,10 +1,6 @@
-import type { Instant, Note } from "@/lib/ledger/types";
+import type { ListedNote } from "@/lib/db/notes";
+import type { Instant } from "@/lib/ledger/types";
 import { timesAround } from "./times";
-
-export interface ListedNote extends Note {
-  /** When the owner last changed the note, or opened it while it was overdue. */
-  seenAt: Instant;
-}
 
 export interface Urgency {
   state: "overdue" | "open" | "done";

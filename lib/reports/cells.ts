@@ -1,6 +1,7 @@
+import type { EntryFields } from "@/lib/db/entries";
 import type { Locale } from "@/lib/i18n/locale";
 import { netOf } from "@/lib/ledger/flow";
-import type { Direction, EntryFields, Flow, Minor } from "@/lib/ledger/types";
+import type { Direction, Flow, Minor } from "@/lib/ledger/types";
 import type { ReportScope } from "./job";
 import type { Cell, Column, Fact } from "./report";
 

@@ -1,4 +1,5 @@
-import type { ListedEntry, PageRequest } from "@/lib/db/entries";
+import type { PageRequest } from "@/lib/db/core";
+import type { ListedEntry } from "@/lib/db/entries";
 import { Refusal } from "@/lib/ledger/refusal";
 import type { Cell, Source } from "./report";
 

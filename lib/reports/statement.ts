@@ -1,10 +1,20 @@
-import { ledgerPage, ledgerTotals, type LedgerLine } from "@/lib/db/entries";
+import { ledgerPage, ledgerTotals, withEdits, type LedgerLine, type WithEdits } from "@/lib/db/entries";
 import { liveParty } from "@/lib/db/parties";
 import { balanceFigure } from "@/lib/i18n/balance-words";
+import { editInWords } from "@/lib/i18n/history-words";
+import type { Locale } from "@/lib/i18n/locale";
 import { outlookOf } from "@/lib/ledger/balance";
 import { amountCells, balanceCell, flowCells, flowColumns } from "./cells";
 import { entryRows } from "./entry-rows";
-import type { Report, Source } from "./report";
+import type { Cell, Report, Source } from "./report";
+
+/** What a party may dispute. An earlier note or party is the owner's own affair. */
+const DISPUTED = ["direction", "amount", "occurredAt"];
+
+function noteCell(locale: Locale, { note, edits }: WithEdits<LedgerLine>): Cell {
+  const aside = edits.flatMap((edit) => editInWords(locale, edit, DISPUTED) ?? []).join("\n");
+  return aside === "" ? note : { text: note, aside };
+}
 
 export async function partyStatement(source: Source, partyId: string): Promise<Report> {
   const { sql, span, locale } = source;
@@ -26,12 +36,12 @@ export async function partyStatement(source: Source, partyId: string): Promise<R
       ...flowColumns(locale, type),
       { heading: t("reports.balance"), holds: "figure" },
     ],
-    rows: await entryRows<LedgerLine>(source, {
+    rows: await entryRows<WithEdits<LedgerLine>>(source, {
       total: totals.entryCount,
-      page: (request) => ledgerPage(sql, party, { span }, request),
+      page: async (request) => withEdits(sql, await ledgerPage(sql, party, { span }, request)),
       cells: (line) => [
         day(line.occurredAt),
-        line.note,
+        noteCell(locale, line),
         ...amountCells(locale, type, line),
         balanceCell(locale, line.balance),
       ],

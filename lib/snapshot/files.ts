@@ -1,5 +1,6 @@
-import { explainFailure, writeLocal } from "@/lib/db/core";
-import { copyState, type Counts } from "@/lib/db/files";
+import { explainFailure } from "@/lib/db/core";
+import type { Census } from "@/lib/db/files";
+import { copyState } from "@/lib/db/settings";
 import { beginFile } from "@/lib/device/copy-files";
 import type { FinishedFile } from "@/lib/device/file-types";
 import { dayOf } from "@/lib/ledger/periods";
@@ -9,8 +10,8 @@ import { writeSnapshot } from "./write";
 
 export interface SavedCopy {
   file: FinishedFile;
-  counts: Counts;
-  /** Call when the file has left the app, which is when it counts as a copy. */
+  counts: Census;
+  /** Call only when the file is known to exist outside the app, or the owner says so. */
   recordKept(): Promise<void>;
 }
 
@@ -34,8 +35,7 @@ export async function writeCopy(watch: Watch): Promise<SavedCopy> {
 
   try {
     const { counts, exportedAt } = await writeSnapshot(append, { ...watch, evenIfDamaged: true });
-    const recordKept = (): Promise<void> =>
-      writeLocal((sql) => copyState.save(sql, { lastCopyAt: exportedAt }));
+    const recordKept = (): Promise<void> => copyState.save({ lastCopyAt: exportedAt });
     return { file: file.finish(), counts, recordKept };
   } catch (failure) {
     file.abandon();

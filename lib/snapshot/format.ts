@@ -1,6 +1,6 @@
 import { Refusal } from "@/lib/ledger/refusal";
 
-export const SNAPSHOT_VERSION = 1;
+export const SNAPSHOT_VERSION = 2;
 
 export const MAX_SNAPSHOT_BYTES = 512 * 1024 * 1024;
 

@@ -1,24 +1,31 @@
 import { JSONParser, TokenType } from "@streamparser/json";
-import { LISTS, type ListName, type Records } from "@/lib/db/files";
+import { forEachList, LISTS, type ListName, type Records } from "@/lib/db/files";
 import { Refusal } from "@/lib/ledger/refusal";
-import { checkVersion, readEntry, readHead, readNote, readParty, type SnapshotHead } from "./records";
+import { checkVersion, readHead, type SnapshotHead } from "./head";
+import { readRecord } from "./records";
+import { Seal } from "./seal";
 
-const HEAD_KEYS = ["schemaVersion", "exportedAt", "deviceId", "settings"];
+const HEAD_KEYS = ["schemaVersion", "exportedAt", "deviceId", "settings", "counts", "checksum"];
 // Far past any record of ours. They bound the time and memory that a strange file can take.
 const MAX_DEPTH = 32;
 const MAX_RECORD_BYTES = 8 * 1024 * 1024;
 
 const isList = (key: unknown): key is ListName => LISTS.includes(key as ListName);
-const noRecords = (): Records => ({ parties: [], entries: [], notes: [] });
+const noRecords = (): Records => forEachList(() => []);
 
-/** Reads format 1 a chunk at a time, and holds only the records of the chunk in hand. */
+export interface CheckedHead extends SnapshotHead {
+  /** Whether its counts or checksum say that it is not as it was written. Format 1 has neither. */
+  altered: boolean;
+}
+
+/** Reads a snapshot a chunk at a time, and holds only the records of the chunk in hand. */
 export class SnapshotParser {
   private readonly json = new JSONParser({
     paths: [...HEAD_KEYS.map((key) => `$.${key}`), ...LISTS.map((list) => `$.${list}.*`)],
     keepStack: false,
   });
   private readonly head: Record<string, unknown> = {};
-  private readonly seen = { parties: 0, entries: 0, notes: 0 };
+  private readonly seal = new Seal();
   private readonly keys = new Set<string>();
   private records = noRecords();
   private fault: Refusal | undefined;
@@ -58,15 +65,18 @@ export class SnapshotParser {
     if ("schemaVersion" in this.head) throw this.fault;
   }
 
-  end(): SnapshotHead {
+  end(): CheckedHead {
     if (!this.started || this.depth > 0) throw this.unreadable("storage.refused.cutShort");
     checkVersion(this.head.schemaVersion);
-    return readHead(this.head);
+    const { counts, checksum, ...head } = this.head;
+    this.seal.add(head);
+    const sealed = head.schemaVersion !== 1 || checksum !== undefined;
+    return { ...readHead(head), altered: sealed && !this.seal.agreesWith({ counts, checksum }) };
   }
 
   private unreadable(key: "storage.refused.garbled" | "storage.refused.cutShort"): Refusal {
     if (!this.started) return new Refusal("storage.refused.notACopy");
-    return new Refusal(key, { records: this.seen.parties + this.seen.entries + this.seen.notes });
+    return new Refusal(key, { records: LISTS.reduce((sum, list) => sum + this.seal.counts[list], 0) });
   }
 
   /** Watches the outline, which the records alone do not show: a list that is no list would read as empty. */
@@ -95,12 +105,10 @@ export class SnapshotParser {
 
   /** A fault waits for `schemaVersion`, which may come last: a newer file or another app's is told as that. */
   private addRecord(list: ListName, record: unknown): void {
-    const number = (this.seen[list] += 1);
+    this.seal.add(record, list);
     if (this.fault) return;
     try {
-      if (list === "entries") this.records.entries.push(readEntry(record, number));
-      else if (list === "parties") this.records.parties.push(readParty(record, number));
-      else this.records.notes.push(readNote(record, number));
+      this.records[list].push(readRecord(list, record, this.seal.counts[list]));
     } catch (failure) {
       if (!(failure instanceof Refusal)) throw failure;
       this.fault = failure;

@@ -1,55 +1,60 @@
 import * as z from "zod/mini";
-import { LANGUAGES } from "@/constants/choices";
-import type { ListName } from "@/lib/db/files";
+import type { RecordList } from "@/lib/db/changes";
+import { STAMP_FIELDS, type FieldSpecs } from "@/lib/db/core";
+import { forEachList, SHAPES, type AnyRecord, type ListName } from "@/lib/db/files";
 import type { TextKey } from "@/lib/i18n/resources";
-import type { NumberStyle } from "@/lib/ledger/money";
 import { Refusal } from "@/lib/ledger/refusal";
-import { entryRules, instantRule, noteRules, partyRules } from "@/lib/ledger/rules";
-import { readSymbol } from "@/lib/ledger/symbol";
+import { instantRule } from "@/lib/ledger/rules";
 import { tidyLine } from "@/lib/ledger/text";
-import type { Entry, Instant, Note, Party, Stamps } from "@/lib/ledger/types";
-import { SNAPSHOT_VERSION } from "./format";
+import type { Instant } from "@/lib/ledger/types";
 
-export interface SnapshotHead {
-  exportedAt: Instant;
-  deviceId: string;
-  settings: NumberStyle;
-}
+// How a record stands in a snapshot. Both ways follow from its fields.
+
+type Values = Record<string, unknown>;
 
 const MAX_QUOTED = 40;
 
-const id = z.string().check(z.regex(/^[!-~]{1,128}$/));
-// A time with no zone could be any of 38 instants, so it is refused.
-const time = z.pipe(z.pipe(z.iso.datetime({ offset: true }), z.transform(Date.parse)), instantRule);
-const stamps = {
-  id,
-  createdAt: time,
-  updatedAt: time,
-  editedAt: z.nullish(time),
-  deleted: z.nullish(z.boolean()),
-};
+const isoText = (at: unknown): string => new Date(at as Instant).toISOString();
 
-const partyRecord = z.object({ ...stamps, ...partyRules, phone: z.nullish(partyRules.phone) });
-const entryRecord = z.object({
-  ...stamps,
-  ...entryRules,
-  partyId: z.nullish(id),
-  occurredAt: time,
-  note: z.nullish(entryRules.note),
-});
-const noteRecord = z.object({
-  id,
-  ...noteRules,
-  body: z.nullish(noteRules.body),
-  items: z.nullish(noteRules.items),
-  remindAt: z.nullish(time),
-  updatedAt: time,
-});
-const head = z.object({
-  exportedAt: time,
-  deviceId: z.string().check(z.maxLength(128)),
-  settings: z.object({ language: z.enum(LANGUAGES), currencySymbol: z.string() }),
-});
+function withIsoTimes(fields: FieldSpecs, values: Values): Values {
+  for (const name in values) {
+    if (fields[name]?.holds === "time" && values[name] !== null) values[name] = isoText(values[name]);
+  }
+  return values;
+}
+
+/** A deleted record's `updatedAt` is the time of deletion, and an earlier edit's time moves to `editedAt`. */
+export function writeRecord(list: ListName, { deletedAt, ...values }: AnyRecord): Values {
+  if (list === "history") {
+    values.changed = Object.keys(values.earlier as Values);
+    values.earlier = withIsoTimes(SHAPES[values.list as RecordList].fields, values.earlier as Values);
+  } else {
+    // An alarm belongs to one phone.
+    if (list === "notes") values.alarmId = null;
+    values.deleted = deletedAt !== null;
+    if (values.deleted && values.updatedAt !== values.createdAt) values.editedAt = isoText(values.updatedAt);
+    values.updatedAt = deletedAt ?? values.updatedAt;
+  }
+  return withIsoTimes(SHAPES[list].fields, values);
+}
+
+// A time with no zone could be any of 38 instants, so it is refused.
+export const isoTime = z.pipe(z.pipe(z.iso.datetime({ offset: true }), z.transform(Date.parse)), instantRule);
+
+function snapshotRules(fields: FieldSpecs): Record<string, z.ZodMiniType> {
+  const rules = Object.entries(fields).map(([name, field]) => {
+    const rule = field.holds === "time" ? isoTime : field.rule();
+    return [name, "absent" in field ? z.nullish(rule) : rule];
+  });
+  return Object.fromEntries(rules) as Record<string, z.ZodMiniType>;
+}
+
+const FIELD_RULES = forEachList((list) => snapshotRules(SHAPES[list].fields));
+const OF_RECORD = { deleted: z.nullish(z.boolean()), editedAt: z.nullish(isoTime) };
+const OF_HISTORY = { changed: z.nullish(z.array(z.string())) };
+const RULES = forEachList<z.ZodMiniType<Values>>((list) =>
+  z.object({ ...FIELD_RULES[list], ...(list === "history" ? OF_HISTORY : OF_RECORD) }),
+);
 
 /** A little of a value from the file, fit to stand in a message. */
 function quote(value: unknown): string {
@@ -59,61 +64,47 @@ function quote(value: unknown): string {
 
 function causeOf(list: ListName, field: string, value: unknown): TextKey {
   if (value === undefined) return `storage.refused.${list}.missing`;
-  if (field === "amount") return "storage.refused.entries.badAmount";
+  if (field === "amount" && list === "entries") return "storage.refused.entries.badAmount";
   if (field === "openingBalance") return "storage.refused.parties.badAmount";
   return `storage.refused.${list}.${field.endsWith("At") ? "badDate" : "badField"}`;
 }
 
-function checked<Value>(rules: z.ZodMiniType<Value>, record: unknown, list: ListName, number: number): Value {
-  const { data, error } = rules.safeParse(record);
-  if (!error) return data;
-  const field = error.issues[0]?.path[0];
-  if (typeof field !== "string") throw new Refusal(`storage.refused.${list}.notARecord`, { number });
-  const { id, [field]: value } = record as Record<string, unknown>;
-  throw new Refusal(causeOf(list, field, value), { number, field, id: quote(id), value: quote(value) });
+function refusalOf(list: ListName, record: unknown, number: number, field: unknown): Refusal {
+  if (typeof field !== "string") return new Refusal(`storage.refused.${list}.notARecord`, { number });
+  const { id, [field]: value } = record as Values;
+  return new Refusal(causeOf(list, field, value), { number, field, id: quote(id), value: quote(value) });
 }
 
-/** The reverse of how lib/db/frozen-view.ts writes a deletion. */
-function stampsOf(record: z.output<z.ZodMiniObject<typeof stamps>>): Stamps {
-  const { id, createdAt, updatedAt, editedAt, deleted } = record;
-  return deleted
-    ? { id, createdAt, updatedAt: editedAt ?? createdAt, deletedAt: updatedAt }
-    : { id, createdAt, updatedAt, deletedAt: null };
-}
-
-export function readParty(record: unknown, number: number): Party {
-  const party = checked(partyRecord, record, "parties", number);
-  const { type, name, phone, openingBalance } = party;
-  return Object.assign(stampsOf(party), { type, name, phone: phone || null, openingBalance });
-}
-
-export function readEntry(record: unknown, number: number): Entry {
-  const entry = checked(entryRecord, record, "entries", number);
-  const { partyId = null, direction, amount, occurredAt, note } = entry;
-  return Object.assign(stampsOf(entry), { partyId, direction, amount, occurredAt, note: note ?? "" });
-}
-
-export function readNote(record: unknown, number: number): Note {
-  const { body, items, remindAt = null, ...note } = checked(noteRecord, record, "notes", number);
-  return { ...note, body: body ?? "", items: items ?? [], remindAt, alarmId: null };
-}
-
-export function checkVersion(version: unknown): void {
-  if (Number.isInteger(version) && Number(version) > SNAPSHOT_VERSION) throw new Refusal("common.updateApp");
-  if (version !== SNAPSHOT_VERSION) throw new Refusal("storage.refused.notACopy");
-}
-
-export function readHead(fields: Record<string, unknown>): SnapshotHead {
-  const { data, error } = head.safeParse(fields);
-  if (error) {
-    const path = error.issues[0]?.path ?? [];
-    if (path.length === 1 && fields[String(path[0])] === undefined)
-      throw new Refusal("storage.refused.notACopy");
-    throw new Refusal("storage.refused.badPart", { part: path.join(".") });
+/** `changed` names the earlier values, since one that was null or empty is absent from a backup. */
+function readEarlier({ list, changed, earlier }: Values): Values | undefined {
+  const { fields } = SHAPES[list as RecordList];
+  const values: Values = {};
+  for (const name of (changed ?? []) as string[]) {
+    if (!Object.hasOwn(fields, name) || name in STAMP_FIELDS) return undefined;
+    const value = FIELD_RULES[list as RecordList][name]?.safeParse((earlier as Values)[name]);
+    if (!value?.success) return undefined;
+    values[name] = value.data ?? fields[name]?.absent;
   }
-  const currencySymbol = readSymbol(data.settings.currencySymbol);
-  if (currencySymbol instanceof Refusal) {
-    throw new Refusal("storage.refused.badPart", { part: "settings.currencySymbol" });
+  return values;
+}
+
+/** `number` is its place in the list, for a refusal to name. */
+export function readRecord(list: ListName, record: unknown, number: number): AnyRecord {
+  // Format 1 gave a note no time of creation.
+  const dated =
+    list === "notes" && record instanceof Object
+      ? { createdAt: (record as Values).updatedAt, ...record }
+      : record;
+  const { data: values, error } = RULES[list].safeParse(dated);
+  if (error) throw refusalOf(list, dated, number, error.issues[0]?.path[0]);
+  const { fields } = SHAPES[list];
+  for (const name in fields) values[name] ??= fields[name]?.absent;
+  if (list === "history") {
+    values.earlier = readEarlier(values);
+    if (!values.earlier) throw refusalOf(list, record, number, "earlier");
+  } else {
+    values.deletedAt = values.deleted ? values.updatedAt : null;
+    if (values.deleted) values.updatedAt = values.editedAt ?? values.createdAt;
   }
-  return { ...data, settings: { ...data.settings, currencySymbol } };
+  return values as AnyRecord;
 }

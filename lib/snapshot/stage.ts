@@ -1,19 +1,14 @@
 import { holdBackup } from "@/lib/backup/state";
-import { replaceLedger, stageLedger, type Alongside, type Counts, type Records } from "@/lib/db/files";
+import { replaceLedger, stageLedger, type Alongside, type Records, type StagedFile } from "@/lib/db/files";
 import { Refusal } from "@/lib/ledger/refusal";
-import type { Instant } from "@/lib/ledger/types";
 import { MAX_SNAPSHOT_BYTES, stopIfCancelled, type Watch } from "./format";
-import { SnapshotParser } from "./parser";
-import type { SnapshotHead } from "./records";
+import { SnapshotParser, type CheckedHead } from "./parser";
 
 /** A snapshot that has passed every check, and waits to be taken or discarded. */
-export interface StagedLedger {
-  counts: Counts;
-  exportedAt: Instant;
-  deviceId: string;
+export interface StagedLedger
+  extends Pick<StagedFile<unknown>, "counts" | "discard" | "keepAs">, Omit<CheckedHead, "settings"> {
   /** By default, backup then waits for the owner's word before it uploads the new ledger. */
   replace(alongside?: Alongside): Promise<void>;
-  discard(): Promise<void>;
 }
 
 type Chunks = AsyncIterable<Uint8Array | string> | Iterable<Uint8Array | string>;
@@ -34,7 +29,7 @@ async function readChunks(
   chunks: Chunks,
   add: (records: Records) => Promise<void>,
   options: StageOptions,
-): Promise<SnapshotHead> {
+): Promise<CheckedHead> {
   const parser = new SnapshotParser();
   let bytes = 0;
   let storing: Promise<unknown> = Promise.resolve();
@@ -65,19 +60,12 @@ async function readChunks(
 /** Checks a snapshot and builds its ledger beside the present one, which it does not touch. */
 export async function stageSnapshot(chunks: Chunks, options: StageOptions = {}): Promise<StagedLedger> {
   refuseOversize(options.size ?? 0);
-  const { name, counts, discard, head } = await stageLedger(
+  const { name, head, ...file } = await stageLedger(
     (add) => readChunks(chunks, add, options),
     (done) => {
       stopIfCancelled(options);
       options.onProgress?.(READING + (1 - READING) * done);
     },
   );
-  const { exportedAt, deviceId } = head;
-  return {
-    counts,
-    exportedAt,
-    deviceId,
-    discard,
-    replace: (alongside = holdBackup) => replaceLedger(name, alongside),
-  };
+  return { ...file, ...head, replace: (alongside = holdBackup) => replaceLedger(name, alongside) };
 }

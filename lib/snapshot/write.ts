@@ -1,29 +1,24 @@
-import type { DeletedRows } from "@/lib/db/changes";
-import { holdingLedger, read, readRevision } from "@/lib/db/core";
 import {
-  countLedger,
-  freezeView,
-  frozenPage,
   LISTS,
   liveFile,
-  readDeviceId,
-  thawView,
-  type Counts,
-  type Deletion,
+  withFrozenView,
+  type AnyRecord,
+  type Census,
+  type FrozenView,
   type ListName,
 } from "@/lib/db/files";
-import { preferences } from "@/lib/db/settings";
+import { ensureDeviceId } from "@/lib/db/settings";
 import { Refusal } from "@/lib/ledger/refusal";
 import type { Instant } from "@/lib/ledger/types";
 import { SNAPSHOT_VERSION, stopIfCancelled, type Watch } from "./format";
+import { writeRecord } from "./records";
+import { Seal } from "./seal";
 
 export interface WrittenSnapshot {
   revision: number;
   deviceId: string;
   exportedAt: Instant;
-  counts: Counts;
-  /** For `purgeCarried`, once the snapshot is safe somewhere. */
-  deleted: DeletedRows;
+  counts: Census;
 }
 
 interface WriteOptions extends Watch {
@@ -33,46 +28,55 @@ interface WriteOptions extends Watch {
 
 type Sink = (piece: string) => void | Promise<void>;
 
-async function writeFrozen(sink: Sink, options: WriteOptions): Promise<WrittenSnapshot> {
-  if (!options.evenIfDamaged && (await read(liveFile))?.damaged) throw new Refusal("storage.failure.damaged");
-  const deviceId = await readDeviceId();
-  const { settings, ...moment } = await read(async (sql) => {
-    await freezeView(sql);
-    const { language, currencySymbol } = await preferences.read(sql);
-    return {
-      settings: { language, currencySymbol },
-      exportedAt: Date.now(),
-      revision: await readRevision(sql),
-      counts: await countLedger(sql),
-    };
-  });
-  const total = LISTS.reduce((sum, list) => sum + moment.counts[list], 0);
-  const exportedAt = new Date(moment.exportedAt).toISOString();
-  const deleted: Record<ListName, Deletion[]> = { parties: [], entries: [], notes: [] };
-  let written = 0;
+/** SQLite reads the next page on its own thread while this one is worked on. */
+async function* pagesIn(view: FrozenView, list: ListName): AsyncGenerator<AnyRecord[]> {
+  let next = view.page(list);
+  for (let page = await next; page.length > 0; page = await next) {
+    next = view.page(list, page.at(-1));
+    // Its failure is met at the next turn, if there is one.
+    next.catch(() => undefined);
+    yield page;
+  }
+}
 
-  await sink(
-    JSON.stringify({ schemaVersion: SNAPSHOT_VERSION, exportedAt, deviceId, settings }).slice(0, -1),
-  );
+async function writeLists(view: FrozenView, seal: Seal, sink: Sink, options: WriteOptions): Promise<void> {
+  let liveEntries = 0;
   for (const list of LISTS) {
     await sink(`,\n"${list}":[`);
-    let page = await read((sql) => frozenPage(sql, list));
-    for (let separator = "\n"; page; separator = ",\n") {
+    let separator = "\n";
+    for await (const page of pagesIn(view, list)) {
       stopIfCancelled(options);
-      await sink(separator + page.text);
-      deleted[list].push(...page.deleted);
-      written += page.count - page.deleted.length;
-      options.onProgress?.(written / Math.max(total, 1));
-      const { last } = page;
-      page = await read((sql) => frozenPage(sql, list, last));
+      const records = page.map((stored) => writeRecord(list, stored));
+      for (const record of records) seal.add(record, list);
+      await sink(separator + records.map((record) => JSON.stringify(record)).join(",\n"));
+      separator = ",\n";
+      if (list === "entries") liveEntries += records.filter(({ deleted }) => !deleted).length;
+      options.onProgress?.(liveEntries / Math.max(view.counts.entries, 1));
     }
     await sink("]");
   }
-  await sink("}\n");
-  return { ...moment, deviceId, deleted: { parties: deleted.parties, entries: deleted.entries } };
+  // A damaged file can pass over rows without an error.
+  if (liveEntries < view.counts.entries && !options.evenIfDamaged)
+    throw new Refusal("reports.figuresDisagree");
 }
 
-/** Writes the ledger in format 1, in pieces, as it was when the writing began. Saves go on meanwhile. */
-export function writeSnapshot(sink: Sink, options: WriteOptions = {}): Promise<WrittenSnapshot> {
-  return holdingLedger(() => writeFrozen(sink, options).finally(() => read(thawView)));
+/** Writes the ledger in pieces, as it was when the writing began. Saves go on meanwhile. */
+export async function writeSnapshot(sink: Sink, options: WriteOptions = {}): Promise<WrittenSnapshot> {
+  return withFrozenView(async (view) => {
+    if (!options.evenIfDamaged && (await liveFile())?.damaged) throw new Refusal("storage.failure.damaged");
+    const { frozenAt, settings, revision, counts } = view;
+    const deviceId = await ensureDeviceId();
+    const head = {
+      schemaVersion: SNAPSHOT_VERSION,
+      exportedAt: new Date(frozenAt).toISOString(),
+      deviceId,
+      settings,
+    };
+    const seal = new Seal();
+    seal.add(head);
+    await sink(JSON.stringify(head).slice(0, -1));
+    await writeLists(view, seal, sink, options);
+    await sink(`,\n${JSON.stringify({ counts: seal.counts, checksum: seal.checksum }).slice(1)}\n`);
+    return { revision, deviceId, exportedAt: frozenAt, counts };
+  });
 }

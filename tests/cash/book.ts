@@ -1,9 +1,8 @@
 import * as fc from "fast-check";
-import { write } from "@/lib/db/core";
 import { insertRows } from "@/lib/db/core/sql";
-import { entryRow } from "@/lib/db/entries/entry-row";
+import { ENTRY } from "@/lib/db/entries/fields";
 import { rebuildFigures } from "@/lib/db/figures";
-import { addParty, emptyLedger } from "../support/ledger";
+import { addParty, emptyLedger, tamper } from "../support/ledger";
 
 // Santiago's clocks skip midnight itself, and Lord Howe's move by half an hour.
 export const ZONES = [
@@ -73,9 +72,9 @@ export async function fillBook(drafts, parties = PARTIES) {
     note: "",
     ...draft,
   }));
-  await write(async (sql) => {
-    await insertRows(sql, "entries", entries.map(entryRow));
-    await rebuildFigures(sql);
+  await tamper(async (sql, batch) => {
+    await insertRows(sql, "entries", entries.map(ENTRY.row));
+    await rebuildFigures(batch);
   });
   const live = entries.filter(({ deletedAt }) => deletedAt === null);
   return { partyIds, live: live.sort((a, b) => b.occurredAt - a.occurredAt || b.createdAt - a.createdAt) };

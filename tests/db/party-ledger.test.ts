@@ -1,18 +1,21 @@
 import { MAX_AMOUNT } from "@/constants/limits";
-import { read, readRevision, write } from "@/lib/db/core";
-import {
-  deleteEntry,
-  dueSince,
-  findEntry,
-  frequentNotes,
-  ledgerPage,
-  ledgerTotals,
-  restoreEntry,
-  saveEntry,
-} from "@/lib/db/entries";
-import { deleteParty, restoreParty, saveParty } from "@/lib/db/parties";
+import { read, readRevision } from "@/lib/db/core";
+import { dueSince, frequentNotes, ledgerPage, ledgerTotals } from "@/lib/db/entries";
+import { findEntry } from "@/lib/db/entries/entries";
 import { ALL_TIME } from "@/lib/ledger/periods";
-import { account, addEntry, addParty, emptyLedger } from "../support/ledger";
+import {
+  account,
+  addEntry,
+  addParty,
+  deleteEntry,
+  deleteParty,
+  emptyLedger,
+  restoreEntry,
+  restoreParty,
+  saveEntry,
+  saveParty,
+  tamper,
+} from "../support/ledger";
 
 const january = (day) => Date.UTC(2027, 0, day, 10);
 
@@ -165,7 +168,7 @@ test("usual notes put this party's repeated ones first, keep to the direction, a
 
 test("a save that would take a total past 2^53 is refused, and changes nothing", async () => {
   await gave(1, { occurredAt: january(1) });
-  await write((sql) =>
+  await tamper((sql) =>
     sql.run("UPDATE day_totals SET total_out = ?", [Number.MAX_SAFE_INTEGER - MAX_AMOUNT]),
   );
   await gave(MAX_AMOUNT, { occurredAt: january(5) });

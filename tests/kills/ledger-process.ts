@@ -2,12 +2,19 @@
 import fs from "node:fs";
 import { read } from "@/lib/db/core";
 import { openSqlite } from "@/lib/db/core/driver";
-import { deleteEntry, restoreEntry, saveEntry } from "@/lib/db/entries";
-import { bringBack, keptLedgers, liveFile } from "@/lib/db/files";
+import { bringBack, earlierLedgers, liveFile } from "@/lib/db/files";
+import { listFiles } from "@/lib/db/files/catalogue";
 import { SCHEMA_STEPS, schemaVersion } from "@/lib/db/migrations";
-import { deleteParty, restoreParty, saveParty } from "@/lib/db/parties";
 import { checkLedger } from "@/lib/snapshot/check";
 import { stageSnapshot } from "@/lib/snapshot/stage";
+import {
+  deleteEntry,
+  deleteParty,
+  restoreEntry,
+  restoreParty,
+  saveEntry,
+  saveParty,
+} from "../support/ledger";
 
 const RELEASED = SCHEMA_STEPS.length;
 const PARTY = { type: "customer", name: "Ravi", phone: null, openingBalance: 0 } as const;
@@ -55,7 +62,7 @@ function snapshotOf({ parties, entries }) {
   });
 }
 
-const keptAs = async (wanted) => (await read(keptLedgers)).find(({ role }) => role === wanted);
+const keptAs = async (wanted) => (await read(earlierLedgers)).find(({ role }) => role === wanted);
 
 const OPERATIONS = {
   saveParty: ({ id }) => saveParty(id, PARTY),
@@ -103,10 +110,15 @@ async function peek({ name }, job) {
 async function report() {
   const version = await peek(await liveFile(), schemaVersion);
   addMigrations(version);
-  const [previous, safetyCopy] = [await keptAs("previous"), await keptAs("beforeUpdate")];
+  const safetyCopy = await keptAs("beforeUpdate");
+  const earlier = [];
+  for (const ledger of await read(earlierLedgers)) {
+    if (ledger.role === "previous") earlier.push(await peek(ledger, contents));
+  }
   const marks = version > RELEASED ? await read((sql) => sql.all("SELECT half FROM marks")) : [];
   const found = {
-    state: { ledger: await read(contents), previous: previous ? await peek(previous, contents) : null },
+    state: { ledger: await read(contents), earlier },
+    listed: (await listFiles()).map(({ name }) => name),
     version,
     migrationsWhole: marks.length === 2 * (version - RELEASED),
     safetyCopy:

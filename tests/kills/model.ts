@@ -1,6 +1,6 @@
 // What the ledger should hold after each operation, worked out with no database.
 
-export const EMPTY = { ledger: { parties: {}, entries: {} }, previous: null };
+export const EMPTY = { ledger: { parties: {}, entries: {} }, earlier: [] };
 
 const FIRST_DAY = Date.UTC(2026, 0, 1);
 const isEmpty = ({ parties, entries }) => Object.keys({ ...parties, ...entries }).length === 0;
@@ -16,9 +16,10 @@ export function apply(state, operation) {
       .filter((entry) => entries[entry].partyId === id)
       .forEach((entry) => (entries[entry].deleted = to));
 
-  if (kind === "replace")
-    return { ledger: operation.ledger, previous: isEmpty(ledger) ? state.previous : ledger };
-  if (kind === "bringBack") return { ledger: state.previous, previous: ledger };
+  const kept = isEmpty(ledger) ? [] : [ledger];
+  if (kind === "replace") return { ledger: operation.ledger, earlier: [...kept, ...state.earlier] };
+  if (kind === "bringBack")
+    return { ledger: state.earlier[0], earlier: [...kept, ...state.earlier.slice(1)] };
   if (kind === "saveParty") parties[id] = { deleted: false };
   if (kind === "saveEntry") entries[id] = { ...operation.fields, deleted: false };
   if (kind === "deleteEntry" || kind === "restoreEntry") entries[id].deleted = kind === "deleteEntry";
@@ -77,7 +78,8 @@ export function operationsFrom(below) {
     saves: save,
     deletes: deletion,
     migrations: save,
-    replacements: ({ previous }) => (previous && below(3) === 0 ? { kind: "bringBack" } : replacement()),
+    replacements: ({ earlier }) =>
+      earlier.length > 0 && below(3) === 0 ? { kind: "bringBack" } : replacement(),
     replacement,
   };
 }

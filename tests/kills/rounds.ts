@@ -11,7 +11,7 @@ import { apply, EMPTY, operationsFrom } from "./model";
 const KINDS = {
   saves: { operations: 60, diskChanges: 600 },
   deletes: { operations: 60, diskChanges: 600 },
-  migrations: { operations: 1, diskChanges: 300 },
+  migrations: { operations: 20, diskChanges: 160 },
   replacements: { operations: 12, diskChanges: 600 },
 };
 const PENDING_MIGRATIONS = 12;
@@ -50,7 +50,7 @@ function killOnce(directory, kind, before, below) {
   assert.ok(after.migrationsWhole, "a migration was half applied");
   if (after.version > before.version || after.safetyCopy) assert.equal(after.safetyCopy, "ok");
   const files = readdirSync(directory).filter((name) => name.endsWith(".db"));
-  assert.ok(files.length <= 4, `files were left behind: ${files}`);
+  assert.deepEqual([...files].sort(), ["catalogue.db", ...after.listed].sort());
   return { after, acknowledged, committed };
 }
 

@@ -1,8 +1,17 @@
+import { entryForm } from "@/hooks/entries/entry-input";
+import { partyForm } from "@/hooks/parties/party-input";
 import { diallable } from "@/lib/device/dialler";
-import { entryForm, partyForm } from "@/lib/ledger/forms";
 
 const entry = (fields) =>
-  entryForm("₹").safeParse({ amount: "5", direction: "in", occurredAt: 0, note: "", ...fields });
+  entryForm("₹").safeParse({
+    amount: "5",
+    direction: "in",
+    occurredAt: 0,
+    note: "",
+    partyId: null,
+    chosen: "time",
+    ...fields,
+  });
 const party = (fields) =>
   partyForm("₹").safeParse({
     type: "customer",

@@ -1,8 +1,7 @@
-import { saveNote } from "@/lib/db/notes";
 import { deviceAlarms } from "@/lib/reminders/alarms.ios";
 import { schedulerOn, updateAlarm } from "@/lib/reminders/scheduler";
 import { emptyLedger } from "../support/ledger";
-import { addNote, at, setNow } from "../support/reminders";
+import { addNote, at, changeNote, setNow } from "../support/reminders";
 
 // Our stand-in for iOS's notification centre. It fails where the real one would drop a notification.
 jest.mock("expo-notifications", () => {
@@ -61,7 +60,7 @@ test("done removes what is pending and what is showing", async () => {
   centre.showing = pending().slice(0, 1);
   await scheduler.rescheduleAll();
   expect(centre.showing).toHaveLength(1);
-  await updateAlarm(scheduler, await saveNote(note.id, { ...note, status: "done" }));
+  await updateAlarm(scheduler, await changeNote(note, { status: "done" }));
   expect([pending(), centre.showing]).toEqual([[], []]);
 });
 

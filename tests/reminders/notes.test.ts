@@ -1,8 +1,8 @@
 import { read } from "@/lib/db/core";
-import { markNoteSeen, quietNotes, remindingNotes, saveNote } from "@/lib/db/notes";
+import { markNoteSeen, quietNotes, remindingNotes } from "@/lib/db/notes";
 import { noteForm, startingFields, suggestedTime } from "@/lib/reminders/note-form";
 import { soonestFirst, urgencyOf } from "@/lib/reminders/urgency";
-import { emptyLedger } from "../support/ledger";
+import { emptyLedger, saveNote } from "../support/ledger";
 import { addNote, at, setNow, setZone, storedNote } from "../support/reminders";
 
 beforeEach(async () => {

@@ -1,12 +1,21 @@
 import { waitFor } from "@testing-library/react-native";
-import { queueDrained, read, readRevision, write } from "@/lib/db/core";
-import { deleteNote, saveNote } from "@/lib/db/notes";
+import { read, readRevision } from "@/lib/db/core";
+import { queueDrained } from "@/lib/db/core/connection";
 import { preferences } from "@/lib/db/settings";
 import { keepReconciled } from "@/lib/reminders/reconcile";
 import { schedulerOn, updateAlarm } from "@/lib/reminders/scheduler";
 import { stageSnapshot } from "@/lib/snapshot/stage";
-import { addEntry, emptyLedger } from "../support/ledger";
-import { addNote, at, memoryScheduler, moveApp, setNow, setZone, storedNote } from "../support/reminders";
+import { addEntry, deleteNote, emptyLedger } from "../support/ledger";
+import {
+  addNote,
+  at,
+  changeNote,
+  memoryScheduler,
+  moveApp,
+  setNow,
+  setZone,
+  storedNote,
+} from "../support/reminders";
 
 let scheduler;
 
@@ -24,8 +33,7 @@ async function remind(clock, fields = {}) {
   return note;
 }
 
-const edit = async (note, changes) =>
-  updateAlarm(scheduler, await saveNote(note.id, { ...note, ...changes }));
+const edit = async (note, changes) => updateAlarm(scheduler, await changeNote(note, changes));
 
 test("scheduling keeps the alarm's id with the note, and cancelling by it leaves the others", async () => {
   await remind("2027-01-08T09:00", { title: "Tax" });
@@ -167,7 +175,7 @@ describe("while the app runs", () => {
   });
 
   test("a new language reaches the alarms", async () => {
-    await write((sql) => preferences.save(sql, { language: "bn" }));
+    await preferences.save({ language: "bn" });
     moveApp("background");
     await eventually(() => expect(scheduler.timetables.at(-1).language).toBe("bn"));
   });

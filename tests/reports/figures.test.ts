@@ -3,10 +3,9 @@ import { MAX_AMOUNT } from "@/constants/limits";
 import { read } from "@/lib/db/core";
 import { ledgerTotals } from "@/lib/db/entries";
 import { partyPeriods, typeTotals } from "@/lib/db/figures";
-import { QUARTER_MS } from "@/lib/db/figures/party-totals";
-import { deleteParty } from "@/lib/db/parties";
+import { STRETCH_MS } from "@/lib/db/figures/stretches";
 import { ALL_TIME, spanOf } from "@/lib/ledger/periods";
-import { account, addParty, emptyLedger } from "../support/ledger";
+import { account, addParty, deleteParty, emptyLedger } from "../support/ledger";
 import { addEntries, english, noon, reportOf } from "./support";
 
 const dates = (first, last) => ({ span: spanOf({ unit: "dates", first, last }, first) });
@@ -112,8 +111,8 @@ test("a deleted party has no statement", async () => {
 test("every party's figures at once equal those of its own ledger, and of a paper book", async () => {
   // Times crowd round the edges of the stored quarters.
   const moment = fc
-    .tuple(fc.constantFrom(0, 1, 226, 227, 229), fc.constantFrom(-1, 0, 1, QUARTER_MS / 2))
-    .map(([quarter, offset]) => Math.max(quarter * QUARTER_MS + offset, 0));
+    .tuple(fc.constantFrom(0, 1, 226, 227, 229), fc.constantFrom(-1, 0, 1, STRETCH_MS / 2))
+    .map(([quarter, offset]) => Math.max(quarter * STRETCH_MS + offset, 0));
   const party = fc.record({
     type: fc.constantFrom("customer", "supplier"),
     openingBalance: fc.integer({ min: -500, max: 500 }),

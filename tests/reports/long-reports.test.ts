@@ -1,9 +1,8 @@
-import { write } from "@/lib/db/core";
 import { describeFailure } from "@/lib/i18n/translator";
 import { ALL_TIME } from "@/lib/ledger/periods";
 import { buildReport } from "@/lib/reports/build";
 import { MAX_REPORT_ENTRIES, MAX_REPORT_TEXT } from "@/lib/reports/entry-rows";
-import { addEntry, addParty, emptyLedger } from "../support/ledger";
+import { addEntry, addParty, emptyLedger, tamper } from "../support/ledger";
 import { addEntries, english, noon, reportOf } from "./support";
 
 let partyId, statement;
@@ -70,6 +69,6 @@ test("leaving stops the reading", async () => {
 
 test.each([0, 999, 1000, 1002])("a stored count of %i for 1,001 entries gives no report", async (count) => {
   await fill(1001);
-  await write((sql) => sql.run("UPDATE parties SET entry_count = ?", [count]));
+  await tamper((sql) => sql.run("UPDATE parties SET entry_count = ?", [count]));
   await expect(reportOf(statement)).rejects.toThrow("reports.figuresDisagree");
 });

@@ -1,11 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { read, write } from "@/lib/db/core";
+import { read } from "@/lib/db/core";
 import { insertRows } from "@/lib/db/core/sql";
-import { entryRow } from "@/lib/db/entries/entry-row";
+import { ENTRY } from "@/lib/db/entries/fields";
 import { rebuildFigures } from "@/lib/db/figures";
 import { localeFor } from "@/lib/i18n/locale";
 import { ALL_TIME } from "@/lib/ledger/periods";
 import { composeReport } from "@/lib/reports/build";
+import { tamper } from "../support/ledger";
 
 export const english = localeFor({ language: "en", currencySymbol: "₹" });
 
@@ -19,10 +20,10 @@ export function addEntries(entries) {
   const usual = { partyId: null, direction: "out", amount: 100, occurredAt: noon(1, 6), note: "" };
   const stamps = { updatedAt: 0, deletedAt: null };
   const rows = entries.map((fields, createdAt) =>
-    entryRow({ id: randomUUID(), createdAt, ...stamps, ...usual, ...fields }),
+    ENTRY.row({ id: randomUUID(), createdAt, ...stamps, ...usual, ...fields }),
   );
-  return write(async (sql) => {
+  return tamper(async (sql, batch) => {
     await insertRows(sql, "entries", rows);
-    await rebuildFigures(sql);
+    await rebuildFigures(batch);
   });
 }

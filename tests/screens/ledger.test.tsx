@@ -41,7 +41,7 @@ test("the entry form's first drawing has its party and usual notes, read as the 
   await addEntry({ partyId: await addParty({ name: "Ravi" }), direction: "out", amount: 500, note: "Rice" });
   await launch();
   await tap("party-row");
-  fireEvent(find("gave"), "pressIn");
+  fireEvent(find("gave"), "touchStart");
   await settle();
   fireEvent.press(find("gave"));
   expect(find("result")).toHaveTextContent(/Ravi: ₹5 due/);

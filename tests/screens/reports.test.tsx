@@ -1,13 +1,12 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { PALETTES } from "@/constants/colors";
-import { deleteParty } from "@/lib/db/parties";
 import { downloads } from "@/lib/device/downloads";
-import { printToFileAsync } from "expo-print";
 import { pretendPhone } from "../reports/printer";
 import { addEntries, noon } from "../reports/support";
 import { find, launch, settle, tap } from "../support/app";
-import { addEntry, addParty, emptyLedger } from "../support/ledger";
+import { addEntry, addParty, deleteParty, emptyLedger } from "../support/ledger";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 

@@ -1,12 +1,11 @@
 import { act, screen } from "@testing-library/react-native";
-import { read, writeLocal } from "@/lib/db/core";
-import { deleteEntry } from "@/lib/db/entries";
-import { copyState } from "@/lib/db/files";
+import { read } from "@/lib/db/core";
+import { copyState } from "@/lib/db/settings";
 import { Refusal } from "@/lib/ledger/refusal";
-import { openText, recordsOf, sample, SAMPLE_TEXT } from "../storage/support";
+import { openText, recordsOf, SAMPLE_TEXT, sampleRecords } from "../storage/support";
 import { find, launch, settle, tap, type } from "../support/app";
 import { probe } from "../support/expo-sqlite";
-import { addEntry, addParty, emptyLedger } from "../support/ledger";
+import { addEntry, addParty, deleteEntry, emptyLedger, tamper } from "../support/ledger";
 import { phone } from "../support/phone-files";
 
 jest.mock("expo-file-system", () => jest.requireActual("../support/phone-files"));
@@ -41,7 +40,7 @@ test("first run refuses a cut copy, then opens a whole one and ends on the Dashb
   expect([...phone.files.keys()]).toEqual(["content://picked"]);
 });
 
-test("a copy counts only once it is shared or stored", async () => {
+test("a copy counts only once it is stored, or the owner says that it was sent", async () => {
   await openText(SAMPLE_TEXT);
   await launch({ theme: "dark" });
   await tap("settings");
@@ -49,14 +48,18 @@ test("a copy counts only once it is shared or stored", async () => {
   await tap("store-copy");
   expect((await read(copyState.read)).lastCopyAt).toBeNull();
   await tap("share-copy");
-  expect(recordsOf(JSON.parse(phone.shared[0]))).toEqual(recordsOf(sample()));
+  await tap("cancel");
+  expect((await read(copyState.read)).lastCopyAt).toBeNull();
+  await tap("share-copy");
+  await tap("confirm");
+  expect(recordsOf(JSON.parse(phone.shared[0]))).toEqual(sampleRecords());
   expect(screen.getByText(/^Last copy/)).toBeOnTheScreen();
 
   phone.folder = "content://folder";
   await tapAndAwait("save-copy", "store-copy");
   await tap("store-copy");
   const [, stored] = [...phone.files].find(([uri]) => uri.startsWith("content://folder/ledger-"));
-  expect(recordsOf(JSON.parse(stored))).toEqual(recordsOf(sample()));
+  expect(recordsOf(JSON.parse(stored))).toEqual(sampleRecords());
 });
 
 test.each(["bn", "hi"])(
@@ -70,7 +73,7 @@ test.each(["bn", "hi"])(
     await tap("put-back");
     expect(screen.queryByTestId("deleted-row")).toBeNull();
     await tap("back");
-    await act(() => writeLocal((sql) => sql.run("UPDATE parties SET total_out = 7")));
+    await act(() => tamper((sql) => sql.run("UPDATE parties SET total_out = 7")));
     await tapAndAwait("check-ledger", "repair");
     await tapAndAwait("repair", "verdict");
     expect(screen.queryByTestId("repair")).toBeNull();
@@ -127,7 +130,8 @@ test("a damaged ledger stops the app, and setting it aside leads to first run", 
   expect(screen.queryByTestId("total-get")).toBeNull();
   await tap("set-aside");
   await tapAndAwait("confirm", "open-copy");
-  await tap("start");
-  await tap("settings");
-  expect(find("bring-back-aside")).toBeOnTheScreen();
+  await tap("earlier-ledgers");
+  expect(find("earlier-ledger")).toHaveTextContent(/Set aside/);
+  await tap("bring-back");
+  await tapAndAwait("confirm", "total-get");
 });

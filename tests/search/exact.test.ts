@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 import { foldText, searchWords } from "@/lib/ledger/fold";
-import { draftFromSearch } from "@/lib/ledger/matching/draft";
+import { partyFromSearch } from "@/lib/ledger/matching/draft";
 import { markMatches } from "@/lib/ledger/matching/highlight";
 import { nameBookOf, searchKeysOf } from "@/lib/ledger/matching/name-book";
 import { matchParties } from "@/lib/ledger/matching/search";
@@ -113,7 +113,7 @@ test("any stretch of a name finds it, and marking loses no letter and cuts none"
 });
 
 test("a search that finds nobody starts the party form with a name or a phone", () => {
-  expect(draftFromSearch(" Ravi  Stores ")).toEqual({ name: "Ravi Stores" });
-  expect(draftFromSearch("204")).toEqual({ name: "204" });
-  expect(draftFromSearch("০১৭১২ ৩৪৫৬৭৮")).toEqual({ phone: "০১৭১২ ৩৪৫৬৭৮" });
+  expect(partyFromSearch(" Ravi  Stores ")).toEqual({ name: "Ravi Stores" });
+  expect(partyFromSearch("204")).toEqual({ name: "204" });
+  expect(partyFromSearch("০১৭১২ ৩৪৫৬৭৮")).toEqual({ phone: "০১৭১২ ৩৪৫৬৭৮" });
 });

@@ -1,10 +1,18 @@
 import * as fc from "fast-check";
-import { read, write } from "@/lib/db/core";
-import { deleteParty, partyGroups, readNameBook, restoreParty, saveParty } from "@/lib/db/parties";
+import { read } from "@/lib/db/core";
+import { partyGroups, readNameBook } from "@/lib/db/parties";
 import { partyPage } from "@/lib/db/parties/party-list";
 import { bookTotalsOf, PARTY_FILTERS, tallyOf, withFilter, withSide } from "@/lib/ledger/party-view";
 import { PARTY_TYPES } from "@/lib/ledger/types";
-import { addEntry, addParty, emptyLedger } from "../support/ledger";
+import {
+  addEntry,
+  addParty,
+  deleteParty,
+  emptyLedger,
+  restoreParty,
+  saveParty,
+  tamper,
+} from "../support/ledger";
 import { addNames, listAll, search } from "./listing";
 
 beforeEach(emptyLedger);
@@ -112,7 +120,7 @@ test("a search follows a rename, a delete and an undo", async () => {
 
 test("names read during a write that fails are not kept", async () => {
   await addNames("Ravi");
-  const failing = write(async (sql) => {
+  const failing = tamper(async (sql) => {
     await sql.run("DELETE FROM parties");
     await readNameBook(sql);
     throw new Error("disk full");

@@ -1,17 +1,26 @@
 import * as fc from "fast-check";
 import { END_OF_TIME, MAX_AMOUNT } from "@/constants/limits";
 import { backupState } from "@/lib/backup/state";
-import { read, readRevision, write, writeLocal } from "@/lib/db/core";
-import { deleteEntry, saveEntry } from "@/lib/db/entries";
-import { bringBack, keptLedgers, readDeviceId } from "@/lib/db/files";
+import { read, readRevision } from "@/lib/db/core";
+import { bringBack, earlierLedgers, keptFiles } from "@/lib/db/files";
 import { listFiles } from "@/lib/db/files/catalogue";
-import { deleteNote, saveNote } from "@/lib/db/notes";
-import { deleteParty, restoreParty, saveParty } from "@/lib/db/parties";
-import { preferences } from "@/lib/db/settings";
+import { ensureDeviceId, preferences } from "@/lib/db/settings";
 import { tidyLine, tidyText } from "@/lib/ledger/text";
 import { stageSnapshot } from "@/lib/snapshot/stage";
 import { writeSnapshot } from "@/lib/snapshot/write";
-import { account, addEntry, addParty, emptyLedger } from "../support/ledger";
+import {
+  account,
+  addEntry,
+  addParty,
+  deleteEntry,
+  deleteNote,
+  deleteParty,
+  emptyLedger,
+  restoreParty,
+  saveEntry,
+  saveNote,
+  saveParty,
+} from "../support/ledger";
 import {
   chunked,
   everyRow,
@@ -22,6 +31,7 @@ import {
   recordsOf,
   sample,
   SAMPLE_TEXT,
+  sampleRecords,
   savedRecords,
   savedText,
   SUNITA,
@@ -29,11 +39,11 @@ import {
 
 beforeEach(emptyLedger);
 
-const bringBackPrevious = async () => bringBack((await read(keptLedgers))[0], async () => undefined);
+const bringBackPrevious = async () => bringBack((await read(earlierLedgers))[0], async () => undefined);
 
 test("the frozen format 1 snapshot opens, and is saved again record for record", async () => {
   await openText(SAMPLE_TEXT);
-  expect(await savedRecords()).toEqual(recordsOf(sample()));
+  expect(await savedRecords()).toEqual(sampleRecords());
   expect((await account(RAVI)).balance).toBe(129_950);
   expect((await account(RAHIM)).balance).toBe(99_999_997_449);
 });
@@ -70,12 +80,13 @@ test("save then open is the identity", async () => {
   const byId = (rows) => rows.sort((one, other) => one.id.localeCompare(other.id));
 
   async function ledgerRows() {
-    const { parties, entries, notes, party_quarters } = await everyRow();
+    const { parties, entries, notes, party_stretches, history } = await everyRow();
     return {
       parties: byId(parties.map(({ number, ...row }) => row)),
       notes: byId(notes.map(({ alarm_id, remind_clock, seen_at, ...row }) => row)),
       entries,
-      party_quarters,
+      party_stretches,
+      history: byId(history),
     };
   }
 
@@ -141,7 +152,7 @@ test.each([
   ["times with a zone", SAMPLE_TEXT.replace("2026-01-10T05:30:00.000Z", "2026-01-10T11:00:00+05:30")],
 ])("a copy with %s opens the same", async (_, content) => {
   await openText(content, 7);
-  expect(await savedRecords()).toEqual(recordsOf(sample()));
+  expect(await savedRecords()).toEqual(sampleRecords());
 });
 
 test("a copy with no lists is an empty ledger", async () => {
@@ -196,8 +207,8 @@ test("a snapshot holds one moment, while saves go on between its pieces", async 
 test("cancelling either way changes nothing and leaves no file", async () => {
   const content = JSON.stringify(manyEntries(4500));
   await openText(content);
-  await readDeviceId();
-  const before = [await everyRow(), await read(listFiles)];
+  await ensureDeviceId();
+  const before = [await everyRow(), await listFiles()];
   for (const stopAt of [0.3, 0.8]) {
     for (const job of [
       savedText,
@@ -208,15 +219,13 @@ test("cancelling either way changes nothing and leaves no file", async () => {
       await expect(job(watch)).rejects.toThrow("storage.cancelled");
     }
   }
-  expect([await everyRow(), await read(listFiles)]).toEqual(before);
+  expect([await everyRow(), await listFiles()]).toEqual(before);
 });
 
 test("a replacement brings its language and symbol, keeps the phone's settings, and holds the backup", async () => {
-  await writeLocal((sql) =>
-    backupState.save(sql, { backupUrl: "https://shop.example", pinHash: "hash-of-pin" }),
-  );
-  await write((sql) => preferences.save(sql, { language: "hi", currencySymbol: "$", theme: "dark" }));
-  const [deviceId, revision] = [await readDeviceId(), await read(readRevision)];
+  await backupState.save({ backupUrl: "https://shop.example", pinHash: "hash-of-pin" });
+  await preferences.save({ language: "hi", currencySymbol: "$", theme: "dark" });
+  const [deviceId, revision] = [await ensureDeviceId(), await read(readRevision)];
   await openText(SAMPLE_TEXT);
   expect(await read(preferences.read)).toMatchObject({
     language: "en",
@@ -225,7 +234,7 @@ test("a replacement brings its language and symbol, keeps the phone's settings, 
     started: true,
   });
   expect(await read(backupState.read)).toMatchObject({ backupUrl: "https://shop.example", backupHeld: true });
-  expect([await readDeviceId(), await read(readRevision)]).toEqual([deviceId, revision + 1]);
+  expect([await ensureDeviceId(), await read(readRevision)]).toEqual([deviceId, revision + 1]);
   expect(await savedText()).not.toMatch(/shop\.example|hash-of-pin/);
 });
 
@@ -236,22 +245,38 @@ test("the previous ledger comes back, and so does the one that it displaced", as
   await bringBackPrevious();
   expect(await savedRecords()).toEqual(first);
   await bringBackPrevious();
-  expect(await savedRecords()).toEqual(recordsOf(sample()));
-  expect((await read(listFiles)).map(({ role }) => role).sort()).toEqual(["live", "previous"]);
+  expect(await savedRecords()).toEqual(sampleRecords());
+  expect((await listFiles()).map(({ role }) => role).sort()).toEqual(["live", "previous"]);
 });
 
-test("an empty ledger does not push out the previous one", async () => {
+test("every replaced ledger is kept, newest first", async () => {
+  await addEntry({ partyId: await addParty() });
+  const own = await savedRecords();
+  for (const count of [2, 3, 4]) await openText(JSON.stringify(manyEntries(count)));
+  const earlier = await read(earlierLedgers);
+  expect(earlier.map(({ counts }) => counts.entries)).toEqual([3, 2, 1]);
+  await bringBack(earlier[2], async () => undefined);
+  expect(await savedRecords()).toEqual(own);
+});
+
+test("a ledger that holds only a deleted record is kept too", async () => {
+  await deleteEntry(await addEntry());
+  await openText(SAMPLE_TEXT);
+  expect(await keptFiles()).toHaveLength(1);
+});
+
+test("an empty ledger is not kept", async () => {
   await openText(SAMPLE_TEXT);
   await openText(JSON.stringify({ ...sample(), parties: [], entries: [], notes: [] }));
   await openText(JSON.stringify(manyEntries(1)));
   await bringBackPrevious();
-  expect(await savedRecords()).toEqual(recordsOf(sample()));
+  expect(await savedRecords()).toEqual(sampleRecords());
 });
 
 test("a replacement waits for a snapshot that is being written", async () => {
   await openText(SAMPLE_TEXT);
   const staged = await stageSnapshot([JSON.stringify(manyEntries(1))]);
   const [saved] = await Promise.all([savedRecords(), staged.replace()]);
-  expect(saved).toEqual(recordsOf(sample()));
+  expect(saved).toEqual(sampleRecords());
   expect((await savedRecords()).entries).toHaveLength(1);
 });

@@ -1,6 +1,5 @@
 import * as fc from "fast-check";
 import { LANGUAGES } from "@/constants/choices";
-import { read } from "@/lib/db/core";
 import { listFiles } from "@/lib/db/files/catalogue";
 import { describeFailure, translator } from "@/lib/i18n/translator";
 import { Refusal } from "@/lib/ledger/refusal";
@@ -21,7 +20,7 @@ import {
 } from "./support";
 
 const NOT_OURS = "This is not a copy or backup made by this app.";
-const state = async () => [await everyRow(), await read(listFiles)];
+const state = async () => [await everyRow(), await listFiles()];
 
 beforeEach(() => openText(SAMPLE_TEXT));
 
@@ -52,11 +51,11 @@ test.each([
   ["another app's JSON", '{"entries":[{"title":"Dear diary"}]}', NOT_OURS],
   ["another app's JSON with a version", '{"schemaVersion":1,"recipes":[]}', NOT_OURS],
   ["endless nesting", `{"a":${"[".repeat(100_000)}`, NOT_OURS],
-  ["a newer version", changed((copy) => (copy.schemaVersion = 2)), "Update the app."],
-  ["a newer version that says so last", versionLast({ entries: [{ amount: "1.5" }] }, 2), "Update the app."],
+  ["a newer version", changed((copy) => (copy.schemaVersion = 3)), "Update the app."],
+  ["a newer version that says so last", versionLast({ entries: [{ amount: "1.5" }] }, 3), "Update the app."],
   [
     "a newer version with repeated ids",
-    versionLast({ entries: Array(9).fill(sample().entries[0]) }, 2),
+    versionLast({ entries: Array(9).fill(sample().entries[0]) }, 3),
     "Update the app.",
   ],
   [

@@ -8,7 +8,17 @@ export const sample = () => JSON.parse(SAMPLE_TEXT);
 export const [RAVI, RAHIM, SUNITA] = sample().parties.map(({ id }) => id);
 export const ENTRY_IDS = sample().entries.map(({ id }) => id);
 
-export const recordsOf = ({ settings, parties, entries, notes }) => ({ settings, parties, entries, notes });
+export const recordsOf = ({ schemaVersion, exportedAt, deviceId, counts, checksum, ...records }) => records;
+
+/** The sample, as today's format writes it. */
+export function sampleRecords() {
+  const { notes, ...records } = recordsOf(sample());
+  return {
+    ...records,
+    notes: notes.map((note) => ({ ...note, createdAt: note.updatedAt, deleted: false })),
+    history: [],
+  };
+}
 
 export async function savedText(options = {}) {
   const pieces = [];

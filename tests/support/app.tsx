@@ -3,7 +3,8 @@ import { readFileSync } from "node:fs";
 import "react-native-css-interop/dist/runtime/components";
 import { injectData } from "react-native-css-interop/dist/runtime/native/styles";
 import { App } from "@/app/App";
-import { queueDrained, writeLocal } from "@/lib/db/core";
+import { queryClient } from "@/hooks/query/client";
+import { queueDrained } from "@/lib/db/core/connection";
 import { preferences } from "@/lib/db/settings";
 import { dismissToast } from "@/store/feedback";
 import { useSettings } from "@/store/settings";
@@ -28,9 +29,10 @@ export async function settle() {
 /** Renders the whole app under the Android preset, with NativeWind's native styles. */
 export async function launch(settings = {}) {
   const chosen = { ...preferences.defaults, started: true, currencySymbol: "₹", ...settings };
-  await writeLocal((sql) => preferences.save(sql, chosen));
+  await preferences.save(chosen);
   useSettings.setState(chosen);
   dismissToast();
+  queryClient.clear();
   render(<App />);
   await settle();
 }

@@ -1,4 +1,4 @@
-import { rmdirSync, rmSync, existsSync } from "node:fs";
+import { existsSync, readdirSync, rmdirSync, rmSync, statSync } from "node:fs";
 import { Database } from "node-sqlite3-wasm";
 
 // The part of expo-sqlite that lib/db/driver.ts calls, on real SQLite. Its files are in memory,
@@ -46,7 +46,10 @@ export async function openDatabaseAsync(name) {
         finalizeAsync: async () => statement.finalize(),
       };
     },
-    closeAsync: async () => onDisk.delete(database) && database.close(),
+    closeAsync: async () => {
+      if (onDisk.delete(database)) database.close();
+      else if (database.isOpen && database.inTransaction) database.exec("ROLLBACK");
+    },
   };
 }
 
@@ -54,4 +57,16 @@ export async function deleteDatabaseAsync(name) {
   if (defaultDatabaseDirectory) return rmSync(`${defaultDatabaseDirectory}/${name}`);
   inMemory.get(name)?.close();
   inMemory.delete(name);
+}
+
+/** What expo-file-system finds in the databases' folder. */
+export function databaseFolder() {
+  if (!defaultDatabaseDirectory) {
+    const size = "SELECT page_count * page_size AS size FROM pragma_page_count, pragma_page_size";
+    return [...inMemory].map(([name, database]) => ({ name, ...database.get(size) }));
+  }
+  return readdirSync(defaultDatabaseDirectory).map((name) => ({
+    name,
+    size: statSync(`${defaultDatabaseDirectory}/${name}`).size,
+  }));
 }

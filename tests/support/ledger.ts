@@ -1,16 +1,39 @@
 import { randomUUID } from "node:crypto";
-import { read, write } from "@/lib/db/core";
-import { saveEntry } from "@/lib/db/entries";
+import { apply, applyUndoable, markRecords, putRecords, RECORD_LISTS, restoreRecord } from "@/lib/db/changes";
+import { keeperOf } from "@/lib/db/changes/keepers";
+import { read, TABLES } from "@/lib/db/core";
 import { rebuildFigures } from "@/lib/db/figures";
-import { findParty, saveParty } from "@/lib/db/parties";
+import { deleteEarlierLedger, keptFiles } from "@/lib/db/files";
+import { findParty } from "@/lib/db/parties";
 
-/** A test file has one database; this empties it between tests. */
-export function emptyLedger() {
-  return write(async (sql) => {
-    await sql.script("DELETE FROM entries; DELETE FROM parties; DELETE FROM notes; DELETE FROM settings");
-    await rebuildFigures(sql);
+/** Changes rows behind the app's back, and tells every screen. */
+export function tamper(job) {
+  return apply((batch) => {
+    TABLES.forEach((table) => batch.touched.add(table));
+    return job(batch.sql, batch);
   });
 }
+
+/** A test file has one database; this empties it between tests. */
+export async function emptyLedger() {
+  const tables = ["entries", "parties", "notes", "history", "batches", "expiry_days", "drafts", "settings"];
+  await tamper(async (sql, batch) => {
+    await sql.script(tables.map((table) => `DELETE FROM ${table}`).join(";"));
+    await rebuildFigures(batch);
+  });
+  for (const file of await keptFiles()) await deleteEarlierLedger(file);
+}
+
+// Each resolves to its batch's id.
+const saving = (list) => (id, fields) =>
+  applyUndoable((batch) => putRecords(batch, keeperOf(list), [{ ...fields, id }]));
+const deleting = (list) => (id) =>
+  applyUndoable((batch) => markRecords(batch, keeperOf(list), "deleted", [id]));
+const restoring = (list) => (id) => restoreRecord(list, id);
+
+export const [saveParty, saveEntry, saveNote] = RECORD_LISTS.map(saving);
+export const [deleteParty, deleteEntry, deleteNote] = RECORD_LISTS.map(deleting);
+export const [restoreParty, restoreEntry, restoreNote] = RECORD_LISTS.map(restoring);
 
 export async function addParty(fields = {}) {
   const id = randomUUID();
@@ -18,16 +41,13 @@ export async function addParty(fields = {}) {
   return id;
 }
 
+export function entryWith(fields = {}) {
+  return { partyId: null, direction: "out", amount: 100, occurredAt: Date.now(), note: "", ...fields };
+}
+
 export async function addEntry(fields = {}) {
   const id = randomUUID();
-  await saveEntry(id, {
-    partyId: null,
-    direction: "out",
-    amount: 100,
-    occurredAt: Date.now(),
-    note: "",
-    ...fields,
-  });
+  await saveEntry(id, entryWith(fields));
   return id;
 }
 

@@ -1,4 +1,6 @@
-// A phone's files, picker and share sheet, in memory: the part of them that lib/device/copy-files.ts calls.
+import { databaseFolder } from "./expo-sqlite";
+
+// A phone's files, picker and share sheet, in memory: the part of them that lib/device calls.
 
 export const phone = { files: new Map(), picked: undefined, folder: undefined, shared: [] };
 
@@ -14,6 +16,10 @@ export class Directory {
   }
   exists = true;
   create() {}
+  list() {
+    if (this.uri !== "file:///documents/SQLite") throw new Error(`No folder ${this.uri}`);
+    return databaseFolder();
+  }
   delete() {
     for (const uri of phone.files.keys()) if (uri.startsWith(this.uri)) phone.files.delete(uri);
   }
@@ -46,7 +52,7 @@ export class File {
   }
 }
 
-export const Paths = { cache: new Directory("file:///cache") };
+export const Paths = { cache: new Directory("file:///cache"), document: new Directory("file:///documents") };
 export const FileMode = {};
 
 export async function getDocumentAsync() {

@@ -2,9 +2,10 @@ import { randomUUID } from "node:crypto";
 import { runInThisContext } from "node:vm";
 import { AppState } from "react-native";
 import { read } from "@/lib/db/core";
-import { findNote, saveNote } from "@/lib/db/notes";
+import { findNote } from "@/lib/db/notes";
 import { schedulerOn } from "@/lib/reminders/scheduler";
 import { wallClockOf } from "@/lib/reminders/times";
+import { saveNote } from "./ledger";
 
 /** The in-memory ReminderScheduler, which records what a phone would have been handed. */
 export function memoryScheduler(capacity = 5) {
@@ -35,8 +36,10 @@ export function setZone(zone = machineZone) {
 
 export function addNote(fields = {}) {
   const blank = { title: "Rent", body: "", items: [], remindAt: null, repeat: "none", status: "open" };
-  return saveNote(randomUUID(), { ...blank, ...fields });
+  return changeNote({ id: randomUUID() }, { ...blank, ...fields });
 }
+
+export const changeNote = ({ id }, changes) => saveNote(id, changes).then(() => storedNote(id));
 
 export const storedNote = (id) => read((sql) => findNote(sql, id));
 

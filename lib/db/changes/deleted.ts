@@ -1,45 +1,49 @@
-import type { Direction, Instant, Minor, PartyType } from "@/lib/ledger/types";
-import type { Sql } from "../core/sql";
-import type { PageRequest } from "../entries/entry-pages";
+import type { Instant } from "@/lib/ledger/types";
+import { jsonRows, type PageRequest, type Sql } from "../core/sql";
+import type { ListedEntry } from "../entries/entry-pages";
+import type { Note } from "../notes/fields";
+import type { Party } from "../parties/fields";
+import { RECORD_LISTS, type RecordList } from "./fields";
+import { keeperOf } from "./keepers";
 
-interface Deleted {
-  id: string;
-  deletedAt: Instant;
-}
+/** The condition for an entry that was deleted with its party, and comes back with it. */
+export const WENT_WITH_PARTY = `EXISTS (
+  SELECT 1 FROM parties WHERE parties.id = party_id AND parties.deleted_at = entries.deleted_at)`;
 
-export interface DeletedParty extends Deleted {
-  kind: "party";
-  name: string;
-  type: PartyType;
-  /** The entries that went with it, and would come back with it. */
-  entryCount: number;
-}
+export type DeletedRecord = { deletedAt: Instant } & (
+  | (Party & { list: "parties"; entryCount: number })
+  | (ListedEntry & { list: "entries" })
+  | (Note & { list: "notes" })
+);
 
-export interface DeletedEntry extends Deleted {
-  kind: "entry";
-  /** Its party's. */
-  name: string | null;
-  direction: Direction;
-  amount: Minor;
-  occurredAt: Instant;
-  note: string;
-}
-
-export type DeletedRecord = DeletedParty | DeletedEntry;
+/** What each list shows beside a record's own fields. */
+const EXTRAS: Partial<Record<RecordList, [name: string, query: string]>> = {
+  parties: [
+    "entryCount",
+    "SELECT count(*) FROM entries WHERE party_id = parties.id AND deleted_at = parties.deleted_at",
+  ],
+  entries: ["partyName", "SELECT name FROM parties WHERE parties.id = party_id"],
+};
 
 /** Latest first. The entries that went with a party are not listed on their own. */
-export function deletedPage(sql: Sql, { after, limit }: PageRequest<Deleted>): Promise<DeletedRecord[]> {
-  return sql.all<DeletedRecord>(
-    `SELECT 'party' AS kind, id, deleted_at AS deletedAt, name, type,
-       (SELECT count(*) FROM entries WHERE party_id = parties.id AND deleted_at = parties.deleted_at) AS entryCount,
-       NULL AS direction, NULL AS amount, NULL AS occurredAt, NULL AS note
-     FROM parties WHERE deleted_at NOT NULL AND (deleted_at, id) < ($at, $id)
-     UNION ALL
-     SELECT 'entry', entries.id, entries.deleted_at, name, NULL, NULL, direction, amount, occurred_at, note
-     FROM entries INDEXED BY entries_by_deletion LEFT JOIN parties ON parties.id = party_id
-     WHERE entries.deleted_at <= $at AND (entries.deleted_at, entries.id) < ($at, $id)
-       AND entries.deleted_at IS NOT parties.deleted_at
-     ORDER BY 3 DESC, 2 DESC LIMIT $limit`,
-    { $at: after?.deletedAt ?? Number.MAX_SAFE_INTEGER, $id: after?.id ?? "", $limit: limit },
-  );
+export async function deletedPage(
+  sql: Sql,
+  { after, limit }: PageRequest<DeletedRecord>,
+): Promise<DeletedRecord[]> {
+  const records: DeletedRecord[] = [];
+  for (const list of RECORD_LISTS) {
+    const [extra, query] = EXTRAS[list] ?? [];
+    const page = await jsonRows<DeletedRecord>(
+      sql,
+      `'list', '${list}', ${keeperOf(list).shape.pairs} ${extra ? `, '${extra}', extra` : ""}`,
+      `SELECT *, (${query ?? "NULL"}) AS extra FROM ${list}
+       WHERE deleted_at <= $at AND (deleted_at, id) < ($at, $id) ${list === "entries" ? `AND NOT ${WENT_WITH_PARTY}` : ""}
+       ORDER BY deleted_at DESC, id DESC LIMIT $limit`,
+      { $at: after?.deletedAt ?? Number.MAX_SAFE_INTEGER, $id: after?.id ?? "", $limit: limit },
+    );
+    records.push(...page);
+  }
+  return records
+    .sort((one, other) => other.deletedAt - one.deletedAt || (one.id < other.id ? 1 : -1))
+    .slice(0, limit);
 }

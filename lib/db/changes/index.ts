@@ -1,2 +1,8 @@
-export { deletedPage, type DeletedEntry, type DeletedParty, type DeletedRecord } from "./deleted";
-export { DAYS_KEPT, purgeCarried, purgeExpired, type DeletedRows } from "./purge";
+export { apply, applyUndoable, type Batch, type Change } from "./apply";
+export { deletedPage, type DeletedRecord } from "./deleted";
+export { RECORD_LISTS, type HistoryLine, type RecordList } from "./fields";
+export type { Amendment } from "./history";
+export { restoreRecord } from "./keepers";
+export { countDayOfUse, DAYS_KEPT, purgeExpired } from "./purge";
+export { markRecords, putRecords } from "./records";
+export { undoBatch } from "./undo";

@@ -1,41 +1,61 @@
+import { dayOf } from "@/lib/ledger/periods";
 import type { Instant } from "@/lib/ledger/types";
-import { read, writeLocal } from "../core/connection";
-import { onlyRow } from "../core/sql";
+import type { SqlWriter } from "../core/sql";
 import { DAY_MS } from "../figures/utc-days";
-import type { Deletion } from "../files/frozen-view";
+import type { Batch } from "./apply";
+import { WENT_WITH_PARTY } from "./deleted";
+import { RECORD_LISTS, type RecordList } from "./fields";
 
-// Deleted rows count in no figure, so a purge refreshes none, and it is not a change to back up.
+// The clock alone is not trusted. A deletion expires after 30 days, and then each day on which the app is used and
+// finds it expired is counted. A clock that is put right again wipes the count. Batches are forgotten the same way.
 
 export const DAYS_KEPT = 30;
+const DAYS_OF_USE = 7;
 
-export type DeletedRows = Record<"parties" | "entries", Deletion[]>;
+// An entry that went with its party is counted with that party.
+const EXPIRED = [
+  ...RECORD_LISTS.map(
+    (list) => `SELECT '${list}', id, deleted_at FROM ${list} WHERE deleted_at <= $cutoff
+      ${list === "entries" ? `AND NOT ${WENT_WITH_PARTY}` : ""}`,
+  ),
+  "SELECT 'batches', id, made_at FROM batches WHERE made_at <= $cutoff",
+].join(" UNION ALL ");
 
-const HAS_NO_ENTRIES = "NOT EXISTS (SELECT 1 FROM entries WHERE party_id = parties.id)";
+const cutoffAt = (now: Instant): { $cutoff: Instant } => ({ $cutoff: now - DAYS_KEPT * DAY_MS });
 
-/** Removes the deleted rows that a snapshot carried, unless they were put back since, or deleted anew. */
-export async function purgeCarried({ parties, entries }: DeletedRows): Promise<void> {
-  if (parties.length + entries.length === 0) return;
-  const carried = "(id, deleted_at) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))";
-  await writeLocal(async (sql) => {
-    await sql.run(`DELETE FROM entries WHERE ${carried}`, [JSON.stringify(entries)]);
-    await sql.run(`DELETE FROM parties WHERE ${carried} AND ${HAS_NO_ENTRIES}`, [JSON.stringify(parties)]);
+function forgetUnexpired(sql: SqlWriter, now: Instant): Promise<number> {
+  return sql.run(
+    `DELETE FROM expiry_days WHERE (list, id, since) IN (SELECT list, id, since FROM expiry_days EXCEPT SELECT * FROM (${EXPIRED}))`,
+    cutoffAt(now),
+  );
+}
+
+export async function countDayOfUse({ sql }: Batch): Promise<void> {
+  const now = Date.now();
+  await forgetUnexpired(sql, now);
+  await sql.run(`INSERT OR IGNORE INTO expiry_days SELECT *, $today FROM (${EXPIRED})`, {
+    ...cutoffAt(now),
+    $today: dayOf(now),
   });
 }
 
-/** Removes what was deleted 30 days or more before `now`. */
-export async function purgeExpired(now: Instant): Promise<void> {
-  const cutoff = { $cutoff: now - DAYS_KEPT * DAY_MS };
-  const { due } = await read((sql) =>
-    onlyRow<{ due: number }>(
-      sql,
-      `SELECT EXISTS (SELECT 1 FROM entries WHERE deleted_at <= $cutoff)
-         OR EXISTS (SELECT 1 FROM parties WHERE deleted_at <= $cutoff) AS due`,
-      cutoff,
-    ),
-  );
-  if (!due) return;
-  await writeLocal(async (sql) => {
-    await sql.run("DELETE FROM entries WHERE deleted_at <= $cutoff", cutoff);
-    await sql.run(`DELETE FROM parties WHERE deleted_at <= $cutoff AND ${HAS_NO_ENTRIES}`, cutoff);
-  });
+const ripe = (list: string): string =>
+  `(SELECT id FROM expiry_days WHERE list = '${list}' GROUP BY id HAVING count(*) >= ${DAYS_OF_USE})`;
+
+/** Removes for good, with its history, whatever has been counted out. No figure counts it, and backup need not run. */
+export async function purgeExpired({ sql, touched }: Batch): Promise<void> {
+  async function remove(list: RecordList, condition: string): Promise<void> {
+    await sql.run(
+      `DELETE FROM history WHERE list = '${list}' AND record_id IN (SELECT id FROM ${list} WHERE ${condition})`,
+    );
+    if ((await sql.run(`DELETE FROM ${list} WHERE ${condition}`)) > 0) touched.add(list).add("history");
+  }
+  await forgetUnexpired(sql, Date.now());
+  await remove("entries", `party_id IN ${ripe("parties")} AND ${WENT_WITH_PARTY}`);
+  for (const list of [...RECORD_LISTS].reverse()) {
+    const unused =
+      list === "parties" ? "NOT EXISTS (SELECT 1 FROM entries WHERE party_id = parties.id)" : "TRUE";
+    await remove(list, `id IN ${ripe(list)} AND ${unused}`);
+  }
+  await sql.run(`DELETE FROM batches WHERE id IN ${ripe("batches")}`);
 }

@@ -5,22 +5,31 @@ import {
   type SQLiteExecuteAsyncResult,
   type SQLiteStatement,
 } from "expo-sqlite";
+import { LOCK_SETTINGS } from "@/lib/device/database-files";
 import { explainFailure } from "./failures";
-import type { Sql, SqlParams } from "./sql";
+import type { SqlParams, SqlWriter } from "./sql";
 
 const MAX_PREPARED_STATEMENTS = 200;
 
-export interface Database extends Sql {
+export interface Database extends SqlWriter {
   copyTo(fileName: string): Promise<unknown>;
+  /** Whether any statement has failed. After that, nothing is known of the connection's state. */
+  hasFailed(): boolean;
   /** Never fails, and may be called twice. */
   close(): Promise<void>;
 }
 
-export async function openSqlite(fileName: string): Promise<Database> {
+async function connect(fileName: string): Promise<Database> {
   // Without useNewConnection, Android closes the shared handle when any wrapper of it is collected.
   const database = await openDatabaseAsync(fileName, { useNewConnection: true }).catch(explainFailure);
   const prepared = new Map<string, SQLiteStatement>();
   let closing: Promise<void> | undefined;
+  let failed = false;
+
+  function fail(failure: unknown): never {
+    failed = true;
+    return explainFailure(failure);
+  }
 
   async function discard(source: string): Promise<void> {
     const statement = prepared.get(source);
@@ -42,7 +51,7 @@ export async function openSqlite(fileName: string): Promise<Database> {
       return await collect(await statement.executeAsync<Row>(params));
     } catch (failure) {
       await discard(source);
-      return explainFailure(failure);
+      return fail(failure);
     }
   }
 
@@ -51,15 +60,51 @@ export async function openSqlite(fileName: string): Promise<Database> {
     await database.closeAsync().catch(() => undefined);
   }
 
-  const run: Sql["run"] = (source, params = []) => execute(source, params, (result) => result.changes);
+  const run: SqlWriter["run"] = (source, params = []) => execute(source, params, (result) => result.changes);
   return {
     all: <Row>(source: string, params: SqlParams = []) =>
       execute<Row, Row[]>(source, params, (result) => result.getAllAsync()),
     run,
-    script: (source) => database.execAsync(source).catch(explainFailure),
+    script: (source) => database.execAsync(source).catch(fail),
     copyTo: (name) => run("VACUUM INTO ?", [`${defaultDatabaseDirectory}/${name}`]),
+    hasFailed: () => failed,
     close: () => (closing ??= close()),
   };
+}
+
+/** Closes the file again if it cannot be set up. */
+export async function openSqlite(
+  fileName: string,
+  setUp?: (database: Database) => Promise<void>,
+): Promise<Database> {
+  const database = await connect(fileName);
+  try {
+    await database.script(LOCK_SETTINGS);
+    await setUp?.(database);
+    return database;
+  } catch (failure) {
+    await database.close();
+    throw failure;
+  }
+}
+
+export interface KeptOpen {
+  get(): Promise<Database>;
+  close(): Promise<void>;
+}
+
+/** A connection that is opened when first wanted, and again after any failure. Its users must take turns. */
+export function keptOpen(open: () => Promise<Database>): KeptOpen {
+  let database: Database | undefined;
+  async function close(): Promise<void> {
+    await database?.close();
+    database = undefined;
+  }
+  async function get(): Promise<Database> {
+    if (database?.hasFailed()) await close();
+    return (database ??= await open());
+  }
+  return { get, close };
 }
 
 /** expo-sqlite deletes only the file named, and throws if there is none. */

@@ -7,18 +7,9 @@ const CAUSES = [
   [/disk I\/O error|readonly database|unable to open database/i, "storage.failure.unwritable"],
 ] as const;
 
-const RULES = ["rules.partyGone", "rules.entryGone", "rules.totalTooLarge"] as const;
-
-/** A statement that stops a routine, and takes back all that it did, if the query yields a row. */
-export function refuseIfAny(rule: (typeof RULES)[number], query: string): string {
-  return `SELECT raise(ABORT, '${rule}') WHERE EXISTS (${query})`;
-}
-
-/** Rethrows a failure of the disk or a routine's refusal as a Refusal, and any other as it is. */
+/** Rethrows a failure of the disk as a Refusal, and any other as it is. */
 export function explainFailure(failure: unknown): never {
-  const message = String(failure);
-  const cause =
-    RULES.find((rule) => message.includes(rule)) ?? CAUSES.find(([words]) => words.test(message))?.[1];
+  const cause = CAUSES.find(([words]) => words.test(String(failure)))?.[1];
   throw cause ? new Refusal(cause) : failure;
 }
 

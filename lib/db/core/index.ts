@@ -1,16 +1,7 @@
-export {
-  holdingLedger,
-  onCommit,
-  onDamage,
-  openEarly,
-  queueDrained,
-  read,
-  setLedgerAside,
-  write,
-  writeLocal,
-  type Job,
-} from "./connection";
+export { holdingLedger, openEarly, read } from "./connection";
+export { commits, damage, doubts, TABLES, type Table } from "./events";
 export { explainFailure } from "./failures";
 export { createQueue } from "./queue";
 export { readRevision } from "./revision";
-export type { Sql } from "./sql";
+export { rulesOf, STAMP_FIELDS, valuesOf, type FieldSpecs } from "./shape";
+export type { PageRequest, Sql } from "./sql";

@@ -3,16 +3,28 @@ export type SqlValue = string | number | null;
 /** Positional values, or named ones whose keys carry their "$". */
 export type SqlParams = SqlValue[] | Record<`$${string}`, SqlValue>;
 
-export type Statement = [source: string, params: SqlParams];
+export type SqlRow = Record<string, SqlValue>;
 
-/** The connection, as lent to one job of the queue. */
+/** The connection, as lent to a job that reads. */
 export interface Sql {
   all<Row>(statement: string, params?: SqlParams): Promise<Row[]>;
+}
+
+export interface SqlWriter extends Sql {
   /** Resolves to the number of rows changed. */
   run(statement: string, params?: SqlParams): Promise<number>;
   /** Several statements, with no parameters. */
   script(statements: string): Promise<void>;
 }
+
+export interface PageRequest<Key> {
+  /** The last row of the page before. */
+  after?: Key | undefined;
+  limit: number;
+}
+
+/** The values of a JSON list that is bound in this place, to follow IN. */
+export const GIVEN = "(SELECT value FROM json_each(?))";
 
 /** For a query that always yields one row, such as an aggregate. */
 export async function onlyRow<Row>(sql: Sql, statement: string, params?: SqlParams): Promise<Row> {
@@ -21,22 +33,43 @@ export async function onlyRow<Row>(sql: Sql, statement: string, params?: SqlPara
   return row;
 }
 
-/** Inserts rows of one shape in one call; their keys name the columns. */
-export async function insertRows(sql: Sql, table: string, rows: Record<string, SqlValue>[]): Promise<void> {
+/** A query's rows as objects of these keys and columns. They cross from SQLite as one text, which is far faster. */
+export async function jsonRows<Row>(
+  sql: Sql,
+  pairs: string,
+  query: string,
+  params?: SqlParams,
+): Promise<Row[]> {
+  const statement = `SELECT json_group_array(json_object(${pairs})) AS text FROM (${query})`;
+  return JSON.parse((await onlyRow<{ text: string }>(sql, statement, params)).text) as Row[];
+}
+
+/** Binds rows of one shape as one text; their keys name the columns. */
+async function withRows(
+  sql: SqlWriter,
+  rows: SqlRow[],
+  statement: (columns: string[], values: string[]) => string,
+): Promise<void> {
   if (!rows[0]) return;
   const columns = Object.keys(rows[0]);
-  await sql.run(
-    `INSERT INTO ${table} (${columns.join()})
-     SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?)`,
-    [JSON.stringify(rows.map(Object.values))],
+  const values = columns.map((_, index) => `value ->> ${index}`);
+  await sql.run(statement(columns, values), [JSON.stringify(rows.map(Object.values))]);
+}
+
+export function insertRows(sql: SqlWriter, table: string, rows: SqlRow[]): Promise<void> {
+  return withRows(
+    sql,
+    rows,
+    (columns, values) => `INSERT INTO ${table} (${columns.join()}) SELECT ${values.join()} FROM json_each(?)`,
   );
 }
 
-export async function updateRow(
-  sql: Sql,
-  table: string,
-  { id, ...columns }: { id: string } & Record<string, SqlValue>,
-): Promise<void> {
-  const assignments = Object.keys(columns).map((column) => `${column} = ?`);
-  await sql.run(`UPDATE ${table} SET ${assignments.join()} WHERE id = ?`, [...Object.values(columns), id]);
+/** Each row starts with its id. */
+export function updateRows(sql: SqlWriter, table: string, rows: SqlRow[]): Promise<void> {
+  return withRows(
+    sql,
+    rows,
+    ([, ...columns], [id, ...values]) =>
+      `UPDATE ${table} SET (${columns.join()}) = (${values.join()}) FROM json_each(?) WHERE ${table}.id = ${id}`,
+  );
 }

@@ -2,9 +2,9 @@ import { barSpans, wholeBarSpans } from "@/lib/ledger/chart";
 import { groupByDay } from "@/lib/ledger/day-groups";
 import { ALL_TIME, daySpan, holds, overlap, type CalendarUnit, type Span } from "@/lib/ledger/periods";
 import type { Flow } from "@/lib/ledger/types";
-import type { Sql } from "../core/sql";
+import type { PageRequest, Sql } from "../core/sql";
 import { bookSpan, cashTotals, type CashTotals } from "../figures/day-totals";
-import { entryPage, type EntryKey, type ListedEntry, type PageRequest } from "./entry-pages";
+import { entryPage, type EntryKey, type ListedEntry } from "./entry-pages";
 
 export type SpanFlow = Span & Flow;
 
@@ -54,6 +54,13 @@ export async function cashOverview(sql: Sql, span: Span, todaySpan: Span): Promi
   return { span, today, range, chart: { unit, bars }, bookIsEmpty: book === null };
 }
 
+/** The local days of entries that are in order. */
+export function daysOf(entries: ListedEntry[]): Span[] {
+  return groupByDay(entries)
+    .filter(({ opensDay }) => opensDay)
+    .map(({ entry }) => daySpan(entry.occurredAt));
+}
+
 export function withDays(entries: ListedEntry[], days: SpanFlow[]): CashLine[] {
   return entries.map((entry) => ({ ...entry, day: days.find((day) => holds(day, entry.occurredAt)) }));
 }
@@ -61,8 +68,5 @@ export function withDays(entries: ListedEntry[], days: SpanFlow[]): CashLine[] {
 /** A page of every entry in a span, newest first. */
 export async function cashPage(sql: Sql, span: Span, page: PageRequest<EntryKey>): Promise<CashLine[]> {
   const entries = await entryPage(sql, span, [], page);
-  const days = groupByDay(entries)
-    .filter(({ opensDay }) => opensDay)
-    .map(({ entry }) => daySpan(entry.occurredAt));
-  return withDays(entries, await totalsOver(sql, days));
+  return withDays(entries, await totalsOver(sql, daysOf(entries)));
 }

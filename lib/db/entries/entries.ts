@@ -1,44 +1,68 @@
+import { dayOf, onDay, unitSpan, type LocalDay } from "@/lib/ledger/periods";
 import { Refusal } from "@/lib/ledger/refusal";
-import type { Entry, EntryFields, Instant } from "@/lib/ledger/types";
-import { rehearse, write, writeAtOnce } from "../core/connection";
-import { updateRow, type Sql } from "../core/sql";
-import { REFRESH_AROUND, refuseInexactTotals } from "../figures/figures";
-import { liveParty } from "../parties/parties";
-import { ENTRY_COLUMNS } from "./entry-row";
-import { entrySave } from "./entry-save";
+import type { Instant } from "@/lib/ledger/types";
+import type { Keeper } from "../changes/records";
+import { findRecords } from "../core/shape";
+import { GIVEN, type Sql } from "../core/sql";
+import { entryPage } from "./entry-pages";
+import { ENTRY, type Entry } from "./fields";
 
 /** Finds deleted entries too. */
 export async function findEntry(sql: Sql, id: string): Promise<Entry | undefined> {
-  const [entry] = await sql.all<Entry>(`SELECT ${ENTRY_COLUMNS} FROM entries WHERE id = ?`, [id]);
-  return entry;
+  return (await findRecords(sql, ENTRY, [id])).get(id);
 }
 
-/** Adds or edits. The form picks the id, so saving twice makes one entry. */
-export function saveEntry(id: string, fields: EntryFields): Promise<void> {
-  return writeAtOnce(entrySave(id, fields));
+async function refuseGoneParties(sql: Sql, entries: Entry[]): Promise<void> {
+  const ids = new Set(entries.flatMap(({ partyId }) => partyId ?? []));
+  if (ids.size === 0) return;
+  const gone = await sql.all(
+    `SELECT 1 FROM json_each(?)
+     WHERE NOT EXISTS (SELECT 1 FROM parties WHERE parties.id = value AND deleted_at IS NULL) LIMIT 1`,
+    [JSON.stringify([...ids])],
+  );
+  if (gone.length > 0) throw new Refusal("rules.partyGone");
 }
 
-/** Gets a save ready while the owner is still typing. It stores nothing. */
-export function rehearseEntry(partyId: string | null, occurredAt: Instant): void {
-  rehearse(entrySave("", { partyId, occurredAt, direction: "out", amount: 1, note: "" }));
+/** Whatever the clock does, new entries of one time keep the order in which they were written. */
+async function stampInOrder(sql: Sql, added: Entry[]): Promise<void> {
+  if (added.length === 0) return;
+  const taken = await sql.all<{ at: Instant; latest: Instant }>(
+    `SELECT occurred_at AS at, max(created_at) AS latest FROM entries WHERE occurred_at IN ${GIVEN} GROUP BY 1`,
+    [JSON.stringify(added.map(({ occurredAt }) => occurredAt))],
+  );
+  const latestAt = new Map(taken.map(({ at, latest }) => [at, latest]));
+  for (const entry of added) {
+    entry.createdAt = entry.updatedAt = Math.max(entry.createdAt, (latestAt.get(entry.occurredAt) ?? 0) + 1);
+    latestAt.set(entry.occurredAt, entry.createdAt);
+  }
 }
 
-function setDeleted(id: string, deleted: boolean): Promise<void> {
-  return write(async (sql) => {
-    const entry = await findEntry(sql, id);
-    if (!entry) throw new Refusal("rules.purged");
-    if (deleted === (entry.deletedAt !== null)) return;
-    if (entry.partyId !== null) await liveParty(sql, entry.partyId);
-    await updateRow(sql, "entries", { id, deleted_at: deleted ? Date.now() : null });
-    await sql.run(REFRESH_AROUND.forEach("SELECT party_id, occurred_at FROM entries WHERE id = ?"), [id]);
-    await refuseInexactTotals(sql);
-  });
-}
+export const ENTRY_KEEPER: Keeper<Entry> = {
+  shape: ENTRY,
+  gone: "rules.entryGone",
+  partyOf: ({ partyId }) => partyId,
+  async prepare({ sql, moved, touched }, records) {
+    await refuseGoneParties(
+      sql,
+      records.map(({ now }) => now),
+    );
+    await stampInOrder(
+      sql,
+      records.flatMap(({ was, now }) => (was ? [] : now)),
+    );
+    for (const { was, now } of records) {
+      for (const { partyId, occurredAt } of was ? [was, now] : [now]) {
+        moved.push({ partyId, occurredAt });
+        if (partyId !== null) touched.add("parties");
+      }
+    }
+  },
+};
 
-export function deleteEntry(id: string): Promise<void> {
-  return setDeleted(id, true);
-}
-
-export function restoreEntry(id: string): Promise<void> {
-  return setDeleted(id, false);
+/** The time for a new entry of which only the day was chosen. It comes after all that is already written on that day. */
+export async function nextTimeOn(sql: Sql, day: LocalDay): Promise<Instant> {
+  const now = Date.now();
+  if (day === dayOf(now)) return now;
+  const [latest] = await entryPage(sql, unitSpan("day", day), [], { limit: 1 });
+  return Math.max(onDay(now, day), latest?.occurredAt ?? 0);
 }

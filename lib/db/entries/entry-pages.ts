@@ -1,8 +1,7 @@
 import { readAmount } from "@/lib/ledger/amount";
 import type { Span } from "@/lib/ledger/periods";
-import type { Entry } from "@/lib/ledger/types";
-import type { Sql, SqlValue } from "../core/sql";
-import { ENTRY_COLUMNS } from "./entry-row";
+import type { PageRequest, Sql, SqlValue } from "../core/sql";
+import { ENTRY, type Entry } from "./fields";
 
 export interface ListedEntry extends Entry {
   partyName: string | null;
@@ -14,12 +13,6 @@ export type EntryKey = Pick<Entry, "occurredAt" | "createdAt" | "id">;
 export interface Condition {
   clause: string;
   params: SqlValue[];
-}
-
-export interface PageRequest<Key> {
-  /** The last row of the page before. */
-  after?: Key | undefined;
-  limit: number;
 }
 
 export function allOf(conditions: Condition[]): Condition {
@@ -48,9 +41,10 @@ export function entryPage(
   { after, limit }: PageRequest<EntryKey>,
 ): Promise<ListedEntry[]> {
   const { clause, params } = allOf(conditions);
-  const start = after ? [after.occurredAt, after.createdAt, after.id] : [span.to, -1, ""];
+  const start =
+    after && after.occurredAt < span.to ? [after.occurredAt, after.createdAt, after.id] : [span.to, -1, ""];
   return sql.all<ListedEntry>(
-    `SELECT ${ENTRY_COLUMNS}, (SELECT name FROM parties WHERE parties.id = party_id) AS partyName
+    `SELECT ${ENTRY.columns}, (SELECT name FROM parties WHERE parties.id = party_id) AS partyName
      FROM entries
      WHERE deleted_at IS NULL AND occurred_at >= ? AND (occurred_at, created_at, id) < (?, ?, ?) AND ${clause}
      ORDER BY occurred_at DESC, created_at DESC, id DESC LIMIT ?`,

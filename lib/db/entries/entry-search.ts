@@ -1,96 +1,82 @@
 import { addTallies, type Tally } from "@/lib/ledger/flow";
-import { overlap, type Span } from "@/lib/ledger/periods";
-import { readRevision } from "../core/revision";
-import type { Sql } from "../core/sql";
-import { bookSpan } from "../figures/day-totals";
-import { withDays, type CashLine } from "./cash-book";
-import { entryMatch, hasWords, type EntryFilter } from "./entry-match";
-import {
-  findMatchDays,
-  matchPage,
-  strideOfBook,
-  tallyFromDigests,
-  type SpanTally,
-  type Stride,
-} from "./match-days";
+import type { Span } from "@/lib/ledger/periods";
+import { Refusal } from "@/lib/ledger/refusal";
+import type { Instant } from "@/lib/ledger/types";
+import { read } from "../core/connection";
+import type { PageRequest, Sql } from "../core/sql";
+import { ENTRY_SUMS } from "../figures/aggregate";
+import { DAY_MS, utcDayOf } from "../figures/utc-days";
+import { daysOf, withDays, type CashLine } from "./cash-book";
+import { entryMatch, type EntryFilter } from "./entry-match";
+import { entryPage, type Condition, type EntryKey, type ListedEntry } from "./entry-pages";
 
-const MOST_DAYS_A_PAGE = 20;
+// A search reads every entry of its span. It does so a slice at a time, each a job of the queue,
+// so that a save waits for one slice and not for the search.
 
-export interface EntryMatches {
-  /** Newest first. A row's day totals are those of the day's matches. */
-  rows: CashLine[];
-  /** Whether `rows` holds every match. */
-  ended: boolean;
-  /** Absent until every match is counted. */
-  totals: Tally | undefined;
-}
+const ENTRIES_A_SLICE = 25_000;
 
-/** A search of the book as it stood at one revision, done in steps so that a save can come between them. */
 export interface EntrySearch {
-  matches(): EntryMatches;
-  /** Whether it has `wanted` rows, or all that there are. */
-  isFilled(wanted: number): boolean;
-  /** False once it is filled and counted. */
-  hasWork(wanted: number): boolean;
-  /** Whether a step has met a write, after which the search is of no use. */
-  isOutdated(): boolean;
-  /** One short job: towards `wanted` rows first, and then towards the totals. */
-  step(sql: Sql, wanted: number): Promise<void>;
+  span: Span;
+  filter: EntryFilter;
+  signal?: AbortSignal;
+  sliceSize?: number;
 }
 
-export async function startEntrySearch(
-  sql: Sql,
-  span: Span,
-  filter: EntryFilter,
-  strideOf: (sql: Sql) => Promise<Stride> = strideOfBook,
-): Promise<EntrySearch> {
-  const revision = await readRevision(sql);
-  const match = await entryMatch(sql, filter);
-  const stride = await strideOf(sql);
-  const days: SpanTally[] = [];
-  let unread = overlap(span, (await bookSpan(sql)) ?? { from: 0, to: 0 });
-  let found = 0;
-  let rows: CashLine[] = [];
-  let totals = hasWords(filter) ? undefined : await tallyFromDigests(sql, match, span);
-  let outdated = false;
+/** Newest first, and cut at UTC days. */
+async function slicesOf(sql: Sql, span: Span, size: number): Promise<Span[]> {
+  const cuts = await sql.all<{ at: Instant }>(
+    `SELECT min(day) * ${DAY_MS} AS at FROM (
+       SELECT day, sum(entry_count) OVER (ORDER BY day DESC) AS passed FROM day_totals WHERE day > ? AND day <= ?)
+     GROUP BY passed / ${size} ORDER BY at DESC`,
+    [utcDayOf(span.from), utcDayOf(span.to - 1)],
+  );
+  const starts = [...cuts.slice(0, -1).map(({ at }) => at), span.from];
+  return starts.map((from, place) => ({ from, to: starts[place - 1] ?? span.to }));
+}
 
-  const allRead = (): boolean => unread.from >= unread.to;
-  const ended = (): boolean => allRead() && rows.length === found;
-  const isFilled = (wanted: number): boolean => rows.length >= wanted || ended();
-  const counted = (): Tally | undefined => (totals ??= allRead() ? addTallies(days) : undefined);
-
-  async function findDays(sql: Sql): Promise<void> {
-    const { days: more, reached } = await findMatchDays(sql, match, unread, stride);
-    days.push(...more);
-    found += addTallies(more).entryCount;
-    unread = { ...unread, to: reached };
+/** Visits slices until `visit` says that it has enough, or the search is no longer wanted. */
+async function walk(
+  { span, filter, signal, sliceSize = ENTRIES_A_SLICE }: EntrySearch,
+  visit: (sql: Sql, slice: Span, match: Condition) => Promise<boolean>,
+): Promise<Condition> {
+  const match = await read((sql) => entryMatch(sql, filter));
+  for (const slice of await read((sql) => slicesOf(sql, span, sliceSize))) {
+    if (signal?.aborted) throw new Refusal("storage.cancelled");
+    if (await read((sql) => visit(sql, slice, match))) break;
   }
+  return match;
+}
 
-  async function readRows(sql: Sql, wanted: number): Promise<void> {
-    const after = rows.at(-1);
-    const limit = Math.min(wanted, found) - rows.length;
-    const next: SpanTally[] = [];
-    let passed = 0;
-    for (const day of days) {
-      if (passed >= wanted || next.length === MOST_DAYS_A_PAGE) break;
-      passed += day.entryCount;
-      if (passed > rows.length) next.push(day);
-    }
-    rows = [...rows, ...withDays(await matchPage(sql, match, next, { after, limit }), next)];
-  }
+function tallySpans(sql: Sql, { clause, params }: Condition, spans: Span[]): Promise<(Span & Tally)[]> {
+  return sql.all(
+    `SELECT span ->> 'from' AS "from", span ->> 'to' AS "to",
+       total_in AS totalIn, total_out AS totalOut, entry_count AS entryCount
+     FROM (
+       SELECT span.value AS span, ${ENTRY_SUMS} FROM json_each(?) AS span CROSS JOIN entries
+         ON occurred_at >= span.value ->> 'from' AND occurred_at < span.value ->> 'to' AND deleted_at IS NULL AND ${clause}
+       GROUP BY span.rowid)`,
+    [JSON.stringify(spans), ...params],
+  );
+}
 
-  const hasWork = (wanted: number): boolean => !(isFilled(wanted) && counted());
+/** A page of the matches, newest first. A row's day totals are those of the day's matches. */
+export async function matchPage(
+  search: EntrySearch,
+  { after, limit }: PageRequest<EntryKey>,
+): Promise<CashLine[]> {
+  const entries: ListedEntry[] = [];
+  const match = await walk(search, async (sql, slice, match) => {
+    entries.push(...(await entryPage(sql, slice, [match], { after, limit: limit - entries.length })));
+    return entries.length === limit;
+  });
+  return withDays(entries, await read((sql) => tallySpans(sql, match, daysOf(entries))));
+}
 
-  return {
-    matches: () => ({ rows, ended: ended(), totals: counted() }),
-    isFilled,
-    hasWork,
-    isOutdated: () => outdated,
-    async step(sql, wanted) {
-      outdated ||= (await readRevision(sql)) !== revision;
-      if (outdated || !hasWork(wanted)) return;
-      if (rows.length < Math.min(wanted, found)) await readRows(sql, wanted);
-      else await findDays(sql);
-    },
-  };
+export async function matchTotals(search: EntrySearch): Promise<Tally> {
+  const tallies: Tally[] = [];
+  await walk(search, async (sql, slice, match) => {
+    tallies.push(...(await tallySpans(sql, match, [slice])));
+    return false;
+  });
+  return addTallies(tallies);
 }

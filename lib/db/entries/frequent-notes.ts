@@ -1,7 +1,7 @@
 import { searchWords } from "@/lib/ledger/fold";
-import type { EntryFields } from "@/lib/ledger/types";
 import type { Sql } from "../core/sql";
 import { allOf } from "./entry-pages";
+import type { EntryFields } from "./fields";
 
 /** Only recent entries are counted: habits change, and the cost stays flat. */
 const RECENT_ENTRIES = 300;

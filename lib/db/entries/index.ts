@@ -7,9 +7,17 @@ export {
   type ChartBars,
   type RangeTotals,
 } from "./cash-book";
-export { deleteEntry, findEntry, rehearseEntry, restoreEntry, saveEntry } from "./entries";
+export { ENTRY_KEEPER, nextTimeOn } from "./entries";
+export {
+  findEntryWithEdits,
+  wasEdited,
+  withEdits,
+  type EntryAmendment,
+  type WithEdits,
+} from "./entry-history";
 export { hasWords, isMatch, narrows, NO_FILTER, type EntryFilter } from "./entry-match";
-export { entryPage, type ListedEntry, type PageRequest } from "./entry-pages";
-export { startEntrySearch, type EntryMatches, type EntrySearch } from "./entry-search";
+export { entryPage, type ListedEntry } from "./entry-pages";
+export { matchPage, matchTotals } from "./entry-search";
+export { ENTRY_FIELDS, type Entry, type EntryFields } from "./fields";
 export { frequentNotes } from "./frequent-notes";
 export { dueSince, ledgerPage, ledgerTotals, type LedgerLine, type LedgerTotals } from "./party-ledger";

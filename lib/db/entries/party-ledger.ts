@@ -1,21 +1,14 @@
 import { FIRST_INSTANT } from "@/constants/limits";
 import { balanceAfter, creditDirection, effectOn } from "@/lib/ledger/balance";
+import { NO_TALLY, type Tally } from "@/lib/ledger/flow";
 import { searchWords } from "@/lib/ledger/fold";
 import type { Span } from "@/lib/ledger/periods";
-import type { Flow, Instant, Minor, PartyAccount } from "@/lib/ledger/types";
-import { onlyRow, type Sql } from "../core/sql";
+import type { Flow, Instant, Minor } from "@/lib/ledger/types";
+import { onlyRow, type PageRequest, type Sql } from "../core/sql";
 import { ENTRY_SUMS } from "../figures/aggregate";
-import { QUARTER_MS, quarterOf } from "../figures/party-totals";
-import { DAY_MS } from "../figures/utc-days";
-import { noteOrAmountMatch } from "./entry-match";
-import {
-  allOf,
-  entryPage,
-  type Condition,
-  type EntryKey,
-  type ListedEntry,
-  type PageRequest,
-} from "./entry-pages";
+import { STRETCH_MS, stretchOf } from "../figures/stretches";
+import type { PartyAccount } from "../parties/fields";
+import { entryPage, noteOrAmount, type EntryKey, type ListedEntry } from "./entry-pages";
 
 export interface LedgerLine extends ListedEntry {
   /** The party's balance after this entry. */
@@ -29,27 +22,28 @@ export interface LedgerTotals extends Flow {
   closing: Minor;
 }
 
-type Counted = Flow & { entryCount: number };
-
-const NOTHING: Counted = { totalIn: 0, totalOut: 0, entryCount: 0 };
-
-/** What the party's entries before `key` add up to: whole quarters from the stored figures, then the rest. */
-async function sumsBefore(sql: Sql, party: PartyAccount, key: EntryKey): Promise<Counted> {
-  if (key.occurredAt > party.lastActivityAt) return party;
-  return onlyRow<Counted>(
-    sql,
+/** What the party's entries before each key add up to: whole stretches from the stored figures, then the rest. */
+async function sumsBefore(sql: Sql, party: PartyAccount, keys: EntryKey[]): Promise<Tally[]> {
+  const known = keys.map(({ occurredAt, id }) => {
+    if (occurredAt > party.lastActivityAt) return party;
+    return occurredAt <= FIRST_INSTANT && id === "" ? NO_TALLY : undefined;
+  });
+  if (known.every((tally) => tally !== undefined)) return known;
+  return sql.all<Tally>(
     `SELECT sum(total_in) AS totalIn, sum(total_out) AS totalOut, sum(entry_count) AS entryCount FROM (
-       SELECT total_in, total_out, entry_count FROM party_quarters WHERE party_id = $party AND quarter < $quarter
+       SELECT key, total_in, total_out, entry_count FROM json_each($keys) CROSS JOIN party_stretches
+         ON party_id = $party AND stretch < value ->> 0
        UNION ALL
-       SELECT ${ENTRY_SUMS} FROM entries
-       WHERE party_id = $party AND deleted_at IS NULL AND occurred_at >= $quarter * ${QUARTER_MS}
-         AND (occurred_at, created_at, id) < ($at, $created, $id))`,
+       SELECT key, ${ENTRY_SUMS} FROM json_each($keys) AS chosen LEFT JOIN entries INDEXED BY entries_by_party
+         ON party_id = $party AND deleted_at IS NULL AND occurred_at >= (value ->> 0) * ${STRETCH_MS}
+         AND (occurred_at, created_at, entries.id) < (value ->> 1, value ->> 2, value ->> 3)
+       GROUP BY chosen.rowid)
+     GROUP BY key ORDER BY key`,
     {
       $party: party.id,
-      $quarter: quarterOf(key.occurredAt),
-      $at: key.occurredAt,
-      $created: key.createdAt,
-      $id: key.id,
+      $keys: JSON.stringify(
+        keys.map(({ occurredAt, createdAt, id }) => [stretchOf(occurredAt), occurredAt, createdAt, id]),
+      ),
     },
   );
 }
@@ -57,8 +51,11 @@ async function sumsBefore(sql: Sql, party: PartyAccount, key: EntryKey): Promise
 const startOf = (at: Instant): EntryKey => ({ occurredAt: at, createdAt: -1, id: "" });
 
 export async function ledgerTotals(sql: Sql, party: PartyAccount, span: Span): Promise<LedgerTotals> {
-  const before = span.from > FIRST_INSTANT ? await sumsBefore(sql, party, startOf(span.from)) : NOTHING;
-  const through = await sumsBefore(sql, party, startOf(span.to));
+  const [before = NO_TALLY, through = NO_TALLY] = await sumsBefore(
+    sql,
+    party,
+    [span.from, span.to].map(startOf),
+  );
   return {
     totalIn: through.totalIn - before.totalIn,
     totalOut: through.totalOut - before.totalOut,
@@ -66,18 +63,6 @@ export async function ledgerTotals(sql: Sql, party: PartyAccount, span: Span): P
     broughtForward: balanceAfter(party, before),
     closing: balanceAfter(party, through),
   };
-}
-
-/** Past this, reading every day's digest costs less than reading each of the party's entries. */
-export const LONG_LEDGER = 5000;
-
-function searchConditions({ entryCount }: PartyAccount, words: string[]): Condition[] {
-  const matches = words.map(noteOrAmountMatch);
-  const exact = matches.map(({ ofEntry }) => ofEntry);
-  if (words.length === 0 || entryCount <= LONG_LEDGER) return exact;
-  const { clause, params } = allOf(matches.map(({ ofDigest }) => ofDigest));
-  const onLikelyDays = `occurred_at / ${DAY_MS} IN (SELECT day FROM day_digests WHERE with_party AND ${clause})`;
-  return [{ clause: onLikelyDays, params }, ...exact];
 }
 
 /** A page of the party's entries, newest first. A search hides rows, but never changes a running balance. */
@@ -89,19 +74,21 @@ export async function ledgerPage(
 ): Promise<LedgerLine[]> {
   const words = searchWords(search);
   const ofParty = { clause: "party_id = ?", params: [party.id] };
-  const entries = await entryPage(sql, span, [ofParty, ...searchConditions(party, words)], page);
-  const balanceBefore = async (key: EntryKey): Promise<Minor> =>
-    balanceAfter(party, await sumsBefore(sql, party, key));
-
-  const lines: LedgerLine[] = [];
-  let balance = await balanceBefore(page.after ?? startOf(span.to));
-  for (const entry of entries) {
-    const effect = effectOn(party.type, entry);
-    if (words.length > 0) balance = (await balanceBefore(entry)) + effect;
-    lines.push({ ...entry, balance });
-    balance -= effect;
+  const entries = await entryPage(sql, span, [ofParty, ...words.map(noteOrAmount)], page);
+  if (words.length > 0) {
+    const sums = await sumsBefore(sql, party, entries);
+    return entries.map((entry, place) => ({
+      ...entry,
+      balance: balanceAfter(party, sums[place] ?? NO_TALLY) + effectOn(party.type, entry),
+    }));
   }
-  return lines;
+  const [through = NO_TALLY] = await sumsBefore(sql, party, [page.after ?? startOf(span.to)]);
+  let balance = balanceAfter(party, through);
+  return entries.map((entry) => {
+    const line = { ...entry, balance };
+    balance -= effectOn(party.type, entry);
+    return line;
+  });
 }
 
 /** When the oldest credit that payments have not covered was given; "opening" if that is the opening balance. */
@@ -114,14 +101,14 @@ export async function dueSince(sql: Sql, party: PartyAccount): Promise<Instant |
   const { at } = await onlyRow<{ at: Instant }>(
     sql,
     `WITH reached AS (
-       SELECT quarter, since - credit AS later FROM (
-         SELECT quarter, total_${direction} AS credit, sum(total_${direction}) OVER (ORDER BY quarter DESC) AS since
-         FROM party_quarters WHERE party_id = $party)
-       WHERE since >= $due ORDER BY quarter DESC LIMIT 1)
+       SELECT stretch, since - credit AS later FROM (
+         SELECT stretch, total_${direction} AS credit, sum(total_${direction}) OVER (ORDER BY stretch DESC) AS since
+         FROM party_stretches WHERE party_id = $party)
+       WHERE since >= $due ORDER BY stretch DESC LIMIT 1)
      SELECT occurred_at AS at FROM (
        SELECT occurred_at, sum(amount) OVER (ORDER BY occurred_at DESC ROWS UNBOUNDED PRECEDING) AS since FROM entries
        WHERE party_id = $party AND deleted_at IS NULL AND direction = $direction
-         AND occurred_at < (SELECT (quarter + 1) * ${QUARTER_MS} FROM reached))
+         AND occurred_at < (SELECT (stretch + 1) * ${STRETCH_MS} FROM reached))
      WHERE since >= (SELECT $due - later FROM reached) LIMIT 1`,
     { $party: party.id, $due: party.balance, $direction: direction },
   );

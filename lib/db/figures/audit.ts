@@ -1,26 +1,10 @@
-import { isDamage } from "../core/failures";
-import { onlyRow, type Sql } from "../core/sql";
+import type { Sql } from "../core/sql";
 import { ENTRY_SUMS } from "./aggregate";
-import { wrongDigestDays } from "./day-digests";
-import { DAY_SUMS } from "./day-totals";
-import { QUARTER_MS } from "./party-totals";
-import { DAY_MS, liveOnUtcDay } from "./utc-days";
+import { FRESH_DAYS } from "./day-totals";
+import { allStretchesOf, FRESH_STRETCHES } from "./stretches";
+import { DAY_MS } from "./utc-days";
 
 // These only read. Each compares what is stored with what the entries add up to now.
-
-/** SQLite's own test of every page and index, and of the links between tables. */
-export async function fileIsSound(sql: Sql): Promise<boolean> {
-  try {
-    const { integrity_check: verdict } = await onlyRow<{ integrity_check: string }>(
-      sql,
-      "PRAGMA integrity_check(1)",
-    );
-    return verdict === "ok" && (await sql.all("SELECT 1 FROM pragma_foreign_key_check LIMIT 1")).length === 0;
-  } catch (failure) {
-    if (isDamage(failure)) return false;
-    throw failure;
-  }
-}
 
 export async function allPartyIds(sql: Sql): Promise<string[]> {
   return (await sql.all<{ id: string }>("SELECT id FROM parties")).map(({ id }) => id);
@@ -34,28 +18,27 @@ export async function allDays(sql: Sql): Promise<number[]> {
   return days.map(({ day }) => day);
 }
 
-export async function wrongParties(sql: Sql, ids: string[]): Promise<string[]> {
-  const chosen = "IN (SELECT value FROM json_each($ids))";
-  const wrong = await sql.all<{ id: string }>(
-    `WITH fresh AS MATERIALIZED (
-       SELECT party_id, occurred_at / ${QUARTER_MS} AS quarter, ${ENTRY_SUMS}, max(occurred_at)
-       FROM entries WHERE party_id ${chosen} AND deleted_at IS NULL GROUP BY party_id, quarter),
-     stored AS (SELECT * FROM party_quarters WHERE party_id ${chosen})
-     SELECT party_id AS id FROM (SELECT * FROM fresh EXCEPT SELECT * FROM stored)
-     UNION SELECT party_id FROM (SELECT * FROM stored EXCEPT SELECT * FROM fresh)
-     UNION SELECT id FROM parties WHERE id ${chosen} AND (total_in, total_out, entry_count, last_entry_at) IS NOT (
-       SELECT ${ENTRY_SUMS}, max(occurred_at) FROM entries WHERE party_id = parties.id AND deleted_at IS NULL)`,
-    { $ids: JSON.stringify(ids) },
-  );
-  return wrong.map(({ id }) => id);
+/** The keys of the rows that one of the two queries has and the other lacks. */
+function differences(key: string, fresh: string, stored: string): string {
+  return `WITH fresh AS MATERIALIZED (${fresh}), stored AS (${stored})
+    SELECT ${key} FROM (SELECT * FROM fresh EXCEPT SELECT * FROM stored)
+    UNION SELECT ${key} FROM (SELECT * FROM stored EXCEPT SELECT * FROM fresh)`;
 }
 
-export async function wrongDays(sql: Sql, days: number[]): Promise<number[]> {
-  const wrong = await sql.all<{ day: number }>(
-    `SELECT chosen.value AS day FROM json_each(?) AS chosen LEFT JOIN day_totals ON day = chosen.value
-     WHERE (ifnull(total_in, 0), ifnull(total_out, 0), ifnull(entry_count, 0), ifnull(party_in, 0), ifnull(party_out, 0))
-       IS NOT (SELECT ${DAY_SUMS} FROM entries WHERE ${liveOnUtcDay("chosen.value")})`,
-    [JSON.stringify(days)],
+export async function wrongParties(sql: Sql, ids: string[]): Promise<number> {
+  const chosen = "(SELECT value ->> 0 FROM json_each($stretches))";
+  const wrong = await sql.all(
+    `${differences("party_id", FRESH_STRETCHES, `SELECT * FROM party_stretches WHERE party_id IN ${chosen}`)}
+     UNION SELECT id FROM parties WHERE id IN ${chosen} AND (total_in, total_out, entry_count, last_entry_at) IS NOT (
+       SELECT ${ENTRY_SUMS}, max(occurred_at) FROM entries WHERE party_id = parties.id AND deleted_at IS NULL)`,
+    { $stretches: JSON.stringify(ids.map(allStretchesOf)) },
   );
-  return [...new Set([...wrong.map(({ day }) => day), ...(await wrongDigestDays(sql, days))])];
+  return wrong.length;
+}
+
+export async function wrongDays(sql: Sql, days: number[]): Promise<number> {
+  const stored = "SELECT * FROM day_totals WHERE day IN (SELECT value FROM json_each($days))";
+  // A day with no live entries may have a row of zeros, or none.
+  const fresh = `SELECT * FROM (${FRESH_DAYS}) WHERE entry_count > 0 OR day IN (SELECT day FROM day_totals)`;
+  return (await sql.all(differences("day", fresh, stored), { $days: JSON.stringify(days) })).length;
 }

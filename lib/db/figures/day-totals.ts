@@ -1,12 +1,10 @@
 import type { Span } from "@/lib/ledger/periods";
 import type { Flow, Minor } from "@/lib/ledger/types";
-import { routine } from "../core/routine";
-import type { Sql } from "../core/sql";
+import type { Sql, SqlWriter } from "../core/sql";
 import { ENTRY_SUMS } from "./aggregate";
-import { freshDigests } from "./day-digests";
 import { cutAtUtcDays, DAY_MS, liveOnUtcDay } from "./utc-days";
 
-export const DAY_SUMS = `${ENTRY_SUMS},
+const DAY_SUMS = `${ENTRY_SUMS},
   coalesce(sum(amount) FILTER (WHERE direction = 'in' AND party_id IS NOT NULL), 0) AS party_in,
   coalesce(sum(amount) FILTER (WHERE direction = 'out' AND party_id IS NOT NULL), 0) AS party_out`;
 
@@ -17,17 +15,15 @@ export interface CashTotals extends Flow {
   partyOut: Minor;
 }
 
-/** Works out a UTC day's totals and digests again from its entries. */
-export const REFRESH_DAY = routine(
-  "refresh_day",
-  ["day"],
-  [
-    "DELETE FROM day_digests WHERE day = $day",
-    `INSERT OR REPLACE INTO day_totals
-     SELECT $day, ${DAY_SUMS} FROM entries WHERE ${liveOnUtcDay("$day")}`,
-    `INSERT INTO day_digests ${freshDigests("SELECT $day AS value")}`,
-  ],
-);
+/** The rows of `day_totals` that the entries make now, for the UTC days in `$days`. */
+export const FRESH_DAYS = `
+  SELECT value AS day, ${DAY_SUMS} FROM json_each($days) AS chosen
+  LEFT JOIN entries ON ${liveOnUtcDay("value")} GROUP BY chosen.rowid`;
+
+export async function refreshDays(sql: SqlWriter, days: number[]): Promise<void> {
+  if (days.length > 0)
+    await sql.run(`INSERT OR REPLACE INTO day_totals ${FRESH_DAYS}`, { $days: JSON.stringify(days) });
+}
 
 /** Each span's totals, in order: its whole UTC days from the stored figures, and its two ends from the entries. */
 export function cashTotals(sql: Sql, spans: Span[]): Promise<CashTotals[]> {

@@ -1,20 +1,19 @@
 import { FIRST_INSTANT } from "@/constants/limits";
 import { balanceAfter } from "@/lib/ledger/balance";
-import type { Tally } from "@/lib/ledger/flow";
+import { NO_TALLY, type Tally } from "@/lib/ledger/flow";
 import type { Span } from "@/lib/ledger/periods";
-import type { Instant, PartyAccount, PartyType } from "@/lib/ledger/types";
+import type { Instant, PartyType } from "@/lib/ledger/types";
 import { onlyRow, type Sql } from "../core/sql";
 import type { Condition } from "../entries/entry-pages";
 import type { LedgerTotals } from "../entries/party-ledger";
+import type { PartyAccount } from "../parties/fields";
 import { ENTRY_SUMS } from "./aggregate";
-import { QUARTER_MS } from "./party-totals";
+import { STRETCH_MS } from "./stretches";
 
 // What `ledgerTotals` gives for one party, for all customers or all suppliers at once. A query a
 // party would take seconds with thousands of them; a property test holds the two equal.
 
 export type PartyPeriod = Pick<PartyAccount, "id" | "name"> & LedgerTotals;
-
-const NOTHING: Tally = { totalIn: 0, totalOut: 0, entryCount: 0 };
 
 const ADDED_UP = `coalesce(sum(total_in), 0) AS totalIn, coalesce(sum(total_out), 0) AS totalOut,
   coalesce(sum(entry_count), 0) AS entryCount`;
@@ -27,19 +26,19 @@ function partsSince(at: Instant): string {
   if (at <= FIRST_INSTANT) {
     return `SELECT id AS party_id, total_in, total_out, entry_count FROM parties WHERE ${active}`;
   }
-  const quarter = `CAST($at AS INTEGER) / ${QUARTER_MS}`;
+  const stretch = `CAST($at AS INTEGER) / ${STRETCH_MS}`;
   return `
     SELECT party_id, later.total_in, later.total_out, later.entry_count
-    FROM parties CROSS JOIN party_quarters AS later ON party_id = parties.id AND quarter > ${quarter}
+    FROM parties CROSS JOIN party_stretches AS later ON party_id = parties.id AND stretch > ${stretch}
     WHERE ${active}
     UNION ALL
     SELECT party_id, ${ENTRY_SUMS}
     FROM parties CROSS JOIN entries INDEXED BY entries_by_party ON party_id = parties.id
-      AND entries.deleted_at IS NULL AND occurred_at >= $at AND occurred_at < (${quarter} + 1) * ${QUARTER_MS}
+      AND entries.deleted_at IS NULL AND occurred_at >= $at AND occurred_at < (${stretch} + 1) * ${STRETCH_MS}
     WHERE ${active} GROUP BY party_id`;
 }
 
-function less(whole: Tally, part: Tally = NOTHING): Tally {
+function less(whole: Tally, part: Tally = NO_TALLY): Tally {
   return {
     totalIn: whole.totalIn - part.totalIn,
     totalOut: whole.totalOut - part.totalOut,

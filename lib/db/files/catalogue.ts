@@ -1,14 +1,18 @@
 import { claimDatabaseFiles } from "@/lib/device/database-files";
 import { newId } from "@/lib/device/ids";
-import { Refusal } from "@/lib/ledger/refusal";
 import type { Instant } from "@/lib/ledger/types";
-import { deleteSqlite, openSqlite, type Database } from "../core/driver";
+import { deleteSqlite, keptOpen, openSqlite } from "../core/driver";
+import { createQueue } from "../core/queue";
+import type { SqlWriter } from "../core/sql";
 import { inTransaction, makeDurable } from "../core/transaction";
 
 // Each ledger is a file of its own, and this small database says which is which. So one commit here
-// replaces a ledger of any size, and no file is ever renamed or written over. Call these from the queue.
+// replaces a ledger of any size, and no file is ever renamed or written over.
 
-export type FileRole = "live" | "previous" | "beforeUpdate" | "aside" | "scratch";
+/** Why a ledger that is not in use is kept. Only the owner deletes one. "unseen" is "found", not yet shown to them. */
+export type KeptRole = "previous" | "beforeUpdate" | "aside" | "replacedBackup" | "found" | "unseen";
+
+export type FileRole = KeptRole | "live" | "scratch";
 
 export interface LedgerFile {
   name: string;
@@ -18,45 +22,44 @@ export interface LedgerFile {
   damaged: 0 | 1;
 }
 
+export type KeptFile = LedgerFile & { role: KeptRole };
+
 const CATALOGUE_FILE = "catalogue.db";
-const ROLES_OF_ONE_FILE: FileRole[] = ["live", "previous", "beforeUpdate"];
 
-let opened: Database | undefined;
 const scratchInUse = new Set<string>();
-
-async function catalogue(): Promise<Database> {
-  if (opened) return opened;
+const enqueue = createQueue();
+const catalogue = keptOpen(async () => {
   await claimDatabaseFiles();
-  const database = await openSqlite(CATALOGUE_FILE);
-  try {
+  return openSqlite(CATALOGUE_FILE, async (database) => {
     await makeDurable(database);
     await database.script(`CREATE TABLE IF NOT EXISTS files (
       name TEXT PRIMARY KEY, role TEXT NOT NULL, since INTEGER NOT NULL, damaged INTEGER NOT NULL DEFAULT 0
     ) STRICT, WITHOUT ROWID`);
-  } catch (failure) {
-    await database.close();
-    throw failure;
-  }
-  return (opened = database);
+  });
+});
+
+function change(job: (sql: SqlWriter) => Promise<unknown>): Promise<void> {
+  return enqueue(async () => void (await inTransaction(await catalogue.get(), job)));
 }
 
-export async function listFiles(): Promise<LedgerFile[]> {
-  return (await catalogue()).all<LedgerFile>(
-    "SELECT name, role, since, damaged FROM files ORDER BY since DESC",
-  );
+export function listFiles(): Promise<LedgerFile[]> {
+  return enqueue(async () => (await catalogue.get()).all("SELECT * FROM files ORDER BY since DESC"));
 }
 
 export async function liveFile(): Promise<LedgerFile | undefined> {
   return (await listFiles()).find(({ role }) => role === "live");
 }
 
-/** In order, and in one transaction. A file whose role another takes becomes scratch. */
-export async function assignRoles(...changes: [name: string, role: FileRole][]): Promise<void> {
-  await inTransaction(await catalogue(), async (sql) => {
+export async function keptFiles(): Promise<KeptFile[]> {
+  return (await listFiles()).filter(
+    (file): file is KeptFile => file.role !== "live" && file.role !== "scratch",
+  );
+}
+
+/** In order, and in one transaction. */
+export function assignRoles(...changes: [name: string, role: FileRole][]): Promise<void> {
+  return change(async (sql) => {
     for (const [name, role] of changes) {
-      if (ROLES_OF_ONE_FILE.includes(role)) {
-        await sql.run("UPDATE files SET role = 'scratch' WHERE role = ?", [role]);
-      }
       await sql.run(
         `INSERT INTO files (name, role, since) VALUES (?, ?, ?)
          ON CONFLICT DO UPDATE SET role = excluded.role, since = excluded.since`,
@@ -66,23 +69,17 @@ export async function assignRoles(...changes: [name: string, role: FileRole][]):
   });
 }
 
-export async function markLiveFile(damaged: boolean): Promise<void> {
-  await (await catalogue()).run("UPDATE files SET damaged = ? WHERE role = 'live'", [Number(damaged)]);
+export function markLiveFile(damaged: boolean): Promise<void> {
+  return change((sql) =>
+    sql.run("UPDATE files SET damaged = ?1 WHERE role = 'live' AND damaged <> ?1", [Number(damaged)]),
+  );
 }
 
 /** A name for a new file. It is listed before it exists, so that a crash leaves nothing unaccounted for. */
-export async function reserveScratch(): Promise<string> {
-  const name = `ledger-${newId()}.db`;
+export async function reserveScratch(name = `ledger-${newId()}.db`): Promise<string> {
+  scratchInUse.add(name);
   await assignRoles([name, "scratch"]);
-  scratchInUse.add(name);
   return name;
-}
-
-/** Keeps a listed file from the sweep while it is opened: its own safety copy may take its role meanwhile. */
-export async function claimFile(name: string): Promise<void> {
-  const file = (await listFiles()).find((listed) => listed.name === name);
-  if (!file || file.role === "live") throw new Refusal("rules.purged");
-  scratchInUse.add(name);
 }
 
 /** Deletes the scratch files that nothing is filling. What it cannot delete now waits for the next start. */
@@ -92,7 +89,7 @@ export async function sweepScratch(finished?: string): Promise<void> {
     for (const { name, role } of await listFiles()) {
       if (role !== "scratch" || scratchInUse.has(name)) continue;
       await deleteSqlite(name);
-      await (await catalogue()).run("DELETE FROM files WHERE name = ?", [name]);
+      await change((sql) => sql.run("DELETE FROM files WHERE name = ?", [name]));
     }
   } catch {
     // Only space is lost.
@@ -100,8 +97,6 @@ export async function sweepScratch(finished?: string): Promise<void> {
 }
 
 /** For a catalogue that is itself damaged. The ledgers' files stay as they are. */
-export async function restartCatalogue(): Promise<void> {
-  await opened?.close();
-  opened = undefined;
-  await deleteSqlite(CATALOGUE_FILE);
+export function restartCatalogue(): Promise<void> {
+  return enqueue(() => catalogue.close().then(() => deleteSqlite(CATALOGUE_FILE)));
 }

@@ -1,67 +1,40 @@
+import { Refusal } from "@/lib/ledger/refusal";
 import type { Instant } from "@/lib/ledger/types";
-import { onlyRow, type Sql, type SqlValue } from "../core/sql";
+import { holdingLedger, read, withConnection } from "../core/connection";
+import type { Database } from "../core/driver";
+import { readRevision } from "../core/revision";
+import { columnOf } from "../core/shape";
+import { jsonRows, type Sql, type SqlValue, type SqlWriter } from "../core/sql";
+import type { LedgerSettings } from "../settings/fields";
+import { readLedgerSettings } from "../settings/preferences";
+import { countLedger, type Census } from "./contents";
+import { LISTS, SHAPES, type AnyRecord, type ListName } from "./lists";
 
 // A view of the ledger as it was at one moment, read a page at a time while saves go on in between.
 // Temporary triggers keep each row as it was before its first change, and the view reads that instead.
 
-export const LISTS = ["parties", "entries", "notes"] as const;
-export type ListName = (typeof LISTS)[number];
-
-/** A record's id, and when it was deleted. */
-export type Deletion = [id: string, at: Instant];
-
-export interface FrozenPage {
-  /** Format 1 records, separated by commas. */
-  text: string;
-  count: number;
-  last: SqlValue[];
-  deleted: Deletion[];
+export interface FrozenView {
+  frozenAt: Instant;
+  revision: number;
+  counts: Census;
+  settings: LedgerSettings;
+  /** The records that follow `after`. There are none at the list's end. */
+  page(list: ListName, after?: AnyRecord): Promise<AnyRecord[]>;
 }
 
 const PAGE_ROWS = 2000;
 const EVENTS = { INSERT: "new", UPDATE: "old", DELETE: "old" };
 
-const iso = (column: string): string => `strftime('%Y-%m-%dT%H:%M:%fZ', (${column}) / 1000.0, 'unixepoch')`;
-
-/** Format 1 has no time of deletion, so `updatedAt` holds it, and an earlier edit's time moves to `editedAt`. */
-function stamped(fields: string): string {
-  const common = `'id', id, ${fields}, 'createdAt', ${iso("created_at")},
-    'updatedAt', ${iso("coalesce(deleted_at, updated_at)")}, 'deleted', json(iif(deleted_at IS NULL, 'false', 'true'))`;
-  return `iif(deleted_at IS NULL OR updated_at = created_at,
-    json_object(${common}), json_object(${common}, 'editedAt', ${iso("updated_at")}))`;
-}
-
-const SHAPES: Record<ListName, { key: string[]; deletedAt: string; record: string }> = {
-  parties: {
-    key: ["id"],
-    deletedAt: "deleted_at",
-    record: stamped("'type', type, 'name', name, 'phone', phone, 'openingBalance', opening_balance"),
-  },
-  entries: {
-    key: ["occurred_at", "created_at", "id"],
-    deletedAt: "deleted_at",
-    record: stamped(`'partyId', party_id, 'direction', direction, 'amount', amount,
-      'occurredAt', ${iso("occurred_at")}, 'note', note`),
-  },
-  notes: {
-    key: ["id"],
-    deletedAt: "NULL",
-    record: `json_object('id', id, 'title', title, 'body', body, 'items', json(items), 'remindAt', ${iso("remind_at")},
-      'repeat', repeat, 'alarmId', NULL, 'status', status, 'updatedAt', ${iso("updated_at")})`,
-  },
-};
-
-export async function thawView(sql: Sql): Promise<void> {
+function thaw(sql: SqlWriter): Promise<void> {
   const statements = LISTS.flatMap((list) => [
     ...Object.keys(EVENTS).map((event) => `DROP TRIGGER IF EXISTS temp.keep_${list}_${event}`),
     `DROP TABLE IF EXISTS temp.changed_${list}`,
     `DROP TABLE IF EXISTS temp.former_${list}`,
   ]);
-  await sql.script(statements.join(";"));
+  return sql.script(statements.join(";"));
 }
 
-export async function freezeView(sql: Sql): Promise<void> {
-  await thawView(sql);
+function freeze(sql: SqlWriter): Promise<void> {
   const statements = LISTS.flatMap((list) => [
     `CREATE TEMP TABLE changed_${list} (id TEXT NOT NULL PRIMARY KEY) WITHOUT ROWID`,
     `CREATE TEMP TABLE former_${list} AS SELECT * FROM ${list} LIMIT 0`,
@@ -73,33 +46,44 @@ export async function freezeView(sql: Sql): Promise<void> {
         END`,
     ),
   ]);
-  await sql.script(statements.join(";"));
+  return sql.script(statements.join(";"));
 }
 
-/** The page after the record whose key is `after`, or undefined at the list's end. SQLite writes the JSON. */
-export async function frozenPage(
-  sql: Sql,
-  list: ListName,
-  after?: SqlValue[],
-): Promise<FrozenPage | undefined> {
-  const { key, deletedAt, record } = SHAPES[list];
-  const beyond = after ? `(${key.join()}) > (${key.map(() => "?").join()})` : "TRUE";
-  const page = await onlyRow<Record<"text" | "last" | "deleted", string> & { count: number }>(
+function frozenPage(sql: Sql, list: ListName, after?: AnyRecord): Promise<AnyRecord[]> {
+  const { key, pairs } = SHAPES[list];
+  const order = key.map(columnOf).join();
+  const start = after ? key.map((name) => after[name] as SqlValue) : [];
+  const beyond = after ? `(${order}) > (${key.map(() => "?").join()})` : "TRUE";
+  return jsonRows(
     sql,
-    `WITH page AS MATERIALIZED (
-       SELECT * FROM ${list} WHERE ${beyond} AND id NOT IN changed_${list}
-       UNION ALL SELECT * FROM former_${list} WHERE ${beyond}
-       ORDER BY ${key.join()} LIMIT ${PAGE_ROWS})
-     SELECT group_concat(${record}, ',' || char(10)) AS text, count(*) AS count,
-       (SELECT json_array(${key.join()}) FROM page ORDER BY ${key.join(" DESC, ")} DESC LIMIT 1) AS last,
-       json_group_array(json_array(id, ${deletedAt})) FILTER (WHERE ${deletedAt} IS NOT NULL) AS deleted
-     FROM page`,
-    after ? [...after, ...after] : [],
+    pairs,
+    `SELECT * FROM ${list} WHERE ${beyond} AND id NOT IN changed_${list}
+     UNION ALL SELECT * FROM former_${list} WHERE ${beyond}
+     ORDER BY ${order} LIMIT ${PAGE_ROWS}`,
+    [...start, ...start],
   );
-  if (page.count === 0) return undefined;
+}
+
+async function openView(frozen: Database): Promise<FrozenView> {
+  await freeze(frozen);
   return {
-    ...page,
-    last: JSON.parse(page.last) as SqlValue[],
-    deleted: JSON.parse(page.deleted) as Deletion[],
+    frozenAt: Date.now(),
+    revision: await readRevision(frozen),
+    counts: await countLedger(frozen),
+    settings: await readLedgerSettings(frozen),
+    page: (list, after) =>
+      read((sql) => {
+        // A connection that failed meanwhile was reopened, and took the view with it.
+        if (sql !== frozen) throw new Refusal("storage.failure.unwritable");
+        return frozenPage(sql, list, after);
+      }),
   };
+}
+
+export function withFrozenView<Result>(use: (view: FrozenView) => Promise<Result>): Promise<Result> {
+  return holdingLedger(() =>
+    withConnection(openView)
+      .then(use)
+      .finally(() => withConnection(thaw)),
+  );
 }

@@ -1,5 +1,13 @@
-export { liveFile, markLiveFile } from "./catalogue";
-export { copyState, countLedger, hasEntries, readDeviceId, type Counts } from "./copies";
-export { freezeView, frozenPage, LISTS, thawView, type Deletion, type ListName } from "./frozen-view";
-export { bringBack, keptLedgers, replaceLedger, type Alongside, type KeptLedger } from "./replace";
-export { stageLedger, type Records } from "./staging";
+export { keptFiles, liveFile, markLiveFile, type KeptFile } from "./catalogue";
+export { countLedger, fileIsSound, type Census } from "./contents";
+export {
+  deleteEarlierLedger,
+  earlierLedgers,
+  findLostLedgers,
+  markFilesSeen,
+  type EarlierLedger,
+} from "./earlier";
+export { withFrozenView, type FrozenView } from "./frozen-view";
+export { forEachList, LISTS, SHAPES, type AnyRecord, type ListName, type Records } from "./lists";
+export { bringBack, replaceLedger, setLedgerAside, type Alongside } from "./replace";
+export { stageLedger, type StagedFile } from "./staging";

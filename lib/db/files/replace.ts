@@ -1,57 +1,90 @@
-import type { NumberStyle } from "@/lib/ledger/money";
 import { Refusal } from "@/lib/ledger/refusal";
-import { switchLedger } from "../core/connection";
-import { continueRevision } from "../core/revision";
-import { insertRows, onlyRow, type Sql } from "../core/sql";
-import { preferences } from "../settings/settings";
-import { listFiles, type LedgerFile } from "./catalogue";
+import { applyTo, type Batch } from "../changes/apply";
+import { changingLedger, holdingLedger } from "../core/connection";
+import type { KeptOpen } from "../core/driver";
+import { commits, doubts, TABLES } from "../core/events";
+import { raiseRevision, readRevision } from "../core/revision";
+import { GIVEN, insertRows, onlyRow, type Sql } from "../core/sql";
+import { inTransaction } from "../core/transaction";
+import { LEDGER_SETTINGS } from "../settings/fields";
+import { preferences } from "../settings/preferences";
+import {
+  assignRoles,
+  liveFile,
+  reserveScratch,
+  sweepScratch,
+  type FileRole,
+  type KeptFile,
+} from "./catalogue";
+import { holdsAnything, peekInto } from "./contents";
+import { earlierLedgers, refuseUnlessKept } from "./earlier";
+import { findLiveFile } from "./live";
+import { openLedger } from "./open";
 
 /** Writes that commit with a replacement, or not at all. `revision` is the new ledger's. */
-export type Alongside = (sql: Sql, revision: number) => Promise<void>;
+export type Alongside = (batch: Batch, revision: number) => Promise<void>;
 
-export type KeptLedger = LedgerFile & { role: "previous" | "beforeUpdate" | "aside" };
-
-async function isEmpty(sql: Sql): Promise<boolean> {
-  const { filled } = await onlyRow<{ filled: number }>(
-    sql,
-    `SELECT EXISTS (SELECT 1 FROM parties) OR EXISTS (SELECT 1 FROM entries) OR EXISTS (SELECT 1 FROM notes) AS filled`,
-  );
-  return !filled;
+/** The ledger's own settings come with it. Every other one belongs to the phone, and stays. */
+async function takeOver(batch: Batch, outgoing: Sql, alongside: Alongside): Promise<void> {
+  const { sql } = batch;
+  const ofPhone = `FROM settings WHERE name NOT IN ${GIVEN}`;
+  const travelling = [JSON.stringify(Object.keys(LEDGER_SETTINGS))];
+  await sql.run(`DELETE ${ofPhone}`, travelling);
+  await insertRows(sql, "settings", await outgoing.all(`SELECT name, value ${ofPhone}`, travelling));
+  await preferences.put(batch, { started: true });
+  await raiseRevision(sql, await readRevision(outgoing));
+  await alongside(batch, await readRevision(sql));
 }
 
-/** The language and symbol come with the ledger. Every other setting belongs to the phone, and stays. */
-async function carrySettings(incoming: Sql, outgoing: Sql): Promise<void> {
-  const { language, currencySymbol }: NumberStyle = await preferences.read(incoming);
-  await incoming.run("DELETE FROM settings");
-  await insertRows(incoming, "settings", await outgoing.all("SELECT name, value FROM settings"));
-  await preferences.save(incoming, { language, currencySymbol, started: true });
+async function roleOfReplaced(outgoing: Sql): Promise<FileRole> {
+  if ((await liveFile())?.damaged) return "aside";
+  return (await holdsAnything(outgoing)) ? "previous" : "scratch";
 }
 
-/** Makes a staged or kept file the ledger, and keeps the present one as the previous. */
-export function replaceLedger(name: string, alongside: Alongside): Promise<void> {
-  return switchLedger(name, async (incoming, outgoing) => {
-    await carrySettings(incoming, outgoing);
-    const revision = await continueRevision(incoming, outgoing);
-    await alongside(incoming, revision);
-    // An empty ledger must not push out an earlier one that holds something.
-    return (await isEmpty(outgoing)) ? "scratch" : "previous";
+/** Makes a staged or kept file the ledger, and keeps the present one. Until the catalogue commits, nothing has changed. */
+export async function replaceLedger(name: string, alongside: Alongside): Promise<void> {
+  async function replace(ledger: KeptOpen): Promise<void> {
+    const outgoing = await ledger.get();
+    const replaced = await findLiveFile();
+    if (replaced === name) return;
+    const incoming = await openLedger(name, "existing");
+    await applyTo(incoming, (batch) => takeOver(batch, outgoing, alongside)).finally(incoming.close);
+    await assignRoles([replaced, await roleOfReplaced(outgoing)], [name, "live"]);
+  }
+  await holdingLedger(() => changingLedger(replace)).catch((failure: unknown) => {
+    doubts.tell();
+    throw failure;
   });
+  await sweepScratch(name);
+  commits.tell(TABLES);
 }
 
-/** Call from a job of the queue. */
-export async function keptLedgers(): Promise<KeptLedger[]> {
-  return (await listFiles()).filter(
-    (file): file is KeptLedger => file.role !== "live" && file.role !== "scratch",
-  );
-}
-
-export function bringBack({ name }: KeptLedger, alongside: Alongside): Promise<void> {
-  return replaceLedger(name, async (incoming, revision) => {
+export async function bringBack({ name }: KeptFile, alongside: Alongside): Promise<void> {
+  await refuseUnlessKept(name);
+  await replaceLedger(name, async (batch, revision) => {
     const { quick_check: verdict } = await onlyRow<{ quick_check: string }>(
-      incoming,
+      batch.sql,
       "PRAGMA quick_check(1)",
     );
     if (verdict !== "ok") throw new Refusal("storage.failure.damaged");
-    await alongside(incoming, revision);
+    await alongside(batch, revision);
   });
+}
+
+/** Keeps a ledger that cannot be used, untouched, and starts an empty one. */
+export async function setLedgerAside(): Promise<void> {
+  await changingLedger(async (ledger) => {
+    await ledger.close();
+    const unusable = await findLiveFile();
+    const revisions = [await peekInto(unusable), ...(await earlierLedgers())].map(({ revision }) => revision);
+    const name = await reserveScratch();
+    try {
+      const empty = await openLedger(name, "new");
+      await inTransaction(empty, (sql) => raiseRevision(sql, Math.max(0, ...revisions))).finally(empty.close);
+      await assignRoles([unusable, "aside"], [name, "live"]);
+    } finally {
+      await sweepScratch(name);
+    }
+  });
+  commits.tell(TABLES);
 }

@@ -1,31 +1,24 @@
-import type { NumberStyle } from "@/lib/ledger/money";
 import { Refusal } from "@/lib/ledger/refusal";
-import type { Entry, Note, Party } from "@/lib/ledger/types";
-import { read } from "../core/connection";
-import { insertRows, type Sql } from "../core/sql";
-import type { StoredRow } from "../core/stamps";
-import { inTransaction } from "../core/transaction";
-import { entryRow } from "../entries/entry-row";
-import { rebuildFigures } from "../figures/figures";
-import { noteRow } from "../notes/note-row";
-import { partyRow } from "../parties/party-row";
-import { preferences } from "../settings/settings";
-import { reserveScratch, sweepScratch } from "./catalogue";
-import { countLedger, type Counts } from "./copies";
+import { applyTo, type Batch } from "../changes/apply";
+import { ORPHANED_HISTORY } from "../changes/history";
+import { commits } from "../core/events";
+import { insertRows, type Sql, type SqlRow, type SqlWriter } from "../core/sql";
+import { rebuildFigures } from "../figures/refresh";
+import type { LedgerSettings } from "../settings/fields";
+import { preferences } from "../settings/preferences";
+import { assignRoles, reserveScratch, sweepScratch, type KeptRole } from "./catalogue";
+import { countLedger, type Census } from "./contents";
+import { LISTS, SHAPES, type ListName, type Records } from "./lists";
 import { openLedger } from "./open";
-
-export interface Records {
-  parties: Party[];
-  entries: Entry[];
-  notes: Note[];
-}
 
 export interface StagedFile<Head> {
   name: string;
   head: Head;
-  counts: Counts;
-  /** Does nothing once the file has become the ledger. */
+  counts: Census;
+  /** Does nothing once the file has become the ledger, or is kept. */
   discard(): Promise<void>;
+  /** Lists it among the earlier ledgers. */
+  keepAs(role: KeptRole): Promise<void>;
 }
 
 interface Index {
@@ -34,12 +27,7 @@ interface Index {
 }
 
 /** Names the id that two records share, if that is why `failure` came about. */
-async function blameDuplicate(
-  sql: Sql,
-  list: keyof Records,
-  rows: StoredRow[],
-  failure: unknown,
-): Promise<never> {
+async function blameDuplicate(sql: Sql, list: ListName, rows: SqlRow[], failure: unknown): Promise<never> {
   if (failure instanceof Refusal) throw failure;
   const [twice] = await sql.all<{ id: string }>(
     `SELECT id FROM (SELECT id FROM ${list} UNION ALL SELECT value FROM json_each(?))
@@ -49,16 +37,15 @@ async function blameDuplicate(
   throw twice ? new Refusal(`storage.refused.${list}.duplicate`, twice) : failure;
 }
 
-async function addRecords(sql: Sql, { parties, entries, notes }: Records): Promise<void> {
-  const add = (list: keyof Records, rows: StoredRow[]): Promise<void> =>
-    insertRows(sql, list, rows).catch((failure: unknown) => blameDuplicate(sql, list, rows, failure));
-  await add("parties", parties.map(partyRow));
-  await add("entries", entries.map(entryRow));
-  await add("notes", notes.map(noteRow));
+async function addRecords(sql: SqlWriter, records: Records): Promise<void> {
+  for (const list of LISTS) {
+    const rows = records[list].map((record) => SHAPES[list].row(record));
+    await insertRows(sql, list, rows).catch((failure: unknown) => blameDuplicate(sql, list, rows, failure));
+  }
 }
 
 /** An index built once at the end costs far less than one kept up a row at a time. */
-async function dropEntryIndexes(sql: Sql): Promise<Index[]> {
+async function dropEntryIndexes(sql: SqlWriter): Promise<Index[]> {
   const indexes = await sql.all<Index>(
     "SELECT name, sql AS definition FROM sqlite_schema WHERE type = 'index' AND tbl_name = 'entries' AND sql NOT NULL",
   );
@@ -66,7 +53,7 @@ async function dropEntryIndexes(sql: Sql): Promise<Index[]> {
   return indexes;
 }
 
-async function joinEntriesToParties(sql: Sql): Promise<void> {
+async function joinRecords({ sql }: Batch): Promise<void> {
   const [orphan] = await sql.all<{ id: string; partyId: string }>(
     `SELECT id, party_id AS partyId FROM entries
      WHERE party_id IS NOT NULL AND party_id NOT IN (SELECT id FROM parties) LIMIT 1`,
@@ -77,38 +64,48 @@ async function joinEntriesToParties(sql: Sql): Promise<void> {
     `UPDATE entries SET deleted_at = (SELECT deleted_at FROM parties WHERE parties.id = party_id)
      WHERE deleted_at IS NULL AND party_id IN (SELECT id FROM parties WHERE deleted_at IS NOT NULL)`,
   );
+  // A file that has lost a record may still have its history, which alone says nothing.
+  await sql.run(`DELETE FROM history WHERE ${ORPHANED_HISTORY}`);
 }
 
 /**
  * Builds a whole ledger in a new file, while the present one stays in use. `fill` hands over the records
  * in any order. `onStep` is told how far the finishing has come, and may throw to stop it.
  */
-export async function stageLedger<Head extends { settings: NumberStyle }>(
+export async function stageLedger<Head extends { settings: LedgerSettings }>(
   fill: (add: (records: Records) => Promise<void>) => Promise<Head>,
   onStep: (done: number) => void,
 ): Promise<StagedFile<Head>> {
-  const name = await read(reserveScratch);
-  const discard = (): Promise<void> => read(() => sweepScratch(name));
+  const name = await reserveScratch();
+  const discard = (): Promise<void> => sweepScratch(name);
 
-  async function build(sql: Sql): Promise<StagedFile<Head>> {
+  async function keepAs(role: KeptRole): Promise<void> {
+    await assignRoles([name, role]);
+    commits.tell(["files"]);
+  }
+
+  async function build(batch: Batch): Promise<StagedFile<Head>> {
+    const { sql } = batch;
     const indexes = await dropEntryIndexes(sql);
     const head = await fill((records) => addRecords(sql, records));
-    await preferences.save(sql, head.settings);
+    await preferences.put(batch, head.settings);
+    // Its revision stays 0, so that it is never taken for the ledger that was in use.
+    batch.touched.delete("revision");
     const steps = [
       ...indexes.map(
         ({ definition }) =>
           () =>
             sql.script(definition).catch((failure: unknown) => blameDuplicate(sql, "entries", [], failure)),
       ),
-      joinEntriesToParties,
+      joinRecords,
       rebuildFigures,
     ];
     for (const [done, step] of steps.entries()) {
       onStep(done / steps.length);
-      await step(sql);
+      await step(batch);
     }
     onStep(1);
-    return { name, head, counts: await countLedger(sql), discard };
+    return { name, head, counts: await countLedger(sql), discard, keepAs };
   }
 
   try {
@@ -116,7 +113,7 @@ export async function stageLedger<Head extends { settings: NumberStyle }>(
     try {
       // A crash discards this file, so it needs no journal on disk. Its commit is still flushed.
       await database.script("PRAGMA journal_mode = MEMORY; PRAGMA foreign_keys = OFF");
-      return await inTransaction(database, build);
+      return (await applyTo(database, build))[0];
     } finally {
       await database.close();
     }

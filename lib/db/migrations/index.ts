@@ -1,17 +1,35 @@
-import { onlyRow, type Sql } from "../core/sql";
+import { onlyRow, type Sql, type SqlWriter } from "../core/sql";
 import { inTransaction } from "../core/transaction";
 import { VERSION_1 } from "./v1";
+import { toVersion2 } from "./v2";
+
+/** Statements, or a function for what SQL alone cannot work out. */
+type SchemaStep = string | ((sql: SqlWriter) => Promise<void>);
 
 /** A released migration is never edited: a change to the schema is a new one at the end. */
-export const SCHEMA_STEPS = [VERSION_1];
+export const SCHEMA_STEPS: SchemaStep[] = [VERSION_1, toVersion2];
 
 export async function schemaVersion(sql: Sql): Promise<number> {
   return (await onlyRow<{ user_version: number }>(sql, "PRAGMA user_version")).user_version;
 }
 
-/** Takes the database from `version` to the next, in one transaction. */
-export function migrateFrom(sql: Sql, version: number): Promise<void> {
-  return inTransaction(sql, () =>
-    sql.script(`${SCHEMA_STEPS[version]}; PRAGMA user_version = ${version + 1}`),
-  );
+export async function countBrokenLinks(sql: Sql): Promise<number> {
+  return (await onlyRow<{ count: number }>(sql, "SELECT count(*) AS count FROM pragma_foreign_key_check"))
+    .count;
+}
+
+/**
+ * Takes the database from `version` to the newest, in one transaction. Foreign keys are off, and stay off, so that a
+ * step can rebuild a table without its children being deleted. No step may leave a link broken.
+ */
+export async function migrateFrom(sql: SqlWriter, version: number): Promise<void> {
+  await sql.script("PRAGMA foreign_keys = OFF");
+  await inTransaction(sql, async () => {
+    const brokenBefore = await countBrokenLinks(sql);
+    for (const step of SCHEMA_STEPS.slice(version))
+      await (typeof step === "string" ? sql.script(step) : step(sql));
+    if ((await countBrokenLinks(sql)) > brokenBefore)
+      throw new Error("A migration broke a link between tables.");
+    await sql.script(`PRAGMA user_version = ${SCHEMA_STEPS.length}`);
+  });
 }

@@ -1,3 +1,4 @@
+export { NOTE_FIELDS, type ListedNote, type Note, type NoteFields } from "./fields";
 export {
   armedReminders,
   giveAlarm,
@@ -6,12 +7,4 @@ export {
   remindersFingerprint,
   takeAlarm,
 } from "./note-alarms";
-export {
-  deleteNote,
-  findNote,
-  markNoteSeen,
-  quietNotes,
-  remindingNotes,
-  saveNote,
-  type NoteFields,
-} from "./notes";
+export { findNote, markNoteSeen, NOTE_KEEPER, quietNotes, remindingNotes } from "./notes";

@@ -1,4 +1,6 @@
-export { deleteParty, findParty, liveParty, restoreParty, saveParty } from "./parties";
+export { PARTY_FIELDS, type Party, type PartyAccount, type PartyFields } from "./fields";
+export { findParty, liveParty, PARTY_KEEPER } from "./parties";
+export { partyChangesPage, type LedgerAmendment } from "./party-changes";
 export { partyGroups } from "./party-list";
 export { readNameBook } from "./party-names";
 export {

@@ -1,10 +1,11 @@
 import { Refusal } from "@/lib/ledger/refusal";
-import type { Party, PartyAccount, PartyFields } from "@/lib/ledger/types";
-import { write } from "../core/connection";
-import { insertRows, onlyRow, updateRow, type Sql } from "../core/sql";
-import { edited } from "../core/stamps";
-import { refreshWholeParty, refuseInexactTotals } from "../figures/figures";
-import { ACCOUNT_COLUMNS, partyRow } from "./party-row";
+import type { Instant } from "@/lib/ledger/types";
+import type { Batch } from "../changes/apply";
+import type { Keeper } from "../changes/records";
+import { onlyRow, type Sql } from "../core/sql";
+import type { EntryPlace } from "../figures/refresh";
+import { DAY_MS } from "../figures/utc-days";
+import { ACCOUNT_COLUMNS, PARTY, type Party, type PartyAccount } from "./fields";
 
 /** Finds deleted parties too. */
 export async function findParty(sql: Sql, id: string): Promise<PartyAccount | undefined> {
@@ -18,52 +19,38 @@ export async function liveParty(sql: Sql, id: string): Promise<PartyAccount> {
   return party;
 }
 
-/** Adds or edits. The form picks the id, so saving twice makes one party. */
-export function saveParty(id: string, fields: PartyFields): Promise<void> {
-  return write(async (sql) => {
-    const stored: Party | undefined = await findParty(sql, id);
-    if (stored) {
-      if (stored.deletedAt !== null) throw new Refusal("rules.partyGone");
-      const party = edited(stored, fields);
-      if (party) await updateRow(sql, "parties", partyRow(party));
-    } else {
-      const now = Date.now();
-      await insertRows(sql, "parties", [
-        partyRow({ ...fields, id, createdAt: now, updatedAt: now, deletedAt: null }),
-      ]);
+/** A time that no earlier deletion has, so that putting the party back leaves those entries deleted. */
+async function unsharedDeletionTime(sql: Sql, partyId: string, now: Instant): Promise<Instant> {
+  const { latest } = await onlyRow<{ latest: Instant }>(
+    sql,
+    "SELECT coalesce(max(deleted_at), 0) AS latest FROM entries WHERE party_id = ?",
+    [partyId],
+  );
+  return Math.max(now, latest + 1);
+}
+
+async function takeEntriesAlong({ sql, moved, touched }: Batch, was: Party, now: Party): Promise<void> {
+  const following = "party_id = $id AND deleted_at IS $from";
+  const params = { $id: was.id, $from: was.deletedAt };
+  const days = await sql.all<EntryPlace>(
+    `SELECT DISTINCT party_id AS partyId, occurred_at / ${DAY_MS} * ${DAY_MS} AS occurredAt FROM entries WHERE ${following}`,
+    params,
+  );
+  await sql.run(`UPDATE entries SET deleted_at = $to WHERE ${following}`, { ...params, $to: now.deletedAt });
+  for (const day of days) moved.push(day);
+  touched.add("entries");
+}
+
+export const PARTY_KEEPER: Keeper<Party> = {
+  shape: PARTY,
+  gone: "rules.partyGone",
+  partyOf: ({ id }) => id,
+  async prepare(batch, records) {
+    for (const { was, now } of records) {
+      if (!was || was.deletedAt === now.deletedAt) continue;
+      if (now.deletedAt !== null)
+        now.deletedAt = await unsharedDeletionTime(batch.sql, now.id, now.deletedAt);
+      await takeEntriesAlong(batch, was, now);
     }
-    await refuseInexactTotals(sql);
-  });
-}
-
-async function moveDeletion(sql: Sql, $id: string, $from: number | null, $to: number | null): Promise<void> {
-  await sql.run("UPDATE parties SET deleted_at = $to WHERE id = $id", { $id, $to });
-  await sql.run("UPDATE entries SET deleted_at = $to WHERE party_id = $id AND deleted_at IS $from", {
-    $id,
-    $from,
-    $to,
-  });
-  await refreshWholeParty(sql, $id);
-}
-
-export function deleteParty(id: string): Promise<void> {
-  return write(async (sql) => {
-    await liveParty(sql, id);
-    // A time that no earlier deletion has, so that putting the party back leaves those entries deleted.
-    const { latest } = await onlyRow<{ latest: number }>(
-      sql,
-      "SELECT coalesce(max(deleted_at), 0) AS latest FROM entries WHERE party_id = ?",
-      [id],
-    );
-    await moveDeletion(sql, id, null, Math.max(Date.now(), latest + 1));
-  });
-}
-
-/** Puts a deleted party back, with the entries that went with it. */
-export function restoreParty(id: string): Promise<void> {
-  return write(async (sql) => {
-    const party = await findParty(sql, id);
-    if (!party) throw new Refusal("rules.purged");
-    if (party.deletedAt !== null) await moveDeletion(sql, id, party.deletedAt, null);
-  });
-}
+  },
+};

@@ -1,10 +1,8 @@
 import type { Ranks } from "@/lib/ledger/matching/search";
 import { FILTER_SIGNS, type PartyGroup, type PartyScope } from "@/lib/ledger/party-view";
-import type { PartyAccount } from "@/lib/ledger/types";
-import type { Sql, SqlValue } from "../core/sql";
-import type { PageRequest } from "../entries/entry-pages";
-import type { PartyOrder } from "../settings/settings";
-import { ACCOUNT_COLUMNS } from "./party-row";
+import type { PageRequest, Sql, SqlValue } from "../core/sql";
+import type { PartyOrder } from "../settings/preferences";
+import { ACCOUNT_COLUMNS, type PartyAccount } from "./fields";
 
 export interface ListedParty extends PartyAccount {
   /** Which of a search's ranks holds it. */
@@ -38,11 +36,11 @@ export function partyGroups(sql: Sql, ranks?: Ranks): Promise<PartyGroup[]> {
       JSON.stringify(ranks),
     ]);
   }
-  // Each sign is a stretch of the index by balance, so nothing has to be sorted.
-  const stretch = (sign: number, comparison: string): string =>
+  // Each sign is one range of the index by balance, so nothing has to be sorted.
+  const ofSign = (sign: number, comparison: string): string =>
     `SELECT type, ${sign} AS sign, ${sums} FROM parties
      WHERE deleted_at IS NULL AND type IN ('customer', 'supplier') AND balance ${comparison} 0 GROUP BY type`;
-  return sql.all([stretch(-1, "<"), stretch(0, "="), stretch(1, ">")].join(" UNION ALL "));
+  return sql.all([ofSign(-1, "<"), ofSign(0, "="), ofSign(1, ">")].join(" UNION ALL "));
 }
 
 export function partyPage(

@@ -1,9 +1,9 @@
 import { searchWords } from "@/lib/ledger/fold";
 import { tallyOf, type PartyScope } from "@/lib/ledger/party-view";
-import type { PartyAccount, PartyType } from "@/lib/ledger/types";
-import type { Sql } from "../core/sql";
-import type { PageRequest } from "../entries/entry-pages";
-import type { PartyOrder } from "../settings/settings";
+import type { PartyType } from "@/lib/ledger/types";
+import type { PageRequest, Sql } from "../core/sql";
+import type { PartyOrder } from "../settings/preferences";
+import type { PartyAccount } from "./fields";
 import { findParty } from "./parties";
 import { partyPage, type ListedParty } from "./party-list";
 import { searchParties, type PartySearch } from "./party-search";

@@ -2,8 +2,9 @@ import { searchKeysOf } from "@/lib/ledger/matching/name-book";
 import { LIKENESSES, namesakeRanks, type Likeness } from "@/lib/ledger/matching/namesakes";
 import { matchParties, numbersOf, type PartyMatches, type Ranks } from "@/lib/ledger/matching/search";
 import { tallyOf, type PartyGroup } from "@/lib/ledger/party-view";
-import type { PartyAccount, PartyFields, PartyType } from "@/lib/ledger/types";
+import type { PartyType } from "@/lib/ledger/types";
 import type { Sql } from "../core/sql";
+import type { PartyAccount, PartyFields } from "./fields";
 import { partyGroups, partyPage } from "./party-list";
 import { readNameBook } from "./party-names";
 

@@ -4,6 +4,7 @@ import cash from "./cash.json";
 import common from "./common.json";
 import dashboard from "./dashboard.json";
 import entries from "./entries.json";
+import history from "./history.json";
 import notes from "./notes.json";
 import parties from "./parties.json";
 import reports from "./reports.json";
@@ -19,6 +20,7 @@ export const hi = {
   common,
   dashboard,
   entries,
+  history,
   notes,
   parties,
   reports,

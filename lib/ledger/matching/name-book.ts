@@ -1,5 +1,5 @@
+import type { PartyFields } from "@/lib/db/parties";
 import { foldText } from "../fold";
-import type { PartyFields } from "../types";
 import { phoneKeyOf } from "./phones";
 import { indexSounds, type SoundIndex } from "./sound-index";
 import { isShort, soundsOf } from "./sounds";

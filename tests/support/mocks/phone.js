@@ -9,6 +9,13 @@ jest.mock("expo-crypto", () => {
     randomUUID,
   };
 });
+jest.mock("@/lib/device/database-files", () => ({
+  ...jest.requireActual("@/lib/device/database-files"),
+  listDatabaseFiles: async () =>
+    require("../expo-sqlite")
+      .databaseFolder()
+      .map(({ name, size }) => ({ name, bytes: size })),
+}));
 jest.mock("@react-native-community/datetimepicker", () => ({ DateTimePickerAndroid: { open: jest.fn() } }));
 jest.mock("expo-contacts", () => ({
   Contact: { presentPicker: jest.fn() },

@@ -1,0 +1,22 @@
+import type { EntryInput } from "@/hooks/entries/entry-input";
+import type { PartyInput } from "@/hooks/parties/party-input";
+import type { NoteFields } from "@/lib/db/notes";
+import type { Instant } from "@/lib/ledger/types";
+
+/** What each form that keeps a draft holds. */
+export interface DraftValues {
+  entry: EntryInput;
+  party: PartyInput;
+  note: NoteFields;
+}
+
+export interface DraftOf<Form extends keyof DraftValues> {
+  form: Form;
+  /** Of the record that the form would save. */
+  id: string;
+  isEdit: boolean;
+  typedAt: Instant;
+  values: DraftValues[Form];
+}
+
+export type Draft = { [Form in keyof DraftValues]: DraftOf<Form> }[keyof DraftValues];

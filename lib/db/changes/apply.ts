@@ -1,0 +1,64 @@
+import { newId } from "@/lib/device/ids";
+import { withConnection } from "../core/connection";
+import { commits, doubts, type Table } from "../core/events";
+import { raiseRevision } from "../core/revision";
+import { insertRows, type SqlWriter } from "../core/sql";
+import { inTransaction } from "../core/transaction";
+import { refreshFigures, refuseInexactTotals, type EntryPlace } from "../figures/refresh";
+import type { HistoryLine, RecordList } from "./fields";
+
+/** One thing that a batch did to some records. For an edit, the ids are those of its lines of history. */
+export interface Step {
+  list: RecordList;
+  deed: "added" | HistoryLine["deed"];
+  ids: string[];
+}
+
+/** Changes that commit together, or not at all. */
+export interface Batch {
+  /** For `undoBatch`. */
+  id: string;
+  sql: SqlWriter;
+  /** Touching the revision marks the ledger for backup. */
+  touched: Set<Table>;
+  /** Where entries came or went. The stored figures there are out of date until the batch ends. */
+  moved: EntryPlace[];
+  steps: Step[];
+}
+
+export type Change<Result = void> = (batch: Batch) => Promise<Result>;
+
+/** The transaction of `apply`, on any ledger's file. */
+export function applyTo<Result>(sql: SqlWriter, change: Change<Result>): Promise<[Result, Table[]]> {
+  return inTransaction(sql, async () => {
+    const batch: Batch = { id: newId(), sql, touched: new Set(), moved: [], steps: [] };
+    const result = await change(batch);
+    const { id, touched, moved, steps } = batch;
+    await refreshFigures(sql, moved);
+    if (touched.has("parties") || touched.has("entries")) await refuseInexactTotals(sql);
+    if (steps.length > 0) {
+      await insertRows(sql, "batches", [{ id, made_at: Date.now(), steps: JSON.stringify(steps) }]);
+      touched.add("revision");
+    }
+    if (touched.has("revision")) await raiseRevision(sql);
+    return [result, [...touched]];
+  });
+}
+
+/** The one way to change the ledger. It resolves only after its COMMIT has succeeded. */
+export function apply<Result>(change: Change<Result>): Promise<Result> {
+  return withConnection(async (database) => {
+    try {
+      const [result, tables] = await applyTo(database, change);
+      if (tables.length > 0) commits.tell(tables);
+      return result;
+    } finally {
+      if (database.hasFailed()) doubts.tell();
+    }
+  });
+}
+
+/** Like `apply`, and resolves to the id by which the batch can be undone. */
+export function applyUndoable(change: Change<unknown>): Promise<string> {
+  return apply((batch) => change(batch).then(() => batch.id));
+}

@@ -1,0 +1,1 @@
+export { dropDraft, keepDraft, readDrafts } from "./drafts";

@@ -1,0 +1,29 @@
+import { MAX_LENGTH } from "@/constants/limits";
+import { foldText } from "@/lib/ledger/fold";
+import { amountRule, idRule, instantRule, oneOf, orNull, textRule } from "@/lib/ledger/rules";
+import { DIRECTIONS } from "@/lib/ledger/types";
+import {
+  shapeOf,
+  STAMP_FIELDS,
+  type FieldSpecs,
+  type Shape,
+  type Stamps,
+  type ValuesOf,
+} from "../core/shape";
+
+export const ENTRY_FIELDS = {
+  partyId: { rule: () => orNull(idRule), absent: null },
+  direction: { rule: () => oneOf(DIRECTIONS) },
+  amount: { rule: () => amountRule(1) },
+  occurredAt: { rule: () => instantRule, holds: "time" },
+  note: { rule: () => textRule(MAX_LENGTH.entryNote, "rules.noteTooLong"), absent: "" },
+} satisfies FieldSpecs;
+
+export type EntryFields = ValuesOf<typeof ENTRY_FIELDS>;
+export type Entry = EntryFields & Stamps;
+
+export const ENTRY: Shape<Entry, "entries"> = shapeOf(
+  "entries",
+  { ...STAMP_FIELDS, ...ENTRY_FIELDS },
+  { key: ["occurredAt", "createdAt", "id"], derived: ({ note }) => ({ note_key: foldText(note) }) },
+);

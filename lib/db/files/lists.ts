@@ -1,0 +1,26 @@
+import { HISTORY, type RecordList } from "../changes/fields";
+import type { Shape } from "../core/shape";
+import { ENTRY } from "../entries/fields";
+import { NOTE } from "../notes/fields";
+import { PARTY } from "../parties/fields";
+
+/** Every list of a snapshot, with the shape of its records. */
+export const SHAPES: Record<ListName, Shape<{ id: string }>> = {
+  parties: PARTY,
+  entries: ENTRY,
+  notes: NOTE,
+  history: HISTORY,
+};
+
+export type ListName = RecordList | "history";
+
+export const LISTS = Object.keys(SHAPES) as ListName[];
+
+export function forEachList<Value>(valueOf: (list: ListName) => Value): Record<ListName, Value> {
+  return Object.fromEntries(LISTS.map((list) => [list, valueOf(list)])) as Record<ListName, Value>;
+}
+
+/** A record of any list, by its fields' names. */
+export type AnyRecord = { id: string } & Record<string, unknown>;
+
+export type Records = Record<ListName, AnyRecord[]>;

@@ -1,0 +1,38 @@
+// Only the history is in a snapshot. The other three tables belong to this phone.
+export const CHANGES_2 = `
+  CREATE TABLE history (
+    id TEXT NOT NULL PRIMARY KEY,
+    list TEXT NOT NULL,
+    record_id TEXT NOT NULL,
+    serial INTEGER NOT NULL,
+    deed TEXT NOT NULL CHECK (deed IN ('edited', 'deleted', 'restored')),
+    changed_at INTEGER NOT NULL,
+    party_id TEXT,
+    earlier TEXT NOT NULL CHECK (json_type(earlier) = 'object'),
+    former_party_id TEXT AS (earlier ->> 'partyId')
+  ) STRICT;
+  CREATE INDEX history_by_record ON history (list, record_id, serial);
+  CREATE INDEX history_by_party ON history (party_id, changed_at, serial, id) WHERE party_id IS NOT NULL;
+  CREATE INDEX history_by_former_party ON history (former_party_id, changed_at, serial, id)
+    WHERE former_party_id IS NOT NULL;
+
+  CREATE TABLE batches (
+    id TEXT NOT NULL PRIMARY KEY,
+    made_at INTEGER NOT NULL,
+    steps TEXT NOT NULL
+  ) STRICT;
+
+  CREATE TABLE expiry_days (
+    list TEXT NOT NULL,
+    id TEXT NOT NULL,
+    since INTEGER NOT NULL,
+    day TEXT NOT NULL,
+    PRIMARY KEY (list, id, since, day)
+  ) STRICT, WITHOUT ROWID;
+
+  CREATE TABLE drafts (
+    id TEXT NOT NULL PRIMARY KEY,
+    typed_at INTEGER NOT NULL,
+    content TEXT NOT NULL CHECK (json_valid(content))
+  ) STRICT;
+`;

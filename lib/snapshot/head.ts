@@ -1,0 +1,34 @@
+import * as z from "zod/mini";
+import { rulesOf } from "@/lib/db/core";
+import { LEDGER_SETTINGS, type LedgerSettings } from "@/lib/db/settings";
+import { Refusal } from "@/lib/ledger/refusal";
+import type { Instant } from "@/lib/ledger/types";
+import { SNAPSHOT_VERSION } from "./format";
+import { isoTime } from "./records";
+
+export interface SnapshotHead {
+  exportedAt: Instant;
+  deviceId: string;
+  settings: LedgerSettings;
+}
+
+const head = z.object({
+  exportedAt: isoTime,
+  deviceId: z.string().check(z.maxLength(128)),
+  settings: z.object(rulesOf(LEDGER_SETTINGS)),
+});
+
+/** Every format up to the present one is read. */
+export function checkVersion(version: unknown): void {
+  if (!Number.isInteger(version) || Number(version) < 1) throw new Refusal("storage.refused.notACopy");
+  if (Number(version) > SNAPSHOT_VERSION) throw new Refusal("common.updateApp");
+}
+
+export function readHead(fields: Record<string, unknown>): SnapshotHead {
+  const { data, error } = head.safeParse(fields);
+  if (!error) return data;
+  const path = error.issues[0]?.path ?? [];
+  if (path.length === 1 && fields[String(path[0])] === undefined)
+    throw new Refusal("storage.refused.notACopy");
+  throw new Refusal("storage.refused.badPart", { part: path.join(".") });
+}
