@@ -1,4 +1,4 @@
-import { localDigits, showCount, showMoney, type NumberStyle } from "@/lib/ledger/money";
+import { localDigits, showCount, showMoney, withSymbol, type NumberStyle } from "@/lib/ledger/money";
 import { ALL_TIME, dayOf, type Span } from "@/lib/ledger/periods";
 import type { Instant, Minor } from "@/lib/ledger/types";
 import { remembering, translator, type Translate } from "./translator";
@@ -79,7 +79,7 @@ export function localeFor(
     currencySymbol: style.currencySymbol,
     t,
     money: (amount) => showMoney(amount, style),
-    maskedMoney: `${style.currencySymbol}••••`,
+    maskedMoney: withSymbol("••••", style.currencySymbol),
     count: (count) => showCount(count, style),
     digits,
     day,
