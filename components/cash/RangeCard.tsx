@@ -7,6 +7,7 @@ import type { CashOverview } from "@/lib/db/entries";
 import { figuresOf, netOf } from "@/lib/ledger/flow";
 import { stepPeriod } from "@/lib/ledger/periods";
 import { DIRECTIONS, type Flow } from "@/lib/ledger/types";
+import { useCalendar } from "@/store/calendar";
 import { CashChart } from "./CashChart";
 import { FlowLine } from "./FlowLine";
 
@@ -52,6 +53,7 @@ function Split({ range }: Pick<CashOverview, "range">): ReactElement {
 /** The range's name between its arrows, over its figures; in a search, over those of the matches. */
 export function RangeCard({ summary, matches, period, setPeriod, showSpan }: RangeCardProps): ReactElement {
   const { t, span } = useLocale();
+  const { today } = useCalendar();
   const { range, chart } = summary;
   const figures = matches === "counting" ? undefined : (matches ?? range);
   const name = matches === null ? "range" : "match";
@@ -61,7 +63,7 @@ export function RangeCard({ summary, matches, period, setPeriod, showSpan }: Ran
         bare
         icon={ARROWS[way].icon}
         label={t(`time.${way}`)}
-        onPress={() => setPeriod(stepPeriod(period, ARROWS[way].steps))}
+        onPress={() => setPeriod(stepPeriod(period, ARROWS[way].steps, today))}
         testID={`period-${way}`}
       />
     );

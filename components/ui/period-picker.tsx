@@ -14,8 +14,8 @@ interface PeriodPickerProps {
 
 export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElement {
   const { t } = useLocale();
-  const { spanOf } = useCalendar();
-  const chosen = nameOfPeriod(period);
+  const { today, spanOf } = useCalendar();
+  const chosen = nameOfPeriod(period, today);
   const span = spanOf(period.unit === "all" ? NAMED_PERIODS.month : period);
   const first = dayOf(span.from);
   const last = dayOf(span.to - 1);

@@ -3,9 +3,7 @@ import { addMonths } from "date-fns/addMonths";
 import { addWeeks } from "date-fns/addWeeks";
 import { addYears } from "date-fns/addYears";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { differenceInCalendarISOWeeks } from "date-fns/differenceInCalendarISOWeeks";
 import { differenceInCalendarMonths } from "date-fns/differenceInCalendarMonths";
-import { differenceInCalendarYears } from "date-fns/differenceInCalendarYears";
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 import { startOfDay } from "date-fns/startOfDay";
@@ -26,9 +24,10 @@ export interface Span {
 
 export type CalendarUnit = "day" | "week" | "month" | "year";
 
-/** A calendar period counts from today (yesterday is day −1), so it moves at midnight. */
+/** A period with an `offset` counts from today (yesterday is day −1), so it moves at midnight. The others stay put. */
 export type Period =
   | { unit: CalendarUnit; offset: number }
+  | { unit: CalendarUnit; first: LocalDay }
   | { unit: "dates"; first: LocalDay; last: LocalDay }
   | { unit: "all" };
 
@@ -46,10 +45,10 @@ export type PeriodName = keyof typeof NAMED_PERIODS;
 
 // A week runs from Monday.
 const UNITS = {
-  day: { start: startOfDay, add: addDays, between: differenceInCalendarDays },
-  week: { start: startOfISOWeek, add: addWeeks, between: differenceInCalendarISOWeeks },
-  month: { start: startOfMonth, add: addMonths, between: differenceInCalendarMonths },
-  year: { start: startOfYear, add: addYears, between: differenceInCalendarYears },
+  day: { start: startOfDay, add: addDays },
+  week: { start: startOfISOWeek, add: addWeeks },
+  month: { start: startOfMonth, add: addMonths },
+  year: { start: startOfYear, add: addYears },
 };
 
 export function dayOf(at: Instant | Date): LocalDay {
@@ -74,42 +73,52 @@ export function daySpan(at: Instant): Span {
 
 export function spanOf(period: Period, today: LocalDay): Span {
   if (period.unit === "all") return ALL_TIME;
-  if (period.unit !== "dates") return unitSpan(period.unit, today, period.offset);
+  if ("offset" in period) return unitSpan(period.unit, today, period.offset);
+  if (period.unit !== "dates") return unitSpan(period.unit, period.first);
   return { from: unitSpan("day", period.first).from, to: unitSpan("day", period.last).to };
 }
 
-/** The period that covers a span of whole local days: a calendar period if one fits, or else its dates. */
-export function periodOf(span: Span, today: LocalDay): Period {
+function sameSpan(one: Span, other: Span): boolean {
+  return one.from === other.from && one.to === other.to;
+}
+
+function datesOf({ from, to }: Span): Period {
+  return { unit: "dates", first: dayOf(from), last: dayOf(to - 1) };
+}
+
+/** The fixed period that covers a span of whole local days: a calendar period if one fits, or else its dates. */
+export function periodOf(span: Span, _today?: LocalDay): Period {
   const first = dayOf(span.from);
-  for (const unit of Object.keys(UNITS) as CalendarUnit[]) {
-    const { from, to } = unitSpan(unit, first);
-    if (from === span.from && to === span.to)
-      return { unit, offset: UNITS[unit].between(from, parseISO(today)) };
-  }
-  return { unit: "dates", first, last: dayOf(span.to - 1) };
+  const unit = (Object.keys(UNITS) as CalendarUnit[]).find((each) => sameSpan(unitSpan(each, first), span));
+  return unit ? { unit, first } : datesOf(span);
 }
 
 export function holds(span: Span, at: Instant): boolean {
   return span.from <= at && at < span.to;
 }
 
-/** The period of the same length, `steps` later. Two dates stop at the years that an entry can have. */
-export function stepPeriod(period: Period, steps: number): Period {
-  if (period.unit === "all") return period;
-  if (period.unit !== "dates") return { ...period, offset: period.offset + steps };
-  const days = steps * (differenceInCalendarDays(parseISO(period.last), parseISO(period.first)) + 1);
-  const shifted = (day: LocalDay): Instant => addDays(parseISO(day), days).getTime();
-  const { from, to } = overlap({ from: shifted(period.first), to: shifted(period.last) + 1 }, ALL_TIME);
-  return from < to ? { unit: "dates", first: dayOf(from), last: dayOf(to - 1) } : period;
+/** Whole months, and so whole years, move by their number of months; other days by their number of days. */
+function stepSpan({ from, to }: Span, steps: number): Span {
+  const inMonths = [from, to].every((edge) => new Date(edge).getDate() === 1);
+  const length = (inMonths ? differenceInCalendarMonths : differenceInCalendarDays)(to, from);
+  const { start, add } = UNITS[inMonths ? "month" : "day"];
+  const moved = (edge: Instant): Instant => start(add(edge, steps * length)).getTime();
+  return { from: moved(from), to: moved(to) };
 }
 
-export function nameOfPeriod(period: Period): PeriodName | undefined {
+/** The fixed period of the same length, `steps` later. It stops at the years that an entry can have. */
+export function stepPeriod(period: Period, steps: number, today: LocalDay): Period {
+  if (period.unit === "all") return period;
+  const span = overlap(stepSpan(spanOf(period, today), steps), ALL_TIME);
+  if (span.from >= span.to) return period;
+  return period.unit === "dates" ? datesOf(span) : { unit: period.unit, first: dayOf(span.from) };
+}
+
+/** The name that a calendar period goes by today. */
+export function nameOfPeriod(period: Period, today: LocalDay): PeriodName | undefined {
   return (Object.keys(NAMED_PERIODS) as PeriodName[]).find((name) => {
-    const named: Period = NAMED_PERIODS[name];
-    return (
-      named.unit === period.unit &&
-      (!("offset" in named) || ("offset" in period && named.offset === period.offset))
-    );
+    const named = NAMED_PERIODS[name];
+    return named.unit === period.unit && sameSpan(spanOf(named, today), spanOf(period, today));
   });
 }
 

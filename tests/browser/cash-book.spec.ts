@@ -174,6 +174,18 @@ test("today moves at midnight", async ({ shop, page }) => {
   await expect(shop.find("day-header")).toContainText("Yesterday");
 });
 
+test("a stepped-to day stays put at midnight, and Yesterday moves", async ({ shop, page }) => {
+  await openBook(shop, [["2027-01-20T09:00", 40]]);
+  await shop.tap("period-today", "period-earlier");
+  await page.clock.fastForward("12:00:00");
+  await expect(shop.find("today-out")).toHaveText("₹0");
+  await expect(shop.find("range-title")).toHaveText("19 Jan 2027");
+  await shop.tap("period-yesterday");
+  await expect(shop.find("range-title")).toHaveText("20 Jan 2027");
+  await page.clock.fastForward("24:00:00");
+  await expect(shop.find("range-title")).toHaveText("21 Jan 2027");
+});
+
 test.describe("on a phone that travels", () => {
   // Only one override of the zone can be in force.
   test.use({ timezoneId: "" });

@@ -1,8 +1,18 @@
+import * as fc from "fast-check";
 import { AppState } from "react-native";
 import { read } from "@/lib/db/core";
 import { cashOverview, cashPage } from "@/lib/db/entries";
 import { barSpans } from "@/lib/ledger/chart";
-import { ALL_TIME, dayOf, NAMED_PERIODS, periodOf, spanOf, stepPeriod } from "@/lib/ledger/periods";
+import {
+  ALL_TIME,
+  dayOf,
+  NAMED_PERIODS,
+  nameOfPeriod,
+  periodOf,
+  shiftDay,
+  spanOf,
+  stepPeriod,
+} from "@/lib/ledger/periods";
 import { followCalendar, useCalendar } from "@/store/calendar";
 import { setZone } from "../support/zone";
 import { at, fillBook } from "./book";
@@ -60,6 +70,7 @@ test("after a change of zone, the same stored totals give that zone's days", asy
 });
 
 describe("periods", () => {
+  const TODAY = "2027-01-20";
   beforeEach(() => setZone("America/New_York"));
 
   test.each([
@@ -70,23 +81,69 @@ describe("periods", () => {
     ["year", "2028-02-29", -1, "2027-01-01", "2027-12-31"],
     ["yesterday", "2027-01-01", -1, "2026-12-30", "2026-12-30"],
   ])("%s on %s, stepped by %i, is %s to %s", (name, today, steps, first, last) => {
-    const period = stepPeriod(NAMED_PERIODS[name], steps);
+    const period = stepPeriod(NAMED_PERIODS[name], steps, today);
     expect(spanOf(period, today)).toEqual(dates(first, last));
-    expect(periodOf(dates(first, last), today)).toEqual(period);
+    expect(periodOf(dates(first, last))).toEqual(period);
   });
 
   test("two dates step by their own length, across a change of the clocks", () => {
     const period = { unit: "dates", first: "2027-03-12", last: "2027-03-16" };
-    expect(stepPeriod(period, 1)).toEqual({ unit: "dates", first: "2027-03-17", last: "2027-03-21" });
+    expect(stepPeriod(period, 1, TODAY)).toEqual({ unit: "dates", first: "2027-03-17", last: "2027-03-21" });
+  });
+
+  test.each([
+    ["2026-12-01", "2026-12-31", -1, "2026-11-01", "2026-11-30"],
+    ["2028-01-01", "2028-01-31", 1, "2028-02-01", "2028-02-29"],
+    ["2027-01-01", "2027-03-31", 1, "2027-04-01", "2027-06-30"],
+    ["2028-01-01", "2028-12-31", -1, "2027-01-01", "2027-12-31"],
+    ["2026-04-01", "2027-03-31", 1, "2027-04-01", "2028-03-31"],
+    ["2026-12-01", "2026-12-30", 1, "2026-12-31", "2027-01-29"],
+  ])("Stepping a month: %s to %s, stepped by %i, is %s to %s", (first, last, steps, ...stepped) => {
+    expect(stepPeriod({ unit: "dates", first, last }, steps, TODAY)).toEqual({
+      unit: "dates",
+      first: stepped[0],
+      last: stepped[1],
+    });
+  });
+
+  test("a step meets the period that it left, comes back to it, and stays put as days pass", () => {
+    const days = fc.integer({ min: 0, max: 3000 }).map((count) => shiftDay("2020-01-01", count));
+    const zones = fc.constantFrom("Asia/Kolkata", "America/Santiago", "America/Asuncion");
+    const named = fc
+      .constantFrom("today", "yesterday", "week", "month", "year")
+      .map((name) => NAMED_PERIODS[name]);
+    const months = fc.tuple(fc.nat(100), fc.nat(30)).map(([first, more]) => ({
+      unit: "dates",
+      first: dayOf(new Date(2020, first, 1, 12)),
+      last: dayOf(new Date(2020, first + more + 1, 0, 12)),
+    }));
+    fc.assert(
+      fc.property(zones, fc.oneof(named, months), days, days, (zone, period, today, otherDay) => {
+        setZone(zone);
+        const span = spanOf(period, today);
+        const later = stepPeriod(period, 1, today);
+        expect(spanOf(later, otherDay).from).toBe(span.to);
+        expect(spanOf(stepPeriod(later, -1, otherDay), otherDay)).toEqual(span);
+        for (const bar of barSpans(span).spans) expect(spanOf(periodOf(bar), otherDay)).toEqual(bar);
+      }),
+      { numRuns: 300 },
+    );
+  });
+
+  test("a stepped-to day is Yesterday only until midnight, and a named one for good", () => {
+    const stepped = stepPeriod(NAMED_PERIODS.today, -1, TODAY);
+    expect(nameOfPeriod(stepped, TODAY)).toBe("yesterday");
+    expect(nameOfPeriod(stepped, "2027-01-21")).toBeUndefined();
+    expect(spanOf(NAMED_PERIODS.yesterday, "2027-01-21")).toEqual(dates(TODAY));
   });
 
   test("a mistyped year cannot be stepped off the calendar", () => {
     setZone("Asia/Kolkata");
     const early = { unit: "dates", first: "0002-01-01", last: "2027-01-31" };
     const late = { unit: "dates", first: "2027-01-01", last: "9999-12-31" };
-    expect(stepPeriod(early, -1)).toEqual(early);
-    expect(stepPeriod(late, 1)).toEqual(late);
-    expect(stepPeriod(late, -1)).toEqual({ unit: "dates", first: "1970-01-01", last: "2026-12-31" });
+    expect(stepPeriod(early, -1, TODAY)).toEqual(early);
+    expect(stepPeriod(late, 1, TODAY)).toEqual(late);
+    expect(stepPeriod(late, -1, TODAY)).toEqual({ unit: "dates", first: "1970-01-01", last: "2026-12-31" });
   });
 
   test.each([
