@@ -1,19 +1,57 @@
 import { useRef, type ReactElement } from "react";
 import { useController, type Control, type FieldPathByValue, type FieldValues } from "react-hook-form";
-import type { TextInput } from "react-native";
-import { Field, IconButton } from "@/components/ui";
+import { View, type TextInput } from "react-native";
+import { Field, Text, Touchable } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { readAmount } from "@/lib/ledger/amount";
 import { Refusal } from "@/lib/ledger/refusal";
 
-const OPERATORS = [
-  { sign: "+", icon: "add", name: "plus" },
-  { sign: "−", icon: "remove", name: "minus" },
-  { sign: "×", icon: "close", name: "times" },
+/** Five keys would crowd the amount out, so two hold a second sign, as on a phone's keyboard. */
+const KEYS = [
+  { name: "plus", sign: "+", held: { sign: "%", hint: "amount.holdForPercent" } },
+  { name: "minus", sign: "−", held: undefined },
+  { name: "times", sign: "×", held: { sign: "÷", hint: "amount.holdToDivide" } },
 ] as const;
 
 /** A longer sum is drawn smaller, so that its start stays in view. */
 const MOST_LARGE_CHARACTERS = 8;
+
+/** Past this, the largest amount would be wider than a small phone. */
+const LARGEST_SCALE = 2;
+
+/** Each sign has its name under it, since a lone × beside a field means Clear. */
+function SumKeys({ onSign }: { onSign(sign: string): void }): ReactElement {
+  const { t } = useLocale();
+  return (
+    <View className="max-w-full flex-row flex-wrap gap-0.5">
+      {KEYS.map(({ name, sign, held }) => (
+        <Touchable
+          key={name}
+          aria-label={t(`amount.${name}`)}
+          accessibilityHint={held && t(held.hint)}
+          className="items-center justify-center rounded-xl bg-brand-tint px-1 web:select-none"
+          onPress={() => onSign(sign)}
+          onLongPress={held && (() => onSign(held.sign))}
+          testID={`key-${name}`}
+        >
+          <View aria-hidden className="flex-row items-start gap-1">
+            <Text size="large" weight="bold" tone="brand">
+              {sign}
+            </Text>
+            {held && (
+              <Text size="caption" tone="brand">
+                {held.sign}
+              </Text>
+            )}
+          </View>
+          <Text size="caption" tone="brand">
+            {t(`amount.${name}`)}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
 
 interface AmountFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -32,7 +70,7 @@ export function AmountField<Values extends FieldValues, Output>({
   onSubmit,
   ...props
 }: AmountFieldProps<Values, Output>): ReactElement {
-  const { t, money, currencySymbol, digits } = useLocale();
+  const { t, money, currencySymbol } = useLocale();
   const input = useRef<TextInput>(null);
   const {
     field: { value, onChange, ref: register },
@@ -42,7 +80,7 @@ export function AmountField<Values extends FieldValues, Output>({
   const amount = readAmount(typed, { currencySymbol });
 
   function append(sign: string): void {
-    if (typed.trim() !== "") onChange(typed.replace(/[+−×\s]*$/, sign));
+    if (typed.trim() !== "") onChange(typed.replace(/[-+−×*÷/=\s]*$/, sign).replace(/%%$/, "%"));
     input.current?.focus();
   }
 
@@ -60,21 +98,12 @@ export function AmountField<Values extends FieldValues, Output>({
       autoComplete="off"
       autoFocus={main}
       large={main && typed.length <= MOST_LARGE_CHARACTERS}
-      placeholder={`${currencySymbol}${digits("0")}`}
+      whole
+      maxFontSizeMultiplier={LARGEST_SCALE}
+      placeholder={money(0)}
       reading={amount instanceof Refusal ? undefined : money(amount)}
       error={invalid && amount instanceof Refusal ? t(amount.key, amount.values) : undefined}
-      beside={
-        main &&
-        OPERATORS.map(({ sign, icon, name: key }) => (
-          <IconButton
-            key={key}
-            icon={icon}
-            label={t(`amount.${key}`)}
-            onPress={() => append(sign)}
-            testID={`key-${key}`}
-          />
-        ))
-      }
+      beside={main && <SumKeys onSign={append} />}
       {...props}
     />
   );

@@ -9,11 +9,12 @@ import { Text } from "./text";
 
 const COUNTER_SHOWS_FROM = 0.8;
 
-const box = cva("min-w-0 flex-1 rounded-xl border bg-card px-3 text-ink web:outline-brand", {
+const box = cva("min-w-0 rounded-xl border bg-card px-3 text-ink web:outline-brand", {
   variants: {
     invalid: { true: "border-loss", false: "border-outline" },
     multiline: { true: "min-h-16 web:[field-sizing:content]", false: "min-h-12" },
     capped: { true: "max-h-36", false: "" },
+    whole: { true: "max-w-full grow web:[field-sizing:content]", false: "flex-1" },
     large: { true: "py-1 text-2xl", false: "py-2 text-base" },
   },
 });
@@ -62,6 +63,8 @@ export interface FieldProps
   large?: boolean;
   /** Past a few lines the box scrolls, so that its counter and error stay in view. */
   capped?: boolean;
+  /** The box is at least as wide as its text, and what stands beside it moves below to make room. */
+  whole?: boolean;
   /** Controls that stand beside the box. */
   beside?: ReactNode;
   ref?: Ref<TextInput>;
@@ -75,6 +78,7 @@ export function Field({
   limit,
   large = false,
   capped = false,
+  whole = false,
   beside,
   ...input
 }: FieldProps): ReactElement {
@@ -87,13 +91,14 @@ export function Field({
       : undefined;
   return (
     <Labelled label={label} reading={reading} hint={counter ?? hint} error={error}>
-      <View className="flex-row items-center">
+      <View className={`flex-row items-center ${whole ? "flex-wrap justify-end gap-1" : ""}`}>
         <TextInput
           aria-label={label}
           className={box({
             invalid: error !== undefined,
             large,
             capped,
+            whole,
             multiline: input.multiline ?? false,
           })}
           style={FONTS[language][large ? "bold" : "regular"]}
