@@ -4,7 +4,7 @@ import { CURRENCY_SYMBOLS, LANGUAGES } from "@/constants/choices";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { NumberStyle } from "@/lib/ledger/money";
 import { Refusal } from "@/lib/ledger/refusal";
-import { readSymbol } from "@/lib/ledger/symbol";
+import { completesSymbol, readSymbol } from "@/lib/ledger/symbol";
 
 const SAMPLE_AMOUNT = 12_345_650;
 
@@ -15,17 +15,17 @@ interface LocaleChoicesProps {
 
 export function LocaleChoices({ onChange, onValidity }: LocaleChoicesProps): ReactElement {
   const { t, money, language, currencySymbol } = useLocale();
-  const offered = CURRENCY_SYMBOLS.find((symbol) => symbol === currencySymbol);
-  const [lastOffered, setLastOffered] = useState<string>(offered ?? CURRENCY_SYMBOLS[0]);
+  const offered = CURRENCY_SYMBOLS.some((symbol) => symbol === currencySymbol);
   const [typed, setTyped] = useState(offered ? "" : currencySymbol);
-  const [refusal, setRefusal] = useState<Refusal>();
+  // What the book goes back to while the field is empty or refused.
+  const [kept, setKept] = useState(currencySymbol);
+  const reading = readSymbol(typed.trim() || kept);
 
   function choose(text: string, fallback: string): void {
     const symbol = readSymbol(text.trim() || fallback);
     const valid = !(symbol instanceof Refusal);
     setTyped(text);
-    setLastOffered(fallback);
-    setRefusal(valid ? undefined : symbol);
+    setKept(valid && completesSymbol(typed, text) ? symbol : fallback);
     onValidity?.(valid);
     onChange({ currencySymbol: valid ? symbol : fallback });
   }
@@ -56,9 +56,10 @@ export function LocaleChoices({ onChange, onValidity }: LocaleChoicesProps): Rea
       <Field
         label={t("settings.ownSymbol")}
         value={typed}
-        onChangeText={(text) => choose(text, lastOffered)}
+        onChangeText={(text) => choose(text, kept)}
+        onBlur={() => setKept(reading instanceof Refusal ? kept : reading)}
         autoCorrect={false}
-        error={refusal && t(refusal.key)}
+        error={reading instanceof Refusal ? t(reading.key) : undefined}
         hint={t("settings.sample", { amount: money(SAMPLE_AMOUNT) })}
         testID="currency-custom"
       />
