@@ -4,9 +4,9 @@ import type { Locale } from "@/lib/i18n/locale";
 import type { Span } from "@/lib/ledger/periods";
 import type { Instant } from "@/lib/ledger/types";
 import type { Cell, Column, Fact, Report } from "./report";
-import { reportStyles, SHOW_TABLE } from "./styles";
+import { reportStyles, runningHead, SHOW_TABLE } from "./styles";
 
-// The only place where a report becomes markup. Every string of a Report passes through `escape`.
+// The only place where a report becomes markup. Every string of a Report passes through `escape` or `runningHead`.
 
 /** iOS prints with scripts on, so the page itself forbids them, and anything from outside. */
 const POLICY = "default-src 'none'; style-src 'unsafe-inline'; font-src data:";
@@ -43,6 +43,7 @@ export function reportBody(
   const { title, party, opening, closing, verdict } = report;
   const made = locale.t("reports.madeAt", { moment: locale.dayAndTime(madeAt) });
   return [
+    `<style>${runningHead(party?.name ?? title, locale.span(span))}</style>`,
     `<header><div><h1>${escape(title)}</h1>`,
     party && `<h2>${content({ text: party.name, aside: party.about })}</h2>`,
     `</div><p><b>${content({ text: locale.span(span), aside: made })}</b></p></header>`,
@@ -56,7 +57,6 @@ export function reportBody(
     .join("\n");
 }
 
-/** The viewport names no scale, so that a phone may zoom out to fit a table of very large amounts. */
 export function reportPage(language: Language, title: string, fontRules: string, body: string): string {
   return `<!DOCTYPE html>
 <html lang="${language}"><head><meta charset="utf-8">

@@ -9,6 +9,22 @@ const { card, well, line, outline, ink, muted, brand, gain, loss } = PALETTES.li
 /** Ends the page. A table shown while it is parsed is laid out again for each batch of rows. */
 export const SHOW_TABLE = "table { display: table }";
 
+/** All but ASCII letters and digits is escaped, so that no text can end the string or its style element. */
+function cssString(text: string): string {
+  return `"${text.replace(/[^a-zA-Z\d]/gu, (character) => `\\${character.codePointAt(0)?.toString(16)} `)}"`;
+}
+
+/** Heads each printed page after the first. It has the header's weight, since a margin loads no font itself. */
+export function runningHead(subject: string, period: string): string {
+  const look = `font: 600 8pt ${FONT_FAMILIES}; color: ${muted}`;
+  return `
+@page {
+  @top-left { content: ${cssString(subject)}; ${look} }
+  @top-right { content: ${cssString(period)}; ${look}; white-space: nowrap }
+}
+@page :first { @top-left { content: none } @top-right { content: none } }`;
+}
+
 export function reportStyles(language: Language): string {
   const digits = language === "bn" ? "bengali" : "decimal";
   return `
@@ -31,7 +47,7 @@ header > div { flex: 1 1 16em; min-width: 0 }
 header > p { text-align: right }
 h1 { font-size: 1.7em; color: ${brand} }
 h2 { font-size: 1.3em }
-h2, p, .text { overflow-wrap: break-word; word-break: break-word }
+h2, p, .text { overflow-wrap: break-word }
 
 table { display: none; width: 100%; border-collapse: collapse }
 tr, footer { break-inside: avoid }
@@ -39,7 +55,7 @@ th, td { padding: 0.35em 0.6em; text-align: left; vertical-align: top; border-bo
 thead th { background: ${well}; vertical-align: bottom; font-size: 0.9em }
 tfoot { display: table-row-group; break-before: avoid }
 tfoot th, tfoot td { border-top: 1px solid ${outline}; border-bottom: 0 }
-.text { white-space: pre-line; min-width: 5em }
+.text { white-space: pre-line; min-width: 5em; max-width: 9em }
 .date { width: 1% }
 .figure, .in, .out { width: 16%; text-align: right }
 td.date, td.figure, td.in, td.out { white-space: nowrap }
@@ -54,14 +70,23 @@ td.out { color: ${loss} }
 #verdict { padding: 0 0.6em }
 
 @media screen {
-  body { min-width: min-content; max-width: ${PAPER.width - 2 * PAPER.margin}pt; margin: auto; padding: 16px }
+  body { max-width: ${PAPER.width - 2 * PAPER.margin}pt; margin: auto; padding: 16px }
 }
-@media screen and (max-width: 480px) {
+/* Five columns do not fit a phone, so the figures of a row take a line under its words. */
+@media screen and (max-width: 680px) {
   html { font-size: 12px }
   body { padding: 12px }
   header > div { flex-basis: 100% }
   header > p { text-align: left }
-  table { font-size: 11px }
-  th, td { padding: 0.35em }
+  table { table-layout: fixed }
+  thead, tbody, tfoot { display: block }
+  thead { background: ${well} }
+  tr { display: flex; flex-wrap: wrap; padding: 0.35em 0; border-bottom: 1px solid ${line} }
+  tr::after { content: ""; order: 1; width: 100% }
+  tfoot tr { border-top: 1px solid ${outline}; border-bottom: 0 }
+  tr th, tr td { box-sizing: border-box; padding: 0 0.3em; border: 0 }
+  .date { width: auto; min-width: 6.5rem }
+  .text { flex: 1 1 0; min-width: auto; max-width: 100% }
+  .figure, .in, .out { order: 2; flex: 1 1 0; width: auto }
 }`;
 }

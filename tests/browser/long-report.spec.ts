@@ -3,7 +3,7 @@ import { preview, previewHtml, printPdf } from "./printing";
 import { expect, test, type Shop } from "./shop";
 
 /** Opens a copy in which one customer was given ₹1 on each of these days, and goes to their statement. */
-async function openStatement(shop: Shop, days: string[]) {
+async function openStatement(shop: Shop, days: string[], name = "Ravi Stores") {
   const id = randomUUID();
   const at = (day, seconds = 0) => new Date(Date.parse(`${day}T04:00Z`) + seconds * 1000).toISOString();
   const stamps = { createdAt: at("2026-01-01"), updatedAt: at("2026-01-01"), deleted: false };
@@ -12,7 +12,7 @@ async function openStatement(shop: Shop, days: string[]) {
     exportedAt: stamps.createdAt,
     deviceId: randomUUID(),
     settings: { language: "en", currencySymbol: "₹" },
-    parties: [{ id, type: "customer", name: "Ravi Stores", openingBalance: 0, ...stamps }],
+    parties: [{ id, type: "customer", name, openingBalance: 0, ...stamps }],
     entries: days.map((day, index) => ({
       id: randomUUID(),
       partyId: id,
@@ -30,7 +30,7 @@ async function openStatement(shop: Shop, days: string[]) {
     await chooser
   ).setFiles({ name: "copy.json", mimeType: "application/json", buffer: Buffer.from(JSON.stringify(copy)) });
   await shop.tap("confirm");
-  await shop.openParty("Ravi Stores");
+  await shop.openParty(name);
   await shop.tap("share");
 }
 
@@ -61,4 +61,22 @@ test("past the limit the app asks for a shorter period; 5,000 rows print whole, 
   ).toEqual([]);
   expect(pages.flat().filter((line) => line.startsWith("Total"))).toEqual(["Total ₹5,000 ₹0"]);
   expect(pages.at(-1)).toContain("Closing balance ₹10,001 due");
+});
+
+test("each page of a statement is headed by its party and period once, whatever the name holds", async ({
+  shop,
+}) => {
+  const name = 'Roy "A" \\62 </style>} চাল चीनी';
+  await openStatement(shop, Array(70).fill("2026-03-10"), name);
+  await shop.tap("period-dates");
+  await shop.find("period-from").fill("2026-03-01");
+  await shop.find("period-to").fill("2026-03-31");
+  await expect(preview(shop).locator("header")).toContainText("March 2026");
+
+  const { pages } = await printPdf(await previewHtml(shop));
+  const tight = (text) => text.replaceAll(" ", "");
+  const counts = (text) =>
+    pages.map((page) => tight(page.filter(Boolean).slice(0, 4).join("")).split(tight(text)).length - 1);
+  expect(counts(name)).toEqual([1, 1, 1]);
+  expect(counts("March 2026")).toEqual([1, 1, 1]);
 });

@@ -100,6 +100,39 @@ test("markup in a name or note stays text, and the preview runs and loads nothin
   expect([await printer.title(), loaded]).toEqual([expect.stringMatching(/^Statement b Roy b Sons /), []]);
 });
 
+/** Runs in the preview. Lists the words and amounts that lie on two lines or past the edge. */
+function brokenWords(body) {
+  const texts = document.createTreeWalker(body, NodeFilter.SHOW_TEXT);
+  const broken = [];
+  while (texts.nextNode()) {
+    for (const { 0: word, index } of texts.currentNode.textContent.matchAll(/[^ \n]+/g)) {
+      const range = new Range();
+      range.setStart(texts.currentNode, index);
+      range.setEnd(texts.currentNode, index + word.length);
+      const lines = [...range.getClientRects()];
+      if (lines.length > 1 || lines.some(({ right }) => right > innerWidth)) broken.push(word);
+    }
+  }
+  return broken;
+}
+
+test("at 320 wide a preview shows every name and figure whole", async ({ shop, page }) => {
+  await page.setViewportSize({ width: 320, height: 740 });
+  await shop.start();
+  await openLedger(shop, "Venkatanarasimharaju Bandyopadhyay");
+  await shop.record("gave", "999999999.99", { note: "Transportation and warehousing" });
+  await shop.record("got", "1,25,000.50");
+  await shop.tap("share");
+  await expect(preview(shop).locator("tbody tr")).toHaveCount(2);
+  expect(await preview(shop).locator("body").evaluate(brokenWords)).toEqual([]);
+  await shop.tap("back");
+  for (const kind of ["history", "summary"]) {
+    await shop.tap("back", "tab-reports", `kind-${kind}`, "generate");
+    await expect(preview(shop).locator("tbody")).toContainText("Bandyopadhyay");
+    expect(await preview(shop).locator("body").evaluate(brokenWords), kind).toEqual([]);
+  }
+});
+
 test("an empty period says so in the PDF", async ({ shop }) => {
   await shop.start();
   await shop.tap("tab-reports", "report-cash", "generate");

@@ -27,7 +27,20 @@ test("no name, phone, note or symbol changes a report's markup", async () => {
     return pages.map((html) => html.match(/<[^>]*>|&(?!(amp|lt|gt|quot|#39);)/g));
   }
   const plain = await markupWith("plain");
-  const piece = fc.constantFrom("<b>", "</td>", "</title>", "<!--", "<", ">", '"', "'", "&copy", "$&", "রবি");
+  const piece = fc.constantFrom(
+    "<b>",
+    "</td>",
+    "</title>",
+    "</style>",
+    "<!--",
+    "<",
+    ">",
+    '"',
+    "'",
+    "&copy",
+    "$&",
+    "রবি",
+  );
   await fc.assert(
     fc.asyncProperty(fc.string({ unit: piece, minLength: 1 }), async (text) => {
       expect(await markupWith(text)).toEqual(plain);
