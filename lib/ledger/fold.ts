@@ -24,8 +24,18 @@ const LOOKALIKES: Record<string, string> = {
 };
 const LOOKALIKE = new RegExp(Object.keys(LOOKALIKES).join("|"), "g");
 
+/** The Devanagari nukta and the Bengali chandrabindu. Bengali's nukta stays: it makes ড়, ঢ় and য় other letters. */
+const OPTIONAL_MARKS = /\u093c|\u0981/g;
+const CHANDRABINDU = /\u0901/g;
+const ANUSVARA = "\u0902";
+
 /** The form in which text is searched. It is stored, so a change here needs a migration. */
 export function foldText(text: string): string {
+  return foldKeepingMarks(text.normalize("NFD").replace(OPTIONAL_MARKS, "").replace(CHANDRABINDU, ANUSVARA));
+}
+
+/** The form from which sounds are read: a mark that writers may leave out still tells how a word is said. */
+export function foldKeepingMarks(text: string): string {
   // Through upper case and back, ß becomes ss and ı becomes i.
   const lowered = text.replace(INVISIBLE, "").normalize("NFKD").toLowerCase().toUpperCase().toLowerCase();
   return toAsciiDigits(lowered)

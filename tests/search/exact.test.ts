@@ -37,6 +37,28 @@ test.each([
   expect((await search(typed)).exact).toEqual([name]);
 });
 
+test.each([
+  ["डीजल", "डीज़ल"],
+  ["सब्जी", "सब्\u095bी"],
+  ["गुड", "गुड़"],
+  ["नया", "\u0929या"],
+  ["मूंग", "मूँग"],
+  ["চাদ", "চাঁদ"],
+  ["পেয়াজ", "পেঁয়াজ"],
+])("%s and %s differ by an optional mark, and find each other", async (plain, marked) => {
+  expect(foldText(marked)).toBe(foldText(plain));
+  await addNames(plain, marked, "Anil");
+  for (const typed of [plain, marked]) {
+    expect((await search(typed)).exact.sort()).toEqual([plain, marked].sort());
+  }
+});
+
+test.each([
+  ["मूंग", "मांग"],
+  ["चंदा", "चदा"],
+  ["আয়", "আয"],
+])("%s and %s stay two words", (one, other) => expect(foldText(one)).not.toBe(foldText(other)));
+
 test("vowel signs count", async () => {
   await addNames("रीवा");
   expect(await search("रवि")).toEqual({ exact: [], similar: [] });
@@ -83,6 +105,7 @@ test.each([
   ["E\u0301mile", "e", "[E\u0301]mile"],
   ["Weiß Bros", "s b", "Wei[ß] [B]ros"],
   ["लक्ष्मी देवी", "लक", "[लक्ष्मी] देवी"],
+  ["চাঁদ মিয়া", "চাদ", "[চাঁদ] মিয়া"],
   ["শ্রীকৃষ্ণ", "ষ", "শ্রীকৃ[ষ্ণ]"],
   ["রবি রা\u09df", "রা\u09af\u09bc", "রবি [রা\u09df]"],
 ])("%s searched for %s is marked %s", (name, typed, shown) => {
@@ -91,7 +114,7 @@ test.each([
 });
 
 const anyName = fc.string({
-  unit: fc.constantFrom(..."aRÉßς %_-+91রবিয়্ৎোक्षज़ाे२\u200d😀"),
+  unit: fc.constantFrom(..."aRÉßς %_-+91রবিয়্ৎোक्षज़ाे२\u0901\u0981\u200d😀"),
   minLength: 1,
   maxLength: 12,
 });
