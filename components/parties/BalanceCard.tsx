@@ -1,14 +1,15 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Button, Card, IconButton, Money, OUTLOOK_LOOKS, Pill, Text } from "@/components/ui";
+import { Button, Card, Money, OUTLOOK_LOOKS, Pill, Text } from "@/components/ui";
 import { usePartyActions } from "@/hooks/parties/usePartyActions";
 import type { LedgerHead } from "@/hooks/parties/usePartyLedger";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { outlookOf, standingOf } from "@/lib/ledger/balance";
+import { CallButton } from "./CallButton";
 
 export function BalanceCard({ party, dueSince }: Pick<LedgerHead, "party" | "dueSince">): ReactElement {
   const { t, day } = useLocale();
-  const { settleUp, call, sendBalance } = usePartyActions(party);
+  const { settleUp, phoneNumbers, call, sendBalance } = usePartyActions(party);
   const standing = standingOf(party.balance);
   const { tone } = OUTLOOK_LOOKS[outlookOf(party.type, party.balance)];
   return (
@@ -53,7 +54,7 @@ export function BalanceCard({ party, dueSince }: Pick<LedgerHead, "party" | "due
           onPress={sendBalance}
           testID="send-balance"
         />
-        {call && <IconButton icon="call" label={t("parties.ledger.call")} onPress={call} testID="call" />}
+        <CallButton numbers={phoneNumbers} onCall={call} />
       </View>
     </Card>
   );

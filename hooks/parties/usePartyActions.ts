@@ -1,22 +1,23 @@
 import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { PartyAccount } from "@/lib/db/parties";
-import { dial, diallable } from "@/lib/device/dialler";
+import { dial } from "@/lib/device/dialler";
 import { shareText } from "@/lib/device/share-text";
 import { outlookOf, settlement } from "@/lib/ledger/balance";
+import { phoneNumbersOf } from "@/lib/ledger/matching/phones";
 import { announce, announceFailure } from "@/store/feedback";
 
 /** An action that does not apply is absent. */
 export interface PartyActions {
   settleUp?(): void;
-  call?(): void;
+  phoneNumbers: string[];
+  call(number: string): void;
   sendBalance(): void;
 }
 
 export function usePartyActions({ id, type, name, phone, balance }: PartyAccount): PartyActions {
   const { t, money, day } = useLocale();
   const navigation = useStack();
-  const number = diallable(phone);
 
   async function sendBalance(): Promise<void> {
     const values = { name, day: day(Date.now()), amount: money(Math.abs(balance)) };
@@ -29,7 +30,8 @@ export function usePartyActions({ id, type, name, phone, balance }: PartyAccount
       balance === 0
         ? undefined
         : () => navigation.navigate("EntryForm", { preset: { partyId: id, ...settlement(type, balance) } }),
-    call: number === undefined ? undefined : () => void dial(number).catch(announceFailure),
+    phoneNumbers: phoneNumbersOf(phone ?? ""),
+    call: (number) => void dial(number).catch(announceFailure),
     sendBalance: () => void sendBalance().catch(announceFailure),
   };
 }

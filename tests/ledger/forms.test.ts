@@ -1,6 +1,5 @@
 import { entryForm } from "@/hooks/entries/entry-input";
 import { partyForm } from "@/hooks/parties/party-input";
-import { diallable } from "@/lib/device/dialler";
 
 const entry = (fields) =>
   entryForm("₹").safeParse({

@@ -1,5 +1,5 @@
 import type { Listing, NameBook, SearchKeys } from "./name-book";
-import { phoneEnding } from "./phones";
+import { sharesNumberWith } from "./phones";
 import { similarRanks } from "./similar";
 
 /** Why a party may be the one being typed, from the surest reason to the least sure. */
@@ -10,10 +10,10 @@ const inAnyOrder = (name: string): string => name.split(" ").sort().join(" ");
 
 /** The other parties that may be the one typed, in ranks: one for each likeness, then further ones by sound. */
 export function namesakeRanks(book: NameBook, typed: SearchKeys, own: Listing | undefined): Listing[][] {
-  const ending = phoneEnding(typed.phone);
+  const sharesNumber = sharesNumberWith(typed.phone);
   const words = inAnyOrder(typed.name);
   const ranks = [
-    book.listings.filter(({ phone }) => ending !== undefined && phone.endsWith(ending)),
+    book.listings.filter(({ phone }) => sharesNumber(phone)),
     book.listings.filter(({ name }) => name.length === words.length && inAnyOrder(name) === words),
     // A name that an edit leaves as it was has already been weighed against those like it.
     ...(own?.name === typed.name ? [] : similarRanks(book, typed.name, { wholeWords: true })),
