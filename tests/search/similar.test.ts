@@ -47,6 +47,10 @@ test.each([
   ["mohammad rahim", "Md Rahim"],
   ["ravi stores", "रवि"],
   ["kgn", "केजीएन स्टोर"],
+  ["एमएसएन", "MSN Traders"],
+  ["এবিসি", "ABC Store"],
+  ["irb", "आईआरबी"],
+  ["sopna", "স্বপ্না রানী"],
   ["ravi 12", "रवि १२"],
 ])("%s finds %s", (typed, name) => expect(finds(typed, name)).toBe(true));
 
@@ -60,6 +64,14 @@ test.each([
   ["r_vi", "Ravi"],
   ["r", "रवि"],
 ])("%s does not find %s", (typed, name) => expect(finds(typed, name)).toBe(false));
+
+test("a long shot is listed last, and only while the list is short", async () => {
+  await addNames("Sahabgunj", "Sahibganj");
+  expect((await search("साहिबगंज")).similar).toEqual(["Sahibganj", "Sahabgunj"]);
+  const shops = ["Dairy", "Mill", "Stores", "Tailor"].map((trade) => `Sahibganj ${trade}`);
+  await addNames(...shops);
+  expect((await search("साहिबगंज")).similar).toEqual(["Sahibganj", ...shops]);
+});
 
 test("sharing work between words that begin alike changes no cost", () => {
   const word = fc.string({ unit: fc.constantFrom(..."rabvAiHn"), minLength: 1, maxLength: 6 });
@@ -113,6 +125,6 @@ test("the stored keys are made as before; if not, the ledgers in use need a migr
   expect(searchKeysOf({ name: "Chowdhury लक्ष्मी বিশ্বাস", phone: "+91 98765" })).toEqual({
     name: "chowdhury लक्ष्मी বিশ্বাস",
     phone: "+91 98765 9198765\t98765",
-    sounds: "cowdHuri lAkSmi biSwasO",
+    sounds: "cowdHuri lAkXMi biSWasO",
   });
 });

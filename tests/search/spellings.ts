@@ -3,8 +3,18 @@ export const SPELLINGS = `
   Ravi Robi रवि রবি
   Rahim Raheem रहीम রহিম
   Mohammed Mohamad Muhammad मोहम्मद মোহাম্মদ মুহাম্মদ
-  Lakshmi Laxmi लक्ष्मी লক্ষ্মী
-  Lokkhi লক্ষ্মী
+  Lakshmi Laxmi Lokkhi लक्ष्मी লক্ষ্মী
+  Jyotsna Josna ज्योत्स्ना জ্যোৎস্না জোছনা
+  Satya Sotto सत्य সত্য
+  Padma Podda पद्मा পদ্মা
+  Vidyut Biddut विद्युत বিদ্যুৎ
+  Sandhya Sondha संध्या সন্ধ্যা
+  Saraswati Sorosoti सरस्वती সরস্বতী
+  Kshitish Khitish क्षितीश ক্ষিতীশ
+  Bepari ব্যাপারী
+  Salam सलाम সালাম ছালাম
+  Chand चाँद চাঁদ
+  Amrita Amruta अमृता অমৃতা
   Anwar Anowar अनवर আনোয়ার
   Hossain Hussain Husain हुसैन হোসেন
   Chowdhury Chaudhary Choudhuri चौधरी চৌধুরী
@@ -13,7 +23,7 @@ export const SPELLINGS = `
   Yusuf Yousuf यूसुफ़ ইউসুফ
   Yasmin Yeasmin यास्मीन ইয়াসমিন
   Wahid Waheed वाहिद ওয়াহিদ
-  Biswas Vishwas विश्वास বিশ্বাস
+  Biswas Vishwas Bissas विश्वास বিশ্বাস
   Singh Sing सिंह সিং
   Sanjay Sonjoy संजय সঞ্জয়
   Vijay Bijoy विजय বিজয়
@@ -42,7 +52,7 @@ export const SPELLINGS = `
   Mukherjee Mukharji मुखर्जी মুখার্জি
   Agarwal Agrawal Aggarwal अग्रवाल আগরওয়াল
   Gaurav Gourab गौरव গৌরব
-  Swapan Shopon स्वपन স্বপন
+  Swapan Shopon Sopon स्वपन স্বপন
   Satyajit सत्यजीत সত্যজিৎ
   Surya सूर्य সূর্য
   Jyoti Joti ज्योति জ্যোতি
@@ -59,6 +69,9 @@ export const SPELLINGS = `
   Stores स्टोर्स স্টোর্স
   Pharmacy फार्मेसी ফার্মেসি
   Enterprise एंटरप्राइज़ এন্টারপ্রাইজ
+  Brothers ब्रदर्स ব্রাদার্স
+  Furniture फर्नीचर ফার্নিচার
+  Meat मीट মিট
   Cycle साइकिल সাইকেল
   Dairy डेयरी ডেইরি
   Doctor डॉक्टर ডাক্তার

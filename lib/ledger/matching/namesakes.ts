@@ -16,7 +16,7 @@ export function namesakeRanks(book: NameBook, typed: SearchKeys, own: Listing | 
     book.listings.filter(({ phone }) => sharesNumber(phone)),
     book.listings.filter(({ name }) => name.length === words.length && inAnyOrder(name) === words),
     // A name that an edit leaves as it was has already been weighed against those like it.
-    ...(own?.name === typed.name ? [] : similarRanks(book, typed.name, { wholeWords: true })),
+    ...(own?.name === typed.name ? [] : similarRanks(book, typed, { wholeWords: true })),
   ];
   const seen = new Set([own]);
   return ranks.map((rank) => rank.filter((listing) => !seen.has(listing) && seen.add(listing)));

@@ -51,9 +51,8 @@ interface Line {
 export function soundingLike<Owner>(
   index: SoundIndex<Owner>,
   typed: string,
-  { wholeWords }: { wholeWords: boolean },
+  { wholeWords, allowance = allowanceFor(typed) }: { wholeWords: boolean; allowance?: number },
 ): Map<Owner, number> {
-  const allowance = allowanceFor(typed);
   const codes = [...typed].map((letter) => letter.charCodeAt(0));
   const typedGaps = codes.map(gapCost);
   const limits = codes.map((_, place) =>
