@@ -4,7 +4,7 @@ export const MAX_AMOUNT = 99_999_999_999;
 /** Lengths, in characters as a reader counts them. */
 export const MAX_LENGTH = {
   partyName: 60,
-  phone: 30,
+  phone: 48,
   entryNote: 500,
   amountText: 100,
   search: 100,

@@ -3,7 +3,7 @@ import { Awaiting, EmptyState, IconButton } from "@/components/ui";
 import { usePartyResults } from "@/hooks/parties/usePartyResults";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { PartyAccount } from "@/lib/db/parties";
-import { partyFromSearch, type TypedParty } from "@/lib/ledger/matching/draft";
+import { partyFromSearch, type TypedParty } from "@/lib/ledger/matching/typed-party";
 import type { PartyType } from "@/lib/ledger/types";
 import { PartyList } from "./PartyList";
 import { PartySearchBar } from "./PartySearchBar";

@@ -3,7 +3,7 @@ import { Button, List, Text } from "@/components/ui";
 import type { Pages, Paging } from "@/hooks/query/usePages";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { PartyAccount, PartyResult, PartyResults } from "@/lib/db/parties";
-import { partyFromSearch, type TypedParty } from "@/lib/ledger/matching/draft";
+import { partyFromSearch, type TypedParty } from "@/lib/ledger/matching/typed-party";
 import { PartyCard } from "./PartyCard";
 import { SimilarHeading } from "./SimilarHeading";
 

@@ -74,7 +74,7 @@ function viewOf(
 }
 
 export function useCashBook(): CashBook {
-  const { today, todaySpan, spanOf } = useCalendar();
+  const { todaySpan, spanOf } = useCalendar();
   const [chosenPeriod, setPeriod] = useState<Period | null>(null);
   const [filter, setFilter] = useState(NO_FILTER);
   const browsed = chosenPeriod ?? FIRST_PERIOD;
@@ -84,7 +84,7 @@ export function useCashBook(): CashBook {
 
   const search = useEntrySearch(span, filter);
   const pages = usePages(cashReading(spanOf(browsed), todaySpan));
-  const showSpan = (part: Span): void => setPeriod(periodOf(part, today));
+  const showSpan = (part: Span): void => setPeriod(periodOf(part));
 
   useSavedElsewhere(span, filter, (at) => {
     setFilter(NO_FILTER);

@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useLayoutEffect, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
+import type { Language } from "@/constants/choices";
 import type { DraftOf } from "@/hooks/forms/drafts";
 import { useDraft } from "@/hooks/forms/useDraft";
 import { useLeaveGuard } from "@/hooks/forms/useLeaveGuard";
@@ -23,7 +24,7 @@ import type { PartyAccount } from "@/lib/db/parties";
 import { lightTap } from "@/lib/device/haptics";
 import { newId } from "@/lib/device/ids";
 import { entryInWords } from "@/lib/i18n/history-words";
-import { plainAmount } from "@/lib/ledger/money";
+import { typedAmount } from "@/lib/ledger/money";
 import { dayOf } from "@/lib/ledger/periods";
 import { absorbSecondTap, announce, ask, offerUndo } from "@/store/feedback";
 import { useSavedEntry } from "@/store/saved-entry";
@@ -45,10 +46,18 @@ export interface EntryForm {
   remove(): void;
 }
 
-function startingInput(stored: Entry | undefined, preset: Partial<EntryFields> = {}): EntryInput {
+function startingInput(
+  language: Language,
+  stored: Entry | undefined,
+  preset: Partial<EntryFields> = {},
+): EntryInput {
   const blank = { partyId: null, direction: "out", occurredAt: Date.now(), note: "" } as const;
   const { amount, ...fields } = stored ? valuesOf(ENTRY_FIELDS, stored) : { ...blank, ...preset };
-  return { ...fields, amount: amount ? plainAmount(amount) : "", chosen: stored ? "time" : "nothing" };
+  return {
+    ...fields,
+    amount: amount ? typedAmount(amount, language) : "",
+    chosen: stored ? "time" : "nothing",
+  };
 }
 
 /** The sale took place when it was typed, however much later the app is opened again. */
@@ -64,7 +73,7 @@ export function useEntryForm(
   const { t, money } = locale;
   const navigation = useStack();
   const [id, setId] = useState(() => stored?.id ?? draft?.id ?? newId());
-  const [defaultValues] = useState(() => startingInput(stored, preset));
+  const [defaultValues] = useState(() => startingInput(locale.language, stored, preset));
   const rules = entryForm(locale.currencySymbol);
   const form = useForm({ defaultValues, resolver: zodResolver(rules) });
   const { dirtyFields, isDirty } = form.formState;

@@ -12,7 +12,7 @@ import { pickContact } from "@/lib/device/contacts";
 import { newId } from "@/lib/device/ids";
 import { resultInWords } from "@/lib/i18n/balance-words";
 import { balanceAfter } from "@/lib/ledger/balance";
-import { plainAmount } from "@/lib/ledger/money";
+import { typedAmount } from "@/lib/ledger/money";
 import { revealParty } from "@/store/dashboard";
 import { ask, offerUndo } from "@/store/feedback";
 import { waitIfSlow } from "@/store/task";
@@ -43,7 +43,7 @@ export function usePartyForm(stored: PartyAccount | undefined, params: StackRout
       type: start.type ?? "customer",
       name: start.name ?? "",
       phone: start.phone ?? "",
-      opening: start.openingBalance === 0 ? "" : plainAmount(start.openingBalance),
+      opening: start.openingBalance === 0 ? "" : typedAmount(start.openingBalance, locale.language),
       openingSide: start.openingBalance < 0 ? "advance" : "due",
     },
   });

@@ -87,7 +87,7 @@ function datesOf({ from, to }: Span): Period {
 }
 
 /** The fixed period that covers a span of whole local days: a calendar period if one fits, or else its dates. */
-export function periodOf(span: Span, _today?: LocalDay): Period {
+export function periodOf(span: Span): Period {
   const first = dayOf(span.from);
   const unit = (Object.keys(UNITS) as CalendarUnit[]).find((each) => sameSpan(unitSpan(each, first), span));
   return unit ? { unit, first } : datesOf(span);

@@ -90,7 +90,7 @@ test("settings change the language, symbol and theme, and are remembered", async
   await shop.tap("back");
   await shop.openParty("Ravi Stores");
   await page.reload();
-  await expect(shop.find("total-get")).toHaveText("Tk১,২৩,৪৫৬.৫০");
+  await expect(shop.find("total-get")).toHaveText("Tk ১,২৩,৪৫৬.৫০");
   await expect(shop.find("total-get")).toHaveCSS("color", "rgb(74, 222, 128)");
 });
 

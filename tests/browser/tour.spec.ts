@@ -1,12 +1,5 @@
 import { expect, test } from "./shop";
-import { tour, TOUR_TIME } from "./tour";
-
-const DOUBLED_TEXT = Object.entries({ xs: 12, sm: 14, base: 16, lg: 18, xl: 20, "2xl": 24, "3xl": 30 })
-  .map(
-    ([size, points]) =>
-      `.text-${size} { font-size: ${points * 2}px !important; line-height: 1.5 !important }`,
-  )
-  .join("");
+import { DOUBLED_TEXT, tour, TOUR_TIME } from "./tour";
 
 /** Runs in the page. Lists the controls that are too small, and the text that is cut off. */
 function layoutFaults() {

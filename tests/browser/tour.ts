@@ -109,3 +109,10 @@ export async function tour(shop: Shop, language: string, visit: (name: string) =
   await stop("recently-deleted", "deleted-row", "back", "recently-deleted");
   await stop("check-ledger", "verdict", "back", "check-ledger");
 }
+
+export const DOUBLED_TEXT = Object.entries({ xs: 12, sm: 14, base: 16, lg: 18, xl: 20, "2xl": 24, "3xl": 30 })
+  .map(
+    ([size, points]) =>
+      `.text-${size} { font-size: ${points * 2}px !important; line-height: 1.5 !important }`,
+  )
+  .join("");

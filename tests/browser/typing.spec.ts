@@ -1,8 +1,5 @@
 import { expect, test, type Shop } from "./shop";
-
-const DOUBLED_TEXT = Object.entries({ xs: 24, sm: 28, base: 32, lg: 36, "2xl": 48 })
-  .map(([size, points]) => `.text-${size} { font-size: ${points}px !important; line-height: 1.5 !important }`)
-  .join("");
+import { DOUBLED_TEXT } from "./tour";
 
 for (const [width, doubled] of [
   [360, true],

@@ -47,7 +47,7 @@ test.each(ZONES)("in %s, day subtotals, chart bars and range totals agree with t
       expect(addTallies(chart.bars)).toEqual(added(inRange));
       expect(chart.bars.length).toBeLessThanOrEqual(MAX_BARS);
       for (const bar of chart.bars)
-        expect(bar).toMatchObject(added(within(live, spanOf(periodOf(bar, TODAY), TODAY))));
+        expect(bar).toMatchObject(added(within(live, spanOf(periodOf(bar), TODAY))));
     }),
     { numRuns: 25 },
   );

@@ -1,10 +1,10 @@
 import * as fc from "fast-check";
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 import { foldText, searchWords } from "@/lib/ledger/fold";
-import { partyFromSearch } from "@/lib/ledger/matching/draft";
 import { markMatches } from "@/lib/ledger/matching/highlight";
 import { nameBookOf, searchKeysOf } from "@/lib/ledger/matching/name-book";
 import { matchParties } from "@/lib/ledger/matching/search";
+import { partyFromSearch } from "@/lib/ledger/matching/typed-party";
 import { addParty, emptyLedger } from "../support/ledger";
 import { addNames, search } from "./listing";
 
