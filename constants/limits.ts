@@ -6,6 +6,7 @@ export const MAX_LENGTH = {
   partyName: 60,
   phone: 48,
   entryNote: 500,
+  shopLine: 200,
   amountText: 100,
   search: 100,
   currencySymbol: 3,

@@ -3,13 +3,13 @@ import { View } from "react-native";
 import { Card, DIRECTION_LOOKS, IconButton, Money, Text, TotalTile } from "@/components/ui";
 import type { CashBook, CashView } from "@/hooks/cash/useCashBook";
 import { useLocale } from "@/hooks/shell/useLocale";
-import type { CashOverview } from "@/lib/db/entries";
 import { figuresOf, netOf } from "@/lib/ledger/flow";
 import { stepPeriod } from "@/lib/ledger/periods";
 import { DIRECTIONS, type Flow } from "@/lib/ledger/types";
 import { useCalendar } from "@/store/calendar";
 import { CashChart } from "./CashChart";
 import { FlowLine } from "./FlowLine";
+import { ModeSplit } from "./ModeSplit";
 
 type RangeCardProps = Pick<CashView, "summary" | "matches"> &
   Pick<CashBook, "period" | "setPeriod" | "showSpan">;
@@ -27,26 +27,6 @@ function Share({ label, flow, testID }: { label: string; flow: Flow; testID: str
       </Text>
       <FlowLine flow={flow} testID={testID} />
     </View>
-  );
-}
-
-/** Goods on credit are not cash, so the totals are told apart by whether they have a party. */
-function Split({ range }: Pick<CashOverview, "range">): ReactElement {
-  const { t } = useLocale();
-  const { totalIn, totalOut, partyIn, partyOut } = range;
-  return (
-    <>
-      <Share
-        label={t("cash.withParty")}
-        flow={{ totalIn: partyIn, totalOut: partyOut }}
-        testID="split-party"
-      />
-      <Share
-        label={t("cash.withoutParty")}
-        flow={{ totalIn: totalIn - partyIn, totalOut: totalOut - partyOut }}
-        testID="split-cash"
-      />
-    </>
   );
 }
 
@@ -113,7 +93,7 @@ export function RangeCard({ summary, matches, period, setPeriod, showSpan }: Ran
       {matches !== null && <Share label={t("cash.allEntries")} flow={range} testID="range-whole" />}
       {matches === null && range.entryCount > 0 && (
         <>
-          <Split range={range} />
+          <ModeSplit modes={range.modes} />
           {chart.bars.length > 1 && <CashChart {...chart} onPick={showSpan} />}
         </>
       )}

@@ -4,10 +4,10 @@ import { Button, Card, Money, OUTLOOK_LOOKS, Pill, Text } from "@/components/ui"
 import { usePartyActions } from "@/hooks/parties/usePartyActions";
 import type { LedgerHead } from "@/hooks/parties/usePartyLedger";
 import { useLocale } from "@/hooks/shell/useLocale";
-import { outlookOf, standingOf } from "@/lib/ledger/balance";
+import { openingIsDue, outlookOf, standingOf } from "@/lib/ledger/balance";
 import { CallButton } from "./CallButton";
 
-export function BalanceCard({ party, dueSince }: Pick<LedgerHead, "party" | "dueSince">): ReactElement {
+export function BalanceCard({ party }: Pick<LedgerHead, "party">): ReactElement {
   const { t, day } = useLocale();
   const { settleUp, phoneNumbers, call, sendBalance } = usePartyActions(party);
   const standing = standingOf(party.balance);
@@ -28,11 +28,11 @@ export function BalanceCard({ party, dueSince }: Pick<LedgerHead, "party" | "due
         />
         <Pill label={t(`parties.standing.${standing}`)} tone={tone} />
       </View>
-      {dueSince !== null && (
+      {party.dueSince !== null && (
         <Text size="small" tone="muted" testID="due-since">
-          {dueSince === "opening"
+          {openingIsDue(party)
             ? t("parties.ledger.dueSinceOpening")
-            : t("parties.ledger.dueSince", { day: day(dueSince) })}
+            : t("parties.ledger.dueSince", { day: day(party.dueSince) })}
         </Text>
       )}
       <View className="flex-row flex-wrap gap-2 pt-2">

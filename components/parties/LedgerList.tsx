@@ -49,7 +49,7 @@ export function LedgerList({ pages, paging, filter, onFilter }: LedgerListProps)
       paging={paging}
       header={
         <View className="pt-3">
-          <BalanceCard party={head.party} dueSince={head.dueSince} />
+          <BalanceCard party={head.party} />
           <LedgerFilters partyId={head.party.id} totals={head.totals} filter={filter} onFilter={onFilter} />
         </View>
       }

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Button, Card, DIRECTION_LOOKS, Disc, Money, Text } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { DeletedRecord } from "@/lib/db/changes";
+import type { DrawerRecord } from "@/lib/db/counts";
 import type { ListedEntry } from "@/lib/db/entries";
 import type { Note } from "@/lib/db/notes";
 import { movementInWords } from "@/lib/i18n/history-words";
@@ -63,6 +64,22 @@ function NoteFace({ note }: { note: Note }): ReactElement {
   );
 }
 
+function DrawerFace({ record }: { record: DrawerRecord }): ReactElement {
+  const { t, dayAndTime } = useLocale();
+  return (
+    <>
+      <Disc icon="point-of-sale" tone="muted" />
+      <View className="flex-1">
+        <Text weight="semibold">{t(`drawer.kind.${record.kind}`)}</Text>
+        <Text size="small" tone="muted">
+          {dayAndTime(record.occurredAt)}
+        </Text>
+      </View>
+      <Money amount={record.amount} />
+    </>
+  );
+}
+
 export function DeletedCard({
   record,
   onPutBack,
@@ -77,6 +94,7 @@ export function DeletedCard({
         {record.list === "parties" && <PartyFace party={record} />}
         {record.list === "entries" && <EntryFace entry={record} />}
         {record.list === "notes" && <NoteFace note={record} />}
+        {record.list === "drawer" && <DrawerFace record={record} />}
       </View>
       <View className="flex-row items-center border-t border-line pl-4">
         <Text size="caption" tone="muted" className="flex-1">

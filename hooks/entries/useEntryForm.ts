@@ -51,7 +51,7 @@ function startingInput(
   stored: Entry | undefined,
   preset: Partial<EntryFields> = {},
 ): EntryInput {
-  const blank = { partyId: null, direction: "out", occurredAt: Date.now(), note: "" } as const;
+  const blank = { partyId: null, direction: "out", mode: "cash", occurredAt: Date.now(), note: "" } as const;
   const { amount, ...fields } = stored ? valuesOf(ENTRY_FIELDS, stored) : { ...blank, ...preset };
   return {
     ...fields,

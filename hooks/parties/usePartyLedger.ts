@@ -2,11 +2,10 @@ import { useState } from "react";
 import { prefetch } from "@/hooks/query/client";
 import { pagesOf, usePages, type PagedAnswer, type PagedReading } from "@/hooks/query/usePages";
 import { read } from "@/lib/db/core";
-import { dueSince, ledgerPage, ledgerTotals, type LedgerLine, type LedgerTotals } from "@/lib/db/entries";
+import { ledgerPage, ledgerTotals, type LedgerLine, type LedgerTotals } from "@/lib/db/entries";
 import { findParty, type PartyAccount } from "@/lib/db/parties";
 import { ALL_TIME, NAMED_PERIODS, type Period, type Span } from "@/lib/ledger/periods";
 import { Refusal } from "@/lib/ledger/refusal";
-import type { Instant } from "@/lib/ledger/types";
 import { useCalendar } from "@/store/calendar";
 
 export interface LedgerFilter {
@@ -18,7 +17,6 @@ export interface LedgerHead {
   party: PartyAccount;
   span: Span;
   totals: LedgerTotals;
-  dueSince: Instant | "opening" | null;
 }
 
 export interface PartyLedger extends PagedAnswer<LedgerHead, LedgerLine> {
@@ -42,7 +40,6 @@ function ledgerReading(partyId: string, span: Span, search: string): PagedReadin
             party,
             span,
             totals: await ledgerTotals(sql, party, span),
-            dueSince: await dueSince(sql, party),
           },
           rows: await ledgerPage(sql, party, { span, search }, page),
         };

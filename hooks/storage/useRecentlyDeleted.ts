@@ -24,7 +24,7 @@ export function useRecentlyDeleted(): RecentlyDeleted {
     await waitIfSlow("parties.remove.working", restoreRecord(record.list, record.id));
     announce({
       message:
-        record.list === "entries"
+        "amount" in record
           ? t("storage.deleted.entryBack", { amount: money(record.amount) })
           : t("storage.deleted.partyBack", { name: record.list === "notes" ? record.title : record.name }),
     });

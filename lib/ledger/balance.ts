@@ -37,3 +37,8 @@ export function outlookOf(type: PartyType, balance: Minor): Outlook {
 export function settlement(type: PartyType, balance: Minor): Movement {
   return { direction: outlookOf(type, balance) === "get" ? "in" : "out", amount: Math.abs(balance) };
 }
+
+/** Whether more is due than all the credit that entries gave. */
+export function openingIsDue(party: Flow & { type: PartyType; balance: Minor }): boolean {
+  return party.balance > (creditDirection(party.type) === "in" ? party.totalIn : party.totalOut);
+}

@@ -1,3 +1,4 @@
+import { MODES, type Mode, type ModeFlows } from "./modes";
 import type { Direction, Flow, Minor, Movement } from "./types";
 
 export interface Tally extends Flow {
@@ -18,12 +19,38 @@ export function figuresOf(flow: Flow): Record<Figure, Minor> {
 }
 
 export function addTallies(tallies: readonly Tally[]): Tally {
-  const sum = (figure: keyof Tally): number => tallies.reduce((total, tally) => total + tally[figure], 0);
-  return { totalIn: sum("totalIn"), totalOut: sum("totalOut"), entryCount: sum("entryCount") };
+  return {
+    ...addFlows(tallies),
+    entryCount: tallies.reduce((count, { entryCount }) => count + entryCount, 0),
+  };
 }
 
 export function tallyMovements(movements: readonly Movement[]): Tally {
   const total = (way: Direction): Minor =>
     movements.reduce((sum, { direction, amount }) => sum + (direction === way ? amount : 0), 0);
   return { totalIn: total("in"), totalOut: total("out"), entryCount: movements.length };
+}
+
+export interface CashTotals extends Tally {
+  modes: ModeFlows;
+}
+
+function byMode(flowOf: (mode: Mode) => Flow): ModeFlows {
+  return Object.fromEntries(MODES.map((mode) => [mode, flowOf(mode)])) as ModeFlows;
+}
+
+export function addFlows(flows: readonly Flow[]): Flow {
+  const sum = (figure: keyof Flow): Minor => flows.reduce((total, flow) => total + flow[figure], 0);
+  return { totalIn: sum("totalIn"), totalOut: sum("totalOut") };
+}
+
+export function addCashTotals(parts: readonly CashTotals[]): CashTotals {
+  return { ...addTallies(parts), modes: byMode((mode) => addFlows(parts.map(({ modes }) => modes[mode]))) };
+}
+
+export function cashTotalsOf(entries: readonly (Movement & { mode: Mode })[]): CashTotals {
+  return {
+    ...tallyMovements(entries),
+    modes: byMode((mode) => addFlows([tallyMovements(entries.filter((entry) => entry.mode === mode))])),
+  };
 }

@@ -31,6 +31,17 @@ export type Period =
   | { unit: "dates"; first: LocalDay; last: LocalDay }
   | { unit: "all" };
 
+export const WEEK_STARTS = ["saturday", "sunday", "monday"] as const;
+export const YEAR_STARTS = ["january", "april", "july", "boishakh"] as const;
+
+/** When the owner's week and year begin. */
+export interface Starts {
+  weekStart: (typeof WEEK_STARTS)[number];
+  yearStart: (typeof YEAR_STARTS)[number];
+}
+
+export const USUAL_STARTS: Starts = { weekStart: "monday", yearStart: "january" };
+
 export const ALL_TIME: Span = { from: FIRST_INSTANT, to: END_OF_TIME };
 
 export const NAMED_PERIODS = {

@@ -45,6 +45,8 @@ export const instantRule = z
   .int(refuse("rules.date"))
   .check(z.gte(FIRST_INSTANT, refuse("rules.date")), z.lt(END_OF_TIME, refuse("rules.date")));
 
+export const dayRule = z.iso.date(refuse("rules.date"));
+
 export function amountRule(least: Minor): z.ZodMiniType<Minor, Minor> {
   return z.int().check(z.gte(least), z.lte(MAX_AMOUNT));
 }

@@ -1,5 +1,5 @@
 import * as z from "zod/mini";
-import { rulesOf } from "@/lib/db/core";
+import { absentValues, rulesOf } from "@/lib/db/core";
 import { LEDGER_SETTINGS, type LedgerSettings } from "@/lib/db/settings";
 import { Refusal } from "@/lib/ledger/refusal";
 import type { Instant } from "@/lib/ledger/types";
@@ -15,7 +15,12 @@ export interface SnapshotHead {
 const head = z.object({
   exportedAt: isoTime,
   deviceId: z.string().check(z.maxLength(128)),
-  settings: z.object(rulesOf(LEDGER_SETTINGS)),
+  settings: z.pipe(
+    z.transform((given) =>
+      given instanceof Object ? { ...absentValues(LEDGER_SETTINGS), ...given } : given,
+    ),
+    z.object(rulesOf(LEDGER_SETTINGS)),
+  ),
 });
 
 /** Every format up to the present one is read. */

@@ -16,6 +16,7 @@ const noRecords = (): Records => forEachList(() => []);
 export interface CheckedHead extends SnapshotHead {
   /** Whether its counts or checksum say that it is not as it was written. Format 1 has neither. */
   altered: boolean;
+  lacksModes: boolean;
 }
 
 /** Reads a snapshot a chunk at a time, and holds only the records of the chunk in hand. */
@@ -71,7 +72,11 @@ export class SnapshotParser {
     const { counts, checksum, ...head } = this.head;
     this.seal.add(head);
     const sealed = head.schemaVersion !== 1 || checksum !== undefined;
-    return { ...readHead(head), altered: sealed && !this.seal.agreesWith({ counts, checksum }) };
+    return {
+      ...readHead(head),
+      lacksModes: !sealed,
+      altered: sealed && !this.seal.agreesWith({ counts, checksum }),
+    };
   }
 
   private unreadable(key: "storage.refused.garbled" | "storage.refused.cutShort"): Refusal {

@@ -97,8 +97,10 @@ export function readRecord(list: ListName, record: unknown, number: number): Any
       : record;
   const { data: values, error } = RULES[list].safeParse(dated);
   if (error) throw refusalOf(list, dated, number, error.issues[0]?.path[0]);
-  const { fields } = SHAPES[list];
+  const { fields, misfit } = SHAPES[list];
   for (const name in fields) values[name] ??= fields[name]?.absent;
+  const odd = misfit?.(values as AnyRecord);
+  if (odd) throw refusalOf(list, record, number, odd);
   if (list === "history") {
     values.earlier = readEarlier(values);
     if (!values.earlier) throw refusalOf(list, record, number, "earlier");

@@ -6,7 +6,9 @@ import { SnapshotParser, type CheckedHead } from "./parser";
 
 /** A snapshot that has passed every check, and waits to be taken or discarded. */
 export interface StagedLedger
-  extends Pick<StagedFile<unknown>, "counts" | "discard" | "keepAs">, Omit<CheckedHead, "settings"> {
+  extends
+    Pick<StagedFile<unknown>, "counts" | "discard" | "keepAs">,
+    Omit<CheckedHead, "settings" | "lacksModes"> {
   /** By default, backup then waits for the owner's word before it uploads the new ledger. */
   replace(alongside?: Alongside): Promise<void>;
 }

@@ -2,6 +2,7 @@ import * as fc from "fast-check";
 import { insertRows } from "@/lib/db/core/sql";
 import { ENTRY } from "@/lib/db/entries/fields";
 import { rebuildFigures } from "@/lib/db/figures";
+import { MODES } from "@/lib/ledger/modes";
 import { addParty, emptyLedger, tamper } from "../support/ledger";
 
 // Santiago's clocks skip midnight itself, and Lord Howe's move by half an hour.
@@ -44,14 +45,17 @@ const PARTIES = [
 ];
 
 export const anyEntries = fc.array(
-  fc.record({
-    party: fc.constantFrom(null, 0, 1, 2),
-    direction: fc.constantFrom("in", "out"),
-    amount: fc.constantFrom(1, 500, 1250, 50_000, 99_999_999_999),
-    occurredAt: anyInstant,
-    note: fc.constantFrom("", "Tea", "rice, tea", "Rice 5 kg", "bill 500", "100%", "চা ৫ কাপ"),
-    deletedAt: fc.constantFrom(null, null, null, 1),
-  }),
+  fc
+    .record({
+      party: fc.constantFrom(null, 0, 1, 2),
+      direction: fc.constantFrom("in", "out"),
+      amount: fc.constantFrom(1, 500, 1250, 50_000, 99_999_999_999),
+      occurredAt: anyInstant,
+      note: fc.constantFrom("", "Tea", "rice, tea", "Rice 5 kg", "bill 500", "100%", "চা ৫ কাপ"),
+      deletedAt: fc.constantFrom(null, null, null, 1),
+      mode: fc.constantFrom(...MODES),
+    })
+    .map((draft) => (draft.party === null && draft.mode !== "online" ? { ...draft, mode: "cash" } : draft)),
   { maxLength: 60, size: "max" },
 );
 
@@ -69,6 +73,7 @@ export async function fillBook(drafts, parties = PARTIES) {
     deletedAt: null,
     direction: "out",
     amount: 100,
+    mode: "cash",
     note: "",
     ...draft,
   }));
@@ -85,6 +90,16 @@ export function added(entries) {
     entries.reduce((sum, { direction, amount }) => sum + (direction === way ? amount : 0), 0);
   return { totalIn: total("in"), totalOut: total("out"), entryCount: entries.length };
 }
+
+export const addedByMode = (entries) => ({
+  ...added(entries),
+  modes: Object.fromEntries(
+    MODES.map((mode) => {
+      const { totalIn, totalOut } = added(entries.filter((entry) => entry.mode === mode));
+      return [mode, { totalIn, totalOut }];
+    }),
+  ),
+});
 
 export const within = (entries, { from, to }) =>
   entries.filter(({ occurredAt }) => occurredAt >= from && occurredAt < to);

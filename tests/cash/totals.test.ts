@@ -9,7 +9,7 @@ import { addTallies, netOf } from "@/lib/ledger/flow";
 import { ALL_TIME, periodOf, spanOf, unitSpan } from "@/lib/ledger/periods";
 import { account, deleteEntry, deleteParty, saveEntry } from "../support/ledger";
 import { setZone } from "../support/zone";
-import { added, anyEntries, anyPeriod, fillBook, sameDay, within, ZONES } from "./book";
+import { added, addedByMode, anyEntries, anyPeriod, fillBook, sameDay, within, ZONES } from "./book";
 
 const TODAY = "2026-09-06";
 
@@ -33,12 +33,7 @@ test.each(ZONES)("in %s, day subtotals, chart bars and range totals agree with t
       const { today, range, chart } = await read((sql) => cashOverview(sql, span, todaySpan));
       const rows = await everyPage(span, limit);
 
-      const ofParties = added(inRange.filter(({ partyId }) => partyId !== null));
-      expect(range).toMatchObject({
-        ...added(inRange),
-        partyIn: ofParties.totalIn,
-        partyOut: ofParties.totalOut,
-      });
+      expect(range).toMatchObject(addedByMode(inRange));
       expect(today).toMatchObject(added(within(live, todaySpan)));
       expect(rows).toMatchObject(inRange.map((entry) => ({ ...entry, day: added(sameDay(live, entry)) })));
 
@@ -66,7 +61,8 @@ test("through edits and deletions, the book reconciles with the parties' balance
 
       const { range } = await read((sql) => cashOverview(sql, ALL_TIME, ALL_TIME));
       const [customer, supplier] = await Promise.all(partyIds.map(account));
-      expect(netOf({ totalIn: range.partyIn, totalOut: range.partyOut })).toBe(
+      const unlinked = (await everyPage(ALL_TIME, 100)).filter(({ partyId }) => partyId === null);
+      expect(netOf(range) - netOf(added(unlinked))).toBe(
         supplier.balance - supplier.openingBalance - (customer.balance - customer.openingBalance),
       );
       const days = new Set([...drafts, ...edits].map(({ occurredAt }) => utcDayOf(occurredAt)));

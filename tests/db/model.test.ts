@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { MAX_AMOUNT } from "@/constants/limits";
 import { read } from "@/lib/db/core";
-import { dueSince, ledgerPage, ledgerTotals } from "@/lib/db/entries";
+import { ledgerPage, ledgerTotals } from "@/lib/db/entries";
 import { cashTotals } from "@/lib/db/figures";
 import { STRETCH_MS } from "@/lib/db/figures/stretches";
 import { ALL_TIME } from "@/lib/ledger/periods";
@@ -72,7 +72,7 @@ function paperBook() {
     restoreEntry: (id) =>
       entries.has(id) && partyIsLive(entries.get(id).partyId) && put(entries, id, { deleted: false }),
     saveParty: (id, fields) => !parties.get(id)?.deleted && put(parties, id, fields),
-    deleteParty: (id) => partyIsLive(id) && put(parties, id, { deleted: true }),
+    deleteParty: (id) => put(parties, id, { deleted: true }),
     restoreParty: (id) => put(parties, id, { deleted: false }),
   };
 }
@@ -123,11 +123,14 @@ async function expectLedger(paper, entries, span) {
 
   let paid = total(entries, payment);
   const credits = [
-    { amount: paper.openingBalance, occurredAt: "opening" },
+    {
+      amount: paper.openingBalance,
+      occurredAt: Math.min(party.createdAt, entries[0]?.occurredAt ?? Infinity),
+    },
     ...entries.filter(({ direction }) => direction === credit),
   ];
   const unpaid = credits.find(({ amount }) => (paid -= amount) < 0);
-  expect(await read((sql) => dueSince(sql, party))).toBe(unpaid?.occurredAt ?? null);
+  expect(party.dueSince).toBe(unpaid?.occurredAt ?? null);
 }
 
 test("after any adds, edits, moves, deletes and undos, every figure agrees with a paper book", async () => {

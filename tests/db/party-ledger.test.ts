@@ -1,7 +1,8 @@
 import { MAX_AMOUNT } from "@/constants/limits";
 import { read, readRevision } from "@/lib/db/core";
-import { dueSince, frequentNotes, ledgerPage, ledgerTotals } from "@/lib/db/entries";
+import { frequentNotes, ledgerPage, ledgerTotals } from "@/lib/db/entries";
 import { findEntry } from "@/lib/db/entries/entries";
+import { openingIsDue } from "@/lib/ledger/balance";
 import { ALL_TIME } from "@/lib/ledger/periods";
 import {
   account,
@@ -143,7 +144,7 @@ test("due since is the oldest credit that payments have not covered", async () =
   partyId = await addParty({ openingBalance: 100 });
   const since = async () => {
     const party = await account(partyId);
-    return read((sql) => dueSince(sql, party));
+    return openingIsDue(party) ? "opening" : party.dueSince;
   };
   await gave(500, { occurredAt: january(1) });
   await gave(300, { occurredAt: january(200) });

@@ -66,7 +66,7 @@ const keptAs = async (wanted) => (await read(earlierLedgers)).find(({ role }) =>
 
 const OPERATIONS = {
   saveParty: ({ id }) => saveParty(id, PARTY),
-  saveEntry: ({ id, fields }) => saveEntry(id, fields),
+  saveEntry: ({ id, fields }) => saveEntry(id, { ...fields, mode: "cash" }),
   deleteEntry: ({ id }) => deleteEntry(id),
   restoreEntry: ({ id }) => restoreEntry(id),
   deleteParty: ({ id }) => deleteParty(id),

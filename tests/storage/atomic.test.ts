@@ -211,7 +211,9 @@ test("1,000 overlapping reads and writes stay atomic", async () => {
 test("a total may reach 2^53 - 1 with the opening balances, and not pass it", async () => {
   const { total } = (await read((sql) => sql.all("SELECT sum(total_in) AS total FROM day_totals")))[0];
   const room = Number.MAX_SAFE_INTEGER - total - 100_000 - 2550;
-  await tamper((sql) => sql.run("INSERT INTO day_totals VALUES (0, ?, 0, 1, 0, 0)", [room - 10]));
+  await tamper((sql) =>
+    sql.run("INSERT INTO day_totals VALUES (0, ?1, 0, 1, ?1, 0, 0, 0, 0, 0, 0, 0, 0, 0)", [room - 10]),
+  );
   await expect(addEntry({ direction: "in", amount: 11 })).rejects.toThrow("rules.totalTooLarge");
   await addEntry({ direction: "in", amount: 10 });
   await expect(addParty({ openingBalance: -1 })).rejects.toThrow("rules.totalTooLarge");

@@ -2,12 +2,28 @@ import * as fc from "fast-check";
 import { credentialsFor } from "@/lib/backup/credentials";
 import { fetchBackup } from "@/lib/backup/download";
 import { backUpNow } from "@/lib/backup/schedule";
+import { read } from "@/lib/db/core";
+import { LEDGER_SETTINGS, preferences } from "@/lib/db/settings";
+import { readLedgerSettings } from "@/lib/db/settings/preferences";
+import { MODES } from "@/lib/ledger/modes";
 import { Refusal } from "@/lib/ledger/refusal";
+import { DIRECTIONS } from "@/lib/ledger/types";
 import { checkLedger } from "@/lib/snapshot/check";
 import { stageSnapshot } from "@/lib/snapshot/stage";
 import { ACCESS, freshPhoneAndDatabase, health, reinstall, setUpAndBackUp } from "../support/backup";
 import { RECORD } from "../support/firebase";
-import { account, deleteNote, saveEntry, saveNote, saveParty, tamper } from "../support/ledger";
+import {
+  account,
+  addCount,
+  addEntry,
+  addParty,
+  deleteCount,
+  deleteNote,
+  saveEntry,
+  saveNote,
+  saveParty,
+  tamper,
+} from "../support/ledger";
 import { addNote } from "../support/reminders";
 import {
   ENTRY_IDS,
@@ -31,7 +47,31 @@ async function fillEveryField() {
   await saveEntry(ENTRY_IDS[3], { partyId: RAVI, direction: "in", amount: 74_000, occurredAt: 5, note: "" });
   await saveEntry(ENTRY_IDS[3], { partyId: null, note: "back" });
   await saveParty(RAHIM, { name: "Rahim", phone: "017", openingBalance: 0 });
+  const partyId = await addParty({
+    openingBalance: 900,
+    creditLimit: 5,
+    language: "bn",
+    promisedOn: "2027-02-01",
+    remindedAt: 7,
+  });
+  await addParty({ archivedAt: 9 });
+  for (const mode of MODES) for (const direction of DIRECTIONS) await addEntry({ partyId, mode, direction });
+  await deleteCount(await addCount({ amount: 1000, note: "night", banknotes: [{ value: 500, count: 2 }] }));
+  await preferences.save(SETTINGS);
 }
+
+const SETTINGS = {
+  language: "hi",
+  currencySymbol: "৳",
+  weekStart: "saturday",
+  yearStart: "boishakh",
+  shopName: "Maa Stores",
+  shopPhone: "017",
+  shopAddress: "Station Road",
+  shopPayId: "maa@upi",
+  shopCountry: "BD",
+  reminderWords: { bn: "দিন" },
+};
 
 // A new table or column is either in the snapshot, or is named here as belonging to the phone.
 const PHONE_TABLES = ["settings", "revision", "party_names_stamp", "batches", "expiry_days", "drafts"];
@@ -73,12 +113,16 @@ test("the test's ledger has a value in every stored column", async () => {
     const unused = Object.keys(rows[0]).filter((column) => !rows.some((row) => row[column]));
     expect([table, unused]).toEqual([table, []]);
   }
+  expect(Object.keys(SETTINGS)).toEqual(Object.keys(LEDGER_SETTINGS));
 });
 
 test("every stored column survives a copy", async () => {
   const before = await travellingRows();
-  await openText(await savedText());
+  const copy = await savedText();
+  await reinstall();
+  await openText(copy);
   expect(await travellingRows()).toEqual(before);
+  expect(await read(readLedgerSettings)).toEqual(SETTINGS);
 });
 
 test("every stored column survives a backup, whose checksum holds", async () => {
@@ -89,6 +133,7 @@ test("every stored column survives a backup, whose checksum holds", async () => 
   expect(found.altered).toBe(false);
   await found.replace();
   expect(await travellingRows()).toEqual(before);
+  expect(await read(readLedgerSettings)).toEqual(SETTINGS);
 });
 
 test("a backup written by release 1 restores whole", async () => {
@@ -102,7 +147,7 @@ test("a backup written by release 1 restores whole", async () => {
 
 test("the checksum holds for any order of keys and any white space", async () => {
   const copy = JSON.parse(await savedText());
-  expect(copy.counts).toMatchObject({ parties: 3, entries: 6, notes: 3, history: 5 });
+  expect(copy.counts).toMatchObject({ parties: 5, entries: 16, notes: 3, drawer: 1, history: 6 });
   const reversed = (_, value) =>
     value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value;
   expect(await stagedAs(`\ufeff${JSON.stringify(copy, reversed, "\t").replaceAll("\n", "\r\n")}`)).toBe(
@@ -164,5 +209,5 @@ test("a ledger that yields fewer entries than it counts does not overwrite a bac
   await tamper((sql) => sql.run("DELETE FROM entries WHERE id = ?", [ENTRY_IDS[0]]));
   await backUpNow();
   expect((await health()).status).toBe("failed");
-  expect(firebase.get(RECORD).entries).toHaveLength(6);
+  expect(firebase.get(RECORD).entries).toHaveLength(16);
 });

@@ -1,5 +1,7 @@
 import { readFileSync } from "node:fs";
-import { read } from "@/lib/db/core";
+import { absentValues, read } from "@/lib/db/core";
+import { PARTY_FIELDS } from "@/lib/db/parties";
+import { LEDGER_SETTINGS } from "@/lib/db/settings";
 import { stageSnapshot } from "@/lib/snapshot/stage";
 import { writeSnapshot } from "@/lib/snapshot/write";
 
@@ -12,9 +14,17 @@ export const recordsOf = ({ schemaVersion, exportedAt, deviceId, counts, checksu
 
 /** The sample, as today's format writes it. */
 export function sampleRecords() {
-  const { notes, ...records } = recordsOf(sample());
+  const { parties, entries, notes, settings } = sample();
+  const typeOf = (partyId) => parties.find(({ id }) => id === partyId)?.type;
   return {
-    ...records,
+    settings: { ...absentValues(LEDGER_SETTINGS), ...settings },
+    parties: parties.map((party) => ({ ...absentValues(PARTY_FIELDS), ...party })),
+    entries: entries.map((entry) => ({
+      ...entry,
+      mode:
+        { customer: "out", supplier: "in" }[typeOf(entry.partyId)] === entry.direction ? "credit" : "cash",
+    })),
+    drawer: [],
     notes: notes.map((note) => ({ ...note, createdAt: note.updatedAt, deleted: false })),
     history: [],
   };

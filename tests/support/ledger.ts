@@ -16,7 +16,17 @@ export function tamper(job) {
 
 /** A test file has one database; this empties it between tests. */
 export async function emptyLedger() {
-  const tables = ["entries", "parties", "notes", "history", "batches", "expiry_days", "drafts", "settings"];
+  const tables = [
+    "entries",
+    "parties",
+    "notes",
+    "drawer",
+    "history",
+    "batches",
+    "expiry_days",
+    "drafts",
+    "settings",
+  ];
   await tamper(async (sql, batch) => {
     await sql.script(tables.map((table) => `DELETE FROM ${table}`).join(";"));
     await rebuildFigures(batch);
@@ -31,9 +41,9 @@ const deleting = (list) => (id) =>
   applyUndoable((batch) => markRecords(batch, keeperOf(list), "deleted", [id]));
 const restoring = (list) => (id) => restoreRecord(list, id);
 
-export const [saveParty, saveEntry, saveNote] = RECORD_LISTS.map(saving);
-export const [deleteParty, deleteEntry, deleteNote] = RECORD_LISTS.map(deleting);
-export const [restoreParty, restoreEntry, restoreNote] = RECORD_LISTS.map(restoring);
+export const [saveParty, saveEntry, saveNote, saveCount] = RECORD_LISTS.map(saving);
+export const [deleteParty, deleteEntry, deleteNote, deleteCount] = RECORD_LISTS.map(deleting);
+export const [restoreParty, restoreEntry, restoreNote, restoreCount] = RECORD_LISTS.map(restoring);
 
 export async function addParty(fields = {}) {
   const id = randomUUID();
@@ -48,6 +58,12 @@ export function entryWith(fields = {}) {
 export async function addEntry(fields = {}) {
   const id = randomUUID();
   await saveEntry(id, entryWith(fields));
+  return id;
+}
+
+export async function addCount(fields = {}) {
+  const id = randomUUID();
+  await saveCount(id, { kind: "count", amount: 0, occurredAt: Date.now(), ...fields });
   return id;
 }
 

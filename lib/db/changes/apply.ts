@@ -4,7 +4,8 @@ import { commits, doubts, type Table } from "../core/events";
 import { raiseRevision } from "../core/revision";
 import { insertRows, type SqlWriter } from "../core/sql";
 import { inTransaction } from "../core/transaction";
-import { refreshFigures, refuseInexactTotals, type EntryPlace } from "../figures/refresh";
+import { refuseInexactTotals, StaleFigures } from "../figures/refresh";
+import { followBalances } from "../parties/parties";
 import type { HistoryLine, RecordList } from "./fields";
 
 /** One thing that a batch did to some records. For an edit, the ids are those of its lines of history. */
@@ -21,8 +22,8 @@ export interface Batch {
   sql: SqlWriter;
   /** Touching the revision marks the ledger for backup. */
   touched: Set<Table>;
-  /** Where entries came or went. The stored figures there are out of date until the batch ends. */
-  moved: EntryPlace[];
+  /** They are refreshed as the batch ends. */
+  stale: StaleFigures;
   steps: Step[];
 }
 
@@ -31,10 +32,11 @@ export type Change<Result = void> = (batch: Batch) => Promise<Result>;
 /** The transaction of `apply`, on any ledger's file. */
 export function applyTo<Result>(sql: SqlWriter, change: Change<Result>): Promise<[Result, Table[]]> {
   return inTransaction(sql, async () => {
-    const batch: Batch = { id: newId(), sql, touched: new Set(), moved: [], steps: [] };
+    const batch: Batch = { id: newId(), sql, touched: new Set(), stale: new StaleFigures(), steps: [] };
     const result = await change(batch);
-    const { id, touched, moved, steps } = batch;
-    await refreshFigures(sql, moved);
+    const { id, touched, stale, steps } = batch;
+    await stale.refresh(sql);
+    await followBalances(batch);
     if (touched.has("parties") || touched.has("entries")) await refuseInexactTotals(sql);
     if (steps.length > 0) {
       await insertRows(sql, "batches", [{ id, made_at: Date.now(), steps: JSON.stringify(steps) }]);

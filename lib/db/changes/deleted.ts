@@ -1,5 +1,6 @@
 import type { Instant } from "@/lib/ledger/types";
 import { jsonRows, type PageRequest, type Sql } from "../core/sql";
+import type { DrawerRecord } from "../counts/fields";
 import type { ListedEntry } from "../entries/entry-pages";
 import type { Note } from "../notes/fields";
 import type { Party } from "../parties/fields";
@@ -14,6 +15,7 @@ export type DeletedRecord = { deletedAt: Instant } & (
   | (Party & { list: "parties"; entryCount: number })
   | (ListedEntry & { list: "entries" })
   | (Note & { list: "notes" })
+  | (DrawerRecord & { list: "drawer" })
 );
 
 /** What each list shows beside a record's own fields. */

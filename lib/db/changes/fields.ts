@@ -3,7 +3,7 @@ import { idRule, instantRule, oneOf, orNull } from "@/lib/ledger/rules";
 import { shapeOf, type FieldSpecs, type Shape, type ValuesOf } from "../core/shape";
 
 /** The lists of the owner's records. */
-export const RECORD_LISTS = ["parties", "entries", "notes"] as const;
+export const RECORD_LISTS = ["parties", "entries", "notes", "drawer"] as const;
 export type RecordList = (typeof RECORD_LISTS)[number];
 
 /** A line of history is one change to one record. Adding a record needs none: the record itself says it. */

@@ -2,7 +2,7 @@ import isEqual from "fast-deep-equal";
 import { newId } from "@/lib/device/ids";
 import type { TextKey } from "@/lib/i18n/resources";
 import { Refusal } from "@/lib/ledger/refusal";
-import { findRecords, STAMP_FIELDS, type Shape, type Stamps } from "../core/shape";
+import { absentValues, findRecords, STAMP_FIELDS, type Shape, type Stamps } from "../core/shape";
 import { insertRows, updateRows } from "../core/sql";
 import type { Batch, Step } from "./apply";
 import type { RecordList } from "./fields";
@@ -25,7 +25,7 @@ export interface Keeper<Stored> {
   prepare?(batch: Batch, records: Revised<Stored>[]): Promise<void>;
 }
 
-/** All the fields of a new record, or any of a stored one. */
+/** The required fields of a new record, or any of a stored one. */
 export type Patch<Stored> = Partial<Stored> & { id: string };
 
 function replacedValues<Stored extends Stamps>(
@@ -78,6 +78,7 @@ export async function putRecords<Stored extends Stamps>(
     patches.map(({ id }) => id),
   );
   const at = Date.now();
+  const blank = absentValues(keeper.shape.fields);
   const added: Revised<Stored>[] = [];
   const edited: Revised<Stored>[] = [];
   for (const patch of patches) {
@@ -88,7 +89,7 @@ export async function putRecords<Stored extends Stamps>(
       const now = { ...was, ...patch, updatedAt: Math.max(at, was.updatedAt + 1) };
       if (Object.keys(replacedValues(keeper.shape, was, now)).length > 0) edited.push({ was, now });
     } else {
-      added.push({ now: { ...patch, createdAt: at, updatedAt: at, deletedAt: null } as Stored });
+      added.push({ now: { ...blank, ...patch, createdAt: at, updatedAt: at, deletedAt: null } as Stored });
     }
   }
   await store(batch, keeper, "edited", edited);

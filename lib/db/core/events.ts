@@ -2,6 +2,7 @@ export const TABLES = [
   "parties",
   "entries",
   "notes",
+  "drawer",
   "history",
   "settings",
   "revision",
@@ -37,3 +38,6 @@ export const doubts = channel<void>();
 
 /** A ledger that opened has turned out to be damaged further in. */
 export const damage = channel<unknown>();
+
+/** How far the upgrade of an older ledger has come, from 0 to 1. */
+export const upgrades = channel<number>();

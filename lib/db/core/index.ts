@@ -3,5 +3,5 @@ export { commits, damage, doubts, TABLES, type Table } from "./events";
 export { explainFailure } from "./failures";
 export { createQueue } from "./queue";
 export { readRevision } from "./revision";
-export { rulesOf, STAMP_FIELDS, valuesOf, type FieldSpecs } from "./shape";
+export { absentValues, rulesOf, STAMP_FIELDS, valuesOf, type FieldSpecs } from "./shape";
 export type { PageRequest, Sql } from "./sql";

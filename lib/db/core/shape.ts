@@ -18,6 +18,10 @@ export type ValuesOf<Specs extends FieldSpecs> = {
   [Name in keyof Specs]: output<ReturnType<Specs[Name]["rule"]>>;
 };
 
+type OptionalValues<Specs extends FieldSpecs> = {
+  [Name in keyof Specs as Specs[Name] extends { absent: unknown } ? Name : never]: ValuesOf<Specs>[Name];
+};
+
 /** What each of the owner's records has beside its own fields. */
 export const STAMP_FIELDS = {
   id: { rule: () => idRule },
@@ -42,6 +46,8 @@ export interface Shape<Stored, List extends string = string> {
   /** For `jsonRows`. */
   pairs: string;
   row(record: Stored): SqlRow;
+  /** The field, if any, whose value does not go with the others. */
+  misfit?(record: Stored): string | undefined;
 }
 
 export function columnOf(field: string): string {
@@ -52,7 +58,12 @@ export function columnOf(field: string): string {
 export function shapeOf<List extends string, Specs extends FieldSpecs>(
   list: List,
   fields: Specs,
-  { key = ["id"], derived }: { key?: string[]; derived?(record: ValuesOf<Specs>): SqlRow } = {},
+  {
+    derived,
+    ...options
+  }: Partial<Pick<Shape<ValuesOf<Specs>>, "key" | "misfit">> & {
+    derived?(record: ValuesOf<Specs>): SqlRow;
+  } = {},
 ): Shape<ValuesOf<Specs>, List> {
   const parts = Object.entries(fields).map(([name, { holds }]) => ({
     name,
@@ -62,7 +73,8 @@ export function shapeOf<List extends string, Specs extends FieldSpecs>(
   return {
     list,
     fields,
-    key,
+    key: ["id"],
+    ...options,
     columns: parts.map(({ name, column }) => `${column} AS ${name}`).join(),
     pairs: parts
       .map(({ name, column, isJson }) => `'${name}', ${isJson ? `json(${column})` : column}`)
@@ -82,6 +94,12 @@ export function rulesOf<Specs extends FieldSpecs>(
 ): { [Name in keyof Specs]: ReturnType<Specs[Name]["rule"]> } {
   const rules = Object.entries(fields).map(([name, field]) => [name, field.rule()]);
   return Object.fromEntries(rules) as { [Name in keyof Specs]: ReturnType<Specs[Name]["rule"]> };
+}
+
+/** The values of the fields that may be left out. */
+export function absentValues<Specs extends FieldSpecs>(fields: Specs): OptionalValues<Specs> {
+  const optional = Object.entries(fields).filter(([, field]) => "absent" in field);
+  return Object.fromEntries(optional.map(([name, { absent }]) => [name, absent])) as OptionalValues<Specs>;
 }
 
 /** Only these fields of a record. */

@@ -1,9 +1,10 @@
 import { barSpans, wholeBarSpans } from "@/lib/ledger/chart";
 import { groupByDay } from "@/lib/ledger/day-groups";
+import type { CashTotals } from "@/lib/ledger/flow";
 import { ALL_TIME, daySpan, holds, overlap, type CalendarUnit, type Span } from "@/lib/ledger/periods";
 import type { Flow } from "@/lib/ledger/types";
 import type { PageRequest, Sql } from "../core/sql";
-import { bookSpan, cashTotals, type CashTotals } from "../figures/day-totals";
+import { bookSpan, cashTotals } from "../figures/day-totals";
 import { entryPage, type EntryKey, type ListedEntry } from "./entry-pages";
 
 export type SpanFlow = Span & Flow;

@@ -1,10 +1,10 @@
 import { dayOf, onDay, unitSpan, type LocalDay } from "@/lib/ledger/periods";
 import { Refusal } from "@/lib/ledger/refusal";
 import type { Instant } from "@/lib/ledger/types";
-import type { Keeper } from "../changes/records";
-import { findRecords } from "../core/shape";
-import { GIVEN, type Sql } from "../core/sql";
-import { entryPage } from "./entry-pages";
+import type { Keeper, Revised } from "../changes/records";
+import { findRecords, type Stamps } from "../core/shape";
+import type { Sql } from "../core/sql";
+import { entryPage, type EntryKey } from "./entry-pages";
 import { ENTRY, type Entry } from "./fields";
 
 /** Finds deleted entries too. */
@@ -23,17 +23,24 @@ async function refuseGoneParties(sql: Sql, entries: Entry[]): Promise<void> {
   if (gone.length > 0) throw new Refusal("rules.partyGone");
 }
 
-/** Whatever the clock does, new entries of one time keep the order in which they were written. */
-async function stampInOrder(sql: Sql, added: Entry[]): Promise<void> {
+/** Whatever the clock does, new entries and counts of one time keep the order in which they were written. */
+export async function stampInOrder(sql: Sql, records: Revised<Stamps & EntryKey>[]): Promise<void> {
+  const added = records.flatMap(({ was, now }) => (was ? [] : now));
   if (added.length === 0) return;
   const taken = await sql.all<{ at: Instant; latest: Instant }>(
-    `SELECT occurred_at AS at, max(created_at) AS latest FROM entries WHERE occurred_at IN ${GIVEN} GROUP BY 1`,
-    [JSON.stringify(added.map(({ occurredAt }) => occurredAt))],
+    `SELECT value AS at, max(
+       coalesce((SELECT max(created_at) FROM entries WHERE occurred_at = value), 0),
+       coalesce((SELECT max(created_at) FROM drawer WHERE occurred_at = value AND deleted_at IS NULL), 0)) AS latest
+     FROM json_each(?) WHERE latest > 0`,
+    [JSON.stringify([...new Set(added.map(({ occurredAt }) => occurredAt))])],
   );
   const latestAt = new Map(taken.map(({ at, latest }) => [at, latest]));
-  for (const entry of added) {
-    entry.createdAt = entry.updatedAt = Math.max(entry.createdAt, (latestAt.get(entry.occurredAt) ?? 0) + 1);
-    latestAt.set(entry.occurredAt, entry.createdAt);
+  for (const record of added) {
+    record.createdAt = record.updatedAt = Math.max(
+      record.createdAt,
+      (latestAt.get(record.occurredAt) ?? 0) + 1,
+    );
+    latestAt.set(record.occurredAt, record.createdAt);
   }
 }
 
@@ -41,21 +48,18 @@ export const ENTRY_KEEPER: Keeper<Entry> = {
   shape: ENTRY,
   gone: "rules.entryGone",
   partyOf: ({ partyId }) => partyId,
-  async prepare({ sql, moved, touched }, records) {
+  async prepare({ sql, stale, touched }, records) {
     await refuseGoneParties(
       sql,
       records.map(({ now }) => now),
     );
-    await stampInOrder(
-      sql,
-      records.flatMap(({ was, now }) => (was ? [] : now)),
-    );
+    await stampInOrder(sql, records);
     for (const { was, now } of records) {
-      for (const { partyId, occurredAt } of was ? [was, now] : [now]) {
-        moved.push({ partyId, occurredAt });
-        if (partyId !== null) touched.add("parties");
-      }
+      if (ENTRY.misfit?.(now)) throw new Refusal("rules.modeNeedsParty");
+      if (was) stale.add(was);
+      stale.add(now);
     }
+    if (stale.parties.size > 0) touched.add("parties");
   },
 };
 

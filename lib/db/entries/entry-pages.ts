@@ -33,6 +33,13 @@ export function noteOrAmount(word: string): Condition {
   return { clause: "instr(note_key, ?) OR amount = ?", params: [word, amountIn(word)] };
 }
 
+/** The key below which a page begins. */
+export function pageStart(span: Span, after: EntryKey | undefined): SqlValue[] {
+  return after && after.occurredAt < span.to
+    ? [after.occurredAt, after.createdAt, after.id]
+    : [span.to, -1, ""];
+}
+
 /** Live entries in a span, newest first. */
 export function entryPage(
   sql: Sql,
@@ -41,13 +48,12 @@ export function entryPage(
   { after, limit }: PageRequest<EntryKey>,
 ): Promise<ListedEntry[]> {
   const { clause, params } = allOf(conditions);
-  const start =
-    after && after.occurredAt < span.to ? [after.occurredAt, after.createdAt, after.id] : [span.to, -1, ""];
+
   return sql.all<ListedEntry>(
     `SELECT ${ENTRY.columns}, (SELECT name FROM parties WHERE parties.id = party_id) AS partyName
      FROM entries
      WHERE deleted_at IS NULL AND occurred_at >= ? AND (occurred_at, created_at, id) < (?, ?, ?) AND ${clause}
      ORDER BY occurred_at DESC, created_at DESC, id DESC LIMIT ?`,
-    [span.from, ...start, ...params, limit],
+    [span.from, ...pageStart(span, after), ...params, limit],
   );
 }

@@ -20,4 +20,4 @@ export { entryPage, type ListedEntry } from "./entry-pages";
 export { matchPage, matchTotals } from "./entry-search";
 export { ENTRY_FIELDS, type Entry, type EntryFields } from "./fields";
 export { frequentNotes } from "./frequent-notes";
-export { dueSince, ledgerPage, ledgerTotals, type LedgerLine, type LedgerTotals } from "./party-ledger";
+export { ledgerPage, ledgerTotals, type LedgerLine, type LedgerTotals } from "./party-ledger";

@@ -1,10 +1,10 @@
 import { FIRST_INSTANT } from "@/constants/limits";
-import { balanceAfter, creditDirection, effectOn } from "@/lib/ledger/balance";
+import { balanceAfter, effectOn } from "@/lib/ledger/balance";
 import { NO_TALLY, type Tally } from "@/lib/ledger/flow";
 import { searchWords } from "@/lib/ledger/fold";
 import type { Span } from "@/lib/ledger/periods";
 import type { Flow, Instant, Minor } from "@/lib/ledger/types";
-import { onlyRow, type PageRequest, type Sql } from "../core/sql";
+import type { PageRequest, Sql } from "../core/sql";
 import { ENTRY_SUMS } from "../figures/aggregate";
 import { STRETCH_MS, stretchOf } from "../figures/stretches";
 import type { PartyAccount } from "../parties/fields";
@@ -89,28 +89,4 @@ export async function ledgerPage(
     balance -= effectOn(party.type, entry);
     return line;
   });
-}
-
-/** When the oldest credit that payments have not covered was given; "opening" if that is the opening balance. */
-export async function dueSince(sql: Sql, party: PartyAccount): Promise<Instant | "opening" | null> {
-  if (party.balance <= 0) return null;
-  const direction = creditDirection(party.type);
-  if (party.balance > (direction === "in" ? party.totalIn : party.totalOut)) return "opening";
-  // Payments cover the oldest credits first, so what is due is the newest credits, counted backwards.
-  // The rows come in the window's order, so the count stops at the first that reaches the balance.
-  const { at } = await onlyRow<{ at: Instant }>(
-    sql,
-    `WITH reached AS (
-       SELECT stretch, since - credit AS later FROM (
-         SELECT stretch, total_${direction} AS credit, sum(total_${direction}) OVER (ORDER BY stretch DESC) AS since
-         FROM party_stretches WHERE party_id = $party)
-       WHERE since >= $due ORDER BY stretch DESC LIMIT 1)
-     SELECT occurred_at AS at FROM (
-       SELECT occurred_at, sum(amount) OVER (ORDER BY occurred_at DESC ROWS UNBOUNDED PRECEDING) AS since FROM entries
-       WHERE party_id = $party AND deleted_at IS NULL AND direction = $direction
-         AND occurred_at < (SELECT (stretch + 1) * ${STRETCH_MS} FROM reached))
-     WHERE since >= (SELECT $due - later FROM reached) LIMIT 1`,
-    { $party: party.id, $due: party.balance, $direction: direction },
-  );
-  return at;
 }

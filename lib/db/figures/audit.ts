@@ -1,6 +1,7 @@
 import type { Sql } from "../core/sql";
 import { ENTRY_SUMS } from "./aggregate";
 import { FRESH_DAYS } from "./day-totals";
+import { DUE_SINCE } from "./due-since";
 import { allStretchesOf, FRESH_STRETCHES } from "./stretches";
 import { DAY_MS } from "./utc-days";
 
@@ -30,7 +31,8 @@ export async function wrongParties(sql: Sql, ids: string[]): Promise<number> {
   const wrong = await sql.all(
     `${differences("party_id", FRESH_STRETCHES, `SELECT * FROM party_stretches WHERE party_id IN ${chosen}`)}
      UNION SELECT id FROM parties WHERE id IN ${chosen} AND (total_in, total_out, entry_count, last_entry_at) IS NOT (
-       SELECT ${ENTRY_SUMS}, max(occurred_at) FROM entries WHERE party_id = parties.id AND deleted_at IS NULL)`,
+       SELECT ${ENTRY_SUMS}, max(occurred_at) FROM entries WHERE party_id = parties.id AND deleted_at IS NULL)
+     UNION SELECT id FROM parties WHERE id IN ${chosen} AND due_since IS NOT ${DUE_SINCE}`,
     { $stretches: JSON.stringify(ids.map(allStretchesOf)) },
   );
   return wrong.length;

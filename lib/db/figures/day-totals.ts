@@ -1,23 +1,12 @@
+import type { CashTotals } from "@/lib/ledger/flow";
 import type { Span } from "@/lib/ledger/periods";
-import type { Flow, Minor } from "@/lib/ledger/types";
 import type { Sql, SqlWriter } from "../core/sql";
-import { ENTRY_SUMS } from "./aggregate";
+import { CASH_SUMS, CASH_TOTALS, STORED_SUMS } from "./aggregate";
 import { cutAtUtcDays, DAY_MS, liveOnUtcDay } from "./utc-days";
-
-const DAY_SUMS = `${ENTRY_SUMS},
-  coalesce(sum(amount) FILTER (WHERE direction = 'in' AND party_id IS NOT NULL), 0) AS party_in,
-  coalesce(sum(amount) FILTER (WHERE direction = 'out' AND party_id IS NOT NULL), 0) AS party_out`;
-
-export interface CashTotals extends Flow {
-  entryCount: number;
-  /** The share of the totals that has a party. */
-  partyIn: Minor;
-  partyOut: Minor;
-}
 
 /** The rows of `day_totals` that the entries make now, for the UTC days in `$days`. */
 export const FRESH_DAYS = `
-  SELECT value AS day, ${DAY_SUMS} FROM json_each($days) AS chosen
+  SELECT value AS day, ${CASH_SUMS} FROM json_each($days) AS chosen
   LEFT JOIN entries ON ${liveOnUtcDay("value")} GROUP BY chosen.rowid`;
 
 export async function refreshDays(sql: SqlWriter, days: number[]): Promise<void> {
@@ -26,26 +15,25 @@ export async function refreshDays(sql: SqlWriter, days: number[]): Promise<void>
 }
 
 /** Each span's totals, in order: its whole UTC days from the stored figures, and its two ends from the entries. */
-export function cashTotals(sql: Sql, spans: Span[]): Promise<CashTotals[]> {
+export async function cashTotals(sql: Sql, spans: Span[]): Promise<CashTotals[]> {
   const cuts = spans
     .map(cutAtUtcDays)
     .map(([before, , after]) => [before.from, before.to, after.from, after.to]);
   const looseEnd = (from: number, to: number): string => `
-    SELECT span.key, ${DAY_SUMS} FROM json_each($cuts) AS span LEFT JOIN entries
+    SELECT span.key, ${CASH_SUMS} FROM json_each($cuts) AS span LEFT JOIN entries
       ON occurred_at >= span.value ->> ${from} AND occurred_at < span.value ->> ${to} AND deleted_at IS NULL
-    GROUP BY span.key`;
-  return sql.all<CashTotals>(
-    `SELECT sum(total_in) AS totalIn, sum(total_out) AS totalOut, sum(entry_count) AS entryCount,
-       sum(party_in) AS partyIn, sum(party_out) AS partyOut
-     FROM (
+    GROUP BY span.rowid`;
+  const rows = await sql.all<{ totals: string }>(
+    `SELECT ${CASH_TOTALS} AS totals FROM (
        ${looseEnd(0, 1)} UNION ALL ${looseEnd(2, 3)} UNION ALL
-       SELECT span.key, sum(total_in), sum(total_out), sum(entry_count), sum(party_in), sum(party_out)
+       SELECT span.key, ${STORED_SUMS}
        FROM json_each($cuts) AS span CROSS JOIN day_totals
          ON day >= (span.value ->> 1) / ${DAY_MS} AND day < (span.value ->> 2) / ${DAY_MS}
-       GROUP BY span.key)
+       GROUP BY span.rowid)
      GROUP BY key ORDER BY key`,
     { $cuts: JSON.stringify(cuts) },
   );
+  return rows.map(({ totals }) => JSON.parse(totals) as CashTotals);
 }
 
 /** From the first live entry to just past the last, or null for an empty book. */

@@ -5,6 +5,7 @@ import type { Batch } from "../changes/apply";
 import type { Sql, SqlWriter } from "../core/sql";
 import { allDays, allPartyIds } from "./audit";
 import { refreshDays } from "./day-totals";
+import { refreshDueSince } from "./due-since";
 import { allStretchesOf, refreshStretches, stretchOf, type PartyStretches } from "./stretches";
 import { utcDayOf } from "./utc-days";
 
@@ -14,26 +15,44 @@ export interface EntryPlace {
   occurredAt: Instant;
 }
 
+/** The stored figures that a batch has put out of date. */
+export class StaleFigures {
+  /** An edit of a party's type or opening balance moves its oldest due, too. */
+  readonly parties = new Set<string>();
+  private readonly stretches = new Map<string, PartyStretches>();
+  private readonly days = new Set<number>();
+
+  /** For a place where an entry came or went. */
+  add({ partyId, occurredAt }: EntryPlace): void {
+    this.days.add(utcDayOf(occurredAt));
+    if (partyId === null) return;
+    const stretch = stretchOf(occurredAt);
+    this.parties.add(partyId);
+    this.stretches.set(`${partyId} ${stretch}`, [partyId, stretch, stretch]);
+  }
+
+  async refresh(sql: SqlWriter): Promise<void> {
+    await refreshStretches(sql, [...this.stretches.values()]);
+    await refreshDueSince(sql, [...this.parties]);
+    await refreshDays(sql, [...this.days]);
+  }
+}
+
 /** SQLite sorts all the entries of the parties that it is given at once. */
 const PARTIES_AT_ONCE = 100;
 
-/** Refreshes every stored figure that counts, or counted, an entry in these places. */
-export async function refreshFigures(sql: SqlWriter, places: EntryPlace[]): Promise<void> {
-  const stretches = new Map<string, PartyStretches>();
-  for (const { partyId, occurredAt } of places) {
-    const stretch = stretchOf(occurredAt);
-    if (partyId !== null) stretches.set(`${partyId} ${stretch}`, [partyId, stretch, stretch]);
-  }
-  await refreshStretches(sql, [...stretches.values()]);
-  await refreshDays(sql, [...new Set(places.map(({ occurredAt }) => utcDayOf(occurredAt)))]);
+export async function rebuildDays(sql: SqlWriter): Promise<void> {
+  await sql.run("DELETE FROM day_totals");
+  await refreshDays(sql, await allDays(sql));
 }
 
 /** Works out every stored figure from nothing. */
 export async function rebuildFigures({ sql, touched }: Batch): Promise<void> {
-  const stretches = (await allPartyIds(sql)).map(allStretchesOf);
+  const partyIds = await allPartyIds(sql);
+  const stretches = partyIds.map(allStretchesOf);
   while (stretches.length > 0) await refreshStretches(sql, stretches.splice(0, PARTIES_AT_ONCE));
-  await sql.run("DELETE FROM day_totals");
-  await refreshDays(sql, await allDays(sql));
+  await refreshDueSince(sql, partyIds);
+  await rebuildDays(sql);
   touched.add("parties").add("entries");
 }
 

@@ -1,5 +1,6 @@
 import { HISTORY, type RecordList } from "../changes/fields";
 import type { Shape } from "../core/shape";
+import { DRAWER } from "../counts/fields";
 import { ENTRY } from "../entries/fields";
 import { NOTE } from "../notes/fields";
 import { PARTY } from "../parties/fields";
@@ -9,6 +10,7 @@ export const SHAPES: Record<ListName, Shape<{ id: string }>> = {
   parties: PARTY,
   entries: ENTRY,
   notes: NOTE,
+  drawer: DRAWER,
   history: HISTORY,
 };
 

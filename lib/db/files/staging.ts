@@ -4,6 +4,7 @@ import { ORPHANED_HISTORY } from "../changes/history";
 import { commits } from "../core/events";
 import { insertRows, type Sql, type SqlRow, type SqlWriter } from "../core/sql";
 import { rebuildFigures } from "../figures/refresh";
+import { GIVE_FIRST_MODES } from "../migrations/v2/modes";
 import type { LedgerSettings } from "../settings/fields";
 import { preferences } from "../settings/preferences";
 import { assignRoles, reserveScratch, sweepScratch, type KeptRole } from "./catalogue";
@@ -72,7 +73,7 @@ async function joinRecords({ sql }: Batch): Promise<void> {
  * Builds a whole ledger in a new file, while the present one stays in use. `fill` hands over the records
  * in any order. `onStep` is told how far the finishing has come, and may throw to stop it.
  */
-export async function stageLedger<Head extends { settings: LedgerSettings }>(
+export async function stageLedger<Head extends { settings: LedgerSettings; lacksModes: boolean }>(
   fill: (add: (records: Records) => Promise<void>) => Promise<Head>,
   onStep: (done: number) => void,
 ): Promise<StagedFile<Head>> {
@@ -88,6 +89,7 @@ export async function stageLedger<Head extends { settings: LedgerSettings }>(
     const { sql } = batch;
     const indexes = await dropEntryIndexes(sql);
     const head = await fill((records) => addRecords(sql, records));
+    if (head.lacksModes) await sql.script(GIVE_FIRST_MODES);
     await preferences.put(batch, head.settings);
     // Its revision stays 0, so that it is never taken for the ledger that was in use.
     batch.touched.delete("revision");

@@ -1,13 +1,14 @@
+import { upgrades } from "../core/events";
 import { onlyRow, type Sql, type SqlWriter } from "../core/sql";
 import { inTransaction } from "../core/transaction";
 import { VERSION_1 } from "./v1";
-import { toVersion2 } from "./v2";
+import { VERSION_2 } from "./v2";
 
 /** Statements, or a function for what SQL alone cannot work out. */
-type SchemaStep = string | ((sql: SqlWriter) => Promise<void>);
+export type SchemaStep = string | ((sql: SqlWriter) => Promise<void>);
 
 /** A released migration is never edited: a change to the schema is a new one at the end. */
-export const SCHEMA_STEPS: SchemaStep[] = [VERSION_1, toVersion2];
+export const SCHEMA_STEPS: (SchemaStep | SchemaStep[])[] = [VERSION_1, VERSION_2];
 
 export async function schemaVersion(sql: Sql): Promise<number> {
   return (await onlyRow<{ user_version: number }>(sql, "PRAGMA user_version")).user_version;
@@ -26,8 +27,11 @@ export async function migrateFrom(sql: SqlWriter, version: number): Promise<void
   await sql.script("PRAGMA foreign_keys = OFF");
   await inTransaction(sql, async () => {
     const brokenBefore = await countBrokenLinks(sql);
-    for (const step of SCHEMA_STEPS.slice(version))
+    const steps = SCHEMA_STEPS.slice(version).flat();
+    for (const [done, step] of steps.entries()) {
+      if (version > 0) upgrades.tell(done / steps.length);
       await (typeof step === "string" ? sql.script(step) : step(sql));
+    }
     if ((await countBrokenLinks(sql)) > brokenBefore)
       throw new Error("A migration broke a link between tables.");
     await sql.script(`PRAGMA user_version = ${SCHEMA_STEPS.length}`);

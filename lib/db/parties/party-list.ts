@@ -2,7 +2,7 @@ import type { Ranks } from "@/lib/ledger/matching/search";
 import { FILTER_SIGNS, type PartyGroup, type PartyScope } from "@/lib/ledger/party-view";
 import type { PageRequest, Sql, SqlValue } from "../core/sql";
 import type { PartyOrder } from "../settings/preferences";
-import { ACCOUNT_COLUMNS, type PartyAccount } from "./fields";
+import { ACCOUNT_COLUMNS, LISTED, type PartyAccount } from "./fields";
 
 export interface ListedParty extends PartyAccount {
   /** Which of a search's ranks holds it. */
@@ -39,7 +39,7 @@ export function partyGroups(sql: Sql, ranks?: Ranks): Promise<PartyGroup[]> {
   // Each sign is one range of the index by balance, so nothing has to be sorted.
   const ofSign = (sign: number, comparison: string): string =>
     `SELECT type, ${sign} AS sign, ${sums} FROM parties
-     WHERE deleted_at IS NULL AND type IN ('customer', 'supplier') AND balance ${comparison} 0 GROUP BY type`;
+     WHERE ${LISTED} AND type IN ('customer', 'supplier') AND balance ${comparison} 0 GROUP BY type`;
   return sql.all([ofSign(-1, "<"), ofSign(0, "="), ofSign(1, ">")].join(" UNION ALL "));
 }
 
@@ -52,7 +52,7 @@ export function partyPage(
   // One comparison pages by all the keys, so the rank is turned to run the way the column does.
   const turn = descending ? -1 : 1;
   const keys = [...(ranks ? [`rank * ${turn}`] : []), column, "id"];
-  const conditions = ["deleted_at IS NULL"];
+  const conditions = [ranks ? "deleted_at IS NULL" : LISTED];
   const params: SqlValue[] = ranks ? [JSON.stringify(ranks)] : [];
   if (side) {
     conditions.push("type = ?");

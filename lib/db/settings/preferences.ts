@@ -1,5 +1,5 @@
 import type { ThemeChoice } from "@/constants/choices";
-import { valuesOf } from "../core/shape";
+import { absentValues, valuesOf } from "../core/shape";
 import type { Sql } from "../core/sql";
 import { LEDGER_SETTINGS, type LedgerSettings } from "./fields";
 import { settingsGroup } from "./groups";
@@ -15,6 +15,7 @@ export interface Preferences extends LedgerSettings {
 }
 
 export const preferences = settingsGroup<Preferences>({
+  ...absentValues(LEDGER_SETTINGS),
   started: false,
   language: "en",
   currencySymbol: "$",

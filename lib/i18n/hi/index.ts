@@ -3,6 +3,7 @@ import backup from "./backup.json";
 import cash from "./cash.json";
 import common from "./common.json";
 import dashboard from "./dashboard.json";
+import drawer from "./drawer.json";
 import entries from "./entries.json";
 import history from "./history.json";
 import notes from "./notes.json";
@@ -19,6 +20,7 @@ export const hi = {
   cash,
   common,
   dashboard,
+  drawer,
   entries,
   history,
   notes,

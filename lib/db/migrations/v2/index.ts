@@ -1,11 +1,20 @@
-import type { SqlWriter } from "../../core/sql";
+import type { SchemaStep } from "..";
+import { allPartyIds } from "../../figures/audit";
+import { refreshDueSince } from "../../figures/due-since";
+import { rebuildDays } from "../../figures/refresh";
 import { CHANGES_2 } from "./changes";
 import { FIGURES_2 } from "./figures";
+import { GIVE_FIRST_MODES, MODES_2 } from "./modes";
 import { NOTES_2 } from "./notes";
+import { PARTIES_2 } from "./parties";
 import { rewriteNoteKeys, rewritePartyKeys } from "./search-keys";
 
-export async function toVersion2(sql: SqlWriter): Promise<void> {
-  await sql.script([FIGURES_2, NOTES_2, CHANGES_2].join(""));
-  await rewritePartyKeys(sql);
-  await rewriteNoteKeys(sql);
-}
+export const VERSION_2: SchemaStep[] = [
+  FIGURES_2 + NOTES_2 + CHANGES_2 + PARTIES_2,
+  MODES_2,
+  GIVE_FIRST_MODES,
+  rewritePartyKeys,
+  rewriteNoteKeys,
+  async (sql) => refreshDueSince(sql, await allPartyIds(sql)),
+  (sql) => rebuildDays(sql),
+];

@@ -1,0 +1,1 @@
+export type { DrawerRecord } from "./fields";
