@@ -3,16 +3,20 @@ import { rulesOf } from "@/lib/db/core";
 import { PARTY_FIELDS, type PartyFields } from "@/lib/db/parties";
 import { typedAmountRule } from "@/lib/ledger/rules";
 
-export interface PartyInput extends Omit<PartyFields, "phone" | "openingBalance"> {
+/** What the party form sets. */
+export type PartyDetails = Pick<PartyFields, "type" | "name" | "phone" | "openingBalance">;
+
+export interface PartyInput extends Omit<PartyDetails, "phone" | "openingBalance"> {
   phone: string;
   opening: string;
   openingSide: "due" | "advance";
 }
 
-export function partyForm(currencySymbol: string): z.ZodMiniType<PartyFields, PartyInput> {
-  const { openingBalance, phone, ...rules } = rulesOf(PARTY_FIELDS);
+export function partyForm(currencySymbol: string): z.ZodMiniType<PartyDetails, PartyInput> {
+  const { type, name, phone } = rulesOf(PARTY_FIELDS);
   const typed = z.object({
-    ...rules,
+    type,
+    name,
     phone: phone as z.ZodMiniType<string | null, string>,
     opening: typedAmountRule({ currencySymbol, allowZero: true }),
     openingSide: z.enum(["due", "advance"]),

@@ -11,7 +11,7 @@ declare module "expo-sqlite-pool" {
     addCapacity(count: number): Promise<number>;
     jOpen(...values: unknown[]): number;
     jRead: Operation;
-    jWrite: Operation;
+    jWrite(...values: unknown[]): number;
     jTruncate: Operation;
     jSync: Operation;
     jFileSize: Operation;

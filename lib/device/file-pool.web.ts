@@ -47,6 +47,12 @@ export class AccessHandlePoolVFS extends StockPool {
     return super.jOpen(...values);
   }
 
+  /** Chromium also tells of a full disk by a write that falls short. */
+  jWrite(...values: unknown[]): number {
+    const result = super.jWrite(...values);
+    return result === SQLITE_IOERR ? SQLITE_FULL : result;
+  }
+
   /** A full disk must not keep the ledger shut, so a failure only waits for the next try. */
   private async addSpares(): Promise<void> {
     while (this.getCapacity() - this.unusable - this.getSize() < SPARE_FILES) {

@@ -99,8 +99,9 @@ export function readRecord(list: ListName, record: unknown, number: number): Any
   if (error) throw refusalOf(list, dated, number, error.issues[0]?.path[0]);
   const { fields, misfit } = SHAPES[list];
   for (const name in fields) values[name] ??= fields[name]?.absent;
+  // A damaged key reads as absent, and may leave another field without its meaning.
   const odd = misfit?.(values as AnyRecord);
-  if (odd) throw refusalOf(list, record, number, odd);
+  if (odd) values[odd] = fields[odd]?.absent;
   if (list === "history") {
     values.earlier = readEarlier(values);
     if (!values.earlier) throw refusalOf(list, record, number, "earlier");

@@ -16,8 +16,6 @@ beforeEach(async () => {
   await setUpAndBackUp();
 });
 
-const storedIds = async () => (await read((sql) => sql.all("SELECT id FROM entries"))).map(({ id }) => id);
-
 function onceDuringWrite(action) {
   firebase.duringWrite = async () => {
     firebase.duringWrite = async () => {};

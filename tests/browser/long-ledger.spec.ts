@@ -104,3 +104,28 @@ test("the screens under a form are out of the keyboard's reach", async ({ shop, 
   expect([...reached]).toEqual(expect.arrayContaining(["amount", "entry-date", "save"]));
   expect(["gave", "entry-row", "party-row", "search"].filter((testID) => reached.has(testID))).toEqual([]);
 });
+
+test("far down a ledger, an edit keeps its place, and the way back up has every row", async ({
+  shop,
+  page,
+}) => {
+  await openLongLedger(shop, 600);
+  await page.mouse.move(180, 400);
+  const row = shop.find("entry-row").filter({ hasText: "₹200 due" });
+  await expect(async () => {
+    await page.mouse.wheel(0, 1200);
+    await expect(row).toBeVisible({ timeout: 150 });
+  }).toPass({ intervals: [0], timeout: 60_000 });
+  await row.click();
+  await shop.find("amount").fill("101");
+  await shop.save();
+  await expect(shop.find("entry-row").filter({ hasText: "₹300 due" })).toBeInViewport();
+
+  const seen = new Set();
+  await page.mouse.move(180, 400);
+  await expect(async () => {
+    for (const caption of await shop.find("entry-caption").allTextContents()) seen.add(caption);
+    await page.mouse.wheel(0, -700);
+    expect(countdown(700, 400).filter((caption) => !seen.has(caption))).toEqual([]);
+  }).toPass({ intervals: [200], timeout: 60_000 });
+});

@@ -1,3 +1,4 @@
+import { sqliteWorker } from "./pool";
 import { expect, test } from "./shop";
 
 /** Runs in SQLite's worker: a commit writes four pages into the ledger's file, and never gets further. */
@@ -23,10 +24,7 @@ test("a page that dies half way through a commit comes back with the ledger whol
   await shop.addParty("Ravi Stores");
   await shop.openParty("Ravi");
   await shop.record("gave", "500");
-  await page
-    .workers()
-    .find((worker) => worker.url().includes("/worker-"))
-    .evaluate(hangInsideCommit);
+  await sqliteWorker(page).evaluate(hangInsideCommit);
 
   await shop.tap("gave");
   await shop.find("amount").fill("250");

@@ -1,9 +1,11 @@
 import { readFileSync } from "node:fs";
 import { pickCopy, SAMPLE_PATH, savedCopy } from "./copies";
+import { meddleWith } from "./pool";
 import { expect, Shop, test } from "./shop";
 
 const sample = () => JSON.parse(readFileSync(SAMPLE_PATH, "utf8"));
 const DAY = 86_400_000;
+const UPKEEP_DONE_MS = 2500;
 
 function largeCopy() {
   const copy = sample();
@@ -29,7 +31,11 @@ test("a copy opened on first run is saved again record for record, and outlives 
   await expect(shop.find("total-get")).toHaveText("₹1,299.50");
   await page.reload();
   await shop.tap("settings");
-  expect(await savedCopy(shop)).toEqual({ ...sample(), deviceId: expect.any(String) });
+  expect(await savedCopy(shop)).toMatchObject({
+    ...sample(),
+    schemaVersion: 2,
+    deviceId: expect.any(String),
+  });
 });
 
 test("a bad copy or a no changes nothing, and a replaced ledger can be brought back", async ({ shop }) => {
@@ -48,7 +54,7 @@ test("a bad copy or a no changes nothing, and a replaced ledger can be brought b
   await shop.tap("confirm");
   await expect(shop.find("party-row")).toContainText("Ravi Stores");
   await expect(shop.find("total-get")).toHaveText("₹1,299.50");
-  await shop.tap("settings", "bring-back-previous", "confirm");
+  await shop.tap("settings", "earlier-ledgers", "bring-back", "confirm");
   await expect(shop.find("total-get")).toHaveText("₹750");
   await shop.tap("settings", "check-ledger");
   await expect(shop.find("verdict")).toHaveText("Your ledger is in order");
@@ -63,7 +69,10 @@ test("a reload in the middle of opening a copy leaves the ledger as it was", asy
   await expect(shop.find("total-get")).toHaveText("₹750");
 });
 
-test("a deleted party is put back with its entries, until 30 days have passed", async ({ shop, page }) => {
+test("a deleted party is put back with its entries, whatever a wrong clock said meanwhile", async ({
+  shop,
+  page,
+}) => {
   await startOwedMoney(shop);
   await shop.openParty("Anil");
   await shop.record("gave", "250");
@@ -75,10 +84,15 @@ test("a deleted party is put back with its entries, until 30 days have passed", 
   await shop.openParty("Anil");
   await shop.tap("entry-row", "delete");
   await expect(shop.find("party-balance")).toHaveText("₹750");
-  await page.clock.setFixedTime(Date.now() + 31 * DAY);
-  await page.reload();
+  for (const days of [365, 0]) {
+    await page.clock.setFixedTime(Date.now() + days * DAY);
+    await page.reload();
+    await expect(shop.find("total-get")).toHaveText("₹750");
+    await page.waitForTimeout(UPKEEP_DONE_MS);
+  }
   await shop.tap("settings", "recently-deleted");
-  await expect(page.getByText("Nothing to put back")).toBeVisible();
+  await shop.tap("put-back", "back", "back");
+  await expect(shop.find("total-get")).toHaveText("₹1,000");
 });
 
 test("after 14 days with no copy the Dashboard offers one, and stops once it is saved", async ({
@@ -94,6 +108,8 @@ test("after 14 days with no copy the Dashboard offers one, and stops once it is 
   await page.reload();
   await expect(shop.find("nudge-backup")).toBeVisible();
   expect((await savedCopy(shop, "nudge-copy")).entries).toHaveLength(1);
+  await expect(shop.find("copy-nudge")).toBeVisible();
+  await shop.tap("have-copy");
   await expect(shop.find("copy-nudge")).toBeHidden();
 });
 
@@ -119,34 +135,15 @@ test("the browser is asked to keep the ledger", async ({ shop, page }) => {
 });
 
 test("a damaged file is explained, kept, and set aside for a copy", async ({ shop, page }) => {
-  /** From a page that does not run the app. The pool gives each file a header of 4,096 bytes that starts with its name. */
-  async function ledgerFileStart(spoil: boolean) {
-    await page.goto("/metadata.json");
-    let start;
-    await expect(async () => {
-      start = await page.evaluate(async (spoil) => {
-        const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle("expo-sqlite");
-        for await (const file of pool.values()) {
-          if ((await (await file.getFile()).slice(0, 11).text()) !== "/ledger.db\0") continue;
-          const writer = await file.createWritable({ keepExistingData: true });
-          if (spoil) await writer.write({ type: "write", position: 4096, data: "Spoiled on purpose" });
-          await writer.close();
-          return (await file.getFile()).slice(4096, 4103).text();
-        }
-      }, spoil);
-    }).toPass();
-    return start;
-  }
-
   await startOwedMoney(shop);
-  await ledgerFileStart(true);
+  await meddleWith(page, "ledger.db", { spoil: "Spoiled on purpose" });
   await page.goto("/");
   await expect(shop.find("error")).toContainText("The ledger's file is damaged.");
   await shop.tap("retry", "set-aside", "confirm");
   await pickCopy(shop, SAMPLE_PATH);
   await shop.tap("confirm");
   await expect(shop.find("total-get")).toHaveText("₹1,299.50");
-  expect(await ledgerFileStart(false)).toBe("Spoiled");
+  expect(await meddleWith(page, "ledger.db")).toBe("Spoiled");
 });
 
 test("when the browser's storage is full, a save says so, keeps its input, and works once there is room", async ({
@@ -169,4 +166,55 @@ test("when the browser's storage is full, a save says so, keeps its input, and w
   await shop.save();
   await page.reload();
   await expect(shop.find("total-get")).toHaveText("₹1,000");
+});
+
+test("after many replacements, the owner's own ledger is still there to bring back", async ({
+  shop,
+  page,
+}) => {
+  await startOwedMoney(shop);
+  for (let copies = 0; copies < 8; copies += 1) {
+    await shop.tap("settings");
+    await pickCopy(shop, SAMPLE_PATH);
+    await shop.tap("confirm");
+    await expect(shop.find("total-get")).toHaveText("₹1,299.50");
+  }
+  await page.reload();
+  await shop.tap("settings", "earlier-ledgers");
+  await expect(shop.find("earlier-ledger")).toHaveCount(8);
+  await shop.find("delete").first().click();
+  await shop.tap("confirm");
+  await expect(shop.find("earlier-ledger")).toHaveCount(7);
+  await expect(shop.find("earlier-ledger").last()).toContainText(
+    /Replaced by another ledger1 party, 0 entries, 0 notes · \d+ KB/,
+  );
+  await shop.find("bring-back").last().click();
+  await shop.tap("confirm");
+  await expect(shop.find("total-get")).toHaveText("₹750");
+});
+
+for (const harm of [{ empty: true }, { spoil: "Spoiled on purpose" }]) {
+  test(`a catalogue with ${JSON.stringify(harm)} hides neither ledger`, async ({ shop, page }) => {
+    await startOwedMoney(shop);
+    await shop.tap("settings");
+    await pickCopy(shop, SAMPLE_PATH);
+    await shop.tap("confirm");
+    await expect(shop.find("total-get")).toHaveText("₹1,299.50");
+    await meddleWith(page, "catalogue.db", harm);
+    await page.goto("/");
+    await expect(shop.find("total-get")).toHaveText("₹1,299.50");
+    await shop.tap("see-found", "bring-back", "confirm");
+    await expect(shop.find("total-get")).toHaveText("₹750");
+  });
+}
+
+test("a copy with a changed digit says so, and opens if the owner insists", async ({ shop }) => {
+  await startOwedMoney(shop);
+  await shop.tap("settings");
+  const copy = await savedCopy(shop);
+  copy.parties[0].openingBalance = 95_000;
+  await pickCopy(shop, Buffer.from(JSON.stringify(copy)));
+  await expect(shop.find("question")).toContainText("has changed since it was saved");
+  await shop.tap("confirm");
+  await expect(shop.find("total-get")).toHaveText("₹950");
 });

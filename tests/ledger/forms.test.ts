@@ -8,6 +8,7 @@ const entry = (fields) =>
     occurredAt: 0,
     note: "",
     partyId: null,
+    mode: "cash",
     chosen: "time",
     ...fields,
   });
