@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { describeFailure } from "@/lib/i18n/translator";
+import { describeFailure, detailOf } from "@/lib/i18n/translator";
 import { currentLocale } from "./settings";
 
 export interface Toast {
@@ -12,7 +12,8 @@ export interface Question {
   title: string;
   message: string;
   confirmLabel: string;
-  cancelLabel?: string;
+  /** With null, there is nothing to decline. */
+  cancelLabel?: string | null;
   destructive?: boolean;
 }
 
@@ -20,18 +21,9 @@ interface Feedback {
   /** Each toast has its own number, so that a repeat gets its full time on screen. */
   toast: (Toast & { number: number }) | null;
   question: (Question & { answer(yes: boolean): void }) | null;
-  tapsAbsorbed: boolean;
 }
 
-const DOUBLE_TAP_MS = 250;
-
-export const useFeedback = create<Feedback>(() => ({ toast: null, question: null, tapsAbsorbed: false }));
-
-/** Keeps the second half of a double tap from whatever takes a button's place. */
-export function absorbSecondTap(): void {
-  useFeedback.setState({ tapsAbsorbed: true });
-  setTimeout(() => useFeedback.setState({ tapsAbsorbed: false }), DOUBLE_TAP_MS);
-}
+export const useFeedback = create<Feedback>(() => ({ toast: null, question: null }));
 
 let toastsShown = 0;
 
@@ -44,8 +36,23 @@ export function dismissToast(): void {
   if (useFeedback.getState().toast) useFeedback.setState({ toast: null });
 }
 
+/** Shows the system's own words for a failure, if it has any. */
+export function detailAction(failure: unknown): Toast["action"] {
+  const message = detailOf(failure);
+  if (!message) return undefined;
+  const { t } = currentLocale();
+  const label = t("common.details");
+  const onPress = (): void =>
+    void ask({ title: label, message, confirmLabel: t("common.close"), cancelLabel: null });
+  return { label, onPress, testID: "details" };
+}
+
 export function announceFailure(failure: unknown): void {
-  announce({ message: describeFailure(currentLocale().t, failure), isFailure: true });
+  announce({
+    message: describeFailure(currentLocale().t, failure),
+    action: detailAction(failure),
+    isFailure: true,
+  });
 }
 
 export function offerUndo(message: string, undo: () => Promise<unknown>): void {

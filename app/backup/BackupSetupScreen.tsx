@@ -14,7 +14,7 @@ export function BackupSetupScreen({ route }: ScreenProps<"BackupSetup">): ReactE
   return (
     <Sheet
       title={t("backup.setup.title")}
-      problem={setup.problem}
+      failure={setup.failure}
       footer={
         <Button
           label={t("backup.setup.test")}

@@ -7,11 +7,11 @@ import { useLocale } from "@/hooks/shell/useLocale";
 
 export function RestoreScreen({ route }: ScreenProps<"Restore">): ReactElement {
   const { t } = useLocale();
-  const { control, problem, fetch } = useRestore(route.params?.url ?? "");
+  const { control, failure, fetch } = useRestore(route.params?.url ?? "");
   return (
     <Sheet
       title={t("backup.restore.title")}
-      problem={problem}
+      failure={failure}
       footer={
         <Button label={t("backup.restore.fetch")} className="flex-1" onPress={fetch} testID="restore-fetch" />
       }

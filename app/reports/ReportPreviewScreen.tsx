@@ -10,12 +10,12 @@ import { useLocale } from "@/hooks/shell/useLocale";
 export function ReportPreviewScreen({ navigation, route }: ScreenProps<"ReportPreview">): ReactElement {
   const { t } = useLocale();
   const { job } = route.params;
-  const { report, shown, onShown, onLost, busy, problem, share, save } = useReportPreview(job);
+  const { report, shown, onShown, onLost, busy, failure, share, save } = useReportPreview(job);
   return (
     <Page
       kind="page"
       title={t("reports.preview")}
-      problem={problem}
+      failure={failure}
       footer={
         <>
           <Button

@@ -3,7 +3,6 @@ import { CheckFinding } from "@/components/storage/CheckFinding";
 import { Button, EmptyState, Page, Scroller } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { useLedgerCheck } from "@/hooks/storage/useLedgerCheck";
-import { describeFailure } from "@/lib/i18n/translator";
 
 export function CheckLedgerScreen(): ReactElement {
   const { t } = useLocale();
@@ -12,7 +11,7 @@ export function CheckLedgerScreen(): ReactElement {
     <Page
       kind="page"
       title={t("storage.check.title")}
-      problem={failure === undefined ? undefined : describeFailure(t, failure)}
+      failure={failure}
       footer={
         finding?.verdict === "miscounted" ? (
           <Button className="flex-1" label={t("storage.check.repair")} onPress={repair} testID="repair" />

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Halt } from "@/components/storage/Halt";
-import { Button } from "@/components/ui";
+import { Button, DetailButton } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { useSetAside } from "@/hooks/storage/useSetAside";
 import { describeFailure } from "@/lib/i18n/translator";
@@ -19,6 +19,7 @@ export function OpenFailedScreen({ failure, retry }: { failure: unknown; retry()
     >
       <Button label={t("common.retry")} onPress={retry} testID="retry" />
       <Button variant="tinted" label={t("storage.aside.title")} onPress={setAside} testID="set-aside" />
+      <DetailButton failure={failure} />
     </Halt>
   );
 }

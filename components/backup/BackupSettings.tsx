@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { MenuGroup, MenuItem, Notice, type Glyph, type Tone } from "@/components/ui";
+import { FailureNotice, MenuGroup, MenuItem, type Glyph, type Tone } from "@/components/ui";
 import { useBackupSettings } from "@/hooks/backup/useBackupSettings";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { BackupStatus } from "@/lib/backup/state";
@@ -18,7 +18,7 @@ const BLANK = "\u00a0";
 
 export function BackupSettings(): ReactElement {
   const { t, dayAndTime } = useLocale();
-  const { health, busy, problem, offer, ...backup } = useBackupSettings();
+  const { health, busy, failure, offer, ...backup } = useBackupSettings();
   // The rows stand while their state is read, so that none moves under a thumb.
   const { status, lastBackupAt, backupUrl } = health ?? UNREAD;
   const lastBackup =
@@ -34,9 +34,9 @@ export function BackupSettings(): ReactElement {
             hintTestID={health && "backup-status"}
             testID="backup-last"
           />
-          {problem !== undefined && (
+          {failure !== undefined && (
             <View className="px-4 pb-3">
-              <Notice tone={status === "pending" ? "warn" : "loss"} message={problem} testID="error" />
+              <FailureNotice tone={status === "pending" ? "warn" : "loss"} failure={failure} />
             </View>
           )}
         </View>

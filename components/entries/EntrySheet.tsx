@@ -39,7 +39,7 @@ export function EntrySheet({ stored, params }: EntrySheetProps): ReactElement {
           <IconButton icon="replay" label={t("entries.repeat")} onPress={form.repeat} testID="repeat" />
         )
       }
-      problem={form.problem}
+      failure={form.failure}
       footer={
         <>
           {!stored && (

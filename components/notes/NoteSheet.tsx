@@ -21,7 +21,7 @@ export function NoteSheet({
   return (
     <Sheet
       title={t(stored ? "notes.edit" : "notes.add")}
-      problem={form.problem}
+      failure={form.failure}
       footer={<SaveButtons busy={form.busy} onSave={form.save} onDelete={stored && form.remove} />}
     >
       {stored && (

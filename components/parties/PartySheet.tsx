@@ -23,7 +23,7 @@ export function PartySheet({ stored, params }: PartySheetProps): ReactElement {
   return (
     <Sheet
       title={t(stored ? "parties.edit" : `parties.add.${type}`)}
-      problem={form.problem}
+      failure={form.failure}
       footer={<SaveButtons busy={form.busy} onSave={form.save} onDelete={stored && form.remove} />}
     >
       <FormChoice

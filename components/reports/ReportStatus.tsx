@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Button, EmptyState, Progress, Scroller } from "@/components/ui";
+import { Button, DetailButton, EmptyState, Progress, Scroller } from "@/components/ui";
 import type { LiveReport } from "@/hooks/reports/useReport";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { describeFailure } from "@/lib/i18n/translator";
@@ -28,6 +28,7 @@ export function ReportStatus({ report }: { report: LiveReport }): ReactElement {
             {!(failure instanceof TooLong) && (
               <Button variant="tinted" label={t("common.retry")} onPress={retry} />
             )}
+            <DetailButton failure={failure} />
           </EmptyState>
         )}
       </Scroller>

@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
 /** Draws the toast and the question that `store/feedback` holds. */
 export function FeedbackHost(): ReactElement {
   const { t } = useLocale();
-  const { toast, question, tapsAbsorbed } = useFeedback();
+  const { toast, question } = useFeedback();
   const keyboardOpen = useKeyboardOpen();
   const { top } = useSafeAreaInsets();
   const action = toast?.action;
@@ -56,19 +56,21 @@ export function FeedbackHost(): ReactElement {
           </View>
         </Snackbar>
       )}
-      {tapsAbsorbed && <View className="absolute inset-0" collapsable={false} />}
+
       {question && (
         <Prompt
           title={question.title}
           onDismiss={() => question.answer(false)}
           buttons={
             <>
-              <Button
-                variant="plain"
-                label={question.cancelLabel ?? t("common.cancel")}
-                onPress={() => question.answer(false)}
-                testID="cancel"
-              />
+              {question.cancelLabel !== null && (
+                <Button
+                  variant="plain"
+                  label={question.cancelLabel ?? t("common.cancel")}
+                  onPress={() => question.answer(false)}
+                  testID="cancel"
+                />
+              )}
               <Button
                 variant={question.destructive ? "loss" : "primary"}
                 label={question.confirmLabel}

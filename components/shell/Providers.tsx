@@ -15,6 +15,7 @@ import { localeFor } from "@/lib/i18n/locale";
 import { translator } from "@/lib/i18n/translator";
 import { useCalendar } from "@/store/calendar";
 import { useSettings } from "@/store/settings";
+import { TapShield } from "./TapShield";
 import { paperTheme } from "./paper-theme";
 
 function LocaleProvider({ children }: { children: ReactNode }): ReactElement {
@@ -50,10 +51,11 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
       <StatusBar style={dark ? "light" : "dark"} />
       <PaletteContext value={palette}>
         <LocaleProvider>
-          <View className="flex-1" style={variables}>
+          <View className="flex-1 overflow-hidden" style={variables}>
             <KeyboardProvider>
               <PaperProvider theme={paperTheme(palette, dark)}>{children}</PaperProvider>
             </KeyboardProvider>
+            <TapShield />
           </View>
         </LocaleProvider>
       </PaletteContext>

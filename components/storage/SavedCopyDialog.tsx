@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Button, Notice, Prompt, Text } from "@/components/ui";
+import { Button, FailureNotice, Prompt, Text } from "@/components/ui";
 import { useSaving } from "@/hooks/forms/useSaving";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { countsInWords } from "@/lib/i18n/counts-words";
@@ -8,7 +8,7 @@ import { dismissCopy, shareCopy, storeCopy } from "@/store/saved-copy";
 
 export function SavedCopyDialog({ copy }: { copy: SavedCopy }): ReactElement {
   const { t } = useLocale();
-  const { run, busy, problem } = useSaving();
+  const { run, busy, failure } = useSaving();
   return (
     <Prompt
       title={t("storage.save.ready")}
@@ -16,7 +16,7 @@ export function SavedCopyDialog({ copy }: { copy: SavedCopy }): ReactElement {
       buttons={<Button variant="plain" label={t("common.cancel")} onPress={dismissCopy} testID="cancel" />}
     >
       <Text tone="muted">{t("storage.save.where", { counts: countsInWords(t, copy.counts) })}</Text>
-      {problem !== undefined && <Notice tone="loss" message={problem} />}
+      {failure !== undefined && <FailureNotice failure={failure} />}
       <Button
         icon="share"
         label={t("storage.save.share")}

@@ -11,6 +11,7 @@ interface IconButtonProps {
   tone?: Tone;
   /** Without the tinted disc. */
   bare?: boolean;
+  repeats?: boolean;
   testID?: string;
 }
 

@@ -4,6 +4,7 @@ export { Card } from "./card";
 export { Chip, ChipRow } from "./chip";
 export { Disc } from "./disc";
 export { Editing } from "./editing";
+export { DetailButton, FailureNotice } from "./failure";
 export { Field, Labelled } from "./field";
 export { FloatingButton } from "./floating-button";
 export { FormChoice } from "./form-choice";

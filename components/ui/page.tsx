@@ -2,20 +2,20 @@ import { useEffect, type ReactElement, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { dismissToast } from "@/store/feedback";
+import { FailureNotice } from "./failure";
 import { Header, type HeaderProps } from "./header";
 import { AboveKeyboard, useKeyboardOpen } from "./keyboard";
-import { Notice } from "./notice";
 
 interface PageProps extends HeaderProps {
   children?: ReactNode;
   /** Buttons that stay at thumb height, in a row. */
   footer?: ReactNode;
-  /** A failure, shown just above the footer. */
-  problem?: string;
+  /** Shown just above the footer. */
+  failure?: unknown;
 }
 
 /** The frame of every screen. */
-export function Page({ children, footer, problem, ...header }: PageProps): ReactElement {
+export function Page({ children, footer, failure, ...header }: PageProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const keyboardOpen = useKeyboardOpen();
   const background = header.kind === "sheet" ? "bg-card" : "bg-page";
@@ -26,9 +26,9 @@ export function Page({ children, footer, problem, ...header }: PageProps): React
     >
       <Header {...header} />
       <View className="flex-1">{children}</View>
-      {(footer !== undefined || problem !== undefined) && (
+      {(footer !== undefined || failure !== undefined) && (
         <View className="gap-2 border-t border-line bg-card px-4 py-2">
-          {problem !== undefined && <Notice tone="loss" message={problem} />}
+          {failure !== undefined && <FailureNotice failure={failure} />}
           <View className="flex-row gap-3">{footer}</View>
         </View>
       )}

@@ -5,6 +5,7 @@ import { useLocale } from "@/hooks/shell/useLocale";
 import { describeFailure } from "@/lib/i18n/translator";
 import { Button } from "./button";
 import { Disc } from "./disc";
+import { DetailButton } from "./failure";
 import type { Glyph } from "./icon";
 import { Text } from "./text";
 
@@ -46,6 +47,7 @@ export function Awaiting({ query }: { query: Pick<Answer<unknown>, "failure" | "
         hint={describeFailure(t, query.failure)}
       >
         <Button variant="tinted" label={t("common.retry")} onPress={query.retry} />
+        <DetailButton failure={query.failure} />
       </EmptyState>
     );
   }

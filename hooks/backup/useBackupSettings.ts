@@ -7,13 +7,14 @@ import { loadCredentials } from "@/lib/backup/credentials";
 import { backUpNow } from "@/lib/backup/schedule";
 import { awaitsChoice, readBackupHealth, type BackupHealth } from "@/lib/backup/state";
 import { read } from "@/lib/db/core";
+import { Refusal } from "@/lib/ledger/refusal";
 import { announce, announceFailure, ask } from "@/store/feedback";
 import { useRemoteBackup, type Offer } from "./useRemoteBackup";
 
 export interface BackupControls {
   health: BackupHealth | undefined;
   busy: boolean;
-  problem: string | undefined;
+  failure: unknown;
   offer: Offer | undefined;
   openSetup(): void;
   openRestore(): void;
@@ -59,7 +60,7 @@ export function useBackupSettings(): BackupControls {
   return {
     health,
     busy,
-    problem: stored ? t(stored.key, stored.values) : undefined,
+    failure: stored ? new Refusal(stored.key, stored.values) : undefined,
     offer,
     openSetup,
     openRestore: () => navigation.navigate("Restore", params),

@@ -14,7 +14,7 @@ import { useRemoteBackup, type Offer } from "./useRemoteBackup";
 
 export interface BackupSetup {
   control: Control<SetupInput>;
-  problem: string | undefined;
+  failure: unknown;
   offer: Offer | undefined;
   /** Whether to show how a database is locked. */
   lockHelp: boolean;
@@ -30,7 +30,7 @@ export function useBackupSetup(url: string): BackupSetup {
   });
   const { isDirty, isSubmitting } = form.formState;
   const leave = useLeaveGuard(isDirty && !isSubmitting);
-  const { run, problem } = useSaving();
+  const { run, failure } = useSaving();
   const { offer, claim } = useRemoteBackup();
   const [lockHelp, showLockHelp] = useState(false);
 
@@ -52,7 +52,7 @@ export function useBackupSetup(url: string): BackupSetup {
 
   return {
     control: form.control,
-    problem,
+    failure,
     offer,
     lockHelp,
     showLockHelp,

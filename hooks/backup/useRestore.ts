@@ -8,7 +8,7 @@ import { useRemoteBackup } from "./useRemoteBackup";
 
 export interface Restore {
   control: Control<Access>;
-  problem: string | undefined;
+  failure: unknown;
   fetch(): void;
 }
 
@@ -19,11 +19,11 @@ export function useRestore(url: string): Restore {
   });
   const { isDirty, isSubmitting } = form.formState;
   useLeaveGuard(isDirty && !isSubmitting);
-  const { run, problem } = useSaving();
+  const { run, failure } = useSaving();
   const { restore } = useRemoteBackup();
   return {
     control: form.control,
-    problem,
+    failure,
     fetch: () => run(form.handleSubmit(async (access) => restore(await credentialsFor(access)))),
   };
 }

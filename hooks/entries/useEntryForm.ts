@@ -26,8 +26,9 @@ import { newId } from "@/lib/device/ids";
 import { entryInWords } from "@/lib/i18n/history-words";
 import { typedAmount } from "@/lib/ledger/money";
 import { dayOf } from "@/lib/ledger/periods";
-import { absorbSecondTap, announce, ask, offerUndo } from "@/store/feedback";
+import { announce, ask, offerUndo } from "@/store/feedback";
 import { useSavedEntry } from "@/store/saved-entry";
+import { absorbSecondTap } from "@/store/taps";
 import { entryForm, type EntryControl, type EntryInput } from "./entry-input";
 
 export interface EntryForm {
@@ -35,7 +36,7 @@ export interface EntryForm {
   partyId: string | null;
   party: PartyAccount | undefined;
   busy: boolean;
-  problem: string | undefined;
+  failure: unknown;
   pickParty(): void;
   clearParty(): void;
   save(): void;
@@ -86,7 +87,7 @@ export function useEntryForm(
     { unsaved, resumed: draft && resumedInput(draft) },
   );
   const leave = useLeaveGuard(unsaved, discard);
-  const { run, busy, problem } = useSaving();
+  const { run, busy, failure } = useSaving();
 
   useLayoutEffect(() => {
     if (pickedPartyId === undefined) return;
@@ -146,7 +147,7 @@ export function useEntryForm(
     partyId,
     party,
     busy,
-    problem,
+    failure,
     pickParty: () => navigation.navigate("PartyPicker"),
     clearParty: () => form.setValue("partyId", null, { shouldDirty: true }),
     save: () => submit(() => leave()),

@@ -3,7 +3,8 @@ import { useRef } from "react";
 import { refreshAllScreens, refreshNearScreens } from "@/hooks/query/client";
 import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
-import { absorbSecondTap, ask } from "@/store/feedback";
+import { ask } from "@/store/feedback";
+import { absorbSecondTap } from "@/store/taps";
 
 /**
  * Asks before a form with unsaved input is left. The returned function leaves without asking, by `exit`

@@ -1,17 +1,14 @@
 import { useRef, useState } from "react";
-import { useLocale } from "@/hooks/shell/useLocale";
-import { describeFailure } from "@/lib/i18n/translator";
 
 export interface Saving {
   busy: boolean;
-  /** Why the last job failed, in the owner's language. */
-  problem: string | undefined;
+  /** Why the last job failed. */
+  failure: unknown;
   /** Does nothing while another job runs, so a double tap counts once. */
   run(job: () => Promise<unknown>): void;
 }
 
 export function useSaving(): Saving {
-  const { t } = useLocale();
   const running = useRef(false);
   const [{ busy, failure }, setState] = useState<{ busy: boolean; failure?: unknown }>({ busy: false });
 
@@ -31,5 +28,5 @@ export function useSaving(): Saving {
       });
   }
 
-  return { busy, problem: failure === undefined ? undefined : describeFailure(t, failure), run };
+  return { busy, failure, run };
 }

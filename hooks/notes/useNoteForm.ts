@@ -24,7 +24,7 @@ export type NoteControl = Control<NoteFields, unknown, NoteFields>;
 export interface NoteForm {
   control: NoteControl;
   busy: boolean;
-  problem: string | undefined;
+  failure: unknown;
   addReminder(): void;
   /** When a reminder, as chosen in the form, would ring again. */
   timeAfter(chosen: Timing): Instant | undefined;
@@ -47,7 +47,7 @@ export function useNoteForm(stored: ListedNote | undefined, draft: DraftOf<"note
     { unsaved, resumed: draft?.values },
   );
   const leave = useLeaveGuard(unsaved, discard);
-  const { run, busy, problem } = useSaving();
+  const { run, busy, failure } = useSaving();
 
   useEffect(() => {
     if (!stored || stored.repeat === "none" || urgencyOf(stored, Date.now()).state !== "overdue") return;
@@ -87,7 +87,7 @@ export function useNoteForm(stored: ListedNote | undefined, draft: DraftOf<"note
   return {
     control: form.control,
     busy,
-    problem,
+    failure,
     addReminder() {
       form.setValue("remindAt", suggestedTime(Date.now()), { shouldDirty: true });
       deviceAlarms.askToNotify().catch(announceFailure);

@@ -7,7 +7,7 @@ import { useSaving } from "@/hooks/forms/useSaving";
 import { useStack, type StackRoutes } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { markRecords, putRecords, undoBatch } from "@/lib/db/changes";
-import { PARTY_KEEPER, type PartyAccount, type PartyFields } from "@/lib/db/parties";
+import { PARTY_KEEPER, type PartyAccount } from "@/lib/db/parties";
 import { pickContact } from "@/lib/device/contacts";
 import { newId } from "@/lib/device/ids";
 import { resultInWords } from "@/lib/i18n/balance-words";
@@ -16,13 +16,13 @@ import { typedAmount } from "@/lib/ledger/money";
 import { revealParty } from "@/store/dashboard";
 import { ask, offerUndo } from "@/store/feedback";
 import { waitIfSlow } from "@/store/task";
-import { partyForm, type PartyInput } from "./party-input";
+import { partyForm, type PartyDetails, type PartyInput } from "./party-input";
 
 export interface PartyForm {
   id: string;
-  control: Control<PartyInput, unknown, PartyFields>;
+  control: Control<PartyInput, unknown, PartyDetails>;
   busy: boolean;
-  problem: string | undefined;
+  failure: unknown;
   /** Absent where there is no contact picker. */
   fillFromContacts?(): void;
   /** Goes on with a party that already exists, in place of this one. */
@@ -37,7 +37,7 @@ export function usePartyForm(stored: PartyAccount | undefined, params: StackRout
   const navigation = useStack();
   const [id] = useState(() => stored?.id ?? params.draft?.id ?? newId());
   const start = stored ?? { ...params, openingBalance: 0 };
-  const form = useForm<PartyInput, unknown, PartyFields>({
+  const form = useForm<PartyInput, unknown, PartyDetails>({
     resolver: zodResolver(partyForm(locale.currencySymbol)),
     defaultValues: {
       type: start.type ?? "customer",
@@ -54,11 +54,11 @@ export function usePartyForm(stored: PartyAccount | undefined, params: StackRout
     { unsaved, resumed: params.draft?.values },
   );
   const leave = useLeaveGuard(unsaved, discard);
-  const { run, busy, problem } = useSaving();
+  const { run, busy, failure } = useSaving();
   const handToEntry = (pickedPartyId: string): void =>
     navigation.popTo("EntryForm", { pickedPartyId }, { merge: true });
 
-  async function typeAgreed(fields: PartyFields): Promise<boolean> {
+  async function typeAgreed(fields: PartyDetails): Promise<boolean> {
     if (!stored || stored.type === fields.type || stored.entryCount === 0) return true;
     return ask({
       title: t(`parties.changeType.title.${fields.type}`),
@@ -69,7 +69,7 @@ export function usePartyForm(stored: PartyAccount | undefined, params: StackRout
     });
   }
 
-  async function save(fields: PartyFields): Promise<void> {
+  async function save(fields: PartyDetails): Promise<void> {
     if (!(await typeAgreed(fields))) return;
     await finish((batch) => putRecords(batch, PARTY_KEEPER, [{ ...fields, id }]));
     if (params.forEntry) return leave(() => handToEntry(id));
@@ -108,7 +108,7 @@ export function usePartyForm(stored: PartyAccount | undefined, params: StackRout
     id,
     control: form.control,
     busy,
-    problem,
+    failure,
     fillFromContacts: pickContact ? () => run(fillFromContacts) : undefined,
     switchTo(partyId) {
       if (stored) return navigation.push("PartyLedger", { partyId });

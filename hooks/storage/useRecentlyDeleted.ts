@@ -2,7 +2,7 @@ import { usePages, type PagedAnswer, type PagedReading } from "@/hooks/query/use
 import { useLocale } from "@/hooks/shell/useLocale";
 import { deletedPage, RECORD_LISTS, restoreRecord, type DeletedRecord } from "@/lib/db/changes";
 import { read } from "@/lib/db/core";
-import { absorbSecondTap, announce, announceFailure } from "@/store/feedback";
+import { announce, announceFailure } from "@/store/feedback";
 import { waitIfSlow } from "@/store/task";
 
 export interface RecentlyDeleted extends PagedAnswer<null, DeletedRecord> {
@@ -19,8 +19,6 @@ export function useRecentlyDeleted(): RecentlyDeleted {
   const { t, money } = useLocale();
 
   async function putBack(record: DeletedRecord): Promise<void> {
-    // The next row moves up under the thumb.
-    absorbSecondTap();
     await waitIfSlow("parties.remove.working", restoreRecord(record.list, record.id));
     announce({
       message:

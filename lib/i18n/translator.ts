@@ -40,6 +40,11 @@ export function remembering(translate: Translate, language: Language): Translate
 }
 
 export function describeFailure(t: Translate, failure: unknown): string {
-  if (failure instanceof Refusal) return t(failure.key, failure.values);
-  return t("common.failed", { cause: failure instanceof Error ? failure.message : String(failure) });
+  return failure instanceof Refusal ? t(failure.key, failure.values) : t("common.failed");
+}
+
+/** What the system said, untranslated. A Refusal carries it as its `cause` value. */
+export function detailOf(failure: unknown): string {
+  if (failure instanceof Refusal) return String(failure.values.cause ?? "");
+  return failure instanceof Error ? failure.message : String(failure);
 }
