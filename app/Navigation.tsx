@@ -4,8 +4,12 @@ import {
   type NativeStackNavigationOptions,
 } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
+import { RecoverySheetScreen } from "@/app/backup/RecoverySheetScreen";
 import { PartyChangesScreen } from "@/app/parties/PartyChangesScreen";
+import { CheckPhoneScreen } from "@/app/phone/CheckPhoneScreen";
+import { ImportScreen } from "@/app/sheets/ImportScreen";
 import { EarlierLedgersScreen } from "@/app/storage/EarlierLedgersScreen";
+import { BrowserBack } from "@/components/shell/BrowserBack";
 import { StackedScreen, STACKING } from "@/components/shell/stacking";
 import type { StackRoutes } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
@@ -57,6 +61,9 @@ export function Navigation(): ReactElement {
             <Stack.Screen name="ReportPreview" getComponent={() => ReportPreviewScreen} />
             <Stack.Screen name="RecentlyDeleted" getComponent={() => RecentlyDeletedScreen} />
             <Stack.Screen name="CheckLedger" getComponent={() => CheckLedgerScreen} />
+            <Stack.Screen name="CheckPhone" getComponent={() => CheckPhoneScreen} />
+            <Stack.Screen name="RecoverySheet" getComponent={() => RecoverySheetScreen} />
+            <Stack.Screen name="Import" getComponent={() => ImportScreen} />
             <Stack.Group screenOptions={SHEET}>
               <Stack.Screen name="PartyForm" getComponent={() => PartyFormScreen} />
               <Stack.Screen name="PartyPicker" getComponent={() => PartyPickerScreen} />
@@ -80,6 +87,7 @@ export function Navigation(): ReactElement {
           getComponent={() => EarlierLedgersScreen}
         />
       </Stack.Navigator>
+      <BrowserBack />
     </NavigationContainer>
   );
 }

@@ -1,5 +1,6 @@
 import { AppState } from "react-native";
 import { create } from "zustand";
+import { refreshZone } from "@/lib/device/zone";
 import { dayOf, spanOf, unitSpan, type LocalDay, type Period, type Span } from "@/lib/ledger/periods";
 
 export interface Calendar {
@@ -23,6 +24,7 @@ const LONGEST_WAIT_MS = 60_000;
 export function followCalendar(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   function check(): void {
+    refreshZone();
     const calendar = currentCalendar();
     const { from, to } = useCalendar.getState().todaySpan;
     if (calendar.todaySpan.from !== from || calendar.todaySpan.to !== to) useCalendar.setState(calendar);

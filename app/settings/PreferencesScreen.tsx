@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { BackupSettings } from "@/components/backup/BackupSettings";
+import { PhoneSettings } from "@/components/phone/PhoneSettings";
 import { LocaleChoices } from "@/components/settings/LocaleChoices";
+import { SheetSettings } from "@/components/sheets/SheetSettings";
 import { StorageSettings } from "@/components/storage/StorageSettings";
 import { Card, Choice, Labelled, Page, Scroller } from "@/components/ui";
 import { THEMES } from "@/constants/choices";
@@ -11,8 +13,11 @@ export function PreferencesScreen(): ReactElement {
   const { t } = useLocale();
   const { theme, change } = usePreferences();
   return (
-    <Page kind="page" title={t("settings.title")} subtitle={t("settings.subtitle")}>
+    <Page kind="page" title={t("settings.title")}>
       <Scroller>
+        <BackupSettings />
+        <StorageSettings />
+        <SheetSettings />
         <LocaleChoices onChange={change} />
         <Card>
           <Labelled label={t("settings.theme")}>
@@ -29,8 +34,7 @@ export function PreferencesScreen(): ReactElement {
             />
           </Labelled>
         </Card>
-        <BackupSettings />
-        <StorageSettings />
+        <PhoneSettings />
       </Scroller>
     </Page>
   );

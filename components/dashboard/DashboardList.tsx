@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { BackupNotice } from "@/components/backup/BackupNotice";
 import { PartyList } from "@/components/parties/PartyList";
+import { MoveIn } from "@/components/sheets/MoveIn";
 import { CopyNudge } from "@/components/storage/CopyNudge";
 import { FoundLedgers } from "@/components/storage/FoundLedgers";
 import { Awaiting, Button, EmptyState, useKeyboardOpen } from "@/components/ui";
@@ -47,6 +49,7 @@ export function DashboardList(): ReactElement {
                 <>
                   <DraftOffers />
                   <FoundLedgers />
+                  <BackupNotice />
                   <CopyNudge />
                 </>
               )}
@@ -69,6 +72,7 @@ export function DashboardList(): ReactElement {
               label={t(`parties.add.${side}`)}
               onPress={() => navigation.navigate("PartyForm", { type: side })}
             />
+            <MoveIn />
           </EmptyState>
         ) : (
           <EmptyState

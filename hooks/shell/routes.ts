@@ -1,6 +1,7 @@
 import { useNavigation, type NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { DraftOf } from "@/hooks/forms/drafts";
+import type { ImportParams } from "@/hooks/sheets/import-params";
 import type { EntryFields } from "@/lib/db/entries";
 import type { PartyFields } from "@/lib/db/parties";
 import type { ReportJob } from "@/lib/reports/job";
@@ -32,6 +33,9 @@ export type StackRoutes = {
   RecentlyDeleted: undefined;
   EarlierLedgers: undefined;
   CheckLedger: undefined;
+  CheckPhone: undefined;
+  RecoverySheet: undefined;
+  Import: ImportParams;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

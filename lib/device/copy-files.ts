@@ -33,7 +33,7 @@ async function* chunksOf(picked: File): AsyncGenerator<Uint8Array> {
 export async function pickFile(): Promise<PickedFile | undefined> {
   // Android can tell the size without copying, so a file that is too large is refused at once.
   const asset = (await getDocumentAsync({ copyToCacheDirectory: Platform.OS === "ios" })).assets?.[0];
-  return asset && { size: asset.size ?? 0, chunks: chunksOf(new File(asset.uri)) };
+  return asset && { name: asset.name, size: asset.size ?? 0, chunks: chunksOf(new File(asset.uri)) };
 }
 
 export function beginFile(name: string, mimeType: string): GrowingFile {

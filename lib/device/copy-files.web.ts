@@ -10,7 +10,7 @@ async function* chunksOf(file: Blob): AsyncGenerator<Uint8Array> {
 
 export async function pickFile(): Promise<PickedFile | undefined> {
   const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-  return file && { size: file.size, chunks: chunksOf(file) };
+  return file && { name: file.name, size: file.size, chunks: chunksOf(file) };
 }
 
 export function beginFile(name: string, type: string): GrowingFile {

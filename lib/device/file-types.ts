@@ -1,6 +1,7 @@
 export const CHUNK_BYTES = 256 * 1024;
 
 export interface PickedFile {
+  name: string;
   size: number;
   /** Nothing is read until these are asked for. */
   chunks: AsyncIterable<Uint8Array>;

@@ -74,7 +74,15 @@ const SETTINGS = {
 };
 
 // A new table or column is either in the snapshot, or is named here as belonging to the phone.
-const PHONE_TABLES = ["settings", "revision", "party_names_stamp", "batches", "expiry_days", "drafts"];
+const PHONE_TABLES = [
+  "settings",
+  "revision",
+  "party_names_stamp",
+  "batches",
+  "expiry_days",
+  "drafts",
+  "imports",
+];
 const PHONE_COLUMNS = ["parties.number", "notes.alarm_id", "notes.seen_at"];
 
 async function travellingRows() {

@@ -25,6 +25,7 @@ export async function emptyLedger() {
     "batches",
     "expiry_days",
     "drafts",
+    "imports",
     "settings",
   ];
   await tamper(async (sql, batch) => {

@@ -8,9 +8,11 @@ import entries from "./entries.json";
 import history from "./history.json";
 import notes from "./notes.json";
 import parties from "./parties.json";
+import phone from "./phone.json";
 import reports from "./reports.json";
 import rules from "./rules.json";
 import settings from "./settings.json";
+import sheets from "./sheets.json";
 import storage from "./storage.json";
 import time from "./time.json";
 
@@ -25,9 +27,11 @@ export const en = {
   history,
   notes,
   parties,
+  phone,
   reports,
   rules,
   settings,
+  sheets,
   storage,
   time,
 };

@@ -1,0 +1,3 @@
+export function RecoverySheetScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CheckPhoneScreen(): null {
+  return null;
+}

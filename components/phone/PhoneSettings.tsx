@@ -1,0 +1,3 @@
+export function PhoneSettings(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MoveIn(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SheetSettings(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BrowserBack(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export const IMPORTS_2 = `
+  CREATE TABLE imports (batch_id TEXT NOT NULL PRIMARY KEY) STRICT;
+`;
