@@ -8,19 +8,29 @@ export interface Toast {
   isFailure?: boolean;
 }
 
-export interface Question {
+interface Wording {
   title: string;
-  message: string;
-  confirmLabel: string;
+  message?: string;
   /** With null, there is nothing to decline. */
   cancelLabel?: string | null;
-  destructive?: boolean;
+}
+
+export interface Reply<Value> {
+  value: Value;
+  label: string;
+  variant?: "primary" | "tinted" | "danger" | "loss";
+  testID: string;
+}
+
+export interface OpenQuestion extends Wording {
+  replies: Reply<unknown>[];
+  answer(value: unknown): void;
 }
 
 interface Feedback {
   /** Each toast has its own number, so that a repeat gets its full time on screen. */
   toast: (Toast & { number: number }) | null;
-  question: (Question & { answer(yes: boolean): void }) | null;
+  question: OpenQuestion | null;
 }
 
 export const useFeedback = create<Feedback>(() => ({ toast: null, question: null }));
@@ -60,14 +70,26 @@ export function offerUndo(message: string, undo: () => Promise<unknown>): void {
   announce({ message, action: { label, testID: "undo", onPress: () => void undo().catch(announceFailure) } });
 }
 
-/** Asks in a dialog, and resolves to whether the answer was yes. */
-export function ask(question: Question): Promise<boolean> {
-  useFeedback.getState().question?.answer(false);
+/** Asks in a dialog, and resolves to the chosen reply's value, or to undefined if none was chosen. */
+export function askWhich<const Value>(wording: Wording, replies: Reply<Value>[]): Promise<Value | undefined> {
+  useFeedback.getState().question?.answer(undefined);
   return new Promise((resolve) => {
-    function answer(yes: boolean): void {
+    function answer(value: unknown): void {
       useFeedback.setState({ question: null });
-      resolve(yes);
+      resolve(value as Value | undefined);
     }
-    useFeedback.setState({ question: { ...question, answer } });
+    useFeedback.setState({ question: { ...wording, replies, answer } });
   });
+}
+
+/** Resolves to whether the answer was yes. */
+export async function ask({
+  confirmLabel,
+  destructive,
+  ...wording
+}: Wording & { confirmLabel: string; destructive?: boolean }): Promise<boolean> {
+  const variant = destructive ? "loss" : "primary";
+  return (
+    (await askWhich(wording, [{ value: true, label: confirmLabel, variant, testID: "confirm" }])) ?? false
+  );
 }

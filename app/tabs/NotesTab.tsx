@@ -21,6 +21,7 @@ export function NotesTab(): ReactElement {
           header={notes.hasReminders ? <ReminderNotices /> : null}
           empty={<EmptyState icon="event-note" title={t("notes.empty.title")} hint={t("notes.empty.hint")} />}
           paging={notes.paging}
+          topKey={notes.lastSaved}
           clearsFloatingButton
         />
       ) : (

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
-import { FormChoice, FormField, SaveButtons, Sheet } from "@/components/ui";
+import { FormField, SaveButtons, Sheet } from "@/components/ui";
 import { MAX_LENGTH } from "@/constants/limits";
 import type { DraftOf } from "@/hooks/forms/drafts";
 import { useNoteForm } from "@/hooks/notes/useNoteForm";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { ListedNote } from "@/lib/db/notes";
 import { Checklist } from "./Checklist";
+import { NoteStatus } from "./NoteStatus";
 import { ReminderFields } from "./ReminderFields";
 
 export function NoteSheet({
@@ -24,23 +25,7 @@ export function NoteSheet({
       failure={form.failure}
       footer={<SaveButtons busy={form.busy} onSave={form.save} onDelete={stored && form.remove} />}
     >
-      {stored && (
-        <FormChoice
-          control={control}
-          name="status"
-          label={t("notes.status.label")}
-          options={[
-            { value: "open", label: t("notes.status.open"), testID: "note-open" },
-            {
-              value: "done",
-              label: t("notes.status.done"),
-              icon: "check",
-              tone: "gain",
-              testID: "note-done",
-            },
-          ]}
-        />
-      )}
+      {stored && <NoteStatus form={form} />}
       <FormField
         control={control}
         name="title"

@@ -11,9 +11,9 @@ import { ReminderNotices } from "./ReminderNotices";
 export function ReminderFields({ form }: { form: NoteForm }): ReactElement {
   const { t, dayAndTime } = useLocale();
   const { control } = form;
-  const repeat = useWatch({ control, name: "repeat" });
+  const [repeat, status] = useWatch({ control, name: ["repeat", "status"] });
   const {
-    field: { value: remindAt, onChange },
+    field: { value: remindAt },
     fieldState: { error },
   } = useController({ control, name: "remindAt" });
 
@@ -28,7 +28,7 @@ export function ReminderFields({ form }: { form: NoteForm }): ReactElement {
       />
     );
   }
-  const again = form.timeAfter({ remindAt, repeat });
+  const again = status === "done" ? undefined : form.timeAfter({ remindAt, repeat });
   return (
     <>
       <View>
@@ -41,7 +41,7 @@ export function ReminderFields({ form }: { form: NoteForm }): ReactElement {
                   part={part}
                   label={t(`time.${part}`)}
                   value={remindAt}
-                  onChange={onChange}
+                  onChange={form.setTime}
                   testID={`reminder-${part}`}
                 />
               ))}
@@ -51,7 +51,7 @@ export function ReminderFields({ form }: { form: NoteForm }): ReactElement {
               icon="close"
               tone="muted"
               label={t("notes.removeReminder")}
-              onPress={() => onChange(null)}
+              onPress={() => form.setTime(null)}
               testID="remove-reminder"
             />
           </View>

@@ -1,7 +1,15 @@
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { AmountField } from "@/components/entries/AmountField";
-import { FormChoice, FormField, IconButton, OUTLOOK_LOOKS, SaveButtons, Sheet } from "@/components/ui";
+import {
+  Choice,
+  FormChoice,
+  FormField,
+  IconButton,
+  OUTLOOK_LOOKS,
+  SaveButtons,
+  Sheet,
+} from "@/components/ui";
 import { MAX_LENGTH } from "@/constants/limits";
 import { usePartyForm } from "@/hooks/parties/usePartyForm";
 import type { StackRoutes } from "@/hooks/shell/routes";
@@ -26,9 +34,9 @@ export function PartySheet({ stored, params }: PartySheetProps): ReactElement {
       failure={form.failure}
       footer={<SaveButtons busy={form.busy} onSave={form.save} onDelete={stored && form.remove} />}
     >
-      <FormChoice
-        control={control}
-        name="type"
+      <Choice
+        value={type}
+        onChange={form.setType}
         label={t("parties.typeLabel")}
         options={PARTY_TYPES.map((value) => ({
           value,

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Button, Prompt, Text, Touchable, useKeyboardOpen } from "@/components/ui";
-import { useLocale } from "@/hooks/shell/useLocale";
+import { Text, Touchable, useKeyboardOpen } from "@/components/ui";
 import { dismissToast, useFeedback } from "@/store/feedback";
+import { QuestionDialog } from "./QuestionDialog";
 
 const BRIEF_MS = 3000;
 const TIME_TO_ACT_MS = 8000;
@@ -18,7 +18,6 @@ const styles = StyleSheet.create({
 
 /** Draws the toast and the question that `store/feedback` holds. */
 export function FeedbackHost(): ReactElement {
-  const { t } = useLocale();
   const { toast, question } = useFeedback();
   const keyboardOpen = useKeyboardOpen();
   const { top } = useSafeAreaInsets();
@@ -57,34 +56,7 @@ export function FeedbackHost(): ReactElement {
         </Snackbar>
       )}
 
-      {question && (
-        <Prompt
-          title={question.title}
-          onDismiss={() => question.answer(false)}
-          buttons={
-            <>
-              {question.cancelLabel !== null && (
-                <Button
-                  variant="plain"
-                  label={question.cancelLabel ?? t("common.cancel")}
-                  onPress={() => question.answer(false)}
-                  testID="cancel"
-                />
-              )}
-              <Button
-                variant={question.destructive ? "loss" : "primary"}
-                label={question.confirmLabel}
-                onPress={() => question.answer(true)}
-                testID="confirm"
-              />
-            </>
-          }
-        >
-          <Text tone="muted" testID="question">
-            {question.message}
-          </Text>
-        </Prompt>
-      )}
+      {question && <QuestionDialog {...question} />}
     </>
   );
 }

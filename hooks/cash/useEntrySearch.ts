@@ -6,17 +6,21 @@ import {
   matchTotals,
   narrows,
   rangeTotals,
+  settleSearch,
   type CashLine,
   type EntryFilter,
+  type EntrySearch,
   type RangeTotals,
 } from "@/lib/db/entries";
-import { tallyMovements, type Tally } from "@/lib/ledger/flow";
+import { cashTotalsOf, type CashTotals } from "@/lib/ledger/flow";
 import type { Span } from "@/lib/ledger/periods";
 import { useCalendar } from "@/store/calendar";
 
-export interface FoundEntries extends Pages<RangeTotals, CashLine> {
+type SearchHead = RangeTotals & { settled: Pick<EntrySearch, "span" | "insideWords"> };
+
+export interface FoundEntries extends Pages<SearchHead, CashLine> {
   /** Absent until every match is counted. */
-  totals: Tally | undefined;
+  totals: CashTotals | undefined;
 }
 
 const SEARCHED = ["entries", "parties"] as const;
@@ -25,25 +29,28 @@ const SEARCHED = ["entries", "parties"] as const;
 export function useEntrySearch(span: Span, filter: EntryFilter): Answer<FoundEntries> & { paging: Paging } {
   const { todaySpan } = useCalendar();
   const enabled = narrows(filter);
-  const pages = usePages<RangeTotals, CashLine>(
+  const pages = usePages<SearchHead, CashLine>(
     {
       key: ["matches", span, filter, todaySpan],
       tables: SEARCHED,
-      load: async (page, signal) => ({
-        rows: await matchPage({ span, filter, signal }, page),
-        head: await read((sql) => rangeTotals(sql, span)),
-      }),
+      async load(page, signal) {
+        const settled = await settleSearch({ span, filter, signal });
+        return {
+          rows: await matchPage({ filter, signal, ...settled }, page),
+          head: { ...(await read((sql) => rangeTotals(sql, span))), settled },
+        };
+      },
     },
     { enabled },
   );
   const found = enabled && !pages.isBehind ? pages.data : undefined;
   // When every match is in hand, the book need not be read a second time.
-  const all = found?.ended && found.skipped === 0 ? tallyMovements(found.rows) : undefined;
+  const all = found?.ended && found.skipped === 0 ? cashTotalsOf(found.rows) : undefined;
   const counted = useReading(
     {
-      key: ["match totals", span, filter],
+      key: ["match totals", filter, found?.head.settled],
       tables: SEARCHED,
-      load: (signal) => matchTotals({ span, filter, signal }),
+      load: (signal) => matchTotals({ span, filter, signal, ...found?.head.settled }),
     },
     { enabled: found !== undefined && !all },
   );

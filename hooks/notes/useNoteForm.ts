@@ -18,6 +18,7 @@ import { updateAlarm } from "@/lib/reminders/scheduler";
 import { timesAround, type Timing } from "@/lib/reminders/times";
 import { urgencyOf } from "@/lib/reminders/urgency";
 import { announce, announceFailure, ask, dismissToast, offerUndo } from "@/store/feedback";
+import { useSavedNote } from "@/store/saved-note";
 
 export type NoteControl = Control<NoteFields, unknown, NoteFields>;
 
@@ -26,6 +27,10 @@ export interface NoteForm {
   busy: boolean;
   failure: unknown;
   addReminder(): void;
+  /** A new time reopens a note that is done. */
+  setTime(remindAt: Instant | null): void;
+  /** Clears the ticks of a repeating note, and keeps its next alarm. */
+  finishThisTime(): void;
   /** When a reminder, as chosen in the form, would ring again. */
   timeAfter(chosen: Timing): Instant | undefined;
   save(): void;
@@ -33,7 +38,7 @@ export interface NoteForm {
 }
 
 export function useNoteForm(stored: ListedNote | undefined, draft: DraftOf<"note"> | undefined): NoteForm {
-  const { t } = useLocale();
+  const { t, dayAndTime } = useLocale();
   const [id] = useState(() => stored?.id ?? draft?.id ?? newId());
   const [shown] = useState(() => startingFields(stored, Date.now()));
   const form = useForm<NoteFields, unknown, NoteFields>({
@@ -54,14 +59,32 @@ export function useNoteForm(stored: ListedNote | undefined, draft: DraftOf<"note
     markNoteSeen(stored.id).catch(announceFailure);
   }, [stored]);
 
-  async function save(fields: NoteFields): Promise<void> {
+  async function save(fields: NoteFields): Promise<string> {
     dismissToast();
-    await finish((batch) => putRecords(batch, NOTE_KEEPER, [{ ...fields, id }]));
+    const done = await finish((batch) => putRecords(batch, NOTE_KEEPER, [{ ...fields, id }]));
     // The note is safe by now, so a failed alarm is told without keeping the form open.
     await updateAlarm(deviceScheduler, { ...fields, id, alarmId: stored?.alarmId ?? null }).catch(
       announceFailure,
     );
+    if (!stored) useSavedNote.setState({ id, isFirst: true });
     await leave();
+    return done;
+  }
+
+  async function finishThisTime(fields: NoteFields): Promise<void> {
+    const done = await save({ ...fields, items: fields.items.map(({ text }) => ({ text, done: false })) });
+    const { next = 0 } = timesAround(fields, Date.now());
+    const message = t("notes.thisTime.done", { time: dayAndTime(next) });
+    if (stored?.items.some((item) => item.done)) offerUndo(message, () => undoBatch(done));
+    else announce({ message });
+  }
+
+  function setTime(remindAt: Instant | null): void {
+    form.setValue("remindAt", remindAt, {
+      shouldDirty: true,
+      shouldValidate: form.getFieldState("remindAt").invalid,
+    });
+    if (remindAt !== null) form.setValue("status", "open", { shouldDirty: true });
   }
 
   // A refused text field takes the focus, but the reminder may lie out of sight below a long checklist.
@@ -89,10 +112,13 @@ export function useNoteForm(stored: ListedNote | undefined, draft: DraftOf<"note
     busy,
     failure,
     addReminder() {
-      form.setValue("remindAt", suggestedTime(Date.now()), { shouldDirty: true });
+      setTime(suggestedTime(Date.now()));
       deviceAlarms.askToNotify().catch(announceFailure);
     },
-    timeAfter: (chosen) => timesAround(timingToStore(chosen, shown, stored), chosen.remindAt ?? 0).next,
+    timeAfter: (chosen) =>
+      timesAround(timingToStore(chosen, shown, stored), Math.max(chosen.remindAt ?? 0, Date.now())).next,
+    setTime,
+    finishThisTime: () => run(form.handleSubmit(finishThisTime, tellOfTime)),
     save: () => run(form.handleSubmit(save, tellOfTime)),
     remove: () => run(remove),
   };

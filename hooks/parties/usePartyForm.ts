@@ -7,13 +7,15 @@ import { useSaving } from "@/hooks/forms/useSaving";
 import { useStack, type StackRoutes } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { markRecords, putRecords, undoBatch } from "@/lib/db/changes";
-import { PARTY_KEEPER, type PartyAccount } from "@/lib/db/parties";
+import { read } from "@/lib/db/core";
+import { liveParty, PARTY_KEEPER, type PartyAccount } from "@/lib/db/parties";
 import { pickContact } from "@/lib/device/contacts";
 import { newId } from "@/lib/device/ids";
-import { resultInWords } from "@/lib/i18n/balance-words";
+import { balanceInWords, resultInWords } from "@/lib/i18n/balance-words";
 import { balanceAfter } from "@/lib/ledger/balance";
 import { typedAmount } from "@/lib/ledger/money";
-import { revealParty } from "@/store/dashboard";
+import type { PartyType } from "@/lib/ledger/types";
+import { revealParty, useDashboardView } from "@/store/dashboard";
 import { ask, offerUndo } from "@/store/feedback";
 import { waitIfSlow } from "@/store/task";
 import { partyForm, type PartyDetails, type PartyInput } from "./party-input";
@@ -23,6 +25,7 @@ export interface PartyForm {
   control: Control<PartyInput, unknown, PartyDetails>;
   busy: boolean;
   failure: unknown;
+  setType(type: PartyType): void;
   /** Absent where there is no contact picker. */
   fillFromContacts?(): void;
   /** Goes on with a party that already exists, in place of this one. */
@@ -59,11 +62,13 @@ export function usePartyForm(stored: PartyAccount | undefined, params: StackRout
     navigation.popTo("EntryForm", { pickedPartyId }, { merge: true });
 
   async function typeAgreed(fields: PartyDetails): Promise<boolean> {
-    if (!stored || stored.type === fields.type || stored.entryCount === 0) return true;
+    if (!stored || stored.type === fields.type) return true;
+    const party = await read((sql) => liveParty(sql, id));
+    if (party.entryCount === 0 && party.balance === 0) return true;
     return ask({
       title: t(`parties.changeType.title.${fields.type}`),
       message: t("parties.changeType.message", {
-        result: resultInWords(locale, fields, balanceAfter(fields, stored)),
+        result: resultInWords(locale, fields, balanceAfter(fields, party)),
       }),
       confirmLabel: t("parties.changeType.confirm"),
     });
@@ -73,16 +78,23 @@ export function usePartyForm(stored: PartyAccount | undefined, params: StackRout
     if (!(await typeAgreed(fields))) return;
     await finish((batch) => putRecords(batch, PARTY_KEEPER, [{ ...fields, id }]));
     if (params.forEntry) return leave(() => handToEntry(id));
-    if (stored?.type !== fields.type) revealParty(fields.type, id);
+    // The Dashboard's search may have found it by what has just changed.
+    const renamed =
+      useDashboardView.getState().search !== "" &&
+      (stored?.name !== fields.name || stored.phone !== fields.phone);
+    if (stored?.type !== fields.type || renamed) revealParty(fields.type, id);
     return leave();
   }
 
   async function remove(): Promise<void> {
-    if (!stored) return;
-    const { name, entryCount: count } = stored;
+    const party = await read((sql) => liveParty(sql, id));
+    const { name, entryCount: count } = party;
     const agreed = await ask({
       title: t("parties.remove.title", { name }),
-      message: count === 0 ? t("parties.remove.noEntries") : t("parties.remove.message", { count }),
+      message: [
+        t("parties.remove.balance", { balance: balanceInWords(locale, party.balance) }),
+        count === 0 ? t("parties.remove.noEntries") : t("parties.remove.message", { count }),
+      ].join(" "),
       confirmLabel: t("common.delete"),
       destructive: true,
     });
@@ -109,6 +121,13 @@ export function usePartyForm(stored: PartyAccount | undefined, params: StackRout
     control: form.control,
     busy,
     failure,
+    setType(type) {
+      // Who owes whom stays as it is, so a customer's due becomes a supplier's advance.
+      if (stored?.openingBalance && type !== form.getValues("type")) {
+        form.setValue("openingSide", form.getValues("openingSide") === "due" ? "advance" : "due");
+      }
+      form.setValue("type", type, { shouldDirty: true });
+    },
     fillFromContacts: pickContact ? () => run(fillFromContacts) : undefined,
     switchTo(partyId) {
       if (stored) return navigation.push("PartyLedger", { partyId });

@@ -2,7 +2,13 @@ import { useState } from "react";
 import { prefetch } from "@/hooks/query/client";
 import { pagesOf, usePages, type PagedAnswer, type PagedReading } from "@/hooks/query/usePages";
 import { read } from "@/lib/db/core";
-import { ledgerPage, ledgerTotals, type LedgerLine, type LedgerTotals } from "@/lib/db/entries";
+import {
+  ledgerPage,
+  ledgerTotals,
+  needsInsideWords,
+  type LedgerLine,
+  type LedgerTotals,
+} from "@/lib/db/entries";
 import { findParty, type PartyAccount } from "@/lib/db/parties";
 import { ALL_TIME, NAMED_PERIODS, type Period, type Span } from "@/lib/ledger/periods";
 import { Refusal } from "@/lib/ledger/refusal";
@@ -17,6 +23,7 @@ export interface LedgerHead {
   party: PartyAccount;
   span: Span;
   totals: LedgerTotals;
+  insideWords: boolean;
 }
 
 export interface PartyLedger extends PagedAnswer<LedgerHead, LedgerLine> {
@@ -35,13 +42,10 @@ function ledgerReading(partyId: string, span: Span, search: string): PagedReadin
       read(async (sql) => {
         const party = await findParty(sql, partyId);
         if (!party) throw new Refusal("rules.purged");
+        const insideWords = await needsInsideWords(sql, party, { span, search });
         return {
-          head: {
-            party,
-            span,
-            totals: await ledgerTotals(sql, party, span),
-          },
-          rows: await ledgerPage(sql, party, { span, search }, page),
+          head: { insideWords, party, span, totals: await ledgerTotals(sql, party, span) },
+          rows: await ledgerPage(sql, party, { span, search, insideWords }, page),
         };
       }),
   };

@@ -1,4 +1,6 @@
-import type { Direction, Flow, Minor, Movement, PartyType } from "./types";
+import type { Tally } from "./flow";
+import type { Span } from "./periods";
+import type { Direction, Flow, Instant, Minor, Movement, PartyType } from "./types";
 
 export type Standing = "due" | "advance" | "settled";
 
@@ -41,4 +43,9 @@ export function settlement(type: PartyType, balance: Minor): Movement {
 /** Whether more is due than all the credit that entries gave. */
 export function openingIsDue(party: Flow & { type: PartyType; balance: Minor }): boolean {
   return party.balance > (creditDirection(party.type) === "in" ? party.totalIn : party.totalOut);
+}
+
+/** A party counts from its creation or its first entry. `through` is what its entries add up to by the span's end. */
+export function countsBy({ createdAt }: { createdAt: Instant }, span: Span, through: Tally): boolean {
+  return createdAt < span.to || through.entryCount > 0;
 }

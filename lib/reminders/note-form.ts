@@ -1,9 +1,11 @@
+import { getDate, setDate, subMonths } from "date-fns";
 import { addMinutes } from "date-fns/addMinutes";
 import { roundToNearestHours } from "date-fns/roundToNearestHours";
 import * as z from "zod/mini";
 import { rulesOf, valuesOf } from "@/lib/db/core";
 import { NOTE_FIELDS, type NoteFields } from "@/lib/db/notes";
 import type { TextKey } from "@/lib/i18n/resources";
+import { dayOf } from "@/lib/ledger/periods";
 import { instantRule } from "@/lib/ledger/rules";
 import type { Instant } from "@/lib/ledger/types";
 import { timesAround, type Timing } from "./times";
@@ -21,11 +23,26 @@ export function suggestedTime(now: Instant): Instant {
   return roundToNearestHours(addMinutes(now, 10), { roundingMethod: "ceil" }).getTime();
 }
 
-/** A reminder left as it was shown keeps its first time, and so its day of the month. */
-export function timingToStore(chosen: Timing, shown: Timing, stored: Timing | undefined): Timing {
-  const untouched = chosen.remindAt === shown.remindAt && chosen.repeat === shown.repeat;
-  const { remindAt, repeat } = untouched && stored ? stored : chosen;
-  return { remindAt, repeat: remindAt === null ? "none" : repeat };
+/** A month that is too short shows the 31st as its last day. A new hour on that day still belongs to the 31st. */
+function onDayOfMonth(chosen: Instant, dayOfMonth: number): Instant {
+  if (getDate(chosen) === dayOfMonth) return chosen;
+  for (let months = 1; ; months += 1) {
+    const earlier = setDate(subMonths(chosen, months), dayOfMonth).getTime();
+    if (getDate(earlier) === dayOfMonth && earlier <= Date.now()) return earlier;
+  }
+}
+
+/** A reminder left as it was shown keeps its first time, and a monthly one keeps its day of the month. */
+export function timingToStore(
+  { remindAt, repeat }: Timing,
+  shown: Timing,
+  stored: Timing | undefined,
+): Timing {
+  if (remindAt === null) return { remindAt, repeat: "none" };
+  if (!stored?.remindAt || !shown.remindAt || repeat !== shown.repeat) return { remindAt, repeat };
+  if (remindAt === shown.remindAt) return { remindAt: stored.remindAt, repeat };
+  const keepsDay = repeat === "monthly" && dayOf(remindAt) === dayOf(shown.remindAt);
+  return { remindAt: keepsDay ? onDayOfMonth(remindAt, getDate(stored.remindAt)) : remindAt, repeat };
 }
 
 /** Only a time that is being set or changed must lie in the future. */

@@ -1,9 +1,10 @@
 import type { EntryFields } from "@/lib/db/entries";
+import { namesakePhones } from "@/lib/db/parties";
 import type { Locale } from "@/lib/i18n/locale";
 import { netOf } from "@/lib/ledger/flow";
 import type { Direction, Flow, Minor } from "@/lib/ledger/types";
 import type { ReportScope } from "./job";
-import type { Cell, Column, Fact } from "./report";
+import type { Cell, Column, Fact, Source } from "./report";
 
 /** Gave stands before Got, and Cash In before Cash Out, as on the screens. */
 export function directionsOf(scope: ReportScope): Direction[] {
@@ -32,4 +33,16 @@ export function balanceCell({ t, money }: Locale, balance: Minor): Cell {
 
 export function netFact({ t, money }: Locale, flow: Flow): Fact {
   return { label: t("cash.net"), value: money(netOf(flow)) };
+}
+
+/** Gives a party's cell: its name, and its phone if another party has that name. */
+export async function partyNamer({
+  sql,
+  locale,
+}: Source): Promise<(id: string | null, name: string) => Cell> {
+  const phones = await namesakePhones(sql);
+  return (id, text) => {
+    const phone = phones.get(id ?? "");
+    return phone ? { text, aside: locale.digits(phone) } : text;
+  };
 }

@@ -1,6 +1,6 @@
 import { entryPage, type ListedEntry } from "@/lib/db/entries";
 import { ofPartyType } from "@/lib/db/figures";
-import { amountCells, flowCells, flowColumns, netFact } from "./cells";
+import { amountCells, flowCells, flowColumns, netFact, partyNamer } from "./cells";
 import { entryRows } from "./entry-rows";
 import type { ReportScope } from "./job";
 import type { Report, Source } from "./report";
@@ -10,6 +10,7 @@ export async function entryHistory(source: Source, scope: ReportScope): Promise<
   const { sql, span, locale } = source;
   const { t, day } = locale;
   const totals = await scopeTotals(sql, scope, span);
+  const named = await partyNamer(source);
   const isCash = scope === "cash";
   return {
     title: t(`reports.title.history.${scope}`),
@@ -25,7 +26,7 @@ export async function entryHistory(source: Source, scope: ReportScope): Promise<
       page: (request) => entryPage(sql, span, isCash ? [] : [ofPartyType(scope)], request),
       cells: (entry) => [
         day(entry.occurredAt),
-        entry.partyName ?? "",
+        named(entry.partyId, entry.partyName ?? ""),
         entry.note,
         ...amountCells(locale, scope, entry),
       ],

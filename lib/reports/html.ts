@@ -21,8 +21,8 @@ function cells(row: Cell[], columns: Column[]): string {
   return row.map((cell, index) => `<td class="${columns[index]?.holds}">${content(cell)}</td>`).join("");
 }
 
-function fact({ label, value }: Fact): string {
-  return `<p class="fact">${escape(label)} <b>${escape(value)}</b></p>`;
+function fact({ label, value, quiet }: Fact): string {
+  return `<p class="fact${quiet ? " quiet" : ""}">${escape(label)} <b>${escape(value)}</b></p>`;
 }
 
 function table({ columns, rows, totals, entryCount }: Report, { t }: Locale): string {

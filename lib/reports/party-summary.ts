@@ -1,12 +1,29 @@
 import type { LedgerTotals } from "@/lib/db/entries";
 import { partyPeriods } from "@/lib/db/figures";
+import type { Locale } from "@/lib/i18n/locale";
 import { addTallies } from "@/lib/ledger/flow";
-import type { PartyType } from "@/lib/ledger/types";
-import { balanceCell, flowCells, flowColumns } from "./cells";
-import type { Cell, Report, Source } from "./report";
+import type { Minor, PartyType } from "@/lib/ledger/types";
+import { balanceCell, flowCells, flowColumns, partyNamer } from "./cells";
+import type { Cell, Fact, Report, Source } from "./report";
 
-export async function partySummary({ sql, span, locale }: Source, type: PartyType): Promise<Report> {
-  const { t, money } = locale;
+/** The Dashboard's figure leads, under its name. For suppliers alone, it nets advances against dues. */
+function closingFacts({ t, money }: Locale, type: PartyType, due: Minor, advance: Minor): Fact[] {
+  const advances = { label: t("reports.totalAdvance"), value: money(advance), quiet: true };
+  if (type === "customer") return [{ label: t("dashboard.willGet"), value: money(due) }, advances];
+  return [
+    {
+      label: t(due < advance ? "dashboard.inAdvance" : "dashboard.willPay"),
+      value: money(Math.abs(due - advance)),
+    },
+    { label: t("reports.totalDue"), value: money(due), quiet: true },
+    advances,
+  ];
+}
+
+export async function partySummary(source: Source, type: PartyType): Promise<Report> {
+  const { sql, span, locale } = source;
+  const named = await partyNamer(source);
+  const { t } = locale;
   const parties = await partyPeriods(sql, type, span);
   const tally = addTallies(parties);
   const sum = (part: (party: LedgerTotals) => number): number =>
@@ -25,16 +42,17 @@ export async function partySummary({ sql, span, locale }: Source, type: PartyTyp
       ...flowColumns(locale, type),
       { heading: t("reports.closing"), holds: "figure" },
     ],
-    rows: parties.map((party) => [party.name, ...figures(party)]),
+    rows: parties.map((party) => [named(party.id, party.name), ...figures(party)]),
     totals: figures({
       ...tally,
       broughtForward: sum((party) => party.broughtForward),
       closing: sum((party) => party.closing),
     }),
-    // The column's total nets advances against dues; the Dashboard's "You will get" does not.
-    closing: [
-      { label: t("reports.totalDue"), value: money(sum((party) => Math.max(party.closing, 0))) },
-      { label: t("reports.totalAdvance"), value: money(sum((party) => Math.max(-party.closing, 0))) },
-    ],
+    closing: closingFacts(
+      locale,
+      type,
+      sum((party) => Math.max(party.closing, 0)),
+      sum((party) => Math.max(-party.closing, 0)),
+    ),
   };
 }

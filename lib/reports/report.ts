@@ -14,6 +14,8 @@ export interface Column {
 export interface Fact {
   label: string;
   value: string;
+  /** It stands small, under the one that matters. */
+  quiet?: boolean;
 }
 
 /** A worded report. Every string is plain text: only html.ts writes markup. */

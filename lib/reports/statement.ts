@@ -1,4 +1,11 @@
-import { ledgerPage, ledgerTotals, withEdits, type LedgerLine, type WithEdits } from "@/lib/db/entries";
+import {
+  balanceNow,
+  ledgerPage,
+  ledgerTotals,
+  withEdits,
+  type LedgerLine,
+  type WithEdits,
+} from "@/lib/db/entries";
 import { liveParty } from "@/lib/db/parties";
 import { balanceFigure } from "@/lib/i18n/balance-words";
 import { editInWords } from "@/lib/i18n/history-words";
@@ -22,6 +29,9 @@ export async function partyStatement(source: Source, partyId: string): Promise<R
   const party = await liveParty(sql, partyId);
   const { name, type, phone } = party;
   const totals = await ledgerTotals(sql, party, span);
+  // The sentence speaks of a day that has come.
+  const isPast = span.to <= Date.now();
+  const stated = isPast ? totals.closing : await balanceNow(sql, party);
   return {
     title: t("reports.title.statement"),
     party: { name, about: [t(`parties.type.${type}`), digits(phone ?? "")].filter(Boolean).join(" · ") },
@@ -48,9 +58,10 @@ export async function partyStatement(source: Source, partyId: string): Promise<R
     }),
     totals: [...flowCells(locale, type, totals), ""],
     closing: [{ label: t("reports.closing"), value: balanceFigure(locale, totals.closing) }],
-    verdict: t(`reports.verdict.${outlookOf(type, totals.closing)}`, {
+    verdict: t(`reports.verdict.${outlookOf(type, stated)}`, {
       name,
-      amount: money(Math.abs(totals.closing)),
+      amount: money(Math.abs(stated)),
+      day: day(isPast ? span.to - 1 : Date.now()),
     }),
   };
 }

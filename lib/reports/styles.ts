@@ -64,6 +64,7 @@ td.out { color: ${loss} }
 
 .fact { display: flex; flex-wrap: wrap; justify-content: space-between; padding: 0.2em 0.6em }
 .fact b { margin-left: auto; padding-left: 1em }
+.quiet, .quiet b { font-size: 0.85rem; font-weight: 400; color: ${muted} }
 #opening { margin-bottom: 0.6em }
 #empty { padding: 2em 0; text-align: center; color: ${muted} }
 #closing { margin-top: 1em; padding: 0.6em 0.2em; border-radius: 0.6em; background: ${well}; font-size: 1.15em }

@@ -1,4 +1,3 @@
-import { readAmount } from "@/lib/ledger/amount";
 import type { Span } from "@/lib/ledger/periods";
 import type { PageRequest, Sql, SqlValue } from "../core/sql";
 import { ENTRY, type Entry } from "./fields";
@@ -15,23 +14,15 @@ export interface Condition {
   params: SqlValue[];
 }
 
-export function allOf(conditions: Condition[]): Condition {
+function joined(conditions: Condition[], operator: string): Condition {
   return {
-    clause: conditions.map(({ clause }) => `(${clause})`).join(" AND ") || "TRUE",
+    clause: conditions.map(({ clause }) => `(${clause})`).join(operator) || "TRUE",
     params: conditions.flatMap(({ params }) => params),
   };
 }
 
-/** The amount that a search word names, if any. */
-export function amountIn(word: string): number | null {
-  const amount = readAmount(word);
-  return typeof amount === "number" ? amount : null;
-}
-
-/** A folded word is in the note, or is the amount. */
-export function noteOrAmount(word: string): Condition {
-  return { clause: "instr(note_key, ?) OR amount = ?", params: [word, amountIn(word)] };
-}
+export const allOf = (conditions: Condition[]): Condition => joined(conditions, " AND ");
+export const anyOf = (conditions: Condition[]): Condition => joined(conditions, " OR ");
 
 /** The key below which a page begins. */
 export function pageStart(span: Span, after: EntryKey | undefined): SqlValue[] {

@@ -1,10 +1,10 @@
-import { addTallies, type Tally } from "@/lib/ledger/flow";
+import { addCashTotals, type CashTotals } from "@/lib/ledger/flow";
 import type { Span } from "@/lib/ledger/periods";
 import { Refusal } from "@/lib/ledger/refusal";
 import type { Instant } from "@/lib/ledger/types";
 import { read } from "../core/connection";
 import type { PageRequest, Sql } from "../core/sql";
-import { ENTRY_SUMS } from "../figures/aggregate";
+import { CASH_SUMS, CASH_TOTALS } from "../figures/aggregate";
 import { DAY_MS, utcDayOf } from "../figures/utc-days";
 import { daysOf, withDays, type CashLine } from "./cash-book";
 import { entryMatch, type EntryFilter } from "./entry-match";
@@ -18,6 +18,7 @@ const ENTRIES_A_SLICE = 25_000;
 export interface EntrySearch {
   span: Span;
   filter: EntryFilter;
+  insideWords?: boolean;
   signal?: AbortSignal;
   sliceSize?: number;
 }
@@ -36,10 +37,10 @@ async function slicesOf(sql: Sql, span: Span, size: number): Promise<Span[]> {
 
 /** Visits slices until `visit` says that it has enough, or the search is no longer wanted. */
 async function walk(
-  { span, filter, signal, sliceSize = ENTRIES_A_SLICE }: EntrySearch,
+  { span, filter, insideWords = false, signal, sliceSize = ENTRIES_A_SLICE }: EntrySearch,
   visit: (sql: Sql, slice: Span, match: Condition) => Promise<boolean>,
 ): Promise<Condition> {
-  const match = await read((sql) => entryMatch(sql, filter));
+  const match = await read((sql) => entryMatch(sql, filter, insideWords));
   for (const slice of await read((sql) => slicesOf(sql, span, sliceSize))) {
     if (signal?.aborted) throw new Refusal("storage.cancelled");
     if (await read((sql) => visit(sql, slice, match))) break;
@@ -47,16 +48,31 @@ async function walk(
   return match;
 }
 
-function tallySpans(sql: Sql, { clause, params }: Condition, spans: Span[]): Promise<(Span & Tally)[]> {
-  return sql.all(
-    `SELECT span ->> 'from' AS "from", span ->> 'to' AS "to",
-       total_in AS totalIn, total_out AS totalOut, entry_count AS entryCount
-     FROM (
-       SELECT span.value AS span, ${ENTRY_SUMS} FROM json_each(?) AS span CROSS JOIN entries
+async function tallySpans(
+  sql: Sql,
+  { clause, params }: Condition,
+  spans: Span[],
+): Promise<(Span & CashTotals)[]> {
+  const rows = await sql.all<{ totals: string }>(
+    `SELECT json_patch(span, ${CASH_TOTALS}) AS totals FROM (
+       SELECT span.value AS span, ${CASH_SUMS} FROM json_each(?) AS span CROSS JOIN entries
          ON occurred_at >= span.value ->> 'from' AND occurred_at < span.value ->> 'to' AND deleted_at IS NULL AND ${clause}
-       GROUP BY span.rowid)`,
+       GROUP BY span.rowid)
+     GROUP BY span`,
     [JSON.stringify(spans), ...params],
   );
+  return rows.map(({ totals }) => JSON.parse(totals) as Span & CashTotals);
+}
+
+/** Words match from their start, and inside only if that finds nothing. The span is cut at the newest match. */
+export async function settleSearch(search: EntrySearch): Promise<{ span: Span; insideWords: boolean }> {
+  const upTo = (newest?: EntryKey): Span => ({
+    ...search.span,
+    to: newest ? newest.occurredAt + 1 : search.span.from,
+  });
+  const [inside] = await matchPage({ ...search, insideWords: true }, { limit: 1 });
+  const [atStart] = await matchPage({ ...search, span: upTo(inside), insideWords: false }, { limit: 1 });
+  return { span: upTo(atStart ?? inside), insideWords: inside !== undefined && !atStart };
 }
 
 /** A page of the matches, newest first. A row's day totals are those of the day's matches. */
@@ -72,11 +88,11 @@ export async function matchPage(
   return withDays(entries, await read((sql) => tallySpans(sql, match, daysOf(entries))));
 }
 
-export async function matchTotals(search: EntrySearch): Promise<Tally> {
-  const tallies: Tally[] = [];
+export async function matchTotals(search: EntrySearch): Promise<CashTotals> {
+  const tallies: CashTotals[] = [];
   await walk(search, async (sql, slice, match) => {
     tallies.push(...(await tallySpans(sql, match, [slice])));
     return false;
   });
-  return addTallies(tallies);
+  return addCashTotals(tallies);
 }

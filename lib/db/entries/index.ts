@@ -17,7 +17,14 @@ export {
 } from "./entry-history";
 export { hasWords, isMatch, narrows, NO_FILTER, type EntryFilter } from "./entry-match";
 export { entryPage, type ListedEntry } from "./entry-pages";
-export { matchPage, matchTotals } from "./entry-search";
+export { matchPage, matchTotals, settleSearch, type EntrySearch } from "./entry-search";
 export { ENTRY_FIELDS, type Entry, type EntryFields } from "./fields";
 export { frequentNotes } from "./frequent-notes";
-export { ledgerPage, ledgerTotals, type LedgerLine, type LedgerTotals } from "./party-ledger";
+export {
+  balanceNow,
+  ledgerPage,
+  ledgerTotals,
+  needsInsideWords,
+  type LedgerLine,
+  type LedgerTotals,
+} from "./party-ledger";

@@ -1,14 +1,14 @@
 import { FIRST_INSTANT } from "@/constants/limits";
-import { balanceAfter, effectOn } from "@/lib/ledger/balance";
+import { balanceAfter, countsBy, effectOn } from "@/lib/ledger/balance";
 import { NO_TALLY, type Tally } from "@/lib/ledger/flow";
-import { searchWords } from "@/lib/ledger/fold";
 import type { Span } from "@/lib/ledger/periods";
 import type { Flow, Instant, Minor } from "@/lib/ledger/types";
 import type { PageRequest, Sql } from "../core/sql";
 import { ENTRY_SUMS } from "../figures/aggregate";
 import { STRETCH_MS, stretchOf } from "../figures/stretches";
-import type { PartyAccount } from "../parties/fields";
-import { entryPage, noteOrAmount, type EntryKey, type ListedEntry } from "./entry-pages";
+import type { Party, PartyAccount } from "../parties/fields";
+import { hasWords, wordsMatch } from "./entry-match";
+import { entryPage, type EntryKey, type ListedEntry } from "./entry-pages";
 
 export interface LedgerLine extends ListedEntry {
   /** The party's balance after this entry. */
@@ -56,6 +56,7 @@ export async function ledgerTotals(sql: Sql, party: PartyAccount, span: Span): P
     party,
     [span.from, span.to].map(startOf),
   );
+  if (!countsBy(party, span, through)) return { ...NO_TALLY, broughtForward: 0, closing: 0 };
   return {
     totalIn: through.totalIn - before.totalIn,
     totalOut: through.totalOut - before.totalOut,
@@ -65,17 +66,47 @@ export async function ledgerTotals(sql: Sql, party: PartyAccount, span: Span): P
   };
 }
 
+export interface LedgerView {
+  span: Span;
+  search?: string;
+  insideWords?: boolean;
+}
+
+async function ledgerEntries(
+  sql: Sql,
+  { id }: Party,
+  { span, search = "", insideWords = false }: LedgerView,
+  page: PageRequest<EntryKey>,
+): Promise<ListedEntry[]> {
+  const words = await wordsMatch(sql, search, { insideWords, names: false });
+  return entryPage(sql, span, [{ clause: "party_id = ?", params: [id] }, ...words], page);
+}
+
+/** Whether a search has to look inside words, since none starts with what was typed. */
+export async function needsInsideWords(
+  sql: Sql,
+  party: Party,
+  view: Required<Omit<LedgerView, "insideWords">>,
+): Promise<boolean> {
+  return hasWords(view) && (await ledgerEntries(sql, party, view, { limit: 1 })).length === 0;
+}
+
+/** Without the entries that are dated in the future. */
+export async function balanceNow(sql: Sql, party: PartyAccount): Promise<Minor> {
+  const [past = NO_TALLY] = await sumsBefore(sql, party, [startOf(Date.now() + 1)]);
+  return balanceAfter(party, past);
+}
+
 /** A page of the party's entries, newest first. A search hides rows, but never changes a running balance. */
 export async function ledgerPage(
   sql: Sql,
   party: PartyAccount,
-  { span, search = "" }: { span: Span; search?: string },
+  view: LedgerView,
   page: PageRequest<EntryKey>,
 ): Promise<LedgerLine[]> {
-  const words = searchWords(search);
-  const ofParty = { clause: "party_id = ?", params: [party.id] };
-  const entries = await entryPage(sql, span, [ofParty, ...words.map(noteOrAmount)], page);
-  if (words.length > 0) {
+  const { span, search = "" } = view;
+  const entries = await ledgerEntries(sql, party, view, page);
+  if (hasWords({ search })) {
     const sums = await sumsBefore(sql, party, entries);
     return entries.map((entry, place) => ({
       ...entry,

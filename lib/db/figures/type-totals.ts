@@ -1,5 +1,5 @@
 import { FIRST_INSTANT } from "@/constants/limits";
-import { balanceAfter } from "@/lib/ledger/balance";
+import { balanceAfter, countsBy } from "@/lib/ledger/balance";
 import { NO_TALLY, type Tally } from "@/lib/ledger/flow";
 import type { Span } from "@/lib/ledger/periods";
 import type { Instant, PartyType } from "@/lib/ledger/types";
@@ -53,7 +53,7 @@ export async function typeTotals(sql: Sql, $type: PartyType, span: Span): Promis
   return less(await since(span.from), await since(span.to));
 }
 
-/** Every live party of a type with its figures for a span, by name. */
+/** Every party of a type that counts by then, with its figures for a span, by name. */
 export async function partyPeriods(sql: Sql, $type: PartyType, span: Span): Promise<PartyPeriod[]> {
   async function since($at: Instant): Promise<Map<string, Tally>> {
     const rows = await sql.all<Tally & { id: string }>(
@@ -64,15 +64,18 @@ export async function partyPeriods(sql: Sql, $type: PartyType, span: Span): Prom
   }
   const sinceStart = await since(span.from);
   const sinceEnd = await since(span.to);
-  const parties = await sql.all<Tally & Pick<PartyAccount, "id" | "name" | "type" | "openingBalance">>(
-    `SELECT id, name, type, opening_balance AS openingBalance,
+  const parties = await sql.all<
+    Tally & Pick<PartyAccount, "id" | "name" | "type" | "openingBalance" | "createdAt">
+  >(
+    `SELECT id, name, type, created_at AS createdAt, opening_balance AS openingBalance,
        total_in AS totalIn, total_out AS totalOut, entry_count AS entryCount
      FROM parties WHERE ${OF_TYPE} ORDER BY name_key, id`,
     { $type },
   );
-  return parties.map((party) => {
+  return parties.flatMap((party) => {
     const before = less(party, sinceStart.get(party.id));
     const through = less(party, sinceEnd.get(party.id));
+    if (!countsBy(party, span, through)) return [];
     return {
       id: party.id,
       name: party.name,

@@ -1,7 +1,7 @@
 export { PARTY_FIELDS, type Party, type PartyAccount, type PartyFields } from "./fields";
 export { findParty, liveParty, PARTY_KEEPER } from "./parties";
 export { partyChangesPage, type LedgerAmendment } from "./party-changes";
-export { partyGroups } from "./party-list";
+export { partyGroups, partyPage } from "./party-list";
 export { readNameBook } from "./party-names";
 export {
   partyResultPage,
@@ -10,4 +10,4 @@ export {
   type PartyResult,
   type PartyResults,
 } from "./party-results";
-export { findNamesakes, type Namesake } from "./party-search";
+export { findNamesakes, namesakePhones, type Namesake } from "./party-search";

@@ -47,3 +47,12 @@ export async function findNamesakes(
   const parties = await partyPage(sql, { filter: "all", order: "recent", ranks }, { limit: MOST_NAMESAKES });
   return parties.map((party) => ({ ...party, likeness: LIKENESSES[party.rank] ?? "sound" }));
 }
+
+/** The phones by which parties of one name are told apart. */
+export async function namesakePhones(sql: Sql): Promise<Map<string, string>> {
+  const rows = await sql.all<{ id: string; phone: string }>(
+    `SELECT id, phone FROM parties WHERE deleted_at IS NULL AND phone IS NOT NULL AND name_key IN (
+       SELECT name_key FROM parties WHERE deleted_at IS NULL GROUP BY name_key HAVING count(*) > 1)`,
+  );
+  return new Map(rows.map(({ id, phone }) => [id, phone]));
+}
