@@ -5,6 +5,7 @@ import {
 } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { RecoverySheetScreen } from "@/app/backup/RecoverySheetScreen";
+import { DrawerFormScreen } from "@/app/counts/DrawerFormScreen";
 import { PartyChangesScreen } from "@/app/parties/PartyChangesScreen";
 import { CheckPhoneScreen } from "@/app/phone/CheckPhoneScreen";
 import { ImportScreen } from "@/app/sheets/ImportScreen";
@@ -68,6 +69,7 @@ export function Navigation(): ReactElement {
               <Stack.Screen name="PartyForm" getComponent={() => PartyFormScreen} />
               <Stack.Screen name="PartyPicker" getComponent={() => PartyPickerScreen} />
               <Stack.Screen name="EntryForm" getComponent={() => EntryFormScreen} />
+              <Stack.Screen name="DrawerForm" getComponent={() => DrawerFormScreen} />
               <Stack.Screen name="NoteEditor" getComponent={() => NoteEditorScreen} />
               <Stack.Screen name="BackupSetup" getComponent={() => BackupSetupScreen} />
             </Stack.Group>

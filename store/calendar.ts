@@ -1,20 +1,38 @@
+import isEqual from "fast-deep-equal";
 import { AppState } from "react-native";
 import { create } from "zustand";
 import { refreshZone } from "@/lib/device/zone";
-import { dayOf, spanOf, unitSpan, type LocalDay, type Period, type Span } from "@/lib/ledger/periods";
+import {
+  dayOf,
+  spanOf,
+  unitSpan,
+  type LocalDay,
+  type Period,
+  type Span,
+  type Starts,
+} from "@/lib/ledger/periods";
+import { useSettings } from "./settings";
 
 export interface Calendar {
   today: LocalDay;
   todaySpan: Span;
+  starts: Starts;
   spanOf(period: Period): Span;
 }
 
 function currentCalendar(): Calendar {
   const today = dayOf(Date.now());
-  return { today, todaySpan: unitSpan("day", today), spanOf: (period) => spanOf(period, today) };
+  const { weekStart, yearStart } = useSettings.getState();
+  const starts = { weekStart, yearStart };
+  return {
+    today,
+    starts,
+    todaySpan: unitSpan("day", today),
+    spanOf: (period) => spanOf(period, today, starts),
+  };
 }
 
-/** Replaced whole when the day or the time zone changes, so that whatever derives from it follows. */
+/** Replaced whole when the day, the time zone or the owner's week or year changes, so that whatever derives from it follows. */
 export const useCalendar = create<Calendar>(currentCalendar);
 
 /** The phone's zone or clock can change while the app is in front, and nothing tells us. */
@@ -26,15 +44,17 @@ export function followCalendar(): () => void {
   function check(): void {
     refreshZone();
     const calendar = currentCalendar();
-    const { from, to } = useCalendar.getState().todaySpan;
-    if (calendar.todaySpan.from !== from || calendar.todaySpan.to !== to) useCalendar.setState(calendar);
+    const { todaySpan, starts } = useCalendar.getState();
+    if (!isEqual([calendar.todaySpan, calendar.starts], [todaySpan, starts])) useCalendar.setState(calendar);
     clearTimeout(timer);
     timer = setTimeout(check, Math.min(calendar.todaySpan.to - Date.now(), LONGEST_WAIT_MS));
   }
   check();
+  const stopSettings = useSettings.subscribe(check);
   const resume = AppState.addEventListener("change", check);
   return () => {
     clearTimeout(timer);
+    stopSettings();
     resume.remove();
   };
 }

@@ -7,4 +7,4 @@ export interface SavedEntry extends EntryFields {
 }
 
 /** The entry that the form last saved, for a list that has to show where it went. */
-export const useSavedEntry = create<{ entry: SavedEntry | null }>(() => ({ entry: null }));
+export const useSavedEntry = create<{ entry?: SavedEntry }>(() => ({}));

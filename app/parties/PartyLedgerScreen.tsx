@@ -37,7 +37,7 @@ export function PartyLedgerScreen({ navigation, route }: ScreenProps<"PartyLedge
           />
         </>
       }
-      footer={<EntryButtons partyId={partyId} />}
+      footer={<EntryButtons partyId={partyId} party={party} />}
     >
       {ledger.data ? (
         <LedgerList

@@ -6,10 +6,11 @@ import { Button, Page, PeriodPicker, Progress } from "@/components/ui";
 import { useReportPreview } from "@/hooks/reports/useReportPreview";
 import type { ScreenProps } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
+import { useReportPeriod } from "@/store/report-period";
 
 export function ReportPreviewScreen({ navigation, route }: ScreenProps<"ReportPreview">): ReactElement {
   const { t } = useLocale();
-  const { job } = route.params;
+  const { job, fromTab } = route.params;
   const { report, shown, onShown, onLost, busy, failure, share, save } = useReportPreview(job);
   return (
     <Page
@@ -41,7 +42,10 @@ export function ReportPreviewScreen({ navigation, route }: ScreenProps<"ReportPr
       <View className="border-b border-line px-4">
         <PeriodPicker
           period={job.period}
-          onChange={(period) => navigation.setParams({ job: { ...job, period } })}
+          onChange={(period) => {
+            navigation.setParams({ job: { ...job, period } });
+            if (fromTab) useReportPeriod.setState({ period });
+          }}
         />
       </View>
       <View className="flex-1">

@@ -2,16 +2,18 @@ import type { ReactElement } from "react";
 import { BackupSettings } from "@/components/backup/BackupSettings";
 import { PhoneSettings } from "@/components/phone/PhoneSettings";
 import { LocaleChoices } from "@/components/settings/LocaleChoices";
+import { SettingChoice } from "@/components/settings/SettingChoice";
 import { SheetSettings } from "@/components/sheets/SheetSettings";
 import { StorageSettings } from "@/components/storage/StorageSettings";
-import { Card, Choice, Labelled, Page, Scroller } from "@/components/ui";
+import { Card, Page, Scroller } from "@/components/ui";
 import { THEMES } from "@/constants/choices";
 import { usePreferences } from "@/hooks/settings/usePreferences";
 import { useLocale } from "@/hooks/shell/useLocale";
+import { WEEK_STARTS, YEAR_STARTS } from "@/lib/ledger/periods";
 
 export function PreferencesScreen(): ReactElement {
   const { t } = useLocale();
-  const { theme, change } = usePreferences();
+  const { change } = usePreferences();
   return (
     <Page kind="page" title={t("settings.title")}>
       <Scroller>
@@ -19,20 +21,18 @@ export function PreferencesScreen(): ReactElement {
         <StorageSettings />
         <SheetSettings />
         <LocaleChoices onChange={change} />
-        <Card>
-          <Labelled label={t("settings.theme")}>
-            <Choice
-              small
-              label={t("settings.theme")}
-              options={THEMES.map((value) => ({
-                value,
-                label: t(`settings.themes.${value}`),
-                testID: `theme-${value}`,
-              }))}
-              value={theme}
-              onChange={(value) => change({ theme: value })}
-            />
-          </Labelled>
+        <Card className="gap-3">
+          <SettingChoice name="theme" values={THEMES} labelOf={(value) => `settings.themes.${value}`} />
+          <SettingChoice
+            name="weekStart"
+            values={WEEK_STARTS}
+            labelOf={(value) => `settings.starts.${value}`}
+          />
+          <SettingChoice
+            name="yearStart"
+            values={YEAR_STARTS}
+            labelOf={(value) => `settings.starts.${value}`}
+          />
         </Card>
         <PhoneSettings />
       </Scroller>

@@ -1,31 +1,30 @@
 import type { ReactElement } from "react";
 import { CashList } from "@/components/cash/CashList";
-import { FlowStrip } from "@/components/cash/FlowStrip";
 import { EntryButtons } from "@/components/entries/EntryButtons";
-import { Awaiting, Page } from "@/components/ui";
+import { Awaiting, IconButton, Page } from "@/components/ui";
 import { useCashBook } from "@/hooks/cash/useCashBook";
+import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
-import { NAMED_PERIODS } from "@/lib/ledger/periods";
 
 export function CashBookTab(): ReactElement {
   const { t } = useLocale();
+  const navigation = useStack();
   const book = useCashBook();
   return (
-    <Page kind="tab" title={t("common.tabs.cashBook")} footer={<EntryButtons />}>
-      {book.data ? (
-        <>
-          <FlowStrip
-            label={t("time.period.today")}
-            flow={book.data.summary.today}
-            hint={t("cash.showToday")}
-            onPress={() => book.setPeriod(NAMED_PERIODS.today)}
-            testID="today"
-          />
-          <CashList book={book} view={book.data} />
-        </>
-      ) : (
-        <Awaiting query={book} />
-      )}
+    <Page
+      kind="tab"
+      title={t("common.tabs.cashBook")}
+      actions={
+        <IconButton
+          icon="account-balance"
+          label={t("drawer.move")}
+          onPress={() => navigation.navigate("DrawerForm", { kind: "to-bank" })}
+          testID="move-cash"
+        />
+      }
+      footer={<EntryButtons />}
+    >
+      {book.data ? <CashList book={book} view={book.data} /> : <Awaiting query={book} />}
     </Page>
   );
 }

@@ -1,17 +1,16 @@
 import { useRef, useState, type ReactElement } from "react";
 import { View } from "react-native";
+import { DrawerCard } from "@/components/counts/DrawerCard";
+import { InsideWords } from "@/components/entries/InsideWords";
 import { Button, EmptyState, List, PeriodPicker, Progress } from "@/components/ui";
 import type { CashBook, CashView } from "@/hooks/cash/useCashBook";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { groupByDay } from "@/lib/ledger/day-groups";
-import { NAMED_PERIODS } from "@/lib/ledger/periods";
+import { dayOf, NAMED_PERIODS } from "@/lib/ledger/periods";
 import { CashRow } from "./CashRow";
-import { CashSearch } from "./CashSearch";
-import { FlowStrip } from "./FlowStrip";
+import { CashSearch, PartyChips } from "./CashSearch";
+import { PinnedFigures } from "./PinnedFigures";
 import { RangeCard } from "./RangeCard";
-
-/** How far down their card the range's figures start to slide out of view. */
-const FIGURES_TOP = 48;
 
 /** What follows the rows: that the search goes on, or that nothing is here and where else to look. */
 function ListEnd({ view, onWiden }: { view: CashView; onWiden?(): void }): ReactElement | null {
@@ -45,35 +44,38 @@ function ListEnd({ view, onWiden }: { view: CashView; onWiden?(): void }): React
 
 export function CashList({ book, view }: { book: CashBook; view: CashView }): ReactElement {
   const { t, span } = useLocale();
-  const { period, setPeriod, showSpan, filter, setFilter } = book;
+  const { period, setPeriod, filter, setFilter } = book;
   const { summary, matches, rows } = view;
   const cardTop = useRef(0);
+  const [room, setRoom] = useState(0);
   const [figuresPinned, setFiguresPinned] = useState(false);
   const [returns, setReturns] = useState(0);
+  const dated = dayOf(summary.span.from) !== dayOf(summary.span.to - 1);
+
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
       <List
         rows={groupByDay(rows)}
         keyOf={({ entry }) => entry.id}
-        renderRow={(row) => <CashRow row={row} />}
+        renderRow={(row) => <CashRow {...row} dated={dated} />}
         topKey={`${view.listKey} ${returns}`}
-        rowsInView={4}
+        rowsInView={5}
         paging={book.paging}
-        onScroll={(offset) => setFiguresPinned(offset > cardTop.current + FIGURES_TOP)}
+        onScroll={(offset) => setFiguresPinned(offset > cardTop.current)}
         header={
-          <>
-            <View onLayout={({ nativeEvent }) => (cardTop.current = nativeEvent.layout.height)}>
+          <View className="pb-2">
+            <View
+              className="pt-2"
+              onLayout={({ nativeEvent }) => (cardTop.current = nativeEvent.layout.height)}
+            >
+              <DrawerCard today={summary.today.modes} />
               <CashSearch filter={filter} setFilter={setFilter} />
               <PeriodPicker period={period} onChange={setPeriod} />
             </View>
-            <RangeCard
-              summary={summary}
-              matches={matches}
-              period={period}
-              setPeriod={setPeriod}
-              showSpan={showSpan}
-            />
-          </>
+            <PartyChips filter={filter} setFilter={setFilter} />
+            <RangeCard book={book} view={view} />
+            {view.insideWords && <InsideWords />}
+          </View>
         }
         footer={
           <View className="pt-3">
@@ -85,15 +87,12 @@ export function CashList({ book, view }: { book: CashBook; view: CashView }): Re
         }
       />
       {figuresPinned && matches !== "counting" && (
-        <View className="absolute inset-x-0 top-0 bg-card">
-          <FlowStrip
-            label={matches === null ? span(summary.span) : t("cash.found")}
-            flow={matches ?? summary.range}
-            hint={t("cash.toTop")}
-            onPress={() => setReturns(returns + 1)}
-            testID="pinned"
-          />
-        </View>
+        <PinnedFigures
+          room={room}
+          label={matches === null ? span(summary.span) : t("cash.found")}
+          flow={matches ?? summary.range}
+          onPress={() => setReturns(returns + 1)}
+        />
       )}
     </View>
   );

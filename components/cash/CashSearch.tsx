@@ -1,18 +1,77 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { Chip, ChipRow, DIRECTION_LOOKS, IconButton, SearchField } from "@/components/ui";
+import { Chip, ChipRow, IconButton, SearchField } from "@/components/ui";
 import type { CashBook } from "@/hooks/cash/useCashBook";
+import { usePartyOffers } from "@/hooks/cash/usePartyOffers";
 import { useLocale } from "@/hooks/shell/useLocale";
+import type { EntryFilter } from "@/lib/db/entries";
+import { MODES } from "@/lib/ledger/modes";
 import { DIRECTIONS } from "@/lib/ledger/types";
 
-/** The search field, and the filters that fold out beneath it. Folding them away switches them off. */
-export function CashSearch({ filter, setFilter }: Pick<CashBook, "filter" | "setFilter">): ReactElement {
+type CashSearchProps = Pick<CashBook, "filter" | "setFilter">;
+
+function FilterChips({ filter, setFilter }: CashSearchProps): ReactElement {
   const { t } = useLocale();
-  const [unfolded, setUnfolded] = useState(false);
-  const open = unfolded || filter.direction !== null || filter.withParty !== null;
+  const chip = <Name extends keyof EntryFilter>(
+    name: Name,
+    value: EntryFilter[Name],
+    label: string,
+    testID: string,
+  ): ReactElement => (
+    <Chip
+      key={testID}
+      label={label}
+      selected={filter[name] === value}
+      onPress={() => setFilter({ [name]: filter[name] === value ? null : value })}
+      testID={`only-${testID}`}
+    />
+  );
+  return (
+    <ChipRow label={t("cash.filters")}>
+      {DIRECTIONS.map((direction) => chip("direction", direction, t(`cash.${direction}`), direction))}
+      {MODES.map((mode) => chip("mode", mode, t(`entries.mode.${mode}`), mode))}
+      {chip("withParty", true, t("cash.withParty"), "with-party")}
+      {chip("withParty", false, t("cash.withoutParty"), "without-party")}
+    </ChipRow>
+  );
+}
+
+/** The party that the list is kept to, or else those that sound like the search. */
+export function PartyChips({ filter, setFilter }: CashSearchProps): ReactElement | null {
+  const { t } = useLocale();
+  const offers = usePartyOffers(filter.party ? "" : filter.search);
+  if (!filter.party && offers.length === 0) return null;
+  return (
+    <ChipRow label={t("cash.partyOffers")}>
+      {filter.party && (
+        <Chip
+          selected
+          icon="close"
+          label={filter.party.name}
+          onPress={() => setFilter({ party: null })}
+          testID="only-party"
+        />
+      )}
+      {offers.map(({ id, name }) => (
+        <Chip
+          key={id}
+          icon="person-search"
+          label={name}
+          onPress={() => setFilter({ party: { id, name }, search: "" })}
+          testID="party-offer"
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+/** The search field, and the filters that fold out beneath it. Folding them away switches them off. */
+export function CashSearch({ filter, setFilter }: CashSearchProps): ReactElement {
+  const { t } = useLocale();
+  const [open, setOpen] = useState(false);
   return (
     <>
-      <View className="-mr-2 flex-row items-center gap-1 pt-2">
+      <View className="-mr-1 flex-row items-center gap-1 pt-2">
         <View className="flex-1">
           <SearchField
             label={t("cash.search")}
@@ -25,35 +84,13 @@ export function CashSearch({ filter, setFilter }: Pick<CashBook, "filter" | "set
           icon={open ? "filter-list-off" : "filter-list"}
           label={t(open ? "cash.clearFilters" : "cash.filters")}
           onPress={() => {
-            setUnfolded(!open);
-            setFilter({ direction: null, withParty: null });
+            setOpen(!open);
+            setFilter({ direction: null, mode: null, withParty: null });
           }}
           testID="entry-filters"
         />
       </View>
-      {open && (
-        <ChipRow label={t("cash.filters")}>
-          {DIRECTIONS.map((direction) => (
-            <Chip
-              key={direction}
-              icon={DIRECTION_LOOKS[direction].icon}
-              label={t(`cash.${direction}`)}
-              selected={filter.direction === direction}
-              onPress={() => setFilter({ direction: filter.direction === direction ? null : direction })}
-              testID={`only-${direction}`}
-            />
-          ))}
-          {[true, false].map((withParty) => (
-            <Chip
-              key={String(withParty)}
-              label={t(withParty ? "cash.withParty" : "cash.withoutParty")}
-              selected={filter.withParty === withParty}
-              onPress={() => setFilter({ withParty: filter.withParty === withParty ? null : withParty })}
-              testID={withParty ? "only-with-party" : "only-without-party"}
-            />
-          ))}
-        </ChipRow>
-      )}
+      {open && <FilterChips filter={filter} setFilter={setFilter} />}
     </>
   );
 }

@@ -8,29 +8,44 @@ import type { Flow } from "@/lib/ledger/types";
 const LOOKS = { ...DIRECTION_LOOKS, net: { tone: "ink", icon: null } } as const;
 
 interface FlowStripProps {
-  label: string;
+  label?: string;
   flow: Flow;
   /** What pressing it does. */
   hint: string;
   onPress(): void;
+  /** For a strip that folds something out. */
+  expanded?: boolean;
   /** Its amounts' test ids start with this too. */
   testID: string;
+  /** The figures are today's as well. */
+  isToday?: boolean;
 }
 
-/** A band of in, out and net that stays in place while the list scrolls. A long amount takes the next line. */
-export function FlowStrip({ label, flow, hint, onPress, testID }: FlowStripProps): ReactElement {
+/** A band of in, out and net. A long amount takes the next line. */
+export function FlowStrip({
+  label,
+  flow,
+  hint,
+  onPress,
+  expanded,
+  testID,
+  isToday,
+}: FlowStripProps): ReactElement {
   const { t } = useLocale();
   const amounts = figuresOf(flow);
   return (
     <Touchable
       accessibilityHint={hint}
-      className="flex-row items-center gap-1 border-b border-line bg-card py-1 pl-4 pr-2"
+      aria-expanded={expanded}
+      className="flex-row items-center gap-1 px-3 py-1"
       onPress={onPress}
       testID={testID}
     >
-      <Text size="small" weight="semibold" className="w-1/5" maxFontSizeMultiplier={1.2}>
-        {label}
-      </Text>
+      {label !== undefined && (
+        <Text size="small" weight="semibold" className="w-1/5" maxFontSizeMultiplier={1.2}>
+          {label}
+        </Text>
+      )}
       <View className="flex-1 flex-row flex-wrap gap-x-2">
         {FIGURES.map((figure) => {
           const { tone, icon } = LOOKS[figure];
@@ -42,17 +57,21 @@ export function FlowStrip({ label, flow, hint, onPress, testID }: FlowStripProps
                   {t(`cash.${figure}`)}
                 </Text>
               </View>
-              <Money
-                amount={amounts[figure]}
-                size="small"
-                tone={tone}
-                maxFontSizeMultiplier={1.5}
-                testID={`${testID}-${figure}`}
-              />
+              <View testID={isToday ? `today-${figure}` : undefined}>
+                <Money
+                  amount={amounts[figure]}
+                  size={label ? "small" : "body"}
+                  tone={tone}
+                  testID={`${testID}-${figure}`}
+                />
+              </View>
             </View>
           );
         })}
       </View>
+      {expanded !== undefined && (
+        <Icon name={expanded ? "expand-less" : "expand-more"} tone="brand" size={24} />
+      )}
     </Touchable>
   );
 }

@@ -1,101 +1,76 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { Card, DIRECTION_LOOKS, IconButton, Money, Text, TotalTile } from "@/components/ui";
+import { Card, Text } from "@/components/ui";
 import type { CashBook, CashView } from "@/hooks/cash/useCashBook";
 import { useLocale } from "@/hooks/shell/useLocale";
-import { figuresOf, netOf } from "@/lib/ledger/flow";
-import { stepPeriod } from "@/lib/ledger/periods";
-import { DIRECTIONS, type Flow } from "@/lib/ledger/types";
+import { sameSpan } from "@/lib/ledger/periods";
 import { useCalendar } from "@/store/calendar";
 import { CashChart } from "./CashChart";
-import { FlowLine } from "./FlowLine";
+import { FlowStrip } from "./FlowStrip";
 import { ModeSplit } from "./ModeSplit";
 
-type RangeCardProps = Pick<CashView, "summary" | "matches"> &
-  Pick<CashBook, "period" | "setPeriod" | "showSpan">;
-
-const ARROWS = {
-  earlier: { icon: "chevron-left", steps: -1 },
-  later: { icon: "chevron-right", steps: 1 },
-} as const;
-
-function Share({ label, flow, testID }: { label: string; flow: Flow; testID: string }): ReactElement {
-  return (
-    <View className="flex-row flex-wrap gap-x-2 px-3">
-      <Text size="caption" tone="muted">
-        {label}
-      </Text>
-      <FlowLine flow={flow} testID={testID} />
-    </View>
-  );
-}
-
-/** The range's name between its arrows, over its figures; in a search, over those of the matches. */
-export function RangeCard({ summary, matches, period, setPeriod, showSpan }: RangeCardProps): ReactElement {
-  const { t, span } = useLocale();
-  const { today } = useCalendar();
+/** The range's figures, or a search's, over the split and the chart that fold out. Today's follow if they differ. */
+export function RangeCard({
+  book,
+  view: { summary, matches },
+}: {
+  book: CashBook;
+  view: CashView;
+}): ReactElement {
+  const { t } = useLocale();
+  const { todaySpan } = useCalendar();
+  const [unfolded, setUnfolded] = useState(false);
   const { range, chart } = summary;
   const figures = matches === "counting" ? undefined : (matches ?? range);
-  const name = matches === null ? "range" : "match";
-  const arrow = (way: keyof typeof ARROWS): ReactElement | false =>
-    period.unit !== "all" && (
-      <IconButton
-        bare
-        icon={ARROWS[way].icon}
-        label={t(`time.${way}`)}
-        onPress={() => setPeriod(stepPeriod(period, ARROWS[way].steps, today))}
-        testID={`period-${way}`}
-      />
-    );
+  const isToday = matches === null && sameSpan(summary.span, todaySpan);
+
   return (
-    <Card className="p-0 pb-2">
-      <View className="flex-row items-center py-0.5">
-        {arrow("earlier")}
-        <View className="min-h-12 flex-1 items-center justify-center" aria-live="polite">
-          <View className="max-w-full flex-row flex-wrap justify-center gap-x-2">
-            <Text
-              role="heading"
-              size="small"
-              tone="muted"
-              className="max-w-full text-center"
-              testID="range-title"
-            >
-              {span(summary.span)}
-            </Text>
-            {figures && matches !== null && (
-              <Text size="small" tone="brand" weight="semibold" testID="match-count">
-                {t("cash.matches", { count: figures.entryCount })}
-              </Text>
-            )}
-          </View>
-          <View className="max-w-full flex-row flex-wrap justify-center gap-x-1.5">
-            <Text weight="semibold">{t(figures ? "cash.net" : "cash.counting")}</Text>
-            {figures && <Money amount={netOf(figures)} className="max-w-full" testID={`${name}-net`} />}
-          </View>
+    <Card className="p-0">
+      {matches !== null && (
+        <Text
+          size="small"
+          tone="brand"
+          weight="semibold"
+          className="px-3 pt-2"
+          aria-live="polite"
+          testID={figures && "match-count"}
+        >
+          {figures ? t("cash.matches", { count: figures.entryCount }) : t("cash.counting")}
+        </Text>
+      )}
+      {figures ? (
+        <FlowStrip
+          flow={figures}
+          hint={t("cash.showSplit")}
+          expanded={unfolded}
+          onPress={() => setUnfolded(!unfolded)}
+          isToday={isToday}
+          testID={matches === null ? "range" : "match"}
+        />
+      ) : (
+        <View className="m-2 h-9 rounded-xl bg-well" />
+      )}
+      {unfolded && figures && (
+        <View className="gap-0.5 border-t border-line py-2">
+          <ModeSplit modes={figures.modes} />
+          <Text size="caption" tone="muted" className="px-3 pb-1">
+            {t("cash.everyMode")}
+          </Text>
+          {matches === null && range.entryCount > 0 && chart.bars.length > 1 && (
+            <CashChart {...chart} onPick={book.showSpan} />
+          )}
         </View>
-        {arrow("later")}
-      </View>
-      <View className="flex-row flex-wrap gap-2 px-2 pb-1.5">
-        {DIRECTIONS.map((direction) =>
-          figures ? (
-            <TotalTile
-              key={direction}
-              {...DIRECTION_LOOKS[direction]}
-              label={t(`cash.${direction}`)}
-              amount={figuresOf(figures)[direction]}
-              testID={`${name}-${direction}`}
-            />
-          ) : (
-            <View key={direction} className="h-[61px] flex-1 rounded-xl bg-well" />
-          ),
-        )}
-      </View>
-      {matches !== null && <Share label={t("cash.allEntries")} flow={range} testID="range-whole" />}
-      {matches === null && range.entryCount > 0 && (
-        <>
-          <ModeSplit modes={range.modes} />
-          {chart.bars.length > 1 && <CashChart {...chart} onPick={showSpan} />}
-        </>
+      )}
+      {!isToday && (
+        <View className="border-t border-line">
+          <FlowStrip
+            label={t("time.period.today")}
+            flow={summary.today}
+            hint={t("cash.showToday")}
+            onPress={book.showToday}
+            testID="today"
+          />
+        </View>
       )}
     </Card>
   );

@@ -11,7 +11,8 @@ import { prefetchLedger } from "@/hooks/parties/usePartyLedger";
 import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { tallyOf } from "@/lib/ledger/party-view";
-import { BookTotalsCard } from "./BookTotalsCard";
+import { BookTiles } from "./BookTiles";
+import { CounterButtons } from "./CounterButtons";
 import { DraftOffers } from "./DraftOffers";
 import { FilterChips, SideTabs } from "./ScopeSelectors";
 import { SearchSummary } from "./SearchSummary";
@@ -38,13 +39,17 @@ export function DashboardList(): ReactElement {
       onChoose={({ id }) => navigation.navigate("PartyLedger", { partyId: id })}
       onAim={prefetchLedger}
       onAdd={(typed) => navigation.navigate("PartyForm", { type: side, ...typed })}
+      counter={{
+        ofParty: (party) => <CounterButtons party={party} />,
+        ofName: (name) => <CounterButtons newParty={{ type: side, name }} />,
+      }}
       rowTestID="party-row"
       clearsFloatingButton
       header={
         <>
           {!cramped && (
-            <View className="gap-2 pt-3">
-              <BookTotalsCard groups={book.data} />
+            <View className="gap-2 pt-2">
+              <BookTiles groups={book.data} />
               {!found && (
                 <>
                   <DraftOffers />

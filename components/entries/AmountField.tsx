@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from "react";
+import { useRef, type ReactElement, type ReactNode } from "react";
 import { useController, type Control, type FieldPathByValue, type FieldValues } from "react-hook-form";
 import { View, type TextInput } from "react-native";
 import { Field, Text, Touchable } from "@/components/ui";
@@ -27,6 +27,7 @@ function SumKeys({ onSign }: { onSign(sign: string): void }): ReactElement {
       {KEYS.map(({ name, sign, held }) => (
         <Touchable
           key={name}
+          repeats
           aria-label={t(`amount.${name}`)}
           accessibilityHint={held && t(held.hint)}
           className="items-center justify-center rounded-xl bg-brand-tint px-1 web:select-none"
@@ -55,10 +56,12 @@ function SumKeys({ onSign }: { onSign(sign: string): void }): ReactElement {
 
 interface AmountFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
-  name: FieldPathByValue<Values, string>;
+  name: FieldPathByValue<Values, string | null>;
   label: string;
   /** The form's main field: large, focused on opening, and with keys for sums, which a number pad lacks. */
   main?: boolean;
+  autoFocus?: boolean;
+  beside?: ReactNode;
   onSubmit(): void;
   testID: string;
 }
@@ -76,7 +79,7 @@ export function AmountField<Values extends FieldValues, Output>({
     field: { value, onChange, ref: register },
     fieldState: { invalid },
   } = useController({ control, name });
-  const typed: string = value;
+  const typed: string = value ?? "";
   const amount = readAmount(typed, { currencySymbol });
 
   function append(sign: string): void {

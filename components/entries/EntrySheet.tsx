@@ -1,13 +1,5 @@
 import type { ReactElement } from "react";
-import {
-  Button,
-  DIRECTION_LOOKS,
-  FormChoice,
-  FormField,
-  IconButton,
-  SaveButtons,
-  Sheet,
-} from "@/components/ui";
+import { Button, Choice, DIRECTION_LOOKS, FormField, IconButton, SaveButtons, Sheet } from "@/components/ui";
 import { MAX_LENGTH } from "@/constants/limits";
 import { useEntryForm } from "@/hooks/entries/useEntryForm";
 import type { StackRoutes } from "@/hooks/shell/routes";
@@ -16,8 +8,9 @@ import type { Entry, WithEdits } from "@/lib/db/entries";
 import { movementInWords } from "@/lib/i18n/history-words";
 import { AmountField } from "./AmountField";
 import { EntryHistory } from "./EntryHistory";
-import { EntryMoment } from "./EntryMoment";
 import { EntryResult } from "./EntryResult";
+import { ModeFields } from "./ModeFields";
+import { MomentFields } from "./MomentFields";
 import { NoteChips } from "./NoteChips";
 import { PartyField } from "./PartyField";
 
@@ -30,13 +23,20 @@ export function EntrySheet({ stored, params }: EntrySheetProps): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const form = useEntryForm(stored, params);
-  const { control, partyId, party } = form;
+  const { control, partyId, party, direction, lastSaved } = form;
   return (
     <Sheet
-      title={t(stored ? "entries.edit" : "entries.add")}
+      title={party ? t(`entries.title.${direction}`, { name: party.name }) : movementInWords(locale, form)}
+      subtitle={
+        stored
+          ? t("entries.edit")
+          : lastSaved
+            ? t("entries.saved", { amount: locale.money(lastSaved) })
+            : undefined
+      }
       actions={
         stored && (
-          <IconButton icon="replay" label={t("entries.repeat")} onPress={form.repeat} testID="repeat" />
+          <IconButton icon="content-copy" label={t("entries.repeat")} onPress={form.repeat} testID="repeat" />
         )
       }
       failure={form.failure}
@@ -56,9 +56,9 @@ export function EntrySheet({ stored, params }: EntrySheetProps): ReactElement {
         </>
       }
     >
-      <FormChoice
-        control={control}
-        name="direction"
+      <Choice
+        value={direction}
+        onChange={form.turn}
         label={t("entries.direction")}
         options={(["out", "in"] as const).map((value) => ({
           value,
@@ -75,6 +75,7 @@ export function EntrySheet({ stored, params }: EntrySheetProps): ReactElement {
         onSubmit={form.save}
         testID="amount"
       />
+      <ModeFields form={form} stored={stored} />
       {party && <EntryResult control={control} party={party} stored={stored} />}
       {stored && <EntryHistory entry={stored} onGoBack={form.goBackTo} />}
       <FormField
@@ -89,7 +90,7 @@ export function EntrySheet({ stored, params }: EntrySheetProps): ReactElement {
       />
       <NoteChips control={control} partyId={partyId} />
       <PartyField name={party?.name} onPick={form.pickParty} onClear={form.clearParty} />
-      <EntryMoment control={control} />
+      <MomentFields control={control} name="when" />
     </Sheet>
   );
 }

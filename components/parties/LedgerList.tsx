@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
+import { InsideWords } from "@/components/entries/InsideWords";
 import { Card, EmptyState, List, Text } from "@/components/ui";
 import type { LedgerFilter, LedgerHead } from "@/hooks/parties/usePartyLedger";
 import { useTopAfterAdding } from "@/hooks/parties/useTopAfterAdding";
@@ -7,9 +8,9 @@ import type { Pages, Paging } from "@/hooks/query/usePages";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { LedgerLine } from "@/lib/db/entries";
 import { balanceFigure } from "@/lib/i18n/balance-words";
-import { groupByDay } from "@/lib/ledger/day-groups";
 import { ALL_TIME } from "@/lib/ledger/periods";
 import { BalanceCard } from "./BalanceCard";
+import { columnWidthFor } from "./LedgerCell";
 import { LedgerFilters } from "./LedgerFilters";
 import { LedgerRow } from "./LedgerRow";
 
@@ -36,24 +37,37 @@ function StartingLine({ span, totals }: LedgerHead): ReactElement {
 }
 
 export function LedgerList({ pages, paging, filter, onFilter }: LedgerListProps): ReactElement {
-  const { t } = useLocale();
+  const { t, money } = useLocale();
+  const { fontScale } = useWindowDimensions();
   const { head, rows, ended } = pages;
-  const scrolling = useTopAfterAdding(head.party.id);
+  const scrolling = useTopAfterAdding(head.party.id, () => onFilter(null));
+  const columnWidth = columnWidthFor(
+    rows.flatMap(({ amount, balance }) => [money(amount), money(Math.abs(balance))]),
+    fontScale,
+  );
   const emptiness = head.party.entryCount === 0 ? "empty" : "noMatch";
   return (
     <List
       {...scrolling}
-      rows={groupByDay(rows)}
-      keyOf={({ entry }) => entry.id}
-      rowsInView={6}
+      rows={rows}
+      keyOf={({ id }) => id}
+      rowsInView={8}
       paging={paging}
       header={
-        <View className="pt-3">
+        <View className="pt-2">
           <BalanceCard party={head.party} />
-          <LedgerFilters partyId={head.party.id} totals={head.totals} filter={filter} onFilter={onFilter} />
+          <LedgerFilters {...head} filter={filter} onFilter={onFilter} />
+          {head.insideWords && rows.length > 0 && <InsideWords />}
         </View>
       }
-      renderRow={(row) => <LedgerRow {...row} />}
+      renderRow={(entry, index) => (
+        <LedgerRow
+          entry={entry}
+          columnWidth={columnWidth}
+          first={index === 0}
+          last={index === rows.length - 1}
+        />
+      )}
       empty={
         <EmptyState
           icon="receipt-long"

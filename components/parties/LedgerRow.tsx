@@ -1,36 +1,67 @@
 import isEqual from "fast-deep-equal";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
-import { EntryLine } from "@/components/entries/EntryLine";
-import { SectionTitle } from "@/components/ui";
+import { cardRow, DIRECTION_LOOKS, Text, Touchable, type RowEdges } from "@/components/ui";
+import { useEntryMarks } from "@/hooks/entries/useEntryMarks";
+import { useStack } from "@/hooks/shell/routes";
 import { useDayLabel } from "@/hooks/shell/useDayLabel";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { LedgerLine } from "@/lib/db/entries";
-import { balanceInWords } from "@/lib/i18n/balance-words";
-import type { DayGrouped } from "@/lib/ledger/day-groups";
-import type { Instant } from "@/lib/ledger/types";
+import { movementInWords } from "@/lib/i18n/history-words";
+import { standingOf } from "@/lib/ledger/balance";
+import { isWaived } from "@/lib/ledger/modes";
+import { LedgerCell } from "./LedgerCell";
 
-function DayTitle({ at }: { at: Instant }): ReactElement {
-  const dayLabel = useDayLabel();
-  return (
-    <View className="pb-1">
-      <SectionTitle title={dayLabel(at)} />
-    </View>
-  );
+interface LedgerRowProps extends RowEdges {
+  entry: LedgerLine;
+  /** Of each of Gave, Got and Balance. */
+  columnWidth: number;
 }
 
-/** An entry with its running balance. A save reads every row afresh, and only those that differ are drawn again. */
-export const LedgerRow = memo(function LedgerRow(row: DayGrouped<LedgerLine>): ReactElement {
+/** An entry as in a paper book. A save reads every row afresh, and only those that differ are drawn again. */
+export const LedgerRow = memo(function LedgerRow({
+  entry,
+  columnWidth,
+  ...edges
+}: LedgerRowProps): ReactElement {
   const locale = useLocale();
-  const { occurredAt, direction, balance } = row.entry;
+  const { t, money, time } = locale;
+  const navigation = useStack();
+  const dayLabel = useDayLabel();
+  const { marks, future } = useEntryMarks(entry);
+  const { direction, mode, note, balance, occurredAt } = entry;
+  const { tone } = DIRECTION_LOOKS[direction];
+  const modeName = t(`entries.mode.${mode}`);
+  const moment = t("time.dayAndTime", { day: dayLabel(occurredAt, "brief"), time: time(occurredAt) });
+
   return (
-    <>
-      {row.opensDay && <DayTitle at={occurredAt} />}
-      <EntryLine
-        {...row}
-        title={locale.t(`entries.party.${direction}`)}
-        caption={balanceInWords(locale, balance)}
-      />
-    </>
+    <Touchable
+      className={`flex-wrap justify-end px-3 py-1.5 ${cardRow(edges)}`}
+      onPress={() => navigation.navigate("EntryForm", { entryId: entry.id })}
+      testID="entry-row"
+    >
+      <View className="min-w-[30%] flex-1">
+        <Text size="small" weight={note ? "semibold" : "regular"} numberOfLines={2}>
+          {note || modeName}
+        </Text>
+        <Text size="caption" tone={future ? "warn" : "muted"}>
+          {[moment, ...(note && mode === "online" ? [modeName] : []), ...marks].join(" · ")}
+        </Text>
+      </View>
+      <View className="max-w-full flex-row flex-wrap justify-end">
+        <LedgerCell
+          figure={money(entry.amount)}
+          word={movementInWords(locale, entry)}
+          tone={isWaived(mode) ? "warn" : tone}
+          style={{ minWidth: columnWidth, marginRight: direction === "out" ? columnWidth : 0 }}
+        />
+        <LedgerCell
+          figure={balance === 0 ? "" : money(Math.abs(balance))}
+          word={t(`parties.balanceOf.${standingOf(balance)}`, { amount: "" }).trim()}
+          style={{ minWidth: columnWidth }}
+          testID="entry-caption"
+        />
+      </View>
+    </Touchable>
   );
 }, isEqual);

@@ -1,9 +1,11 @@
-import type { ReactElement } from "react";
-import { Button, List, Text } from "@/components/ui";
+import type { ReactElement, ReactNode } from "react";
+import { List, Text } from "@/components/ui";
 import type { Pages, Paging } from "@/hooks/query/usePages";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { PartyAccount, PartyResult, PartyResults } from "@/lib/db/parties";
-import { partyFromSearch, type TypedParty } from "@/lib/ledger/matching/typed-party";
+import { foldSearch, foldText } from "@/lib/ledger/fold";
+import type { TypedParty } from "@/lib/ledger/matching/typed-party";
+import { AddTyped } from "./AddTyped";
 import { PartyCard } from "./PartyCard";
 import { SimilarHeading } from "./SimilarHeading";
 
@@ -13,8 +15,10 @@ interface PartyListProps {
   onToggleSimilar(): void;
   onChoose(party: PartyAccount): void;
   onAim?(partyId: string): void;
-  /** Offered when a search has no exact match on either tab. */
+  /** Offered when no party has just the name that is searched for. */
   onAdd?(draft: TypedParty): void;
+  /** Controls beside each result of a search, and beside a name that is not in the book. */
+  counter?: { ofParty(party: PartyAccount): ReactNode; ofName(name: string): ReactNode };
   header?: ReactElement;
   /** Shown when there is no search and no party. */
   empty: ReactElement;
@@ -22,13 +26,14 @@ interface PartyListProps {
   clearsFloatingButton?: boolean;
 }
 
-/** Parties as cards; for a search, its exact matches and then its similar names. */
+/** Parties in one card; for a search, its exact matches and then its similar names. */
 export function PartyList({
   pages,
   onToggleSimilar,
   onChoose,
   onAim,
   onAdd,
+  counter,
   rowTestID,
   empty,
   ...list
@@ -43,6 +48,7 @@ export function PartyList({
       onToggle={found.exactCount > 0 ? onToggleSimilar : undefined}
     />
   );
+  const isSimilar = (index: number): boolean => rows[index]?.kind === "similar";
   const noMatch = (
     <Text tone="muted" className="py-3 text-center" role="status" testID="no-match">
       {t(found?.exactGroups.length === 0 ? "dashboard.noMatch" : "dashboard.noMatchHere")}
@@ -60,11 +66,16 @@ export function PartyList({
           <PartyCard
             party={party}
             words={found?.words}
+            first={rows[index - 1] === undefined || isSimilar(index - 1) !== isSimilar(index)}
+            last={rows[index + 1] === undefined || isSimilar(index + 1) !== isSimilar(index)}
+            showsPhone={found !== undefined || !counter}
             showsType={party.type !== (request.side ?? "customer")}
             onChoose={onChoose}
             onAim={onAim}
             testID={rowTestID}
-          />
+          >
+            {found && counter?.ofParty(party)}
+          </PartyCard>
         </>
       )}
       empty={found ? noMatch : empty}
@@ -72,16 +83,12 @@ export function PartyList({
         found && ended ? (
           <>
             {!found.similarOpen && similarHeading}
-            {onAdd && found.exactGroups.length === 0 && (
-              <Button
-                variant="tinted"
-                icon="person-add-alt"
-                label={t("dashboard.addTyped", {
-                  typed: Object.values(partyFromSearch(request.search)).join(" "),
-                })}
-                className="mt-2"
-                onPress={() => onAdd(partyFromSearch(request.search))}
-                testID="add-typed"
+            {onAdd && !rows.some(({ name }) => foldText(name) === foldSearch(request.search)) && (
+              <AddTyped
+                search={request.search}
+                hasMatches={found.exactGroups.length > 0}
+                onAdd={onAdd}
+                shortcuts={counter?.ofName}
               />
             )}
           </>

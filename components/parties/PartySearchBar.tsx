@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import type { ReactElement, ReactNode, Ref } from "react";
+import { View, type TextInput } from "react-native";
 import { SearchField } from "@/components/ui";
 import { prepareSearch } from "@/hooks/parties/usePartyResults";
 import { useLocale } from "@/hooks/shell/useLocale";
@@ -8,6 +8,7 @@ interface PartySearchBarProps {
   search: string;
   onSearch(search: string): void;
   autoFocus?: boolean;
+  ref?: Ref<TextInput>;
   testID: string;
   /** A button beside the field. */
   children?: ReactNode;

@@ -6,7 +6,7 @@ import { ReportTotals } from "./ReportTotals";
 
 /** What the report is about, its dates, and what it will add up to. */
 export function ReportDetails({ scope, kind, period, party, totals, choose }: ReportChoice): ReactElement {
-  const { t } = useLocale();
+  const { t, digits } = useLocale();
   return (
     <Scroller>
       {kind === "statement" ? (
@@ -14,7 +14,7 @@ export function ReportDetails({ scope, kind, period, party, totals, choose }: Re
           <MenuItem
             icon="person-outline"
             label={party?.name ?? ""}
-            hint={t("reports.changeParty")}
+            hint={[digits(party?.phone ?? ""), t("reports.changeParty")].filter(Boolean).join(" · ")}
             onPress={() => choose({ party: undefined })}
             testID="report-party"
           />

@@ -1,9 +1,13 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { ModeSplit } from "@/components/cash/ModeSplit";
 import { Card, DIRECTION_LOOKS, Icon, Text, type Glyph, type Tone } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { balanceFigure } from "@/lib/i18n/balance-words";
-import { directionsOf, netFact } from "@/lib/reports/cells";
+import { reliefOf } from "@/lib/ledger/balance";
+import { figuresOf, isAny, lessFlow, NO_TALLY } from "@/lib/ledger/flow";
+import { netFact } from "@/lib/reports/cells";
+import { directionsOf } from "@/lib/reports/flow-columns";
 import type { JobTotals } from "@/lib/reports/totals";
 
 interface LineProps {
@@ -34,7 +38,7 @@ function Line({ label, value, icon, tone, testID }: LineProps): ReactElement {
 export function ReportTotals({ totals }: { totals: JobTotals }): ReactElement {
   const locale = useLocale();
   const { t, money } = locale;
-  const { scope, span, broughtForward, closing } = totals;
+  const { scope, span, broughtForward, closing, modes, waived = NO_TALLY } = totals;
   return (
     <Card className="py-1">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 py-2.5">
@@ -56,15 +60,23 @@ export function ReportTotals({ totals }: { totals: JobTotals }): ReactElement {
         <Line
           key={direction}
           {...DIRECTION_LOOKS[direction]}
-          label={t(scope === "cash" ? `entries.cash.${direction}` : PARTY_LABELS[direction])}
-          value={money(direction === "in" ? totals.totalIn : totals.totalOut)}
+          label={t(scope === "cash" ? `cash.${direction}` : PARTY_LABELS[direction])}
+          value={money(figuresOf(lessFlow(totals, waived))[direction])}
           testID={`report-${direction}`}
         />
       ))}
+      {scope !== "cash" && isAny(waived) && (
+        <Line label={t("reports.waived")} value={money(reliefOf(scope, waived))} testID="report-waived" />
+      )}
       {closing !== undefined && (
         <Line label={t("reports.closing")} value={balanceFigure(locale, closing)} testID="report-closing" />
       )}
       {scope === "cash" && <Line {...netFact(locale, totals)} testID="report-net" />}
+      {modes && (
+        <View className="-mx-3 pb-2">
+          <ModeSplit modes={modes} />
+        </View>
+      )}
     </Card>
   );
 }

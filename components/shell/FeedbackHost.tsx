@@ -12,7 +12,7 @@ const TIME_TO_ACT_MS = 8000;
 const styles = StyleSheet.create({
   // Clear of the tab bar and of the buttons above it, so that a toast never takes a tap meant for them.
   aboveButtons: { bottom: 132 },
-  letsTapsThrough: { pointerEvents: "none" },
+  letsTapsThrough: { pointerEvents: "box-none" },
   rounded: { borderRadius: 12 },
 });
 
@@ -31,13 +31,15 @@ export function FeedbackHost(): ReactElement {
           duration={action || toast.isFailure ? TIME_TO_ACT_MS : BRIEF_MS}
           onDismiss={dismissToast}
           wrapperStyle={keyboardOpen ? { top, bottom: "auto" } : styles.aboveButtons}
-          contentStyle={!action && styles.letsTapsThrough}
+          contentStyle={styles.letsTapsThrough}
           style={styles.rounded}
         >
-          <View className="flex-row items-center gap-2">
-            <Text size="small" tone="on-fill" className="flex-1" testID={toast.isFailure ? "error" : "toast"}>
-              {toast.message}
-            </Text>
+          <View className="flex-row items-center" style={styles.letsTapsThrough}>
+            <View className="pointer-events-none flex-1">
+              <Text size="small" tone="on-fill" testID={toast.isFailure ? "error" : "toast"}>
+                {toast.message}
+              </Text>
+            </View>
             {action && (
               <Touchable
                 className="-my-3 justify-center px-2"

@@ -38,12 +38,19 @@ export function Header({ title, subtitle, kind, actions }: HeaderProps): ReactEl
             size={isSheet ? "large" : "title"}
             weight="semibold"
             numberOfLines={2}
+            className={isSheet ? "text-center" : ""}
             maxFontSizeMultiplier={1.5}
           >
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text size="caption" tone="muted" maxFontSizeMultiplier={1.5}>
+            <Text
+              size="caption"
+              tone="muted"
+              maxFontSizeMultiplier={1.5}
+              aria-live="polite"
+              testID="subtitle"
+            >
               {subtitle}
             </Text>
           )}

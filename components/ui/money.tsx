@@ -4,7 +4,7 @@ import type { Minor } from "@/lib/ledger/types";
 import { Text, type TextProps } from "./text";
 
 /** Larger still, a long amount would break across two lines and could be misread. */
-const LARGEST_SCALE = 1.5;
+export const LARGEST_MONEY_SCALE = 1.5;
 
 interface MoneyProps extends Omit<TextProps, "children"> {
   amount: Minor;
@@ -16,7 +16,7 @@ export function Money({ amount, masked = false, ...props }: MoneyProps): ReactEl
   return (
     <Text
       weight="bold"
-      maxFontSizeMultiplier={LARGEST_SCALE}
+      maxFontSizeMultiplier={LARGEST_MONEY_SCALE}
       accessibilityLabel={masked ? t("common.maskedAmount") : undefined}
       {...props}
     >

@@ -1,25 +1,50 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useLocale } from "@/hooks/shell/useLocale";
-import { dayOf, NAMED_PERIODS, nameOfPeriod, type Period, type PeriodName } from "@/lib/ledger/periods";
+import {
+  dayOf,
+  NAMED_PERIODS,
+  nameOfPeriod,
+  stepPeriod,
+  type Period,
+  type PeriodName,
+} from "@/lib/ledger/periods";
 import { useCalendar } from "@/store/calendar";
 import { Chip, ChipRow } from "./chip";
 import { Icon } from "./icon";
+import { IconButton } from "./icon-button";
 import { MomentField } from "./moment-field";
+import { Text } from "./text";
 
 interface PeriodPickerProps {
   period: Period;
   onChange(period: Period): void;
 }
 
+const ARROWS = {
+  earlier: { icon: "chevron-left", steps: -1 },
+  later: { icon: "chevron-right", steps: 1 },
+} as const;
+
 export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElement {
-  const { t } = useLocale();
-  const { today, spanOf } = useCalendar();
-  const chosen = nameOfPeriod(period, today);
+  const { t, span: spanInWords } = useLocale();
+  const { today, starts, spanOf } = useCalendar();
+  const chosen = nameOfPeriod(period, today, starts);
   const span = spanOf(period.unit === "all" ? NAMED_PERIODS.month : period);
   const first = dayOf(span.from);
   const last = dayOf(span.to - 1);
   const pickDates = (from: string, to: string): void => onChange({ unit: "dates", first: from, last: to });
+  const arrow = (way: keyof typeof ARROWS): ReactElement | false =>
+    period.unit !== "all" && (
+      <IconButton
+        bare
+        repeats
+        icon={ARROWS[way].icon}
+        label={t(`time.${way}`)}
+        onPress={() => onChange(stepPeriod(period, ARROWS[way].steps, today, starts))}
+        testID={`period-${way}`}
+      />
+    );
 
   return (
     <View>
@@ -41,6 +66,20 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElem
           testID="period-dates"
         />
       </ChipRow>
+      <View className="min-h-12 flex-row items-center">
+        {arrow("earlier")}
+        <Text
+          role="heading"
+          aria-live="polite"
+          size="small"
+          weight="semibold"
+          className="flex-1 text-center"
+          testID="range-title"
+        >
+          {spanInWords(spanOf(period))}
+        </Text>
+        {arrow("later")}
+      </View>
       {period.unit === "dates" && (
         // Moving one end past the other takes the other along.
         <View className="flex-row flex-wrap items-center gap-1 pb-2">

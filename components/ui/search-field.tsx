@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from "react";
+import { useEffect, useRef, useState, type ReactElement, type Ref } from "react";
 import { TextInput, View } from "react-native";
 import { SEARCH_DEBOUNCE_MS } from "@/constants/limits";
 import { useLocale } from "@/hooks/shell/useLocale";
@@ -15,6 +15,7 @@ interface SearchFieldProps {
   onSearch(search: string): void;
   onFocus?(): void;
   autoFocus?: boolean;
+  ref?: Ref<TextInput>;
   testID?: string;
 }
 

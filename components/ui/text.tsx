@@ -16,6 +16,7 @@ const look = cva("min-w-0 max-w-full", {
       title: "text-xl",
       figure: "text-2xl",
       display: "text-3xl",
+      disc: "text-[14px] leading-[36px]",
     },
     tone: INKS,
   },

@@ -7,9 +7,10 @@ import {
   narrows,
   rangeTotals,
   settleSearch,
-  type CashLine,
+  type Dated,
   type EntryFilter,
   type EntrySearch,
+  type ListedEntry,
   type RangeTotals,
 } from "@/lib/db/entries";
 import { cashTotalsOf, type CashTotals } from "@/lib/ledger/flow";
@@ -18,7 +19,7 @@ import { useCalendar } from "@/store/calendar";
 
 type SearchHead = RangeTotals & { settled: Pick<EntrySearch, "span" | "insideWords"> };
 
-export interface FoundEntries extends Pages<SearchHead, CashLine> {
+export interface FoundEntries extends Pages<SearchHead, Dated<ListedEntry>> {
   /** Absent until every match is counted. */
   totals: CashTotals | undefined;
 }
@@ -29,7 +30,7 @@ const SEARCHED = ["entries", "parties"] as const;
 export function useEntrySearch(span: Span, filter: EntryFilter): Answer<FoundEntries> & { paging: Paging } {
   const { todaySpan } = useCalendar();
   const enabled = narrows(filter);
-  const pages = usePages<SearchHead, CashLine>(
+  const pages = usePages<SearchHead, Dated<ListedEntry>>(
     {
       key: ["matches", span, filter, todaySpan],
       tables: SEARCHED,

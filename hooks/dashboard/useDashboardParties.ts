@@ -13,7 +13,7 @@ export interface DashboardParties {
 }
 
 export function useDashboardParties(): DashboardParties {
-  const view = useDashboardView();
+  const { awaitsName, ...view } = useDashboardView();
   const order = useSettings((settings) => settings.partyOrder);
   const book = useReading({ key: ["party groups"], tables: ["parties"], load: () => read(partyGroups) });
   return { book, results: usePartyResults({ ...view, order }) };

@@ -35,7 +35,8 @@ function gistOf(locale: Locale, { form, values, partyName }: Offered): (string |
   if (form === "party") return [values.name, values.phone];
   if (form === "note") return [values.title, values.body, values.items[0]?.text];
   const amount = readAmount(values.amount, locale);
-  const movement = movementInWords(locale, values);
+  const movement =
+    form === "drawer" ? locale.t(`drawer.kind.${values.kind}`) : movementInWords(locale, values);
   return [
     `${movement} ${amount instanceof Refusal ? values.amount : locale.money(amount)}`,
     partyName,
@@ -53,6 +54,7 @@ export function useDraftOffers(): DraftOffer[] {
     const id = draft.isEdit ? draft.id : undefined;
     if (draft.form === "entry") navigation.navigate("EntryForm", { entryId: id, draft });
     else if (draft.form === "party") navigation.navigate("PartyForm", { partyId: id, draft });
+    else if (draft.form === "drawer") navigation.navigate("DrawerForm", { recordId: id, draft });
     else navigation.navigate("NoteEditor", { noteId: id, draft });
   }
 

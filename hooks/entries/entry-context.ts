@@ -2,7 +2,9 @@ import { partyReading } from "@/hooks/parties/useParty";
 import { prefetch, type Reading } from "@/hooks/query/client";
 import { useReading } from "@/hooks/query/useReading";
 import { read } from "@/lib/db/core";
-import { frequentNotes, type EntryFields } from "@/lib/db/entries";
+import { frequentNotes, offeredMode, type EntryFields } from "@/lib/db/entries";
+import type { PartyAccount } from "@/lib/db/parties";
+import { usualMode, type Mode } from "@/lib/ledger/modes";
 import type { Direction } from "@/lib/ledger/types";
 
 // What the Entry Form shows beside the owner's input.
@@ -17,10 +19,27 @@ function notesReading({ partyId, direction, note }: NoteContext): Reading<string
   };
 }
 
+export type FormParty = Pick<PartyAccount, "id" | "type" | "name" | "balance" | "creditLimit">;
+
+function modeReading(party: FormParty | undefined, direction: Direction): Reading<Mode> {
+  return {
+    key: ["offered mode", party?.id, party?.type, direction],
+    tables: ["entries"],
+    load: () => read((sql) => offeredMode(sql, party, direction)),
+  };
+}
+
 /** Lets a new entry's form open whole, with nothing that arrives later and moves its fields. */
-export function prefetchEntryContext(partyId: string | null, direction: Direction): void {
+export function prefetchEntryContext(party: FormParty | undefined, direction: Direction): void {
+  const partyId = party?.id ?? null;
   prefetch(partyReading(partyId));
+  prefetch(modeReading(party, direction));
   prefetch(notesReading({ partyId, direction, note: "" }));
+}
+
+export function useOfferedMode(party: FormParty | undefined, direction: Direction): Mode {
+  const { data, isBehind } = useReading(modeReading(party, direction), { unhurried: true });
+  return (!isBehind && data) || usualMode(party?.type, direction);
 }
 
 export function useUsualNotes(context: NoteContext): string[] {

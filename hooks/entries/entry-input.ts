@@ -1,25 +1,59 @@
 import type { Control } from "react-hook-form";
 import * as z from "zod/mini";
-import { rulesOf, valuesOf } from "@/lib/db/core";
-import { ENTRY_FIELDS, type EntryFields } from "@/lib/db/entries";
-import { oneOf, typedAmountRule } from "@/lib/ledger/rules";
+import type { Language } from "@/constants/choices";
+import { chosenTimeRule, startingTime } from "@/hooks/forms/chosen-time";
+import type { StackRoutes } from "@/hooks/shell/routes";
+import { rulesOf } from "@/lib/db/core";
+import { ENTRY_FIELDS, type Entry, type TypedEntry } from "@/lib/db/entries";
+import { PARTY_FIELDS } from "@/lib/db/parties";
+import { newId } from "@/lib/device/ids";
+import type { AmountRules } from "@/lib/ledger/amount";
+import type { Mode } from "@/lib/ledger/modes";
+import { typedAmount } from "@/lib/ledger/money";
+import { typedAmountRule } from "@/lib/ledger/rules";
+import type { Minor } from "@/lib/ledger/types";
 
-export interface EntryInput extends Omit<EntryFields, "amount"> {
+export interface EntryInput extends Omit<TypedEntry, "amount" | "companion"> {
   amount: string;
-  /** How much of `occurredAt` the owner has set. The rest follows the clock until the entry is saved. */
-  chosen: "nothing" | "day" | "time";
+  /** What was paid on the spot. It is null until that field is opened. */
+  paidNow: string | null;
+  paidBy: Mode;
 }
 
-export type EntryControl = Control<EntryInput, unknown, EntryFields>;
+export type CheckedEntry = Omit<EntryInput, "amount" | "paidNow"> & { amount: Minor; paidNow: Minor | null };
 
-export function entryForm(currencySymbol: string): z.ZodMiniType<EntryFields, EntryInput> {
-  const typed = z.object({
-    ...rulesOf(ENTRY_FIELDS),
-    amount: typedAmountRule({ currencySymbol }),
-    chosen: oneOf(["nothing", "day", "time"]),
+export type EntryControl = Control<EntryInput, unknown, CheckedEntry>;
+
+export function entryForm(rules: AmountRules): z.ZodMiniType<CheckedEntry, EntryInput> {
+  const { partyId, direction, mode, note } = rulesOf(ENTRY_FIELDS);
+  return z.object({
+    partyId,
+    direction,
+    note,
+    mode: z.nullable(mode),
+    amount: typedAmountRule(rules),
+    when: chosenTimeRule,
+    newParty: z.nullable(z.object({ type: PARTY_FIELDS.type.rule(), name: PARTY_FIELDS.name.rule() })),
+    paidNow: z.nullable(typedAmountRule({ ...rules, allowZero: true })),
+    paidBy: mode,
   });
-  return z.pipe(
-    typed,
-    z.transform((input) => valuesOf(ENTRY_FIELDS, input)),
-  );
+}
+
+export function startingEntry(
+  language: Language,
+  stored: Entry | undefined,
+  { preset, newParty }: StackRoutes["EntryForm"],
+): EntryInput {
+  const { partyId = null, direction = "out", amount, mode = null, note = "" } = stored ?? preset ?? {};
+  return {
+    partyId: newParty ? newId() : partyId,
+    newParty: newParty ?? null,
+    direction,
+    amount: amount ? typedAmount(amount, language) : "",
+    mode,
+    note,
+    when: startingTime(stored),
+    paidNow: null,
+    paidBy: "cash",
+  };
 }

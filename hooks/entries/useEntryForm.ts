@@ -1,42 +1,38 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useLayoutEffect, useState } from "react";
+import { useEffectEvent, useLayoutEffect, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import type { Language } from "@/constants/choices";
-import type { DraftOf } from "@/hooks/forms/drafts";
+import { resumedValues } from "@/hooks/forms/chosen-time";
 import { useDraft } from "@/hooks/forms/useDraft";
 import { useLeaveGuard } from "@/hooks/forms/useLeaveGuard";
-import { useSaving } from "@/hooks/forms/useSaving";
+import { useSaving, type Saving } from "@/hooks/forms/useSaving";
 import { useParty } from "@/hooks/parties/useParty";
 import { refreshAllScreens } from "@/hooks/query/client";
 import { useStack, type StackRoutes } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { markRecords, putRecords, undoBatch } from "@/lib/db/changes";
 import { valuesOf } from "@/lib/db/core";
-import {
-  ENTRY_FIELDS,
-  ENTRY_KEEPER,
-  nextTimeOn,
-  type Entry,
-  type EntryFields,
-  type ListedEntry,
-} from "@/lib/db/entries";
-import type { PartyAccount } from "@/lib/db/parties";
+import { ENTRY_FIELDS, ENTRY_KEEPER, writeTypedEntry, type Entry, type ListedEntry } from "@/lib/db/entries";
 import { lightTap } from "@/lib/device/haptics";
 import { newId } from "@/lib/device/ids";
 import { entryInWords } from "@/lib/i18n/history-words";
-import { typedAmount } from "@/lib/ledger/money";
-import { dayOf } from "@/lib/ledger/periods";
-import { announce, ask, offerUndo } from "@/store/feedback";
+import type { Direction, Minor } from "@/lib/ledger/types";
+import { callNextCustomer } from "@/store/dashboard";
+import { ask, offerUndo } from "@/store/feedback";
 import { useSavedEntry } from "@/store/saved-entry";
 import { absorbSecondTap } from "@/store/taps";
-import { entryForm, type EntryControl, type EntryInput } from "./entry-input";
+import { partPayment, restOfSettlement } from "./companion";
+import type { FormParty } from "./entry-context";
+import { entryForm, startingEntry, type EntryControl } from "./entry-input";
+import { tellSaved, type SavedEntries } from "./tell-saved";
 
-export interface EntryForm {
+export interface EntryForm extends Omit<Saving, "run"> {
   control: EntryControl;
   partyId: string | null;
-  party: PartyAccount | undefined;
-  busy: boolean;
-  failure: unknown;
+  direction: Direction;
+  party: FormParty | undefined;
+  /** The amount that "Save and add another" last saved. */
+  lastSaved: Minor | undefined;
+  turn(direction: Direction): void;
   pickParty(): void;
   clearParty(): void;
   save(): void;
@@ -47,77 +43,86 @@ export interface EntryForm {
   remove(): void;
 }
 
-function startingInput(
-  language: Language,
-  stored: Entry | undefined,
-  preset: Partial<EntryFields> = {},
-): EntryInput {
-  const blank = { partyId: null, direction: "out", mode: "cash", occurredAt: Date.now(), note: "" } as const;
-  const { amount, ...fields } = stored ? valuesOf(ENTRY_FIELDS, stored) : { ...blank, ...preset };
-  return {
-    ...fields,
-    amount: amount ? typedAmount(amount, language) : "",
-    chosen: stored ? "time" : "nothing",
-  };
-}
+const DIRTY = { shouldDirty: true };
 
-/** The sale took place when it was typed, however much later the app is opened again. */
-function resumedInput({ values, typedAt }: DraftOf<"entry">): EntryInput {
-  return values.chosen === "nothing" ? { ...values, occurredAt: typedAt, chosen: "time" } : values;
-}
-
-export function useEntryForm(
-  stored: Entry | undefined,
-  { preset, draft, pickedPartyId }: StackRoutes["EntryForm"],
-): EntryForm {
+export function useEntryForm(stored: Entry | undefined, params: StackRoutes["EntryForm"]): EntryForm {
+  const { draft, pickedPartyId, purpose } = params;
   const locale = useLocale();
-  const { t, money } = locale;
+  const { t, money, currencySymbol } = locale;
   const navigation = useStack();
-  const [id, setId] = useState(() => stored?.id ?? draft?.id ?? newId());
-  const [defaultValues] = useState(() => startingInput(locale.language, stored, preset));
-  const rules = entryForm(locale.currencySymbol);
+  const [{ id, companionId }, setIds] = useState(() => ({
+    id: stored?.id ?? draft?.id ?? newId(),
+    companionId: newId(),
+  }));
+  const [lastSaved, setLastSaved] = useState<Minor>();
+  const [defaultValues] = useState(() => startingEntry(locale.language, stored, params));
+  const settling = purpose === "settling" && lastSaved === undefined;
+  const rules = entryForm({ currencySymbol, allowZero: settling });
   const form = useForm({ defaultValues, resolver: zodResolver(rules) });
   const { dirtyFields, isDirty } = form.formState;
-  const partyId = useWatch({ control: form.control, name: "partyId" });
-  const party = useParty(partyId, { unhurried: true }) ?? undefined;
+  const [partyId, newParty, direction] = useWatch({
+    control: form.control,
+    name: ["partyId", "newParty", "direction"],
+  });
+  const known = useParty(partyId, { unhurried: true });
   const unsaved = draft?.id === id || (stored ? isDirty : Boolean(dirtyFields.amount || dirtyFields.note));
   const { finish, discard } = useDraft(
     form,
     { form: "entry", id, isEdit: stored !== undefined },
-    { unsaved, resumed: draft && resumedInput(draft) },
+    { unsaved, resumed: draft && resumedValues(draft) },
   );
   const leave = useLeaveGuard(unsaved, discard);
-  const { run, busy, failure } = useSaving();
+  const { run, ...saving } = useSaving();
 
+  function setParty(chosen: string | null): void {
+    form.setValue("partyId", chosen, DIRTY);
+    form.setValue("newParty", null);
+    if (chosen === null) form.setValue("paidNow", null);
+  }
+
+  const takePicked = useEffectEvent(setParty);
   useLayoutEffect(() => {
     if (pickedPartyId === undefined) return;
-    form.setValue("partyId", pickedPartyId, { shouldDirty: true });
+    takePicked(pickedPartyId);
     navigation.setParams({ pickedPartyId: undefined });
-  }, [pickedPartyId, form, navigation]);
+  }, [pickedPartyId, navigation]);
 
-  function submit(then: (entry: EntryFields) => Promise<unknown>): void {
+  function submit(then: (saved: SavedEntries) => Promise<unknown>): void {
     run(async () => {
-      const input = form.getValues();
-      const { data: entry } = rules.safeParse(input);
+      const { data: checked } = rules.safeParse(form.getValues());
       // handleSubmit shows the causes. It draws every field again, so a sound entry goes without it.
-      if (!entry) return form.handleSubmit(() => undefined)();
+      if (!checked) return form.handleSubmit(() => undefined)();
+      const second = partPayment(checked) ?? (settling ? await restOfSettlement(locale, checked) : null);
+      if (second === undefined) return;
+      const { paidNow, paidBy, ...typed } = checked;
+      const saved: SavedEntries = { entries: [], was: stored };
       await finish(async (batch) => {
-        if (input.chosen === "nothing") entry.occurredAt = Date.now();
-        if (input.chosen === "day") entry.occurredAt = await nextTimeOn(batch.sql, dayOf(input.occurredAt));
-        await putRecords(batch, ENTRY_KEEPER, [{ ...entry, id }]);
+        saved.entries = await writeTypedEntry(batch, id, {
+          ...typed,
+          companion: second ? { ...second, id: companionId } : undefined,
+        });
+        if (batch.steps.length > 0) saved.batchId = batch.id;
       });
       lightTap();
-      useSavedEntry.setState({ entry: { ...entry, id, isNew: !stored } });
-      await then(entry);
+      useSavedEntry.setState({ entry: saved.entries[0] && { ...saved.entries[0], isNew: !stored } });
+      await then(saved);
     });
   }
 
-  function startNext({ amount }: EntryFields): Promise<unknown> {
-    const chosen = draft?.id === id ? draft.values.chosen : form.getValues("chosen");
-    announce({ message: t("entries.saved", { amount: money(amount) }) });
-    setId(newId());
+  async function close(saved: SavedEntries): Promise<void> {
+    if (purpose === "counter") callNextCustomer();
+    await tellSaved(locale, saved, leave);
+  }
+
+  function startNext({ entries }: SavedEntries): Promise<unknown> {
+    const when = draft && draft.id === id ? draft.values.when : form.getValues("when");
+    setLastSaved(entries[0]?.amount);
+    setIds({ id: newId(), companionId: newId() });
     absorbSecondTap();
-    form.reset({ ...form.getValues(), amount: "", note: "", chosen }, { keepFieldsRef: true });
+    form.reset(
+      { ...form.getValues(), amount: "", note: "", paidNow: null, newParty: null, when },
+      { keepFieldsRef: true },
+    );
     form.setFocus("amount");
     return refreshAllScreens();
   }
@@ -143,14 +148,26 @@ export function useEntryForm(
   }
 
   return {
+    ...saving,
     control: form.control,
     partyId,
-    party,
-    busy,
-    failure,
+    direction,
+    party:
+      newParty && partyId
+        ? { ...newParty, id: partyId, balance: 0, creditLimit: null }
+        : (known ?? undefined),
+    lastSaved,
+    turn(chosen) {
+      if (chosen === direction) return;
+      form.setValue("direction", chosen, DIRTY);
+      form.setValue("paidNow", null);
+      // Goods go one way and cash the other, so only Online can hold for both.
+      if (form.getValues("mode") !== "online")
+        form.setValue("mode", chosen === stored?.direction ? stored.mode : null, DIRTY);
+    },
     pickParty: () => navigation.navigate("PartyPicker"),
-    clearParty: () => form.setValue("partyId", null, { shouldDirty: true }),
-    save: () => submit(() => leave()),
+    clearParty: () => setParty(null),
+    save: () => submit(close),
     saveAndAdd: () => submit(startNext),
     repeat: () => stored && navigation.replace("EntryForm", { preset: valuesOf(ENTRY_FIELDS, stored) }),
     goBackTo: (version) => run(() => goBackTo(version)),

@@ -1,3 +1,4 @@
+import type { DrawerInput } from "@/hooks/counts/drawer-input";
 import type { EntryInput } from "@/hooks/entries/entry-input";
 import type { PartyInput } from "@/hooks/parties/party-input";
 import type { NoteFields } from "@/lib/db/notes";
@@ -8,6 +9,7 @@ export interface DraftValues {
   entry: EntryInput;
   party: PartyInput;
   note: NoteFields;
+  drawer: DrawerInput;
 }
 
 export interface DraftOf<Form extends keyof DraftValues> {

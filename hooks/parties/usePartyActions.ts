@@ -29,7 +29,11 @@ export function usePartyActions({ id, type, name, phone, balance }: PartyAccount
     settleUp:
       balance === 0
         ? undefined
-        : () => navigation.navigate("EntryForm", { preset: { partyId: id, ...settlement(type, balance) } }),
+        : () =>
+            navigation.navigate("EntryForm", {
+              preset: { partyId: id, ...settlement(type, balance) },
+              purpose: "settling",
+            }),
     phoneNumbers: phoneNumbersOf(phone ?? ""),
     call: (number) => void dial(number).catch(announceFailure),
     sendBalance: () => void sendBalance().catch(announceFailure),

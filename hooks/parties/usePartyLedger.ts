@@ -6,12 +6,14 @@ import {
   ledgerPage,
   ledgerTotals,
   needsInsideWords,
+  totalWaived,
   type LedgerLine,
   type LedgerTotals,
 } from "@/lib/db/entries";
 import { findParty, type PartyAccount } from "@/lib/db/parties";
 import { ALL_TIME, NAMED_PERIODS, type Period, type Span } from "@/lib/ledger/periods";
 import { Refusal } from "@/lib/ledger/refusal";
+import type { Flow } from "@/lib/ledger/types";
 import { useCalendar } from "@/store/calendar";
 
 export interface LedgerFilter {
@@ -23,6 +25,8 @@ export interface LedgerHead {
   party: PartyAccount;
   span: Span;
   totals: LedgerTotals;
+  /** The part of the totals that was discounted or written off. */
+  waived: Flow;
   insideWords: boolean;
 }
 
@@ -44,7 +48,13 @@ function ledgerReading(partyId: string, span: Span, search: string): PagedReadin
         if (!party) throw new Refusal("rules.purged");
         const insideWords = await needsInsideWords(sql, party, { span, search });
         return {
-          head: { insideWords, party, span, totals: await ledgerTotals(sql, party, span) },
+          head: {
+            insideWords,
+            party,
+            span,
+            waived: await totalWaived(sql, span, party),
+            totals: await ledgerTotals(sql, party, span),
+          },
           rows: await ledgerPage(sql, party, { span, search, insideWords }, page),
         };
       }),

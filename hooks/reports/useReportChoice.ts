@@ -5,10 +5,11 @@ import { useReading, type Answer } from "@/hooks/query/useReading";
 import { useStack } from "@/hooks/shell/routes";
 import { read } from "@/lib/db/core";
 import type { Party } from "@/lib/db/parties";
-import { NAMED_PERIODS, type Period } from "@/lib/ledger/periods";
+import type { Period } from "@/lib/ledger/periods";
 import { kindsOf, type ReportJob, type ReportKind, type ReportScope } from "@/lib/reports/job";
 import { jobTotals, type JobTotals } from "@/lib/reports/totals";
 import { useCalendar } from "@/store/calendar";
+import { useReportPeriod } from "@/store/report-period";
 
 interface Choices {
   scope: ReportScope;
@@ -24,10 +25,10 @@ export interface ReportChoice extends Choices {
   generate?(): void;
 }
 
-const AT_FIRST: Choices = {
+const AT_FIRST: Omit<Choices, "period"> = {
   scope: "customer",
   kind: "history",
-  period: NAMED_PERIODS.month,
+
   party: undefined,
 };
 
@@ -42,7 +43,8 @@ export function useReportChoice(): ReportChoice {
   const navigation = useStack();
   const focused = useIsFocused();
   const [choices, setChoices] = useState(AT_FIRST);
-  const { scope, period } = choices;
+  const { scope } = choices;
+  const { period } = useReportPeriod();
   const span = useCalendar().spanOf(period);
   const current = useCurrent(choices.party);
   const party = current?.type === scope ? current : undefined;
@@ -64,7 +66,10 @@ export function useReportChoice(): ReportChoice {
     period,
     party,
     totals,
-    choose: (changes) => setChoices({ ...choices, ...changes }),
-    generate: job && (() => navigation.navigate("ReportPreview", { job })),
+    choose({ period: chosen = period, ...changes }) {
+      useReportPeriod.setState({ period: chosen });
+      setChoices({ ...choices, ...changes });
+    },
+    generate: job && (() => navigation.navigate("ReportPreview", { job, fromTab: true })),
   };
 }

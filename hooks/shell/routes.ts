@@ -2,6 +2,7 @@ import { useNavigation, type NavigatorScreenParams } from "@react-navigation/nat
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { DraftOf } from "@/hooks/forms/drafts";
 import type { ImportParams } from "@/hooks/sheets/import-params";
+import type { DrawerFields } from "@/lib/db/counts";
 import type { EntryFields } from "@/lib/db/entries";
 import type { PartyFields } from "@/lib/db/parties";
 import type { ReportJob } from "@/lib/reports/job";
@@ -23,11 +24,16 @@ export type StackRoutes = {
   EntryForm: {
     entryId?: string;
     preset?: Partial<EntryFields>;
+    newParty?: Pick<PartyFields, "type" | "name">;
+    /** From the counter it returns to an empty search. Settling asks about what is left unpaid. */
+    purpose?: "counter" | "settling";
     draft?: DraftOf<"entry">;
     pickedPartyId?: string;
   };
+  DrawerForm: { recordId?: string; kind?: DrawerFields["kind"]; draft?: DraftOf<"drawer"> };
   NoteEditor: { noteId?: string; draft?: DraftOf<"note"> };
-  ReportPreview: { job: ReportJob };
+  /** With `fromTab`, a period chosen there is still chosen after Back. */
+  ReportPreview: { job: ReportJob; fromTab?: boolean };
   BackupSetup: { url?: string } | undefined;
   Restore: { url?: string } | undefined;
   RecentlyDeleted: undefined;

@@ -3,13 +3,14 @@ import type { Instant } from "@/lib/ledger/types";
 import { useCalendar } from "@/store/calendar";
 import { useLocale } from "./useLocale";
 
-/** Words a day as "Today", "Yesterday" or its date. */
-export function useDayLabel(): (at: Instant) => string {
-  const { t, day } = useLocale();
+/** Words a day as "Today", "Yesterday" or its date. A brief one leaves out this year. */
+export function useDayLabel(): (at: Instant, form?: "brief") => string {
+  const { t, day, dayInYear, year } = useLocale();
   const { todaySpan, spanOf } = useCalendar();
   const yesterday = spanOf(NAMED_PERIODS.yesterday);
-  return (at) => {
+  return (at, form) => {
     if (holds(todaySpan, at)) return t("time.period.today");
-    return holds(yesterday, at) ? t("time.period.yesterday") : day(at);
+    if (holds(yesterday, at)) return t("time.period.yesterday");
+    return form === "brief" && year(at) === year(todaySpan.from) ? dayInYear(at) : day(at);
   };
 }

@@ -1,6 +1,7 @@
 import type { Amendment } from "@/lib/db/changes";
 import type { Entry, EntryAmendment, ListedEntry } from "@/lib/db/entries";
 import type { LedgerAmendment, Party } from "@/lib/db/parties";
+import { isWaived, type Mode } from "@/lib/ledger/modes";
 import { balanceFigure } from "./balance-words";
 import type { Locale } from "./locale";
 import type { TextKey } from "./resources";
@@ -17,12 +18,13 @@ type Wordings<Stored> = Partial<
   Record<keyof Stored, [label: TextKey, value: (locale: Locale, record: Stored) => string]>
 >;
 
-/** "Gave", "Got", "Cash Out" or "Cash In". */
+/** "Gave", "Got", "Cash In", "Online In", "Discount" and so on. */
 export function movementInWords(
   { t }: Locale,
-  { partyId, direction }: Pick<Entry, "partyId" | "direction">,
+  { partyId, direction, mode }: Pick<Entry, "partyId" | "direction"> & { mode?: Mode | null },
 ): string {
-  return t(`entries.${partyId === null ? "cash" : "party"}.${direction}`);
+  if (partyId === null) return t(`entries.${mode === "online" ? mode : "cash"}.${direction}`);
+  return t(mode && isWaived(mode) ? `entries.mode.${mode}` : `entries.party.${direction}`);
 }
 
 function partyInWords({ t }: Locale, { partyId, partyName }: ListedEntry): string {
@@ -40,6 +42,7 @@ export function entryInWords(locale: Locale, entry: ListedEntry): string {
 const ENTRY_WORDINGS: Wordings<ListedEntry> = {
   direction: ["entries.direction", movementInWords],
   amount: ["entries.amount", ({ money }, { amount }) => money(amount)],
+  mode: ["entries.mode.label", ({ t }, { mode }) => t(`entries.mode.${mode}`)],
   occurredAt: ["time.date", ({ dayAndTime }, { occurredAt }) => dayAndTime(occurredAt)],
   partyId: ["reports.party", partyInWords],
   note: ["reports.note", ({ t }, { note }) => (note === "" ? t("history.noNote") : `“${note}”`)],

@@ -49,3 +49,8 @@ export function openingIsDue(party: Flow & { type: PartyType; balance: Minor }):
 export function countsBy({ createdAt }: { createdAt: Instant }, span: Span, through: Tally): boolean {
   return createdAt < span.to || through.entryCount > 0;
 }
+
+/** How much a flow takes off a party's due. */
+export function reliefOf(type: PartyType, flow: Flow): Minor {
+  return 0 - balanceAfter({ type, openingBalance: 0 }, flow);
+}

@@ -1,4 +1,4 @@
-import { dayOf, splitSpan, unitSpan, type CalendarUnit, type Span } from "./periods";
+import { dayOf, splitSpan, unitSpan, type CalendarUnit, type Span, type Starts } from "./periods";
 
 /** More would be too narrow for a finger. */
 export const MAX_BARS = 13;
@@ -12,22 +12,25 @@ export interface BarSpans {
 }
 
 /** The bars that cover a range: the finest of days, weeks, months and years of which few enough do. */
-export function barSpans(range: Span): BarSpans {
+export function barSpans(range: Span, starts?: Starts): BarSpans {
   for (const unit of ["day", "week", "month"] as const) {
     if (range.to - range.from > MAX_BARS * MOST_DAYS[unit] * LONGEST_DAY_MS) continue;
-    const spans = splitSpan(range, unit);
+    const spans = splitSpan(range, unit, starts);
     if (spans.length <= MAX_BARS) return { unit, spans };
   }
-  const years = splitSpan(range, "year");
+  const years = splitSpan(range, "year", starts);
   const each = Math.ceil(years.length / MAX_BARS);
-  const starts = years.filter((_, index) => index % each === 0).map(({ from }) => from);
-  return { unit: "year", spans: starts.map((from, index) => ({ from, to: starts[index + 1] ?? range.to })) };
+  const edges = years.filter((_, index) => index % each === 0).map(({ from }) => from);
+  return { unit: "year", spans: edges.map((from, index) => ({ from, to: edges[index + 1] ?? range.to })) };
 }
 
 /** The bars of all time: whole days, weeks, months or years, from the book's first entry to its last. */
-export function wholeBarSpans(book: Span): BarSpans {
-  const { unit, spans } = barSpans(book);
-  const whole = { from: unitSpan(unit, dayOf(book.from)).from, to: unitSpan(unit, dayOf(book.to - 1)).to };
+export function wholeBarSpans(book: Span, starts?: Starts): BarSpans {
+  const { unit, spans } = barSpans(book, starts);
+  const whole = {
+    from: unitSpan(unit, dayOf(book.from), 0, starts).from,
+    to: unitSpan(unit, dayOf(book.to - 1), 0, starts).to,
+  };
   return {
     unit,
     spans: spans.map(({ from, to }) => ({

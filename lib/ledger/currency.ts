@@ -43,3 +43,9 @@ export function withoutCurrency(sum: string, ownSymbol: string): string {
     .replace(new RegExp(`(^|[-+*/x])\\s*(?:${currency.join("|")})`, "g"), "$1")
     .replace(new RegExp(`(?:(?:${after})\\s*){1,2}(?=$|[-+*/x=])`, "g"), "");
 }
+
+/** The one country that a symbol points to. "Rs" and ₨ serve several. */
+export function countryOfSymbol(symbol: string): "IN" | "BD" | undefined {
+  if (["₹", "inr"].includes(bare(symbol))) return "IN";
+  return ["৳", "tk", "bdt"].includes(bare(symbol)) ? "BD" : undefined;
+}

@@ -54,3 +54,15 @@ export function cashTotalsOf(entries: readonly (Movement & { mode: Mode })[]): C
     modes: byMode((mode) => addFlows([tallyMovements(entries.filter((entry) => entry.mode === mode))])),
   };
 }
+
+export const opposite = (direction: Direction): Direction => (direction === "in" ? "out" : "in");
+
+export const isAny = ({ totalIn, totalOut }: Flow): boolean => totalIn > 0 || totalOut > 0;
+
+export function lessFlow(whole: Flow, part: Flow): Flow {
+  return { totalIn: whole.totalIn - part.totalIn, totalOut: whole.totalOut - part.totalOut };
+}
+
+export function lessTally(whole: Tally, part: Tally = NO_TALLY): Tally {
+  return { ...lessFlow(whole, part), entryCount: whole.entryCount - part.entryCount };
+}

@@ -1,4 +1,5 @@
 import { creditDirection } from "./balance";
+import { isAny } from "./flow";
 import type { Direction, Flow, PartyType } from "./types";
 
 /** How an entry was paid. A mode never changes a balance. */
@@ -23,5 +24,10 @@ export function usualMode(type: PartyType | undefined, direction: Direction): Mo
 }
 
 export function modesUsed(flows: ModeFlows): Mode[] {
-  return MODES.filter((mode) => flows[mode].totalIn + flows[mode].totalOut > 0);
+  return MODES.filter((mode) => isAny(flows[mode]));
+}
+
+/** A choice that needs a party lapses when the entry has none. */
+export function chosenMode({ partyId, mode }: { partyId: string | null; mode: Mode | null }): Mode | null {
+  return mode !== null && (partyId !== null || movesMoney(mode)) ? mode : null;
 }

@@ -1,3 +1,4 @@
+import { startOfWeek } from "date-fns";
 import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
 import { addWeeks } from "date-fns/addWeeks";
@@ -7,9 +8,7 @@ import { differenceInCalendarMonths } from "date-fns/differenceInCalendarMonths"
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 import { startOfDay } from "date-fns/startOfDay";
-import { startOfISOWeek } from "date-fns/startOfISOWeek";
 import { startOfMonth } from "date-fns/startOfMonth";
-import { startOfYear } from "date-fns/startOfYear";
 import { END_OF_TIME, FIRST_INSTANT } from "@/constants/limits";
 import type { Instant } from "./types";
 
@@ -49,17 +48,34 @@ export const NAMED_PERIODS = {
   yesterday: { unit: "day", offset: -1 },
   week: { unit: "week", offset: 0 },
   month: { unit: "month", offset: 0 },
+  "last-month": { unit: "month", offset: -1 },
   year: { unit: "year", offset: 0 },
   all: { unit: "all" },
 } as const satisfies Record<string, Period>;
 export type PeriodName = keyof typeof NAMED_PERIODS;
 
-// A week runs from Monday.
-const UNITS = {
-  day: { start: startOfDay, add: addDays },
-  week: { start: startOfISOWeek, add: addWeeks },
-  month: { start: startOfMonth, add: addMonths },
-  year: { start: startOfYear, add: addYears },
+const WEEKDAYS = { saturday: 6, sunday: 0, monday: 1 } as const;
+
+/** The month, from 0, and the day. Pohela Boishakh is as in Bangladesh's calendar. */
+const NEW_YEARS = { january: [0, 1], april: [3, 1], july: [6, 1], boishakh: [3, 14] } as const;
+
+function startOfOwnYear(date: Date, { yearStart }: Starts): Date {
+  const [month, day] = NEW_YEARS[yearStart];
+  const newYear = new Date(date.getFullYear(), month, day);
+  return date < newYear ? new Date(date.getFullYear() - 1, month, day) : newYear;
+}
+
+const UNITS: Record<
+  CalendarUnit,
+  { start(date: Date, starts: Starts): Date; add(date: Date | Instant, count: number): Date }
+> = {
+  day: { start: (date) => startOfDay(date), add: addDays },
+  week: {
+    start: (date, { weekStart }) => startOfWeek(date, { weekStartsOn: WEEKDAYS[weekStart] }),
+    add: addWeeks,
+  },
+  month: { start: (date) => startOfMonth(date), add: addMonths },
+  year: { start: startOfOwnYear, add: addYears },
 };
 
 export function dayOf(at: Instant | Date): LocalDay {
@@ -71,9 +87,9 @@ export function shiftDay(day: LocalDay, days: number): LocalDay {
 }
 
 /** The local day, week, month or year that lies `offset` of them from the one holding `day`. */
-export function unitSpan(unit: CalendarUnit, day: LocalDay, offset = 0): Span {
+export function unitSpan(unit: CalendarUnit, day: LocalDay, offset = 0, starts: Starts = USUAL_STARTS): Span {
   const { start, add } = UNITS[unit];
-  const edge = (steps: number): Instant => start(add(parseISO(day), steps)).getTime();
+  const edge = (steps: number): Instant => start(add(parseISO(day), steps), starts).getTime();
   return { from: edge(offset), to: edge(offset + 1) };
 }
 
@@ -82,14 +98,14 @@ export function daySpan(at: Instant): Span {
   return unitSpan("day", dayOf(at));
 }
 
-export function spanOf(period: Period, today: LocalDay): Span {
+export function spanOf(period: Period, today: LocalDay, starts?: Starts): Span {
   if (period.unit === "all") return ALL_TIME;
-  if ("offset" in period) return unitSpan(period.unit, today, period.offset);
-  if (period.unit !== "dates") return unitSpan(period.unit, period.first);
+  if ("offset" in period) return unitSpan(period.unit, today, period.offset, starts);
+  if (period.unit !== "dates") return unitSpan(period.unit, period.first, 0, starts);
   return { from: unitSpan("day", period.first).from, to: unitSpan("day", period.last).to };
 }
 
-function sameSpan(one: Span, other: Span): boolean {
+export function sameSpan(one: Span, other: Span): boolean {
   return one.from === other.from && one.to === other.to;
 }
 
@@ -98,9 +114,11 @@ function datesOf({ from, to }: Span): Period {
 }
 
 /** The fixed period that covers a span of whole local days: a calendar period if one fits, or else its dates. */
-export function periodOf(span: Span): Period {
+export function periodOf(span: Span, starts?: Starts): Period {
   const first = dayOf(span.from);
-  const unit = (Object.keys(UNITS) as CalendarUnit[]).find((each) => sameSpan(unitSpan(each, first), span));
+  const unit = (Object.keys(UNITS) as CalendarUnit[]).find((each) =>
+    sameSpan(unitSpan(each, first, 0, starts), span),
+  );
   return unit ? { unit, first } : datesOf(span);
 }
 
@@ -112,24 +130,31 @@ export function holds(span: Span, at: Instant): boolean {
 function stepSpan({ from, to }: Span, steps: number): Span {
   const inMonths = [from, to].every((edge) => new Date(edge).getDate() === 1);
   const length = (inMonths ? differenceInCalendarMonths : differenceInCalendarDays)(to, from);
-  const { start, add } = UNITS[inMonths ? "month" : "day"];
-  const moved = (edge: Instant): Instant => start(add(edge, steps * length)).getTime();
+  const { add } = UNITS[inMonths ? "month" : "day"];
+  const moved = (edge: Instant): Instant => startOfDay(add(edge, steps * length)).getTime();
   return { from: moved(from), to: moved(to) };
 }
 
 /** The fixed period of the same length, `steps` later. It stops at the years that an entry can have. */
-export function stepPeriod(period: Period, steps: number, today: LocalDay): Period {
+export function stepPeriod(period: Period, steps: number, today: LocalDay, starts?: Starts): Period {
   if (period.unit === "all") return period;
-  const span = overlap(stepSpan(spanOf(period, today), steps), ALL_TIME);
+  const present = spanOf(period, today, starts);
+  const stepped =
+    period.unit === "dates"
+      ? stepSpan(present, steps)
+      : unitSpan(period.unit, dayOf(present.from), steps, starts);
+  const span = overlap(stepped, ALL_TIME);
   if (span.from >= span.to) return period;
   return period.unit === "dates" ? datesOf(span) : { unit: period.unit, first: dayOf(span.from) };
 }
 
 /** The name that a calendar period goes by today. */
-export function nameOfPeriod(period: Period, today: LocalDay): PeriodName | undefined {
+export function nameOfPeriod(period: Period, today: LocalDay, starts?: Starts): PeriodName | undefined {
   return (Object.keys(NAMED_PERIODS) as PeriodName[]).find((name) => {
     const named = NAMED_PERIODS[name];
-    return named.unit === period.unit && sameSpan(spanOf(named, today), spanOf(period, today));
+    return (
+      named.unit === period.unit && sameSpan(spanOf(named, today, starts), spanOf(period, today, starts))
+    );
   });
 }
 
@@ -145,10 +170,10 @@ export function overlap(one: Span, other: Span): Span {
 }
 
 /** Cuts a span at the edges of local days, weeks, months or years. Oldest first; the two ends may be partial. */
-export function splitSpan(span: Span, unit: CalendarUnit): Span[] {
+export function splitSpan(span: Span, unit: CalendarUnit, starts?: Starts): Span[] {
   const parts: Span[] = [];
   for (let { from } = span; from < span.to;) {
-    const to = Math.min(unitSpan(unit, dayOf(from)).to, span.to);
+    const to = Math.min(unitSpan(unit, dayOf(from), 0, starts).to, span.to);
     parts.push({ from, to });
     from = to;
   }

@@ -1,9 +1,10 @@
 import { bookSpan, cashTotals, DAY_MS } from "@/lib/db/figures";
-import { addTallies, netOf } from "@/lib/ledger/flow";
+import { addCashTotals, netOf } from "@/lib/ledger/flow";
 import { ALL_TIME, splitSpan } from "@/lib/ledger/periods";
 import type { Flow } from "@/lib/ledger/types";
-import { flowCells, flowColumns } from "./cells";
-import type { Report, Source } from "./report";
+import { modeFacts } from "./cells";
+import { flowColumns } from "./flow-columns";
+import type { Cell, Report, Source } from "./report";
 
 /** Any two months go by day, even across a change of clocks. */
 const LONGEST_BY_DAY_MS = 62.5 * DAY_MS;
@@ -15,14 +16,15 @@ export async function cashSummary({ sql, span, locale }: Source): Promise<Report
   const unit = shown && shown.to - shown.from > LONGEST_BY_DAY_MS ? "month" : "day";
   const parts = shown ? splitSpan(shown, unit) : [];
   const partTotals = await cashTotals(sql, parts);
-  const totals = addTallies(partTotals);
-  const figures = (flow: Flow): string[] => [...flowCells(locale, "cash", flow), money(netOf(flow))];
+  const totals = addCashTotals(partTotals);
+  const { columns, ofFlow } = flowColumns(locale, "cash");
+  const figures = (flow: Flow): Cell[] => [...ofFlow(flow), money(netOf(flow))];
   return {
     title: t("reports.title.summary.cash"),
     entryCount: totals.entryCount,
     columns: [
       { heading: t(unit === "day" ? "time.date" : "reports.month"), holds: "text" },
-      ...flowColumns(locale, "cash"),
+      ...columns,
       { heading: t("cash.net"), holds: "figure" },
     ],
     rows: parts.flatMap((part, index) => {
@@ -30,6 +32,6 @@ export async function cashSummary({ sql, span, locale }: Source): Promise<Report
       return flow?.entryCount ? [[locale.span(part), ...figures(flow)]] : [];
     }),
     totals: figures(totals),
-    closing: [],
+    closing: modeFacts(locale, totals.modes),
   };
 }

@@ -1,31 +1,9 @@
-import type { EntryFields } from "@/lib/db/entries";
 import { namesakePhones } from "@/lib/db/parties";
 import type { Locale } from "@/lib/i18n/locale";
-import { netOf } from "@/lib/ledger/flow";
-import type { Direction, Flow, Minor } from "@/lib/ledger/types";
-import type { ReportScope } from "./job";
-import type { Cell, Column, Fact, Source } from "./report";
-
-/** Gave stands before Got, and Cash In before Cash Out, as on the screens. */
-export function directionsOf(scope: ReportScope): Direction[] {
-  return scope === "cash" ? ["in", "out"] : ["out", "in"];
-}
-
-/** "Gave" would mislead the customer who receives the page, so a heading names who was given. */
-export function flowColumns({ t }: Locale, scope: ReportScope): Column[] {
-  return directionsOf(scope).map((direction) => ({
-    heading: t(scope === "cash" ? `entries.cash.${direction}` : `reports.flow.${scope}.${direction}`),
-    holds: direction,
-  }));
-}
-
-export function flowCells({ money }: Locale, scope: ReportScope, flow: Flow): string[] {
-  return directionsOf(scope).map((direction) => money(direction === "in" ? flow.totalIn : flow.totalOut));
-}
-
-export function amountCells({ money }: Locale, scope: ReportScope, entry: EntryFields): string[] {
-  return directionsOf(scope).map((direction) => (direction === entry.direction ? money(entry.amount) : ""));
-}
+import { figuresOf, netOf } from "@/lib/ledger/flow";
+import { modesUsed, type ModeFlows } from "@/lib/ledger/modes";
+import { DIRECTIONS, type Flow, type Minor } from "@/lib/ledger/types";
+import type { Cell, Fact, Source } from "./report";
 
 export function balanceCell({ t, money }: Locale, balance: Minor): Cell {
   return balance < 0 ? { text: money(-balance), aside: t("parties.standing.advance") } : money(balance);
@@ -45,4 +23,13 @@ export async function partyNamer({
     const phone = phones.get(id ?? "");
     return phone ? { text, aside: locale.digits(phone) } : text;
   };
+}
+
+/** In, Out and Net cover every mode, so each mode's own share follows them. */
+export function modeFacts({ t, money }: Locale, modes: ModeFlows): Fact[] {
+  return modesUsed(modes).map((mode) => ({
+    label: t(`entries.mode.${mode}`),
+    value: DIRECTIONS.map((way) => `${t(`cash.${way}`)} ${money(figuresOf(modes[mode])[way])}`).join(" · "),
+    quiet: true,
+  }));
 }

@@ -1,7 +1,8 @@
 import { entryPage, type ListedEntry } from "@/lib/db/entries";
 import { ofPartyType } from "@/lib/db/figures";
-import { amountCells, flowCells, flowColumns, netFact, partyNamer } from "./cells";
+import { modeFacts, netFact, partyNamer } from "./cells";
 import { entryRows } from "./entry-rows";
+import { flowColumns } from "./flow-columns";
 import type { ReportScope } from "./job";
 import type { Report, Source } from "./report";
 import { scopeTotals } from "./totals";
@@ -11,6 +12,7 @@ export async function entryHistory(source: Source, scope: ReportScope): Promise<
   const { t, day } = locale;
   const totals = await scopeTotals(sql, scope, span);
   const named = await partyNamer(source);
+  const flow = flowColumns(locale, scope, totals.waived);
   const isCash = scope === "cash";
   return {
     title: t(`reports.title.history.${scope}`),
@@ -19,7 +21,8 @@ export async function entryHistory(source: Source, scope: ReportScope): Promise<
       { heading: t("time.date"), holds: "date" },
       { heading: t(isCash ? "reports.party" : `parties.type.${scope}`), holds: "text" },
       { heading: t("reports.note"), holds: "text" },
-      ...flowColumns(locale, scope),
+      { heading: t("entries.mode.label"), holds: "word" },
+      ...flow.columns,
     ],
     rows: await entryRows<ListedEntry>(source, {
       total: totals.entryCount,
@@ -28,10 +31,11 @@ export async function entryHistory(source: Source, scope: ReportScope): Promise<
         day(entry.occurredAt),
         named(entry.partyId, entry.partyName ?? ""),
         entry.note,
-        ...amountCells(locale, scope, entry),
+        t(`entries.mode.${entry.mode}`),
+        ...flow.ofEntry(entry),
       ],
     }),
-    totals: flowCells(locale, scope, totals),
-    closing: isCash ? [netFact(locale, totals)] : [],
+    totals: flow.ofFlow(totals, totals.waived),
+    closing: totals.modes ? [netFact(locale, totals), ...modeFacts(locale, totals.modes)] : [],
   };
 }

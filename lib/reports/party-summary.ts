@@ -1,9 +1,10 @@
-import type { LedgerTotals } from "@/lib/db/entries";
+import { waivedIn, type LedgerTotals } from "@/lib/db/entries";
 import { partyPeriods } from "@/lib/db/figures";
 import type { Locale } from "@/lib/i18n/locale";
-import { addTallies } from "@/lib/ledger/flow";
-import type { Minor, PartyType } from "@/lib/ledger/types";
-import { balanceCell, flowCells, flowColumns, partyNamer } from "./cells";
+import { addFlows, addTallies } from "@/lib/ledger/flow";
+import type { Flow, Minor, PartyType } from "@/lib/ledger/types";
+import { balanceCell, partyNamer } from "./cells";
+import { flowColumns } from "./flow-columns";
 import type { Cell, Fact, Report, Source } from "./report";
 
 /** The Dashboard's figure leads, under its name. For suppliers alone, it nets advances against dues. */
@@ -28,9 +29,12 @@ export async function partySummary(source: Source, type: PartyType): Promise<Rep
   const tally = addTallies(parties);
   const sum = (part: (party: LedgerTotals) => number): number =>
     parties.reduce((total, party) => total + part(party), 0);
-  const figures = (totals: LedgerTotals): Cell[] => [
+  const waived = await waivedIn(sql, span, { type });
+  const allWaived = addFlows([...waived.values()]);
+  const flow = flowColumns(locale, type, allWaived);
+  const figures = (totals: LedgerTotals, letGo: Flow | undefined): Cell[] => [
     balanceCell(locale, totals.broughtForward),
-    ...flowCells(locale, type, totals),
+    ...flow.ofFlow(totals, letGo),
     balanceCell(locale, totals.closing),
   ];
   return {
@@ -39,15 +43,18 @@ export async function partySummary(source: Source, type: PartyType): Promise<Rep
     columns: [
       { heading: t(`parties.type.${type}`), holds: "text" },
       { heading: t("parties.ledger.broughtForward"), holds: "figure" },
-      ...flowColumns(locale, type),
+      ...flow.columns,
       { heading: t("reports.closing"), holds: "figure" },
     ],
-    rows: parties.map((party) => [named(party.id, party.name), ...figures(party)]),
-    totals: figures({
-      ...tally,
-      broughtForward: sum((party) => party.broughtForward),
-      closing: sum((party) => party.closing),
-    }),
+    rows: parties.map((party) => [named(party.id, party.name), ...figures(party, waived.get(party.id))]),
+    totals: figures(
+      {
+        ...tally,
+        broughtForward: sum((party) => party.broughtForward),
+        closing: sum((party) => party.closing),
+      },
+      allWaived,
+    ),
     closing: closingFacts(
       locale,
       type,

@@ -8,7 +8,7 @@ export type Cell = string | { text: string; aside: string };
 
 export interface Column {
   heading: string;
-  holds: "date" | "text" | "figure" | Direction;
+  holds: "date" | "word" | "text" | "figure" | Direction;
 }
 
 export interface Fact {

@@ -2,6 +2,7 @@ import {
   balanceNow,
   ledgerPage,
   ledgerTotals,
+  totalWaived,
   withEdits,
   type LedgerLine,
   type WithEdits,
@@ -11,15 +12,18 @@ import { balanceFigure } from "@/lib/i18n/balance-words";
 import { editInWords } from "@/lib/i18n/history-words";
 import type { Locale } from "@/lib/i18n/locale";
 import { outlookOf } from "@/lib/ledger/balance";
-import { amountCells, balanceCell, flowCells, flowColumns } from "./cells";
+import { isWaived } from "@/lib/ledger/modes";
+import { balanceCell } from "./cells";
 import { entryRows } from "./entry-rows";
+import { flowColumns } from "./flow-columns";
 import type { Cell, Report, Source } from "./report";
 
 /** What a party may dispute. An earlier note or party is the owner's own affair. */
 const DISPUTED = ["direction", "amount", "occurredAt"];
 
-function noteCell(locale: Locale, { note, edits }: WithEdits<LedgerLine>): Cell {
-  const aside = edits.flatMap((edit) => editInWords(locale, edit, DISPUTED) ?? []).join("\n");
+function noteCell(locale: Locale, { note, mode, edits }: WithEdits<LedgerLine>): Cell {
+  const named = isWaived(mode) || mode === "online" ? [locale.t(`entries.mode.${mode}`)] : [];
+  const aside = [...named, ...edits.flatMap((edit) => editInWords(locale, edit, DISPUTED) ?? [])].join("\n");
   return aside === "" ? note : { text: note, aside };
 }
 
@@ -29,6 +33,8 @@ export async function partyStatement(source: Source, partyId: string): Promise<R
   const party = await liveParty(sql, partyId);
   const { name, type, phone } = party;
   const totals = await ledgerTotals(sql, party, span);
+  const waived = await totalWaived(sql, span, party);
+  const flow = flowColumns(locale, type, waived);
   // The sentence speaks of a day that has come.
   const isPast = span.to <= Date.now();
   const stated = isPast ? totals.closing : await balanceNow(sql, party);
@@ -43,7 +49,7 @@ export async function partyStatement(source: Source, partyId: string): Promise<R
     columns: [
       { heading: t("time.date"), holds: "date" },
       { heading: t("reports.note"), holds: "text" },
-      ...flowColumns(locale, type),
+      ...flow.columns,
       { heading: t("reports.balance"), holds: "figure" },
     ],
     rows: await entryRows<WithEdits<LedgerLine>>(source, {
@@ -52,11 +58,11 @@ export async function partyStatement(source: Source, partyId: string): Promise<R
       cells: (line) => [
         day(line.occurredAt),
         noteCell(locale, line),
-        ...amountCells(locale, type, line),
+        ...flow.ofEntry(line),
         balanceCell(locale, line.balance),
       ],
     }),
-    totals: [...flowCells(locale, type, totals), ""],
+    totals: [...flow.ofFlow(totals, waived), ""],
     closing: [{ label: t("reports.closing"), value: balanceFigure(locale, totals.closing) }],
     verdict: t(`reports.verdict.${outlookOf(type, stated)}`, {
       name,

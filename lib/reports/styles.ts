@@ -56,9 +56,9 @@ thead th { background: ${well}; vertical-align: bottom; font-size: 0.9em }
 tfoot { display: table-row-group; break-before: avoid }
 tfoot th, tfoot td { border-top: 1px solid ${outline}; border-bottom: 0 }
 .text { white-space: pre-line; min-width: 5em; max-width: 9em }
-.date { width: 1% }
+.date, .word { width: 1% }
 .figure, .in, .out { width: 16%; text-align: right }
-td.date, td.figure, td.in, td.out { white-space: nowrap }
+td.date, .word, td.figure, td.in, td.out { white-space: nowrap }
 td.in { color: ${gain} }
 td.out { color: ${loss} }
 
@@ -87,6 +87,7 @@ td.out { color: ${loss} }
   tfoot tr { border-top: 1px solid ${outline}; border-bottom: 0 }
   tr th, tr td { box-sizing: border-box; padding: 0 0.3em; border: 0 }
   .date { width: auto; min-width: 6.5rem }
+  .word { width: auto }
   .text { flex: 1 1 0; min-width: auto; max-width: 100% }
   .figure, .in, .out { order: 2; flex: 1 1 0; width: auto }
 }`;

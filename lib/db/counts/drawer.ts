@@ -3,6 +3,7 @@ import { netOf } from "@/lib/ledger/flow";
 import type { Span } from "@/lib/ledger/periods";
 import type { Instant, Minor } from "@/lib/ledger/types";
 import type { Keeper } from "../changes/records";
+import { findRecords } from "../core/shape";
 import { jsonRows, onlyRow, type PageRequest, type Sql } from "../core/sql";
 import { stampInOrder } from "../entries/entries";
 import { pageStart, type EntryKey } from "../entries/entry-pages";
@@ -14,6 +15,10 @@ export const DRAWER_KEEPER: Keeper<DrawerRecord> = {
   gone: "rules.entryGone",
   prepare: ({ sql }, records) => stampInOrder(sql, records),
 };
+
+export async function findDrawerRecord(sql: Sql, id: string): Promise<DrawerRecord | undefined> {
+  return (await findRecords(sql, DRAWER, [id])).get(id);
+}
 
 export interface DrawerLine extends DrawerRecord {
   /** For a count, what the book says that the drawer held then. The first count has nothing to go by. */
@@ -61,20 +66,17 @@ export async function drawerAt(
 /** The moment after all that is so far written for this time. */
 export const momentAfter = (occurredAt: Instant): Moment => ({ occurredAt, createdAt: END_OF_TIME });
 
-/** Counts and moves in a span, newest first. */
-export async function drawerPage(
+/** Counts and moves in a span, newest first, with `expected` still to be worked out. */
+export function drawerPage(
   sql: Sql,
   span: Span,
   { after, limit }: PageRequest<EntryKey>,
 ): Promise<DrawerLine[]> {
-  const lines = await jsonRows<DrawerLine>(
+  return jsonRows<DrawerLine>(
     sql,
     `${DRAWER.pairs}, 'expected', NULL`,
     `SELECT * FROM drawer WHERE deleted_at IS NULL AND occurred_at >= ? AND (occurred_at, created_at, id) < (?, ?, ?)
      ORDER BY occurred_at DESC, created_at DESC, id DESC LIMIT ?`,
     [span.from, ...pageStart(span, after), limit],
   );
-  for (const line of lines)
-    if (line.kind === "count") line.expected = (await drawerAt(sql, line))?.amount ?? null;
-  return lines;
 }

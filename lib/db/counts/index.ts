@@ -1,1 +1,2 @@
-export type { DrawerRecord } from "./fields";
+export { DRAWER_KEEPER, drawerAt, findDrawerRecord, momentAfter, type DrawerLine } from "./drawer";
+export { DRAWER_FIELDS, type DrawerFields, type DrawerRecord } from "./fields";

@@ -1,18 +1,27 @@
 import { barSpans, wholeBarSpans } from "@/lib/ledger/chart";
 import { groupByDay } from "@/lib/ledger/day-groups";
 import type { CashTotals } from "@/lib/ledger/flow";
-import { ALL_TIME, daySpan, holds, overlap, type CalendarUnit, type Span } from "@/lib/ledger/periods";
+import {
+  ALL_TIME,
+  daySpan,
+  holds,
+  overlap,
+  type CalendarUnit,
+  type Span,
+  type Starts,
+} from "@/lib/ledger/periods";
 import type { Flow } from "@/lib/ledger/types";
 import type { PageRequest, Sql } from "../core/sql";
+import { drawerAt, drawerPage, type DrawerLine } from "../counts/drawer";
 import { bookSpan, cashTotals } from "../figures/day-totals";
 import { entryPage, type EntryKey, type ListedEntry } from "./entry-pages";
 
 export type SpanFlow = Span & Flow;
 
-export interface CashLine extends ListedEntry {
-  /** The totals of the entry's whole local day. */
-  day: Flow | undefined;
-}
+/** With the totals of its whole local day. */
+export type Dated<Line> = Line & { day: Flow | undefined };
+
+export type CashLine = Dated<ListedEntry | DrawerLine>;
 
 export interface ChartBars {
   unit: CalendarUnit;
@@ -47,27 +56,42 @@ export async function rangeTotals(sql: Sql, span: Span): Promise<RangeTotals> {
   return { span, range };
 }
 
-export async function cashOverview(sql: Sql, span: Span, todaySpan: Span): Promise<CashOverview> {
+export async function cashOverview(
+  sql: Sql,
+  span: Span,
+  todaySpan: Span,
+  starts?: Starts,
+): Promise<CashOverview> {
   const book = await bookSpan(sql);
   const isAllTime = span.from === ALL_TIME.from && span.to === ALL_TIME.to;
-  const { unit, spans } = isAllTime ? wholeBarSpans(book ?? todaySpan) : barSpans(overlap(span, ALL_TIME));
+  const { unit, spans } = isAllTime
+    ? wholeBarSpans(book ?? todaySpan, starts)
+    : barSpans(overlap(span, ALL_TIME), starts);
   const [today, range, ...bars] = await totalsOver(sql, [todaySpan, span, ...spans]);
   return { span, today, range, chart: { unit, bars }, bookIsEmpty: book === null };
 }
 
 /** The local days of entries that are in order. */
-export function daysOf(entries: ListedEntry[]): Span[] {
+export function daysOf(entries: EntryKey[]): Span[] {
   return groupByDay(entries)
     .filter(({ opensDay }) => opensDay)
     .map(({ entry }) => daySpan(entry.occurredAt));
 }
 
-export function withDays(entries: ListedEntry[], days: SpanFlow[]): CashLine[] {
+export function withDays<Line extends EntryKey>(entries: Line[], days: SpanFlow[]): Dated<Line>[] {
   return entries.map((entry) => ({ ...entry, day: days.find((day) => holds(day, entry.occurredAt)) }));
 }
 
-/** A page of every entry in a span, newest first. */
+/** A page of every entry, count and move in a span, newest first. */
 export async function cashPage(sql: Sql, span: Span, page: PageRequest<EntryKey>): Promise<CashLine[]> {
-  const entries = await entryPage(sql, span, [], page);
-  return withDays(entries, await totalsOver(sql, daysOf(entries)));
+  const lines = [...(await entryPage(sql, span, [], page)), ...(await drawerPage(sql, span, page))]
+    .sort(
+      (one, other) =>
+        other.occurredAt - one.occurredAt || other.createdAt - one.createdAt || (one.id < other.id ? 1 : -1),
+    )
+    .slice(0, page.limit);
+  for (const line of lines) {
+    if ("kind" in line && line.kind === "count") line.expected = (await drawerAt(sql, line))?.amount ?? null;
+  }
+  return withDays(lines, await totalsOver(sql, daysOf(lines)));
 }

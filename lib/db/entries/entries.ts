@@ -1,10 +1,9 @@
-import { dayOf, onDay, unitSpan, type LocalDay } from "@/lib/ledger/periods";
 import { Refusal } from "@/lib/ledger/refusal";
 import type { Instant } from "@/lib/ledger/types";
 import type { Keeper, Revised } from "../changes/records";
 import { findRecords, type Stamps } from "../core/shape";
 import type { Sql } from "../core/sql";
-import { entryPage, type EntryKey } from "./entry-pages";
+import type { EntryKey } from "./entry-pages";
 import { ENTRY, type Entry } from "./fields";
 
 /** Finds deleted entries too. */
@@ -62,11 +61,3 @@ export const ENTRY_KEEPER: Keeper<Entry> = {
     if (stale.parties.size > 0) touched.add("parties");
   },
 };
-
-/** The time for a new entry of which only the day was chosen. It comes after all that is already written on that day. */
-export async function nextTimeOn(sql: Sql, day: LocalDay): Promise<Instant> {
-  const now = Date.now();
-  if (day === dayOf(now)) return now;
-  const [latest] = await entryPage(sql, unitSpan("day", day), [], { limit: 1 });
-  return Math.max(onDay(now, day), latest?.occurredAt ?? 0);
-}

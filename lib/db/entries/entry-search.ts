@@ -6,7 +6,7 @@ import { read } from "../core/connection";
 import type { PageRequest, Sql } from "../core/sql";
 import { CASH_SUMS, CASH_TOTALS } from "../figures/aggregate";
 import { DAY_MS, utcDayOf } from "../figures/utc-days";
-import { daysOf, withDays, type CashLine } from "./cash-book";
+import { daysOf, withDays, type Dated } from "./cash-book";
 import { entryMatch, type EntryFilter } from "./entry-match";
 import { entryPage, type Condition, type EntryKey, type ListedEntry } from "./entry-pages";
 
@@ -79,7 +79,7 @@ export async function settleSearch(search: EntrySearch): Promise<{ span: Span; i
 export async function matchPage(
   search: EntrySearch,
   { after, limit }: PageRequest<EntryKey>,
-): Promise<CashLine[]> {
+): Promise<Dated<ListedEntry>[]> {
   const entries: ListedEntry[] = [];
   const match = await walk(search, async (sql, slice, match) => {
     entries.push(...(await entryPage(sql, slice, [match], { after, limit: limit - entries.length })));

@@ -5,9 +5,11 @@ export {
   type CashLine,
   type CashOverview,
   type ChartBars,
+  type Dated,
   type RangeTotals,
 } from "./cash-book";
-export { ENTRY_KEEPER, nextTimeOn } from "./entries";
+export { offeredMode, settleTime, writeTypedEntry, type ChosenTime, type TypedEntry } from "./counter";
+export { ENTRY_KEEPER } from "./entries";
 export {
   findEntryWithEdits,
   wasEdited,
@@ -28,3 +30,4 @@ export {
   type LedgerLine,
   type LedgerTotals,
 } from "./party-ledger";
+export { totalWaived, waivedIn } from "./waived";

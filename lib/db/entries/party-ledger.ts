@@ -1,6 +1,6 @@
 import { FIRST_INSTANT } from "@/constants/limits";
 import { balanceAfter, countsBy, effectOn } from "@/lib/ledger/balance";
-import { NO_TALLY, type Tally } from "@/lib/ledger/flow";
+import { lessTally, NO_TALLY, type Tally } from "@/lib/ledger/flow";
 import type { Span } from "@/lib/ledger/periods";
 import type { Flow, Instant, Minor } from "@/lib/ledger/types";
 import type { PageRequest, Sql } from "../core/sql";
@@ -58,9 +58,7 @@ export async function ledgerTotals(sql: Sql, party: PartyAccount, span: Span): P
   );
   if (!countsBy(party, span, through)) return { ...NO_TALLY, broughtForward: 0, closing: 0 };
   return {
-    totalIn: through.totalIn - before.totalIn,
-    totalOut: through.totalOut - before.totalOut,
-    entryCount: through.entryCount - before.entryCount,
+    ...lessTally(through, before),
     broughtForward: balanceAfter(party, before),
     closing: balanceAfter(party, through),
   };

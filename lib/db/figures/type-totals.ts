@@ -1,6 +1,6 @@
 import { FIRST_INSTANT } from "@/constants/limits";
 import { balanceAfter, countsBy } from "@/lib/ledger/balance";
-import { NO_TALLY, type Tally } from "@/lib/ledger/flow";
+import { lessTally, type Tally } from "@/lib/ledger/flow";
 import type { Span } from "@/lib/ledger/periods";
 import type { Instant, PartyType } from "@/lib/ledger/types";
 import { onlyRow, type Sql } from "../core/sql";
@@ -38,19 +38,11 @@ function partsSince(at: Instant): string {
     WHERE ${active} GROUP BY party_id`;
 }
 
-function less(whole: Tally, part: Tally = NO_TALLY): Tally {
-  return {
-    totalIn: whole.totalIn - part.totalIn,
-    totalOut: whole.totalOut - part.totalOut,
-    entryCount: whole.entryCount - part.entryCount,
-  };
-}
-
 /** What the entries of all customers, or all suppliers, add up to in a span. */
 export async function typeTotals(sql: Sql, $type: PartyType, span: Span): Promise<Tally> {
   const since = ($at: Instant): Promise<Tally> =>
     onlyRow(sql, `SELECT ${ADDED_UP} FROM (${partsSince($at)})`, { $type, $at });
-  return less(await since(span.from), await since(span.to));
+  return lessTally(await since(span.from), await since(span.to));
 }
 
 /** Every party of a type that counts by then, with its figures for a span, by name. */
@@ -73,13 +65,13 @@ export async function partyPeriods(sql: Sql, $type: PartyType, span: Span): Prom
     { $type },
   );
   return parties.flatMap((party) => {
-    const before = less(party, sinceStart.get(party.id));
-    const through = less(party, sinceEnd.get(party.id));
+    const before = lessTally(party, sinceStart.get(party.id));
+    const through = lessTally(party, sinceEnd.get(party.id));
     if (!countsBy(party, span, through)) return [];
     return {
       id: party.id,
       name: party.name,
-      ...less(through, before),
+      ...lessTally(through, before),
       broughtForward: balanceAfter(party, before),
       closing: balanceAfter(party, through),
     };

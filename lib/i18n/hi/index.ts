@@ -1,6 +1,7 @@
 import amount from "./amount.json";
 import backup from "./backup.json";
 import cash from "./cash.json";
+import collect from "./collect.json";
 import common from "./common.json";
 import dashboard from "./dashboard.json";
 import drawer from "./drawer.json";
@@ -20,6 +21,7 @@ export const hi = {
   amount,
   backup,
   cash,
+  collect,
   common,
   dashboard,
   drawer,

@@ -1,6 +1,7 @@
 export const MODES_2 = `
   ALTER TABLE entries ADD mode TEXT NOT NULL DEFAULT 'cash'
     CHECK (mode IN ('cash', 'online') OR (mode IN ('credit', 'discount', 'write-off') AND party_id IS NOT NULL));
+  CREATE INDEX entries_waived ON entries (party_id, occurred_at) WHERE mode IN ('discount', 'write-off');
 
   CREATE TABLE drawer (
     id TEXT NOT NULL PRIMARY KEY,

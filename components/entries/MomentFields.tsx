@@ -1,37 +1,39 @@
 import type { ReactElement } from "react";
-import { useController } from "react-hook-form";
+import { useController, type Control, type FieldPathByValue, type FieldValues } from "react-hook-form";
 import { View } from "react-native";
 import { Chip, Labelled, MomentField } from "@/components/ui";
-import type { EntryControl, EntryInput } from "@/hooks/entries/entry-input";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { useMinute } from "@/hooks/shell/useMinute";
+import type { ChosenTime } from "@/lib/db/entries";
 import { dayOf, onDay, shiftDay } from "@/lib/ledger/periods";
 import type { Instant } from "@/lib/ledger/types";
 import { useCalendar } from "@/store/calendar";
 
-export function EntryMoment({ control }: { control: EntryControl }): ReactElement {
+interface MomentFieldsProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, ChosenTime>;
+}
+
+export function MomentFields<Values extends FieldValues, Output>(
+  props: MomentFieldsProps<Values, Output>,
+): ReactElement {
   const { t } = useLocale();
   const { today } = useCalendar();
   const now = useMinute();
-  const moment = useController({ control, name: "occurredAt" });
-  const chosen = useController({ control, name: "chosen" }).field;
-  const { invalid } = moment.fieldState;
-  const picked = moment.field.value;
-  const value = { nothing: now, day: onDay(now, dayOf(picked)), time: picked }[chosen.value];
-
-  function choose(part: EntryInput["chosen"], at: Instant): void {
-    moment.field.onChange(at);
-    if (chosen.value !== "time") chosen.onChange(part);
-  }
-
+  const { field, fieldState } = useController(props);
+  const { at: picked, chosen }: ChosenTime = field.value;
+  const value = { nothing: now, day: onDay(now, dayOf(picked)), time: picked }[chosen];
+  const choose = (part: ChosenTime["chosen"], at: Instant): void =>
+    field.onChange({ at, chosen: chosen === "time" ? chosen : part });
   const shortcuts = [
     { name: "today", day: today },
     { name: "yesterday", day: shiftDay(today, -1) },
   ] as const;
+
   return (
     <Labelled
       label={t("time.date")}
-      error={invalid ? t("rules.date") : undefined}
+      error={fieldState.invalid ? t("rules.date") : undefined}
       hint={dayOf(value) > today ? t("entries.futureHint") : undefined}
     >
       <View className="flex-row flex-wrap gap-2">

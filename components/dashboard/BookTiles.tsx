@@ -4,13 +4,13 @@ import { useLocale } from "@/hooks/shell/useLocale";
 import { useMasking } from "@/hooks/shell/useMasking";
 import { bookTotalsOf, type PartyGroup } from "@/lib/ledger/party-view";
 
-export function BookTotalsCard({ groups }: { groups: PartyGroup[] }): ReactElement {
+export function BookTiles({ groups }: { groups: PartyGroup[] }): ReactElement {
   const { t } = useLocale();
   const { masked, money } = useMasking();
   const { willGet, willPay, advancesPaid } = bookTotalsOf(groups);
   const inAdvance = willPay < 0;
   return (
-    <Card className="flex-row flex-wrap gap-2 p-2">
+    <Card className="flex-row flex-wrap gap-1 p-1">
       <TotalTile
         {...OUTLOOK_LOOKS.get}
         label={t("dashboard.willGet")}
@@ -26,7 +26,7 @@ export function BookTotalsCard({ groups }: { groups: PartyGroup[] }): ReactEleme
         testID="total-pay"
       />
       {advancesPaid > 0 && advancesPaid !== -willPay && (
-        <Text size="caption" tone="muted" className="-my-1 w-full px-1 text-right" testID="total-pay-caption">
+        <Text size="caption" tone="muted" className="w-full px-1 text-right" testID="total-pay-caption">
           {inAdvance
             ? t("dashboard.afterDues", { amount: money(advancesPaid + willPay) })
             : t("dashboard.afterAdvances", { amount: money(advancesPaid) })}

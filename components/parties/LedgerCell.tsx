@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+import { LARGEST_MONEY_SCALE, Text, type TextProps } from "@/components/ui";
+
+/** Of a bold digit at the cells' size. */
+const CHARACTER_WIDTH = 8;
+const NARROWEST = 56;
+
+/** One width for every cell, so that the columns line up. */
+export function columnWidthFor(figures: string[], fontScale: number): number {
+  const longest = figures.reduce((most, { length }) => Math.max(most, length), 0);
+  return Math.max(NARROWEST, (longest + 1) * CHARACTER_WIDTH) * Math.min(fontScale, LARGEST_MONEY_SCALE);
+}
+
+export function LedgerCell({
+  figure,
+  word,
+  ...props
+}: { figure: string; word: string } & TextProps): ReactElement {
+  return (
+    <Text
+      size="small"
+      weight="bold"
+      className="pl-1 text-right"
+      maxFontSizeMultiplier={LARGEST_MONEY_SCALE}
+      {...props}
+    >
+      {figure && `${figure}\n`}
+      <Text size="caption" tone="muted" maxFontSizeMultiplier={LARGEST_MONEY_SCALE}>
+        {word}
+      </Text>
+    </Text>
+  );
+}
