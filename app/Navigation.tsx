@@ -5,10 +5,14 @@ import {
 } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { RecoverySheetScreen } from "@/app/backup/RecoverySheetScreen";
+import { CollectScreen } from "@/app/collect/CollectScreen";
+import { MessageScreen } from "@/app/collect/MessageScreen";
+import { ReminderWordsScreen } from "@/app/collect/ReminderWordsScreen";
 import { DrawerFormScreen } from "@/app/counts/DrawerFormScreen";
 import { PartyChangesScreen } from "@/app/parties/PartyChangesScreen";
 import { CheckPhoneScreen } from "@/app/phone/CheckPhoneScreen";
 import { ImportScreen } from "@/app/sheets/ImportScreen";
+import { ShopDetailsScreen } from "@/app/shop/ShopDetailsScreen";
 import { EarlierLedgersScreen } from "@/app/storage/EarlierLedgersScreen";
 import { BrowserBack } from "@/components/shell/BrowserBack";
 import { StackedScreen, STACKING } from "@/components/shell/stacking";
@@ -59,6 +63,7 @@ export function Navigation(): ReactElement {
             <Stack.Screen name="Settings" getComponent={() => PreferencesScreen} />
             <Stack.Screen name="PartyLedger" getComponent={() => PartyLedgerScreen} />
             <Stack.Screen name="PartyChanges" getComponent={() => PartyChangesScreen} />
+            <Stack.Screen name="Collect" getComponent={() => CollectScreen} />
             <Stack.Screen name="ReportPreview" getComponent={() => ReportPreviewScreen} />
             <Stack.Screen name="RecentlyDeleted" getComponent={() => RecentlyDeletedScreen} />
             <Stack.Screen name="CheckLedger" getComponent={() => CheckLedgerScreen} />
@@ -71,6 +76,9 @@ export function Navigation(): ReactElement {
               <Stack.Screen name="EntryForm" getComponent={() => EntryFormScreen} />
               <Stack.Screen name="DrawerForm" getComponent={() => DrawerFormScreen} />
               <Stack.Screen name="NoteEditor" getComponent={() => NoteEditorScreen} />
+              <Stack.Screen name="Message" getComponent={() => MessageScreen} />
+              <Stack.Screen name="ReminderWords" getComponent={() => ReminderWordsScreen} />
+              <Stack.Screen name="ShopDetails" getComponent={() => ShopDetailsScreen} />
               <Stack.Screen name="BackupSetup" getComponent={() => BackupSetupScreen} />
             </Stack.Group>
           </>

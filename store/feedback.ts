@@ -2,9 +2,16 @@ import { create } from "zustand";
 import { describeFailure, detailOf } from "@/lib/i18n/translator";
 import { currentLocale } from "./settings";
 
+export interface ToastAction {
+  label: string;
+  onPress(): void;
+  testID?: string;
+}
+
 export interface Toast {
   message: string;
-  action?: { label: string; onPress(): void; testID?: string };
+  action?: ToastAction;
+  secondAction?: ToastAction;
   isFailure?: boolean;
 }
 
@@ -65,9 +72,13 @@ export function announceFailure(failure: unknown): void {
   });
 }
 
-export function offerUndo(message: string, undo: () => Promise<unknown>): void {
+export function offerUndo(message: string, undo: () => Promise<unknown>, secondAction?: ToastAction): void {
   const label = currentLocale().t("common.undo");
-  announce({ message, action: { label, testID: "undo", onPress: () => void undo().catch(announceFailure) } });
+  announce({
+    message,
+    secondAction,
+    action: { label, testID: "undo", onPress: () => void undo().catch(announceFailure) },
+  });
 }
 
 /** Asks in a dialog, and resolves to the chosen reply's value, or to undefined if none was chosen. */

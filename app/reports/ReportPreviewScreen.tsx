@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { ReportFrame } from "@/components/reports/ReportFrame";
 import { ReportStatus } from "@/components/reports/ReportStatus";
+import { ShopInvite } from "@/components/shop/ShopInvite";
 import { Button, Page, PeriodPicker, Progress } from "@/components/ui";
 import { useReportPreview } from "@/hooks/reports/useReportPreview";
 import type { ScreenProps } from "@/hooks/shell/routes";
@@ -40,14 +41,17 @@ export function ReportPreviewScreen({ navigation, route }: ScreenProps<"ReportPr
       }
     >
       <View className="border-b border-line px-4">
-        <PeriodPicker
-          period={job.period}
-          onChange={(period) => {
-            navigation.setParams({ job: { ...job, period } });
-            if (fromTab) useReportPeriod.setState({ period });
-          }}
-        />
+        {job.kind !== "dues" && (
+          <PeriodPicker
+            period={job.period}
+            onChange={(period) => {
+              navigation.setParams({ job: { ...job, period } });
+              if (fromTab) useReportPeriod.setState({ period });
+            }}
+          />
+        )}
       </View>
+      <ShopInvite />
       <View className="flex-1">
         {report.data && (
           <ReportFrame

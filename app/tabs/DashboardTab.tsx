@@ -5,11 +5,13 @@ import { DashboardSearch } from "@/components/dashboard/DashboardSearch";
 import { PrivacyEye } from "@/components/dashboard/PrivacyEye";
 import { Page } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
+import { useSettings } from "@/store/settings";
 
 export function DashboardTab(): ReactElement {
   const { t } = useLocale();
+  const shopName = useSettings((settings) => settings.shopName);
   return (
-    <Page kind="tab" title={t("common.appName")} actions={<PrivacyEye />}>
+    <Page kind="tab" title={shopName || t("common.appName")} actions={<PrivacyEye />}>
       <DashboardSearch />
       <DashboardList />
       <AddPartyButton />

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { BackupNotice } from "@/components/backup/BackupNotice";
+import { RunOffer } from "@/components/collect/RunOffer";
 import { PartyList } from "@/components/parties/PartyList";
 import { MoveIn } from "@/components/sheets/MoveIn";
 import { CopyNudge } from "@/components/storage/CopyNudge";
@@ -14,7 +15,7 @@ import { tallyOf } from "@/lib/ledger/party-view";
 import { BookTiles } from "./BookTiles";
 import { CounterButtons } from "./CounterButtons";
 import { DraftOffers } from "./DraftOffers";
-import { FilterChips, SideTabs } from "./ScopeSelectors";
+import { DashboardTabs, FilterChips } from "./ScopeSelectors";
 import { SearchSummary } from "./SearchSummary";
 
 export function DashboardList(): ReactElement {
@@ -53,6 +54,7 @@ export function DashboardList(): ReactElement {
               {!found && (
                 <>
                   <DraftOffers />
+                  <RunOffer />
                   <FoundLedgers />
                   <BackupNotice />
                   <CopyNudge />
@@ -60,7 +62,7 @@ export function DashboardList(): ReactElement {
               )}
             </View>
           )}
-          <SideTabs />
+          <DashboardTabs />
           {!cramped && <FilterChips groups={found?.exactGroups ?? book.data} />}
           {found && <SearchSummary groups={found.exactGroups} side={side} filter={filter} />}
         </>

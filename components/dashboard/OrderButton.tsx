@@ -8,6 +8,7 @@ import { changeDashboardView } from "@/store/dashboard";
 const ICONS = {
   recent: "sort",
   largest: "trending-down",
+  "oldest-due": "event-busy",
   name: "sort-by-alpha",
   idle: "hourglass-bottom",
 } as const;

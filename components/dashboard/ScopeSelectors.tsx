@@ -1,25 +1,34 @@
 import type { ReactElement } from "react";
-import { Chip, ChipRow, SelectorTabs } from "@/components/ui";
+import { View } from "react-native";
+import { SideTabs } from "@/components/parties/SideTabs";
+import { Chip, ChipRow } from "@/components/ui";
+import { duesReading } from "@/hooks/collect/useCollect";
+import { prefetch } from "@/hooks/query/client";
+import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { PARTY_FILTERS, tallyOf, withFilter, withSide, type PartyGroup } from "@/lib/ledger/party-view";
-import { PARTY_TYPES } from "@/lib/ledger/types";
+import { useCalendar } from "@/store/calendar";
 import { changeDashboardView, useDashboardView } from "@/store/dashboard";
 
-export function SideTabs(): ReactElement {
+export function DashboardTabs(): ReactElement {
   const { t } = useLocale();
+  const navigation = useStack();
+  const today = useCalendar((calendar) => calendar.today);
   const side = useDashboardView((view) => view.side);
   const filter = useDashboardView((view) => view.filter);
   return (
-    <SelectorTabs
-      label={t("parties.typeLabel")}
-      options={PARTY_TYPES.map((value) => ({
-        value,
-        label: t(`parties.type.${value}`),
-        testID: `side-${value}`,
-      }))}
-      value={side}
-      onChange={(chosen) => changeDashboardView(withSide(chosen, filter))}
-    />
+    <View className="flex-row flex-wrap justify-end gap-x-2">
+      <View className="max-w-full grow">
+        <SideTabs side={side} onChange={(chosen) => changeDashboardView(withSide(chosen, filter))} />
+      </View>
+      <Chip
+        icon="campaign"
+        label={t("collect.title")}
+        onAim={() => prefetch(duesReading(side, today))}
+        onPress={() => navigation.navigate("Collect", { side })}
+        testID="collect"
+      />
+    </View>
   );
 }
 

@@ -61,6 +61,7 @@ interface AmountFieldProps<Values extends FieldValues, Output> {
   /** The form's main field: large, focused on opening, and with keys for sums, which a number pad lacks. */
   main?: boolean;
   autoFocus?: boolean;
+  placeholder?: string;
   beside?: ReactNode;
   onSubmit(): void;
   testID: string;

@@ -17,6 +17,7 @@ import { useLocale } from "@/hooks/shell/useLocale";
 import type { PartyAccount } from "@/lib/db/parties";
 import { PARTY_TYPES } from "@/lib/ledger/types";
 import { DuplicateWarning } from "./DuplicateWarning";
+import { PartyExtras } from "./PartyExtras";
 
 interface PartySheetProps {
   stored: PartyAccount | undefined;
@@ -92,6 +93,7 @@ export function PartySheet({ stored, params }: PartySheetProps): ReactElement {
           ...OUTLOOK_LOOKS[(value === "due") === (type === "customer") ? "get" : "pay"],
         }))}
       />
+      <PartyExtras form={form} />
     </Sheet>
   );
 }

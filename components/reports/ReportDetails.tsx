@@ -21,11 +21,15 @@ export function ReportDetails({ scope, kind, period, party, totals, choose }: Re
         </Card>
       ) : (
         <Text size="small" tone="muted">
-          {t(kind === "history" ? "reports.about.history" : `reports.about.summary.${scope}`)}
+          {t(kind === "summary" ? `reports.about.summary.${scope}` : `reports.about.${kind}`)}
         </Text>
       )}
-      <PeriodPicker period={period} onChange={(chosen) => choose({ period: chosen })} />
-      {totals.data ? <ReportTotals totals={totals.data} /> : <Awaiting query={totals} />}
+      {kind !== "dues" && (
+        <>
+          <PeriodPicker period={period} onChange={(chosen) => choose({ period: chosen })} />
+          {totals.data ? <ReportTotals totals={totals.data} /> : <Awaiting query={totals} />}
+        </>
+      )}
     </Scroller>
   );
 }

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from "react";
 import { Card, Choice, Field, Labelled } from "@/components/ui";
-import { CURRENCY_SYMBOLS, LANGUAGES } from "@/constants/choices";
+import { CURRENCY_SYMBOLS } from "@/constants/choices";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { NumberStyle } from "@/lib/ledger/money";
 import { Refusal } from "@/lib/ledger/refusal";
 import { completesSymbol, readSymbol } from "@/lib/ledger/symbol";
+import { LanguageChoice } from "./LanguageChoice";
 
 const SAMPLE_AMOUNT = 12_345_650;
 
@@ -33,15 +34,10 @@ export function LocaleChoices({ onChange, onValidity }: LocaleChoicesProps): Rea
   return (
     <Card className="gap-3">
       <Labelled label={t("settings.language")}>
-        <Choice
-          label={t("settings.language")}
-          options={LANGUAGES.map((value) => ({
-            value,
-            label: t(`settings.languages.${value}`),
-            testID: `language-${value}`,
-          }))}
+        <LanguageChoice
           value={language}
           onChange={(value) => onChange({ language: value })}
+          testID="language"
         />
       </Labelled>
       <Labelled label={t("settings.currency")}>

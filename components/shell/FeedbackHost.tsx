@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Text, Touchable, useKeyboardOpen } from "@/components/ui";
-import { dismissToast, useFeedback } from "@/store/feedback";
+import { dismissToast, useFeedback, type ToastAction } from "@/store/feedback";
 import { QuestionDialog } from "./QuestionDialog";
 
 const BRIEF_MS = 3000;
@@ -15,6 +15,23 @@ const styles = StyleSheet.create({
   letsTapsThrough: { pointerEvents: "box-none" },
   rounded: { borderRadius: 12 },
 });
+
+function ToastButton({ label, onPress, testID }: ToastAction): ReactElement {
+  return (
+    <Touchable
+      className="-my-3 max-w-[35%] items-center justify-center pl-3"
+      onPress={() => {
+        dismissToast();
+        onPress();
+      }}
+      testID={testID}
+    >
+      <Text size="small" weight="semibold" tone="toast-action">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
 
 /** Draws the toast and the question that `store/feedback` holds. */
 export function FeedbackHost(): ReactElement {
@@ -40,20 +57,8 @@ export function FeedbackHost(): ReactElement {
                 {toast.message}
               </Text>
             </View>
-            {action && (
-              <Touchable
-                className="-my-3 justify-center px-2"
-                onPress={() => {
-                  dismissToast();
-                  action.onPress();
-                }}
-                testID={action.testID}
-              >
-                <Text size="small" weight="semibold" tone="toast-action">
-                  {action.label}
-                </Text>
-              </Touchable>
-            )}
+            {toast.secondAction && <ToastButton {...toast.secondAction} />}
+            {action && <ToastButton {...action} />}
           </View>
         </Snackbar>
       )}

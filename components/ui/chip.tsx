@@ -10,6 +10,7 @@ const RevealContext = createContext<((chip: LayoutRectangle) => void) | null>(nu
 interface ChipProps {
   label: string;
   onPress(): void;
+  onAim?(): void;
   /** Leave it out for a chip that acts and keeps no state. */
   selected?: boolean;
   count?: number;

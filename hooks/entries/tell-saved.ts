@@ -1,3 +1,4 @@
+import { sendReceipt } from "@/hooks/collect/message";
 import { undoBatch } from "@/lib/db/changes";
 import { read } from "@/lib/db/core";
 import type { Entry, EntryFields } from "@/lib/db/entries";
@@ -5,7 +6,7 @@ import { findParty } from "@/lib/db/parties";
 import { balanceInWords } from "@/lib/i18n/balance-words";
 import { movementInWords } from "@/lib/i18n/history-words";
 import type { Locale } from "@/lib/i18n/locale";
-import { offerUndo, useFeedback } from "@/store/feedback";
+import { announceFailure, offerUndo, useFeedback } from "@/store/feedback";
 
 export interface SavedEntries {
   entries: (EntryFields & { id: string })[];
@@ -37,5 +38,13 @@ export async function tellSaved(
         balance: balanceInWords(locale, party.balance),
       })
     : t(moved ? "entries.done.unlinked" : "entries.done.inBook", { written });
-  offerUndo(message, () => undoBatch(batchId));
+  const receipt =
+    party && !was && entries.every(({ occurredAt }) => occurredAt <= Date.now())
+      ? {
+          label: t("collect.receipt.send"),
+          onPress: () => void sendReceipt(party.id, entries).catch(announceFailure),
+          testID: "receipt",
+        }
+      : undefined;
+  offerUndo(message, () => undoBatch(batchId), receipt);
 }

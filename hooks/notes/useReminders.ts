@@ -4,6 +4,7 @@ import { useLocale } from "@/hooks/shell/useLocale";
 import { createQueue } from "@/lib/db/core";
 import { deviceAlarms } from "@/lib/reminders/alarms";
 import { deviceScheduler } from "@/lib/reminders/device-scheduler";
+import { PROMISES } from "@/lib/reminders/promises";
 import { keepReconciled } from "@/lib/reminders/reconcile";
 import type { Ring } from "@/lib/reminders/times";
 import { announceFailure, ask } from "@/store/feedback";
@@ -17,6 +18,7 @@ export function useReminders(): void {
   const navigation = useStack();
 
   const open = useEffectEvent((noteId: string) => {
+    if (noteId === PROMISES) return navigation.navigate("Collect");
     const front = navigation.getState().routes.at(-1)?.params;
     if (front && "noteId" in front && front.noteId === noteId) return;
     // Pushed, so that a form in front keeps what was typed in it.
@@ -26,7 +28,7 @@ export function useReminders(): void {
     const wanted = await ask({
       title: t("notes.reminder"),
       message: title,
-      confirmLabel: t("notes.alarm.open"),
+      confirmLabel: t(noteId === PROMISES ? "collect.title" : "notes.alarm.open"),
       cancelLabel: t("notes.alarm.dismiss"),
     });
     if (wanted) open(noteId);

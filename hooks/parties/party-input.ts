@@ -4,21 +4,30 @@ import { PARTY_FIELDS, type PartyFields } from "@/lib/db/parties";
 import { typedAmountRule } from "@/lib/ledger/rules";
 
 /** What the party form sets. */
-export type PartyDetails = Pick<PartyFields, "type" | "name" | "phone" | "openingBalance">;
+export type PartyDetails = Pick<
+  PartyFields,
+  "type" | "name" | "phone" | "openingBalance" | "creditLimit" | "language"
+>;
 
-export interface PartyInput extends Omit<PartyDetails, "phone" | "openingBalance"> {
+export interface PartyInput extends Omit<PartyDetails, "phone" | "openingBalance" | "creditLimit"> {
   phone: string;
+  creditLimit: string;
   opening: string;
   openingSide: "due" | "advance";
 }
 
 export function partyForm(currencySymbol: string): z.ZodMiniType<PartyDetails, PartyInput> {
-  const { type, name, phone } = rulesOf(PARTY_FIELDS);
+  const { type, name, phone, language } = rulesOf(PARTY_FIELDS);
   const typed = z.object({
     type,
     name,
     phone: phone as z.ZodMiniType<string | null, string>,
     opening: typedAmountRule({ currencySymbol, allowZero: true }),
+    language,
+    creditLimit: z.pipe(
+      z.transform((text: string) => text.trim() || null),
+      z.nullable(typedAmountRule({ currencySymbol, allowZero: true })),
+    ),
     openingSide: z.enum(["due", "advance"]),
   });
   return z.pipe(

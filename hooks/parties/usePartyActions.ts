@@ -1,11 +1,11 @@
+import { offerToShare, readMessage } from "@/hooks/collect/message";
 import { useStack } from "@/hooks/shell/routes";
-import { useLocale } from "@/hooks/shell/useLocale";
+import { read } from "@/lib/db/core";
 import type { PartyAccount } from "@/lib/db/parties";
 import { dial } from "@/lib/device/dialler";
-import { shareText } from "@/lib/device/share-text";
-import { outlookOf, settlement } from "@/lib/ledger/balance";
+import { settlement } from "@/lib/ledger/balance";
 import { phoneNumbersOf } from "@/lib/ledger/matching/phones";
-import { announce, announceFailure } from "@/store/feedback";
+import { announceFailure } from "@/store/feedback";
 
 /** An action that does not apply is absent. */
 export interface PartyActions {
@@ -15,14 +15,12 @@ export interface PartyActions {
   sendBalance(): void;
 }
 
-export function usePartyActions({ id, type, name, phone, balance }: PartyAccount): PartyActions {
-  const { t, money, day } = useLocale();
+export function usePartyActions({ id, type, phone, balance }: PartyAccount): PartyActions {
   const navigation = useStack();
 
   async function sendBalance(): Promise<void> {
-    const values = { name, day: day(Date.now()), amount: money(Math.abs(balance)) };
-    const outcome = await shareText(t(`parties.message.${outlookOf(type, balance)}`, values));
-    if (outcome === "copied") announce({ message: t("parties.ledger.copied") });
+    if (phone !== null) return navigation.navigate("Message", { partyId: id });
+    await offerToShare((await read((sql) => readMessage(sql, id))).text);
   }
 
   return {

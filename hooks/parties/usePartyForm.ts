@@ -47,6 +47,8 @@ export function usePartyForm(stored: PartyAccount | undefined, params: StackRout
       name: start.name ?? "",
       phone: start.phone ?? "",
       opening: start.openingBalance === 0 ? "" : typedAmount(start.openingBalance, locale.language),
+      creditLimit: stored?.creditLimit == null ? "" : typedAmount(stored.creditLimit, locale.language),
+      language: stored?.language ?? null,
       openingSide: start.openingBalance < 0 ? "advance" : "due",
     },
   });

@@ -6,7 +6,7 @@ import { useStack } from "@/hooks/shell/routes";
 import { read } from "@/lib/db/core";
 import type { Party } from "@/lib/db/parties";
 import type { Period } from "@/lib/ledger/periods";
-import { kindsOf, type ReportJob, type ReportKind, type ReportScope } from "@/lib/reports/job";
+import { duesJob, kindsOf, type ReportJob, type ReportKind, type ReportScope } from "@/lib/reports/job";
 import { jobTotals, type JobTotals } from "@/lib/reports/totals";
 import { useCalendar } from "@/store/calendar";
 import { useReportPeriod } from "@/store/report-period";
@@ -50,10 +50,16 @@ export function useReportChoice(): ReportChoice {
   const party = current?.type === scope ? current : undefined;
   const kind = kindsOf(scope).includes(choices.kind) ? choices.kind : "history";
   const job: ReportJob | undefined =
-    kind === "statement" ? party && { kind, partyId: party.id, period } : { kind, scope, period };
+    kind === "statement"
+      ? party && { kind, partyId: party.id, period }
+      : kind !== "dues"
+        ? { kind, scope, period }
+        : scope === "cash"
+          ? undefined
+          : duesJob(scope);
 
   // Out of view it reads nothing, so that adding up every party never holds up a save.
-  const wanted = focused ? job : undefined;
+  const wanted = focused && kind !== "dues" ? job : undefined;
   const totals = useReading({
     key: ["report totals", wanted, span],
     tables: ["parties", "entries"],

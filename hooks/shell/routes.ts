@@ -1,10 +1,12 @@
 import { useNavigation, type NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { Language } from "@/constants/choices";
 import type { DraftOf } from "@/hooks/forms/drafts";
 import type { ImportParams } from "@/hooks/sheets/import-params";
 import type { DrawerFields } from "@/lib/db/counts";
 import type { EntryFields } from "@/lib/db/entries";
 import type { PartyFields } from "@/lib/db/parties";
+import type { PartyType } from "@/lib/ledger/types";
 import type { ReportJob } from "@/lib/reports/job";
 
 export type TabRoutes = Record<"Dashboard" | "CashBook" | "Notes" | "Reports", undefined>;
@@ -34,6 +36,11 @@ export type StackRoutes = {
   NoteEditor: { noteId?: string; draft?: DraftOf<"note"> };
   /** With `fromTab`, a period chosen there is still chosen after Back. */
   ReportPreview: { job: ReportJob; fromTab?: boolean };
+  Collect: { side: PartyType } | undefined;
+  /** One party's balance or, with no party, the reminder run. */
+  Message: { partyId?: string };
+  ReminderWords: { language: Language };
+  ShopDetails: undefined;
   BackupSetup: { url?: string } | undefined;
   Restore: { url?: string } | undefined;
   RecentlyDeleted: undefined;

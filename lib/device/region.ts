@@ -12,3 +12,7 @@ export function phoneNumberStyle(): NumberStyle {
   const fallback = currencyCode === "EUR" ? "€" : LANGUAGE_SYMBOLS[language];
   return { language, currencySymbol: REGION_SYMBOLS[regionCode ?? ""] ?? fallback };
 }
+
+export function phoneRegion(): string | null {
+  return getLocales()[0].regionCode;
+}

@@ -2,6 +2,7 @@ import type { Amendment } from "@/lib/db/changes";
 import type { Entry, EntryAmendment, ListedEntry } from "@/lib/db/entries";
 import type { LedgerAmendment, Party } from "@/lib/db/parties";
 import { isWaived, type Mode } from "@/lib/ledger/modes";
+import { unitSpan } from "@/lib/ledger/periods";
 import { balanceFigure } from "./balance-words";
 import type { Locale } from "./locale";
 import type { TextKey } from "./resources";
@@ -48,11 +49,26 @@ const ENTRY_WORDINGS: Wordings<ListedEntry> = {
   note: ["reports.note", ({ t }, { note }) => (note === "" ? t("history.noNote") : `“${note}”`)],
 };
 
+function orDash<Value>(value: Value | null, word: (value: Value) => string): string {
+  return value === null ? "—" : word(value);
+}
+
 const PARTY_WORDINGS: Wordings<Party> = {
   name: ["parties.name", (_, { name }) => name],
   type: ["parties.typeLabel", ({ t }, { type }) => t(`parties.type.${type}`)],
-  phone: ["history.phone", ({ digits }, { phone }) => digits(phone ?? "—")],
+  phone: ["history.phone", ({ digits }, { phone }) => orDash(phone, digits)],
   openingBalance: ["parties.opening", (locale, { openingBalance }) => balanceFigure(locale, openingBalance)],
+  creditLimit: ["parties.creditLimit", ({ money }, { creditLimit }) => orDash(creditLimit, money)],
+  language: [
+    "parties.language",
+    ({ t }, { language }) => orDash(language, (code) => t(`settings.languages.${code}`)),
+  ],
+  promisedOn: [
+    "collect.promise.ask",
+    ({ day }, { promisedOn }) => orDash(promisedOn, (on) => day(unitSpan("day", on).from)),
+  ],
+  remindedAt: ["history.reminded", ({ day }, { remindedAt }) => orDash(remindedAt, day)],
+  archivedAt: ["dashboard.standing.archived", ({ day }, { archivedAt }) => orDash(archivedAt, day)],
 };
 
 function differences<Stored>(

@@ -1,11 +1,13 @@
 import { CURRENCY_SYMBOLS } from "@/constants/choices";
 
-/** The rupee and the taka as owners write them, in lower case and with no closing dot. */
-const LAKH_CURRENCIES = [
+// Currencies as owners write them, in lower case and with no closing dot.
+
+const RUPEE = [
   "₹ ₨ ৲ rs re inr pkr npr nrs lkr rupee rupees rupaya rupaye rupay",
   "रु रू रुपया रुपये रुपए रुपय रूपया रूपये रूपए रुपैया রু রুপি রুপী রূপি",
-  "৳ tk bdt taka takas টা টাকা टका टाका",
 ].flatMap((words) => words.split(" "));
+
+const LAKH_CURRENCIES = [...RUPEE, ..."৳ tk bdt taka takas টা টাকা टका टाका".split(" ")];
 
 const OTHER_CURRENCIES = [
   "us$ usd dollar dollars ডলার डॉलर डालर",
@@ -19,6 +21,10 @@ const bare = (symbol: string): string => symbol.toLowerCase().replace(/[.:॰ः
 
 export function isKnownCurrency(symbol: string): boolean {
   return CURRENCIES.includes(bare(symbol));
+}
+
+export function isRupee(symbol: string): boolean {
+  return RUPEE.includes(bare(symbol));
 }
 
 export function countsInLakhs(symbol: string): boolean {

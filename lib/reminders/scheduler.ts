@@ -8,8 +8,10 @@ import {
   type ListedNote,
   type NoteFields,
 } from "@/lib/db/notes";
+import { promisedDays } from "@/lib/db/parties";
 import { preferences } from "@/lib/db/settings";
 import { Refusal } from "@/lib/ledger/refusal";
+import { promiseReminders } from "./promises";
 import { comingRings, timesAround } from "./times";
 import type { AlarmClock, ReminderScheduler } from "./types";
 
@@ -23,9 +25,12 @@ export function schedulerOn(clock: AlarmClock): ReminderScheduler {
 
   async function setClock(): Promise<void> {
     const { language } = await read(preferences.read);
-    const reminders = await read(armedReminders);
+    const reminders = [
+      ...(await read(armedReminders)),
+      ...promiseReminders(await read(promisedDays), language),
+    ];
     const rings = comingRings(reminders, Date.now(), clock.capacity);
-    await clock.set({ language, noteIds: reminders.map(({ id }) => id), rings });
+    await clock.set({ language, noteIds: [...new Set(reminders.map(({ id }) => id))], rings });
   }
 
   // One at a time, so that an older timetable never lands after a newer one.

@@ -6,7 +6,7 @@ export interface ReminderScheduler {
   /** Sets a saved note's alarm and resolves to its id. Refuses a reminder with no time to come. */
   schedule(note: NoteFields & { id: string }): Promise<string>;
   cancel(alarmId: string): Promise<void>;
-  /** Makes the alarms match the stored notes. */
+  /** Makes the alarms match the stored notes and promises. */
   rescheduleAll(): Promise<void>;
 }
 

@@ -2,7 +2,7 @@ import { bookSpan, cashTotals, DAY_MS } from "@/lib/db/figures";
 import { addCashTotals, netOf } from "@/lib/ledger/flow";
 import { ALL_TIME, splitSpan } from "@/lib/ledger/periods";
 import type { Flow } from "@/lib/ledger/types";
-import { modeFacts } from "./cells";
+import { entryCounts, modeFacts } from "./cells";
 import { flowColumns } from "./flow-columns";
 import type { Cell, Report, Source } from "./report";
 
@@ -21,7 +21,7 @@ export async function cashSummary({ sql, span, locale }: Source): Promise<Report
   const figures = (flow: Flow): Cell[] => [...ofFlow(flow), money(netOf(flow))];
   return {
     title: t("reports.title.summary.cash"),
-    entryCount: totals.entryCount,
+    ...entryCounts(locale, totals.entryCount),
     columns: [
       { heading: t(unit === "day" ? "time.date" : "reports.month"), holds: "text" },
       ...columns,

@@ -3,7 +3,7 @@ import type { Locale } from "@/lib/i18n/locale";
 import { figuresOf, netOf } from "@/lib/ledger/flow";
 import { modesUsed, type ModeFlows } from "@/lib/ledger/modes";
 import { DIRECTIONS, type Flow, type Minor } from "@/lib/ledger/types";
-import type { Cell, Fact, Source } from "./report";
+import type { Cell, Fact, Report, Source } from "./report";
 
 export function balanceCell({ t, money }: Locale, balance: Minor): Cell {
   return balance < 0 ? { text: money(-balance), aside: t("parties.standing.advance") } : money(balance);
@@ -32,4 +32,8 @@ export function modeFacts({ t, money }: Locale, modes: ModeFlows): Fact[] {
     value: DIRECTIONS.map((way) => `${t(`cash.${way}`)} ${money(figuresOf(modes[mode])[way])}`).join(" · "),
     quiet: true,
   }));
+}
+
+export function entryCounts({ t }: Locale, count: number): Pick<Report, "counted" | "empty"> {
+  return { counted: t("common.entryCount", { count }), empty: count === 0 ? t("reports.empty") : undefined };
 }

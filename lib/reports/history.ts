@@ -1,6 +1,6 @@
 import { entryPage, type ListedEntry } from "@/lib/db/entries";
 import { ofPartyType } from "@/lib/db/figures";
-import { modeFacts, netFact, partyNamer } from "./cells";
+import { entryCounts, modeFacts, netFact, partyNamer } from "./cells";
 import { entryRows } from "./entry-rows";
 import { flowColumns } from "./flow-columns";
 import type { ReportScope } from "./job";
@@ -16,7 +16,7 @@ export async function entryHistory(source: Source, scope: ReportScope): Promise<
   const isCash = scope === "cash";
   return {
     title: t(`reports.title.history.${scope}`),
-    entryCount: totals.entryCount,
+    ...entryCounts(locale, totals.entryCount),
     columns: [
       { heading: t("time.date"), holds: "date" },
       { heading: t(isCash ? "reports.party" : `parties.type.${scope}`), holds: "text" },

@@ -1,8 +1,11 @@
 import escape from "escape-html";
+import { renderSVG } from "uqr";
 import type { Language } from "@/constants/choices";
+import type { LedgerSettings, ShopDetails } from "@/lib/db/settings";
 import type { Locale } from "@/lib/i18n/locale";
 import type { Span } from "@/lib/ledger/periods";
-import type { Instant } from "@/lib/ledger/types";
+import type { Instant, Minor } from "@/lib/ledger/types";
+import { upiLink } from "@/lib/messages/upi";
 import type { Cell, Column, Fact, Report } from "./report";
 import { reportStyles, runningHead, SHOW_TABLE } from "./styles";
 
@@ -25,9 +28,9 @@ function fact({ label, value, quiet }: Fact): string {
   return `<p class="fact${quiet ? " quiet" : ""}">${escape(label)} <b>${escape(value)}</b></p>`;
 }
 
-function table({ columns, rows, totals, entryCount }: Report, { t }: Locale): string {
+function table({ columns, rows, totals, counted }: Report, { t }: Locale): string {
   const labelled = columns.length - totals.length;
-  const label = content({ text: t("reports.total"), aside: t("common.entryCount", { count: entryCount }) });
+  const label = content({ text: t("reports.total"), aside: counted });
   return `<table>
 <thead><tr>${columns.map(({ heading, holds }) => `<th class="${holds}">${escape(heading)}</th>`).join("")}</tr></thead>
 <tbody>${rows.map((row) => `<tr>${cells(row, columns)}</tr>`).join("\n")}</tbody>
@@ -35,23 +38,40 @@ function table({ columns, rows, totals, entryCount }: Report, { t }: Locale): st
 </table>`;
 }
 
+function letterhead({ digits }: Locale, { shopName, shopAddress, shopPhone }: ShopDetails): string {
+  const aside = [shopAddress, digits(shopPhone)].filter(Boolean).join(" · ");
+  return (shopName || aside) && `<p id="shop"><b>${content({ text: shopName, aside })}</b></p>`;
+}
+
+function payment({ t, money }: Locale, settings: LedgerSettings, amount: Minor): string {
+  if (amount <= 0 || settings.shopPayId === "") return "";
+  const link = upiLink(settings, amount);
+  const words = content({
+    text: t("shop.payTo", { id: settings.shopPayId }),
+    aside: link ? t("shop.scanFor", { amount: money(amount) }) : "",
+  });
+  return `<aside id="pay">${link ? renderSVG(link, { border: 4 }) : ""}<p>${words}</p></aside>`;
+}
+
 export function reportBody(
   report: Report,
   locale: Locale,
-  { span, madeAt }: { span: Span; madeAt: Instant },
+  { span, madeAt, settings }: { span: Span; madeAt: Instant; settings: LedgerSettings },
 ): string {
   const { title, party, opening, closing, verdict } = report;
   const made = locale.t("reports.madeAt", { moment: locale.dayAndTime(madeAt) });
   return [
     `<style>${runningHead(party?.name ?? title, locale.span(span))}</style>`,
+    letterhead(locale, settings),
     `<header><div><h1>${escape(title)}</h1>`,
     party && `<h2>${content({ text: party.name, aside: party.about })}</h2>`,
     `</div><p><b>${content({ text: locale.span(span), aside: made })}</b></p></header>`,
     opening && `<section id="opening">${fact(opening)}</section>`,
-    report.entryCount === 0 && `<p id="empty">${escape(locale.t("reports.empty"))}</p>`,
+    report.empty && `<p id="empty">${escape(report.empty)}</p>`,
     report.rows.length > 0 && table(report, locale),
     closing.length > 0 &&
       `<footer id="closing">${closing.map(fact).join("")}${verdict ? `<p id="verdict">${escape(verdict)}</p>` : ""}</footer>`,
+    payment(locale, settings, report.payable ?? 0),
   ]
     .filter(Boolean)
     .join("\n");

@@ -3,7 +3,7 @@ import { partyPeriods } from "@/lib/db/figures";
 import type { Locale } from "@/lib/i18n/locale";
 import { addFlows, addTallies } from "@/lib/ledger/flow";
 import type { Flow, Minor, PartyType } from "@/lib/ledger/types";
-import { balanceCell, partyNamer } from "./cells";
+import { balanceCell, entryCounts, partyNamer } from "./cells";
 import { flowColumns } from "./flow-columns";
 import type { Cell, Fact, Report, Source } from "./report";
 
@@ -39,7 +39,7 @@ export async function partySummary(source: Source, type: PartyType): Promise<Rep
   ];
   return {
     title: t(`reports.title.summary.${type}`),
-    entryCount: tally.entryCount,
+    ...entryCounts(locale, tally.entryCount),
     columns: [
       { heading: t(`parties.type.${type}`), holds: "text" },
       { heading: t("parties.ledger.broughtForward"), holds: "figure" },

@@ -1,7 +1,7 @@
 import type { Sql } from "@/lib/db/core";
 import type { Locale } from "@/lib/i18n/locale";
 import type { Span } from "@/lib/ledger/periods";
-import type { Direction } from "@/lib/ledger/types";
+import type { Direction, Minor } from "@/lib/ledger/types";
 
 /** Text, alone or with a small line under it. */
 export type Cell = string | { text: string; aside: string };
@@ -24,7 +24,10 @@ export interface Report {
   party?: { name: string; about: string };
   /** Stands above the table, so that every row of the table is an entry. */
   opening?: Fact;
-  entryCount: number;
+  /** Under the totals' label: "12 entries". */
+  counted: string;
+  /** Said in place of rows, or above rows that hold only balances. */
+  empty?: string;
   columns: Column[];
   rows: Cell[][];
   /** The last cells of the totals' row; its label spans the columns before them. */
@@ -32,6 +35,8 @@ export interface Report {
   closing: Fact[];
   /** Who owes whom, as a sentence. */
   verdict?: string;
+  /** What the party is asked to pay, where that is still due now. */
+  payable?: Minor;
 }
 
 export interface RowProgress {

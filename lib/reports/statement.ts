@@ -12,8 +12,9 @@ import { balanceFigure } from "@/lib/i18n/balance-words";
 import { editInWords } from "@/lib/i18n/history-words";
 import type { Locale } from "@/lib/i18n/locale";
 import { outlookOf } from "@/lib/ledger/balance";
+import { NO_TALLY } from "@/lib/ledger/flow";
 import { isWaived } from "@/lib/ledger/modes";
-import { balanceCell } from "./cells";
+import { balanceCell, entryCounts } from "./cells";
 import { entryRows } from "./entry-rows";
 import { flowColumns } from "./flow-columns";
 import type { Cell, Report, Source } from "./report";
@@ -38,6 +39,8 @@ export async function partyStatement(source: Source, partyId: string): Promise<R
   // The sentence speaks of a day that has come.
   const isPast = span.to <= Date.now();
   const stated = isPast ? totals.closing : await balanceNow(sql, party);
+  // Payments since then have covered the oldest credit, and the page must not ask for that again.
+  const since = isPast ? await ledgerTotals(sql, party, { from: span.to, to: Date.now() + 1 }) : NO_TALLY;
   return {
     title: t("reports.title.statement"),
     party: { name, about: [t(`parties.type.${type}`), digits(phone ?? "")].filter(Boolean).join(" · ") },
@@ -45,7 +48,7 @@ export async function partyStatement(source: Source, partyId: string): Promise<R
       label: t("parties.ledger.broughtForward"),
       value: balanceFigure(locale, totals.broughtForward),
     },
-    entryCount: totals.entryCount,
+    ...entryCounts(locale, totals.entryCount),
     columns: [
       { heading: t("time.date"), holds: "date" },
       { heading: t("reports.note"), holds: "text" },
@@ -64,6 +67,7 @@ export async function partyStatement(source: Source, partyId: string): Promise<R
     }),
     totals: [...flow.ofFlow(totals, waived), ""],
     closing: [{ label: t("reports.closing"), value: balanceFigure(locale, totals.closing) }],
+    payable: type === "customer" ? stated - since.totalIn : undefined,
     verdict: t(`reports.verdict.${outlookOf(type, stated)}`, {
       name,
       amount: money(Math.abs(stated)),

@@ -65,6 +65,10 @@ td.out { color: ${loss} }
 .fact { display: flex; flex-wrap: wrap; justify-content: space-between; padding: 0.2em 0.6em }
 .fact b { margin-left: auto; padding-left: 1em }
 .quiet, .quiet b { font-size: 0.85rem; font-weight: 400; color: ${muted} }
+#shop { margin-bottom: 0.6em; font-size: 1.15em }
+#pay { display: flex; align-items: center; gap: 0.6em; margin-top: 0.6em; break-inside: avoid }
+#pay svg { flex: none; width: 120px; height: 120px }
+#pay p { min-width: 0 }
 #opening { margin-bottom: 0.6em }
 #empty { padding: 2em 0; text-align: center; color: ${muted} }
 #closing { margin-top: 1em; padding: 0.6em 0.2em; border-radius: 0.6em; background: ${well}; font-size: 1.15em }

@@ -3,10 +3,11 @@ import { STRETCH_MS } from "./stretches";
 
 // Each of these is worked out for a row of `parties`.
 
-const LIVE_ENTRIES = "entries INDEXED BY entries_by_party WHERE party_id = parties.id AND deleted_at IS NULL";
+export const LIVE_ENTRIES =
+  "entries INDEXED BY entries_by_party WHERE party_id = parties.id AND deleted_at IS NULL";
 
 /** A party counts from its creation or its first entry, and its opening balance dates from then. */
-export const COUNTS_FROM = `min(parties.created_at, coalesce((SELECT min(occurred_at) FROM ${LIVE_ENTRIES}), parties.created_at))`;
+const COUNTS_FROM = `min(parties.created_at, coalesce((SELECT min(occurred_at) FROM ${LIVE_ENTRIES}), parties.created_at))`;
 
 export const CREDIT_ENTRIES = `${LIVE_ENTRIES} AND direction = iif(parties.type = 'customer', 'out', 'in')`;
 

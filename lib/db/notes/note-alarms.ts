@@ -2,6 +2,7 @@ import type { Instant } from "@/lib/ledger/types";
 import { instantOf, wallClockOf, type Reminder, type WallClock } from "@/lib/reminders/times";
 import { apply } from "../changes/apply";
 import { onlyRow, updateRows, type Sql } from "../core/sql";
+import { promisedDays } from "../parties/dues";
 import { REMINDS, setOnNotes } from "./notes";
 
 // A note has at most one alarm, which goes by the note's own id.
@@ -46,7 +47,7 @@ export function keepClockTimes(): Promise<void> {
   });
 }
 
-/** Differs whenever the alarms should: after an edit, a restore or a change of language. */
+/** Differs whenever the alarms should: after an edit, a promise, a restore or a change of language. */
 export async function remindersFingerprint(sql: Sql): Promise<string> {
   const { fingerprint } = await onlyRow<{ fingerprint: string }>(
     sql,
@@ -55,5 +56,5 @@ export async function remindersFingerprint(sql: Sql): Promise<string> {
        json_group_array(json_array(id, title, remind_at, repeat, alarm_id))
      ) AS fingerprint FROM notes WHERE ${REMINDS}`,
   );
-  return fingerprint;
+  return fingerprint + (await promisedDays(sql)).join();
 }

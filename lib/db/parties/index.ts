@@ -1,3 +1,4 @@
+export { promisedDays, readDues, type PartyDue } from "./dues";
 export { PARTY_FIELDS, type Party, type PartyAccount, type PartyFields } from "./fields";
 export { findParty, liveParty, PARTY_KEEPER } from "./parties";
 export { partyChangesPage, type LedgerAmendment } from "./party-changes";

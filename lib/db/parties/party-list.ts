@@ -20,6 +20,7 @@ export interface PartySelection extends PartyScope {
 const ORDERS: Record<PartyOrder, { column: string; descending: boolean }> = {
   recent: { column: "last_activity_at", descending: true },
   largest: { column: "balance", descending: true },
+  "oldest-due": { column: "due_order", descending: false },
   name: { column: "name_key", descending: false },
   idle: { column: "last_activity_at", descending: false },
 };

@@ -1,10 +1,11 @@
 import type { ThemeChoice } from "@/constants/choices";
+import type { Channel } from "@/lib/device/messaging";
 import { absentValues, valuesOf } from "../core/shape";
 import type { Sql } from "../core/sql";
 import { LEDGER_SETTINGS, type LedgerSettings } from "./fields";
 import { settingsGroup } from "./groups";
 
-export type PartyOrder = "recent" | "largest" | "name" | "idle";
+export type PartyOrder = "recent" | "largest" | "oldest-due" | "name" | "idle";
 
 export interface Preferences extends LedgerSettings {
   /** False until first run is done. */
@@ -12,6 +13,10 @@ export interface Preferences extends LedgerSettings {
   theme: ThemeChoice;
   amountsMasked: boolean;
   partyOrder: PartyOrder;
+  /** Where the last message went. */
+  channel: Channel;
+  /** The invitation to give the shop's details has been answered. */
+  shopInvited: boolean;
 }
 
 export const preferences = settingsGroup<Preferences>({
@@ -22,6 +27,8 @@ export const preferences = settingsGroup<Preferences>({
   theme: "system",
   amountsMasked: false,
   partyOrder: "recent",
+  channel: "whatsapp",
+  shopInvited: false,
 });
 
 export async function readLedgerSettings(sql: Sql): Promise<LedgerSettings> {

@@ -14,6 +14,7 @@ import reports from "./reports.json";
 import rules from "./rules.json";
 import settings from "./settings.json";
 import sheets from "./sheets.json";
+import shop from "./shop.json";
 import storage from "./storage.json";
 import time from "./time.json";
 
@@ -34,6 +35,7 @@ export const hi = {
   rules,
   settings,
   sheets,
+  shop,
   storage,
   time,
 };

@@ -1,0 +1,22 @@
+import type { ReactElement } from "react";
+import { MenuGroup, MenuItem } from "@/components/ui";
+import { useStack } from "@/hooks/shell/routes";
+import { useLocale } from "@/hooks/shell/useLocale";
+import { useSettings } from "@/store/settings";
+
+export function ShopSettings(): ReactElement {
+  const { t } = useLocale();
+  const navigation = useStack();
+  const shopName = useSettings((settings) => settings.shopName);
+  return (
+    <MenuGroup title={t("shop.group")}>
+      <MenuItem
+        icon="storefront"
+        label={t("shop.title")}
+        hint={shopName || t("shop.hint")}
+        onPress={() => navigation.navigate("ShopDetails")}
+        testID="shop-details"
+      />
+    </MenuGroup>
+  );
+}
