@@ -9,6 +9,7 @@ import { CollectScreen } from "@/app/collect/CollectScreen";
 import { MessageScreen } from "@/app/collect/MessageScreen";
 import { ReminderWordsScreen } from "@/app/collect/ReminderWordsScreen";
 import { DrawerFormScreen } from "@/app/counts/DrawerFormScreen";
+import { DuplicatesScreen } from "@/app/parties/DuplicatesScreen";
 import { PartyChangesScreen } from "@/app/parties/PartyChangesScreen";
 import { CheckPhoneScreen } from "@/app/phone/CheckPhoneScreen";
 import { ImportScreen } from "@/app/sheets/ImportScreen";
@@ -63,6 +64,7 @@ export function Navigation(): ReactElement {
             <Stack.Screen name="Settings" getComponent={() => PreferencesScreen} />
             <Stack.Screen name="PartyLedger" getComponent={() => PartyLedgerScreen} />
             <Stack.Screen name="PartyChanges" getComponent={() => PartyChangesScreen} />
+            <Stack.Screen name="Duplicates" getComponent={() => DuplicatesScreen} />
             <Stack.Screen name="Collect" getComponent={() => CollectScreen} />
             <Stack.Screen name="ReportPreview" getComponent={() => ReportPreviewScreen} />
             <Stack.Screen name="RecentlyDeleted" getComponent={() => RecentlyDeletedScreen} />

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Button, Choice, DIRECTION_LOOKS, FormField, IconButton, SaveButtons, Sheet } from "@/components/ui";
+import { Choice, DIRECTION_LOOKS, FormField, IconButton, SaveButtons, Sheet } from "@/components/ui";
 import { MAX_LENGTH } from "@/constants/limits";
 import { useEntryForm } from "@/hooks/entries/useEntryForm";
 import type { StackRoutes } from "@/hooks/shell/routes";
@@ -41,19 +41,12 @@ export function EntrySheet({ stored, params }: EntrySheetProps): ReactElement {
       }
       failure={form.failure}
       footer={
-        <>
-          {!stored && (
-            <Button
-              small
-              variant="tinted"
-              label={t("entries.saveAndAdd")}
-              className="flex-1 px-2 py-0"
-              onPress={form.saveAndAdd}
-              testID="save-and-add"
-            />
-          )}
-          <SaveButtons busy={form.busy} onSave={form.save} onDelete={stored && form.remove} />
-        </>
+        <SaveButtons
+          busy={form.busy}
+          onSave={form.save}
+          onDelete={stored && form.remove}
+          onSaveAndAdd={form.saveAndAdd}
+        />
       }
     >
       <Choice

@@ -3,12 +3,14 @@ import { LARGEST_MONEY_SCALE, Text, type TextProps } from "@/components/ui";
 
 /** Of a bold digit at the cells' size. */
 const CHARACTER_WIDTH = 8;
-const NARROWEST = 56;
+export const NARROWEST_COLUMN = 56;
 
 /** One width for every cell, so that the columns line up. */
 export function columnWidthFor(figures: string[], fontScale: number): number {
   const longest = figures.reduce((most, { length }) => Math.max(most, length), 0);
-  return Math.max(NARROWEST, (longest + 1) * CHARACTER_WIDTH) * Math.min(fontScale, LARGEST_MONEY_SCALE);
+  return (
+    Math.max(NARROWEST_COLUMN, (longest + 1) * CHARACTER_WIDTH) * Math.min(fontScale, LARGEST_MONEY_SCALE)
+  );
 }
 
 export function LedgerCell({

@@ -10,6 +10,7 @@ import type { LedgerLine } from "@/lib/db/entries";
 import { balanceFigure } from "@/lib/i18n/balance-words";
 import { ALL_TIME } from "@/lib/ledger/periods";
 import { BalanceCard } from "./BalanceCard";
+import { Counterpart } from "./Counterpart";
 import { columnWidthFor } from "./LedgerCell";
 import { LedgerFilters } from "./LedgerFilters";
 import { LedgerRow } from "./LedgerRow";
@@ -42,7 +43,7 @@ export function LedgerList({ pages, paging, filter, onFilter }: LedgerListProps)
   const { head, rows, ended } = pages;
   const scrolling = useTopAfterAdding(head.party.id, () => onFilter(null));
   const columnWidth = columnWidthFor(
-    rows.flatMap(({ amount, balance }) => [money(amount), money(Math.abs(balance))]),
+    rows.map(({ balance }) => money(Math.abs(balance))),
     fontScale,
   );
   const emptiness = head.party.entryCount === 0 ? "empty" : "noMatch";
@@ -56,6 +57,7 @@ export function LedgerList({ pages, paging, filter, onFilter }: LedgerListProps)
       header={
         <View className="pt-2">
           <BalanceCard party={head.party} />
+          {head.counterpart && <Counterpart party={head.party} other={head.counterpart} />}
           <LedgerFilters {...head} filter={filter} onFilter={onFilter} />
           {head.insideWords && rows.length > 0 && <InsideWords />}
         </View>

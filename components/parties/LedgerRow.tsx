@@ -10,11 +10,11 @@ import type { LedgerLine } from "@/lib/db/entries";
 import { movementInWords } from "@/lib/i18n/history-words";
 import { standingOf } from "@/lib/ledger/balance";
 import { isWaived } from "@/lib/ledger/modes";
-import { LedgerCell } from "./LedgerCell";
+import { LedgerCell, NARROWEST_COLUMN } from "./LedgerCell";
 
 interface LedgerRowProps extends RowEdges {
   entry: LedgerLine;
-  /** Of each of Gave, Got and Balance. */
+  /** Of Balance. Got ends where that begins, and Gave a column before. */
   columnWidth: number;
 }
 
@@ -53,7 +53,7 @@ export const LedgerRow = memo(function LedgerRow({
           figure={money(entry.amount)}
           word={movementInWords(locale, entry)}
           tone={isWaived(mode) ? "warn" : tone}
-          style={{ minWidth: columnWidth, marginRight: direction === "out" ? columnWidth : 0 }}
+          style={{ marginRight: direction === "out" ? NARROWEST_COLUMN : 0 }}
         />
         <LedgerCell
           figure={balance === 0 ? "" : money(Math.abs(balance))}

@@ -32,8 +32,16 @@ export function PartySheet({ stored, params }: PartySheetProps): ReactElement {
   return (
     <Sheet
       title={t(stored ? "parties.edit" : `parties.add.${type}`)}
+      subtitle={form.lastSaved && t("entries.done.inBook", { written: form.lastSaved })}
       failure={form.failure}
-      footer={<SaveButtons busy={form.busy} onSave={form.save} onDelete={stored && form.remove} />}
+      footer={
+        <SaveButtons
+          busy={form.busy}
+          onSave={form.save}
+          onDelete={stored && form.remove}
+          onSaveAndAdd={params.forEntry ? undefined : form.saveAndAdd}
+        />
+      }
     >
       <Choice
         value={type}
@@ -93,7 +101,7 @@ export function PartySheet({ stored, params }: PartySheetProps): ReactElement {
           ...OUTLOOK_LOOKS[(value === "due") === (type === "customer") ? "get" : "pay"],
         }))}
       />
-      <PartyExtras form={form} />
+      <PartyExtras form={form} stored={stored} />
     </Sheet>
   );
 }

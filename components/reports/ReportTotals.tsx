@@ -38,17 +38,12 @@ function Line({ label, value, icon, tone, testID }: LineProps): ReactElement {
 export function ReportTotals({ totals }: { totals: JobTotals }): ReactElement {
   const locale = useLocale();
   const { t, money } = locale;
-  const { scope, span, broughtForward, closing, modes, waived = NO_TALLY } = totals;
+  const { scope, broughtForward, closing, modes, waived = NO_TALLY } = totals;
   return (
     <Card className="py-1">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 py-2.5">
-        <Text role="heading" weight="semibold" className="max-w-full">
-          {locale.span(span)}
-        </Text>
-        <Text size="small" tone="muted" testID="report-count">
-          {t("common.entryCount", { count: totals.entryCount })}
-        </Text>
-      </View>
+      <Text role="heading" weight="semibold" className="py-2.5" testID="report-count">
+        {t("common.entryCount", { count: totals.entryCount })}
+      </Text>
       {broughtForward !== undefined && (
         <Line
           label={t("parties.ledger.broughtForward")}

@@ -17,6 +17,13 @@ export function ShopSettings(): ReactElement {
         onPress={() => navigation.navigate("ShopDetails")}
         testID="shop-details"
       />
+      <MenuItem
+        icon="merge-type"
+        label={t("tidy.duplicates.title")}
+        hint={t("tidy.duplicates.hint")}
+        onPress={() => navigation.navigate("Duplicates")}
+        testID="duplicates"
+      />
     </MenuGroup>
   );
 }

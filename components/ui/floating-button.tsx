@@ -8,12 +8,12 @@ interface FloatingButtonProps {
   testID?: string;
 }
 
-/** A list beneath it needs `clearsFloatingButton`. */
+/** It stands in the middle, clear of the amounts. A list beneath it needs `clearsFloatingButton`. */
 export function FloatingButton({ label, ...props }: FloatingButtonProps): ReactElement {
   return (
     <Touchable
       aria-label={label}
-      className="absolute bottom-4 right-4 size-14 items-center justify-center rounded-full bg-fill shadow-md"
+      className="absolute bottom-2 self-center size-14 items-center justify-center rounded-full bg-fill shadow-md"
       {...props}
     >
       <Icon name="add" tone="on-fill" size={28} />

@@ -7,13 +7,25 @@ interface SaveButtonsProps {
   onSave(): void;
   /** For a record that exists. */
   onDelete?(): void;
+  /** For one that does not. */
+  onSaveAndAdd?(): void;
 }
 
 /** A form's footer. */
-export function SaveButtons({ busy, onSave, onDelete }: SaveButtonsProps): ReactElement {
+export function SaveButtons({ busy, onSave, onDelete, onSaveAndAdd }: SaveButtonsProps): ReactElement {
   const { t } = useLocale();
   return (
     <>
+      {!onDelete && onSaveAndAdd && (
+        <Button
+          small
+          variant="tinted"
+          label={t("entries.saveAndAdd")}
+          className="flex-1 px-2 py-0"
+          onPress={onSaveAndAdd}
+          testID="save-and-add"
+        />
+      )}
       {onDelete && (
         <Button
           variant="danger"

@@ -1,6 +1,8 @@
 import * as z from "zod/mini";
+import type { Language } from "@/constants/choices";
 import { rulesOf } from "@/lib/db/core";
 import { PARTY_FIELDS, type PartyFields } from "@/lib/db/parties";
+import { typedAmount } from "@/lib/ledger/money";
 import { typedAmountRule } from "@/lib/ledger/rules";
 
 /** What the party form sets. */
@@ -37,4 +39,24 @@ export function partyForm(currencySymbol: string): z.ZodMiniType<PartyDetails, P
       openingBalance: openingSide === "due" ? opening : 0 - opening,
     })),
   );
+}
+
+export function startingParty(typedIn: Language, start: Partial<PartyDetails>): PartyInput {
+  const {
+    type = "customer",
+    name = "",
+    phone,
+    openingBalance = 0,
+    creditLimit = null,
+    language = null,
+  } = start;
+  return {
+    type,
+    name,
+    language,
+    phone: phone ?? "",
+    opening: openingBalance === 0 ? "" : typedAmount(openingBalance, typedIn),
+    openingSide: openingBalance < 0 ? "advance" : "due",
+    creditLimit: creditLimit === null ? "" : typedAmount(creditLimit, typedIn),
+  };
 }

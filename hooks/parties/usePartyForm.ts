@@ -1,24 +1,23 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useForm, type Control } from "react-hook-form";
 import { useDraft } from "@/hooks/forms/useDraft";
 import { useLeaveGuard } from "@/hooks/forms/useLeaveGuard";
 import { useSaving } from "@/hooks/forms/useSaving";
 import { useStack, type StackRoutes } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
-import { markRecords, putRecords, undoBatch } from "@/lib/db/changes";
+import { putRecords } from "@/lib/db/changes";
 import { read } from "@/lib/db/core";
 import { liveParty, PARTY_KEEPER, type PartyAccount } from "@/lib/db/parties";
 import { pickContact } from "@/lib/device/contacts";
 import { newId } from "@/lib/device/ids";
-import { balanceInWords, resultInWords } from "@/lib/i18n/balance-words";
+import { resultInWords } from "@/lib/i18n/balance-words";
 import { balanceAfter } from "@/lib/ledger/balance";
-import { typedAmount } from "@/lib/ledger/money";
 import type { PartyType } from "@/lib/ledger/types";
 import { revealParty, useDashboardView } from "@/store/dashboard";
-import { ask, offerUndo } from "@/store/feedback";
-import { waitIfSlow } from "@/store/task";
-import { partyForm, type PartyDetails, type PartyInput } from "./party-input";
+import { ask } from "@/store/feedback";
+import { partyForm, startingParty, type PartyDetails, type PartyInput } from "./party-input";
+import { usePartyTidying } from "./usePartyTidying";
 
 export interface PartyForm {
   id: string;
@@ -31,26 +30,25 @@ export interface PartyForm {
   /** Goes on with a party that already exists, in place of this one. */
   switchTo(partyId: string): void;
   save(): void;
+  /** The name that "Save and add another" last saved. */
+  lastSaved: string | undefined;
+  saveAndAdd(): void;
   remove(): void;
+  setArchived(archived: boolean): void;
+  /** With no party, the owner picks one. */
+  mergeInto(partyId?: string): void;
 }
 
 export function usePartyForm(stored: PartyAccount | undefined, params: StackRoutes["PartyForm"]): PartyForm {
   const locale = useLocale();
   const { t } = locale;
   const navigation = useStack();
-  const [id] = useState(() => stored?.id ?? params.draft?.id ?? newId());
-  const start = stored ?? { ...params, openingBalance: 0 };
+  const [id, setId] = useState(() => stored?.id ?? params.draft?.id ?? newId());
+  const [lastSaved, setLastSaved] = useState<string>();
+  const rules = partyForm(locale.currencySymbol);
   const form = useForm<PartyInput, unknown, PartyDetails>({
-    resolver: zodResolver(partyForm(locale.currencySymbol)),
-    defaultValues: {
-      type: start.type ?? "customer",
-      name: start.name ?? "",
-      phone: start.phone ?? "",
-      opening: start.openingBalance === 0 ? "" : typedAmount(start.openingBalance, locale.language),
-      creditLimit: stored?.creditLimit == null ? "" : typedAmount(stored.creditLimit, locale.language),
-      language: stored?.language ?? null,
-      openingSide: start.openingBalance < 0 ? "advance" : "due",
-    },
+    resolver: zodResolver(rules),
+    defaultValues: startingParty(locale.language, stored ?? params),
   });
   const unsaved = form.formState.isDirty || params.draft !== undefined;
   const { finish, discard } = useDraft(
@@ -60,6 +58,7 @@ export function usePartyForm(stored: PartyAccount | undefined, params: StackRout
   );
   const leave = useLeaveGuard(unsaved, discard);
   const { run, busy, failure } = useSaving();
+  const tidying = usePartyTidying(id, finish, leave);
   const handToEntry = (pickedPartyId: string): void =>
     navigation.popTo("EntryForm", { pickedPartyId }, { merge: true });
 
@@ -76,40 +75,35 @@ export function usePartyForm(stored: PartyAccount | undefined, params: StackRout
     });
   }
 
-  async function save(fields: PartyDetails): Promise<void> {
-    if (!(await typeAgreed(fields))) return;
+  async function store(fields: PartyDetails): Promise<void> {
     await finish((batch) => putRecords(batch, PARTY_KEEPER, [{ ...fields, id }]));
-    if (params.forEntry) return leave(() => handToEntry(id));
     // The Dashboard's search may have found it by what has just changed.
     const renamed =
       useDashboardView.getState().search !== "" &&
       (stored?.name !== fields.name || stored.phone !== fields.phone);
-    if (stored?.type !== fields.type || renamed) revealParty(fields.type, id);
-    return leave();
+    if (!params.forEntry && (stored?.type !== fields.type || renamed)) revealParty(fields.type, id);
   }
 
-  async function remove(): Promise<void> {
-    const party = await read((sql) => liveParty(sql, id));
-    const { name, entryCount: count } = party;
-    const agreed = await ask({
-      title: t("parties.remove.title", { name }),
-      message: [
-        t("parties.remove.balance", { balance: balanceInWords(locale, party.balance) }),
-        count === 0 ? t("parties.remove.noEntries") : t("parties.remove.message", { count }),
-      ].join(" "),
-      confirmLabel: t("common.delete"),
-      destructive: true,
-    });
-    if (!agreed) return;
-    const done = await waitIfSlow(
-      "parties.remove.working",
-      finish((batch) => markRecords(batch, PARTY_KEEPER, "deleted", [id])),
-    );
-    await leave(() => navigation.popToTop());
-    offerUndo(t("parties.remove.done", { name }), () =>
-      waitIfSlow("parties.remove.working", undoBatch(done)),
-    );
+  async function save(fields: PartyDetails): Promise<void> {
+    if (!(await typeAgreed(fields))) return;
+    await store(fields);
+    await leave(params.forEntry ? () => handToEntry(id) : undefined);
   }
+
+  async function saveAndAdd(fields: PartyDetails): Promise<void> {
+    await store(fields);
+    setLastSaved(fields.name);
+    setId(newId());
+    form.reset(startingParty(locale.language, { type: fields.type }), { keepFieldsRef: true });
+    form.setFocus("name");
+  }
+
+  const mergePicked = useEffectEvent((partyId: string) => run(() => tidying.mergeInto(partyId)));
+  useEffect(() => {
+    if (params.pickedPartyId === undefined) return;
+    mergePicked(params.pickedPartyId);
+    navigation.setParams({ pickedPartyId: undefined });
+  }, [params.pickedPartyId, navigation]);
 
   async function fillFromContacts(): Promise<void> {
     const contact = await pickContact?.();
@@ -139,6 +133,15 @@ export function usePartyForm(stored: PartyAccount | undefined, params: StackRout
       );
     },
     save: () => run(form.handleSubmit(save)),
-    remove: () => run(remove),
+    lastSaved,
+    saveAndAdd: () =>
+      run(
+        async () =>
+          (await form.trigger(undefined, { shouldFocus: true })) && saveAndAdd(rules.parse(form.getValues())),
+      ),
+    remove: () => run(tidying.remove),
+    setArchived: (archived) => run(() => tidying.setArchived(archived)),
+    mergeInto: (partyId) =>
+      partyId ? run(() => tidying.mergeInto(partyId)) : navigation.navigate("PartyPicker", { toMerge: true }),
   };
 }

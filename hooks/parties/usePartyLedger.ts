@@ -10,7 +10,7 @@ import {
   type LedgerLine,
   type LedgerTotals,
 } from "@/lib/db/entries";
-import { findParty, type PartyAccount } from "@/lib/db/parties";
+import { findCounterpart, findParty, type PartyAccount } from "@/lib/db/parties";
 import { ALL_TIME, NAMED_PERIODS, type Period, type Span } from "@/lib/ledger/periods";
 import { Refusal } from "@/lib/ledger/refusal";
 import type { Flow } from "@/lib/ledger/types";
@@ -27,6 +27,7 @@ export interface LedgerHead {
   totals: LedgerTotals;
   /** The part of the totals that was discounted or written off. */
   waived: Flow;
+  counterpart: PartyAccount | undefined;
   insideWords: boolean;
 }
 
@@ -53,6 +54,7 @@ function ledgerReading(partyId: string, span: Span, search: string): PagedReadin
             party,
             span,
             waived: await totalWaived(sql, span, party),
+            counterpart: await findCounterpart(sql, party),
             totals: await ledgerTotals(sql, party, span),
           },
           rows: await ledgerPage(sql, party, { span, search, insideWords }, page),

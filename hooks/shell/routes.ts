@@ -16,12 +16,17 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Settings: undefined;
   /** With `partyId` it edits. With `forEntry` it hands the new party to the open Entry Form. */
-  PartyForm: { partyId?: string; forEntry?: boolean; draft?: DraftOf<"party"> } & Partial<
-    Pick<PartyFields, "type" | "name" | "phone">
-  >;
+  PartyForm: {
+    partyId?: string;
+    forEntry?: boolean;
+    pickedPartyId?: string;
+    draft?: DraftOf<"party">;
+  } & Partial<Pick<PartyFields, "type" | "name" | "phone">>;
   PartyLedger: { partyId: string };
   PartyChanges: { partyId: string };
-  PartyPicker: undefined;
+  /** It answers the Entry Form or, with `toMerge`, the party form. */
+  PartyPicker: { toMerge: true } | undefined;
+  Duplicates: undefined;
   /** With `entryId` it edits; otherwise it starts from `preset`. `pickedPartyId` is the picker's answer. */
   EntryForm: {
     entryId?: string;

@@ -54,3 +54,8 @@ export function countsBy({ createdAt }: { createdAt: Instant }, span: Span, thro
 export function reliefOf(type: PartyType, flow: Flow): Minor {
   return 0 - balanceAfter({ type, openingBalance: 0 }, flow);
 }
+
+/** Who owes whom stays the same, so a customer's due is a supplier's advance. */
+export function asBalanceOf(type: PartyType, formerType: PartyType, balance: Minor): Minor {
+  return type === formerType ? balance : 0 - balance;
+}

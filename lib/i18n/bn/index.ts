@@ -16,6 +16,7 @@ import settings from "./settings.json";
 import sheets from "./sheets.json";
 import shop from "./shop.json";
 import storage from "./storage.json";
+import tidy from "./tidy.json";
 import time from "./time.json";
 
 export const bn = {
@@ -37,5 +38,6 @@ export const bn = {
   sheets,
   shop,
   storage,
+  tidy,
   time,
 };

@@ -6,7 +6,7 @@ import { similarRanks } from "./similar";
 export const LIKENESSES = ["phone", "name", "sound"] as const;
 export type Likeness = (typeof LIKENESSES)[number];
 
-const inAnyOrder = (name: string): string => name.split(" ").sort().join(" ");
+export const inAnyOrder = (name: string): string => name.split(" ").sort().join(" ");
 
 /** The other parties that may be the one typed, in ranks: one for each likeness, then further ones by sound. */
 export function namesakeRanks(book: NameBook, typed: SearchKeys, own: Listing | undefined): Listing[][] {

@@ -81,8 +81,12 @@ export function phoneFragments(typed: string): string[] {
   return [digitsOf(typed), isStart ? NATIONAL + national : ""].filter(Boolean);
 }
 
+export function nationalKeysOf(key: string): string[] {
+  return key.match(/\t\d+/g) ?? [];
+}
+
 /** Tells whether another key has one of this key's numbers, however each was written. */
 export function sharesNumberWith(key: string): (other: string) => boolean {
-  const nationals = key.match(/\t\d+/g) ?? [];
+  const nationals = nationalKeysOf(key);
   return (other) => nationals.some((national) => other.endsWith(national) || other.includes(`${national} `));
 }
