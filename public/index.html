@@ -3,7 +3,14 @@
   <head>
     <meta charset="utf-8" />
     <meta httpEquiv="X-UA-Compatible" content="IE=edge" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, shrink-to-fit=no" />
+    <!-- Without interactive-widget, Android's keyboard lies over the page, and over Save. -->
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, shrink-to-fit=no, interactive-widget=resizes-content"
+    />
+    <meta name="theme-color" />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icons/apple.png" />
     <title>%WEB_TITLE%</title>
     <style id="expo-reset">
       /* These styles make the body full-height */

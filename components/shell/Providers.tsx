@@ -18,6 +18,9 @@ import { useSettings } from "@/store/settings";
 import { TapShield } from "./TapShield";
 import { paperTheme } from "./paper-theme";
 
+/** In a wide window the app keeps a readable width. */
+const COLUMN = "web:mx-auto web:w-full web:max-w-xl web:border-line web:sm:border-x";
+
 function LocaleProvider({ children }: { children: ReactNode }): ReactElement {
   "use no memo";
   const language = useSettings((settings) => settings.language);
@@ -43,7 +46,7 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
     Object.fromEntries(Object.entries(palette).map(([token, value]) => [`--${token}`, value])),
   );
 
-  useEffect(() => tellSystem({ theme, language }), [theme, language]);
+  useEffect(() => tellSystem({ theme, language }, palette.card), [theme, language, palette]);
   useEffect(() => void setBackgroundColorAsync(palette.page), [palette]);
 
   return (
@@ -51,7 +54,7 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
       <StatusBar style={dark ? "light" : "dark"} />
       <PaletteContext value={palette}>
         <LocaleProvider>
-          <View className="flex-1 overflow-hidden" style={variables}>
+          <View className={`flex-1 overflow-hidden ${COLUMN}`} style={variables}>
             <KeyboardProvider>
               <PaperProvider theme={paperTheme(palette, dark)}>{children}</PaperProvider>
             </KeyboardProvider>
