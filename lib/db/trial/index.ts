@@ -1,0 +1,1 @@
+export { tryScratchLedger } from "./trial-ledger";

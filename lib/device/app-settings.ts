@@ -1,0 +1,1 @@
+export { openSettings as openAppSettings } from "expo-linking";
