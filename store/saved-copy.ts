@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import type { StoreOutcome } from "@/lib/device/file-types";
 import { writeCopy, type SavedCopy } from "@/lib/snapshot/files";
 import { announce, announceFailure, ask } from "./feedback";
 import { currentLocale } from "./settings";
@@ -11,10 +12,13 @@ export function dismissCopy(): void {
   useSavedCopy.setState({ copy: null });
 }
 
-export async function storeCopy(copy: SavedCopy): Promise<void> {
+export async function storeCopy(
+  copy: SavedCopy,
+  store: () => Promise<StoreOutcome> = copy.file.store,
+): Promise<void> {
   const { t } = currentLocale();
   const { name } = copy.file;
-  const outcome = await copy.file.store();
+  const outcome = await store();
   if (outcome === "declined") return;
   if (outcome === "stored") {
     await copy.recordKept();

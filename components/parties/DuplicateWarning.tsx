@@ -1,5 +1,9 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { Notice } from "@/components/ui";
+import { Keyboard, View } from "react-native";
+import { Portal } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Banner, Notice, useKeyboardOpen } from "@/components/ui";
 import { useNamesakes } from "@/hooks/parties/useNamesakes";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { PartyCard } from "./PartyCard";
@@ -13,6 +17,29 @@ interface DuplicateWarningProps {
 }
 
 const NO_WORDS: string[] = [];
+
+/** The keyboard can hide the warning, so meanwhile its gist lies over the form's title. */
+function OverTitle({ name }: { name: string }): ReactElement | null {
+  const { t } = useLocale();
+  const { top } = useSafeAreaInsets();
+  const keyboardOpen = useKeyboardOpen();
+  const inFront = useIsFocused();
+  if (!keyboardOpen || !inFront) return null;
+  return (
+    <Portal>
+      <View className="absolute left-14 right-2 mt-1.5" style={{ top }} role="status">
+        <Banner
+          title={t("phone.namesake.title")}
+          detail={name}
+          actions={[
+            { label: t("phone.namesake.see"), onPress: () => Keyboard.dismiss(), testID: "see-duplicate" },
+          ]}
+          testID="duplicate-banner"
+        />
+      </View>
+    </Portal>
+  );
+}
 
 /** It only warns: two people can share a name, and a family one phone. */
 export function DuplicateWarning({
@@ -40,6 +67,7 @@ export function DuplicateWarning({
           testID="duplicate-party"
         />
       ))}
+      <OverTitle name={namesakes[0].name} />
     </Notice>
   );
 }

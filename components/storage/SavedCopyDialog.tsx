@@ -9,6 +9,7 @@ import { dismissCopy, shareCopy, storeCopy } from "@/store/saved-copy";
 export function SavedCopyDialog({ copy }: { copy: SavedCopy }): ReactElement {
   const { t } = useLocale();
   const { run, busy, failure } = useSaving();
+  const { storeElsewhere } = copy.file;
   return (
     <Prompt
       title={t("storage.save.ready")}
@@ -26,12 +27,22 @@ export function SavedCopyDialog({ copy }: { copy: SavedCopy }): ReactElement {
       />
       <Button
         variant="tinted"
-        icon="folder-open"
-        label={t("storage.save.store")}
+        icon={storeElsewhere ? "file-download" : "folder-open"}
+        label={t(storeElsewhere ? "phone.saveToDownloads" : "storage.save.store")}
         disabled={busy}
         onPress={() => run(() => storeCopy(copy))}
         testID="store-copy"
       />
+      {storeElsewhere && (
+        <Button
+          variant="tinted"
+          icon="folder-open"
+          label={t("phone.saveElsewhere")}
+          disabled={busy}
+          onPress={() => run(() => storeCopy(copy, storeElsewhere))}
+          testID="store-copy-elsewhere"
+        />
+      )}
     </Prompt>
   );
 }

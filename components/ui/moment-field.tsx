@@ -1,10 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useState, type ReactElement } from "react";
-import { Platform } from "react-native";
-import { Dialog, Portal } from "react-native-paper";
+import { Keyboard, Platform, View } from "react-native";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { Button } from "./button";
 import { MOMENT_BOX, MomentFace, withPart, type MomentFieldProps } from "./moment-face";
+import { Prompt } from "./prompt";
 import { Touchable } from "./touchable";
 
 /** Shows an instant's date or time, and changes that part with the system's picker. */
@@ -16,23 +16,38 @@ export function MomentField({ part, label, value, onChange, testID }: MomentFiel
     value: new Date(value),
     onValueChange: (_event: unknown, picked: Date) => onChange(withPart(value, part, picked)),
   };
+  const closeWheel = (): void => setWheelShown(false);
+
+  function open(): void {
+    if (Platform.OS === "android") return DateTimePickerAndroid.open(picker);
+    // A small iPhone has no room for the wheel above its keyboard.
+    Keyboard.dismiss();
+    setWheelShown(true);
+  }
+
   return (
     <>
       <Touchable
         aria-label={`${label}: ${part === "date" ? day(value) : time(value)}`}
         className={MOMENT_BOX}
-        onPress={() => (Platform.OS === "android" ? DateTimePickerAndroid.open(picker) : setWheelShown(true))}
+        onPress={open}
         testID={testID}
       >
         <MomentFace part={part} value={value} />
       </Touchable>
       {wheelShown && (
-        <Portal>
-          <Dialog visible onDismiss={() => setWheelShown(false)}>
-            <DateTimePicker {...picker} display="spinner" locale={language} />
-            <Button variant="plain" label={t("common.close")} onPress={() => setWheelShown(false)} />
-          </Dialog>
-        </Portal>
+        <Prompt
+          title={label}
+          onDismiss={closeWheel}
+          buttons={
+            <Button variant="plain" label={t("common.close")} onPress={closeWheel} testID="close-wheel" />
+          }
+        >
+          {/* The wheel is wider than a dialog's text. */}
+          <View className="-mx-6 items-center">
+            <DateTimePicker {...picker} display="spinner" locale={language} testID="wheel" />
+          </View>
+        </Prompt>
       )}
     </>
   );

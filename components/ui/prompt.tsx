@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
+import { useOpenDialog } from "@/hooks/phone/open-dialogs";
 import { usePalette } from "@/hooks/shell/usePalette";
+import { AboveKeyboard } from "./keyboard";
 import { Text } from "./text";
 
 interface PromptProps {
@@ -15,22 +17,33 @@ interface PromptProps {
 /** A dialog, shown for as long as it is rendered. For a yes or no, call `ask`. */
 export function Prompt({ title, onDismiss, buttons, children }: PromptProps): ReactElement {
   const palette = usePalette();
+  useOpenDialog(onDismiss);
   return (
     <Portal>
-      <Dialog
-        visible
-        dismissable={onDismiss !== undefined}
-        onDismiss={onDismiss}
-        style={{ borderRadius: 16, backgroundColor: palette.card, maxHeight: "90%" }}
-      >
-        <ScrollView role="dialog" aria-label={title} contentContainerClassName="gap-3 px-6 pb-4">
-          <Text role="heading" size="large" weight="semibold">
-            {title}
-          </Text>
-          {children}
-          <View className="flex-row flex-wrap justify-end gap-2">{buttons}</View>
-        </ScrollView>
-      </Dialog>
+      <AboveKeyboard>
+        {/* Paper's dialog covers its parent's padding too, so it needs a parent inside that padding. */}
+        <View className="flex-1">
+          <Dialog
+            visible
+            dismissable={onDismiss !== undefined}
+            onDismiss={onDismiss}
+            style={{ borderRadius: 16, backgroundColor: palette.card, maxHeight: "90%", marginVertical: 0 }}
+          >
+            <ScrollView
+              role="dialog"
+              aria-label={title}
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-3 px-6 pb-4"
+            >
+              <Text role="heading" size="large" weight="semibold">
+                {title}
+              </Text>
+              {children}
+              <View className="flex-row flex-wrap justify-end gap-2">{buttons}</View>
+            </ScrollView>
+          </Dialog>
+        </View>
+      </AboveKeyboard>
     </Portal>
   );
 }

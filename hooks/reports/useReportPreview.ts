@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useSaving, type Saving } from "@/hooks/forms/useSaving";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { savePdf, sharePdf, type Delivery } from "@/lib/device/pdf";
@@ -18,17 +18,26 @@ export interface ReportPreview extends Omit<Saving, "run"> {
   save(): void;
 }
 
+type Send = (printable: Printable) => Promise<Delivery>;
+
+/** A print dialog or a save can be over, as far as we can tell, before a double tap's second half lands. */
+const SAME_TAP_MS = 1000;
+
 export function useReportPreview(job: ReportJob): ReportPreview {
   const { t } = useLocale();
   const report = useReport(job);
   const { run, ...saving } = useSaving();
   const [onScreen, setOnScreen] = useState<Printable>();
   const printable = report.data;
+  const lastSent = useRef<{ send: Send; printable: Printable; at: number }>(undefined);
 
-  function deliver(send: (printable: Printable) => Promise<Delivery>): void {
+  function deliver(send: Send): void {
     if (!printable) return;
     run(async () => {
+      const [last, at] = [lastSent.current, Date.now()];
+      if (last?.send === send && last.printable === printable && Math.abs(at - last.at) < SAME_TAP_MS) return;
       const delivery = await send(printable);
+      lastSent.current = { send, printable, at };
       if (delivery !== "asked") announce({ message: t(`reports.saved.${delivery}`) });
     });
   }

@@ -1,21 +1,15 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { Directory, File, FileMode, Paths } from "expo-file-system";
-import { Platform } from "react-native";
+import { File, FileMode } from "expo-file-system";
+import { downloads } from "./downloads";
 import { CHUNK_BYTES, type GrowingFile, type PickedFile } from "./file-types";
-import { saveToFolder, shareFile } from "./share-file";
+import { saveFile, saveToFolder, shareFile } from "./share-file";
+import { cacheShelf, clearCacheFolder } from "./shelf";
 
-/** A folder in the cache, emptied of whatever the last use left there. */
-function freshFolder(name: string): Directory {
-  const folder = new Directory(Paths.cache, name);
-  if (folder.exists) folder.delete();
-  folder.create();
-  return folder;
-}
+/** A copy can be large, so it is kept for an hour only. */
+const outgoing = cacheShelf("outgoing", 3_600_000);
 
-async function* chunksOf(picked: File): AsyncGenerator<Uint8Array> {
-  // Another app may hand over a stream, which cannot be read a piece at a time until it is a file.
-  const file = picked.uri.startsWith("file:") ? picked : new File(freshFolder("incoming"), "copy");
-  if (file !== picked) await picked.copy(file);
+/** Reads one of our cached files, and deletes it. */
+async function* chunksOf(file: File): AsyncGenerator<Uint8Array> {
   const handle = file.open(FileMode.ReadOnly);
   try {
     for (let left = file.size; left > 0; left -= CHUNK_BYTES) {
@@ -25,19 +19,29 @@ async function* chunksOf(picked: File): AsyncGenerator<Uint8Array> {
     }
   } finally {
     handle.close();
-    if (file.uri.startsWith(Paths.cache.uri)) file.delete();
+    if (file.exists) file.delete();
   }
 }
 
 /** Any type may be picked, because messaging apps pass a copy on under other types. */
 export async function pickFile(): Promise<PickedFile | undefined> {
-  // Android can tell the size without copying, so a file that is too large is refused at once.
-  const asset = (await getDocumentAsync({ copyToCacheDirectory: Platform.OS === "ios" })).assets?.[0];
-  return asset && { name: asset.name, size: asset.size ?? 0, chunks: chunksOf(new File(asset.uri)) };
+  // A file that was refused unread is still there.
+  clearCacheFolder("DocumentPicker");
+  // The picker reads a stream to its end. `File.copy` takes a stream's size for 0, and copies that much.
+  const picked = await getDocumentAsync({ copyToCacheDirectory: true }).catch((failure: Error) => {
+    // A second tap, before the first one's picker has come up.
+    if (!/picking in progress/i.test(failure.message)) throw failure;
+  });
+  const asset = picked?.assets?.[0];
+  if (!asset) return undefined;
+  // The provider may not have known the size.
+  const file = new File(asset.uri);
+  return { name: asset.name, size: file.size, chunks: chunksOf(file) };
 }
 
 export function beginFile(name: string, mimeType: string): GrowingFile {
-  const file = new File(freshFolder("outgoing"), name);
+  outgoing.clearOld();
+  const file = outgoing.placeFor(name);
   file.create();
   const handle = file.open(FileMode.WriteOnly);
   return {
@@ -46,9 +50,16 @@ export function beginFile(name: string, mimeType: string): GrowingFile {
       handle.close();
       return {
         name,
-        store: async () => ((await saveToFolder(file.uri)) ? "stored" : "declined"),
+        store: async () => ((await saveFile(file.uri, mimeType)) ? "stored" : "declined"),
+        storeElsewhere: downloads?.canSave()
+          ? async () => ((await saveToFolder(file.uri)) ? "stored" : "declined")
+          : undefined,
         share: () => shareFile(file.uri, { mimeType, title: name }),
       };
+    },
+    readBack() {
+      handle.close();
+      return chunksOf(file);
     },
     abandon() {
       handle.close();

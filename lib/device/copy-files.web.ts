@@ -25,6 +25,7 @@ export function beginFile(name: string, type: string): GrowingFile {
         return "handedOver";
       },
     }),
+    readBack: () => chunksOf(new Blob(pieces)),
     abandon: () => void pieces.splice(0),
   };
 }

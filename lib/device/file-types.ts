@@ -7,10 +7,15 @@ export interface PickedFile {
   chunks: AsyncIterable<Uint8Array>;
 }
 
+/** A browser takes a download, and never says whether it was kept. */
+export type StoreOutcome = "stored" | "handedOver" | "declined";
+
 export interface FinishedFile {
   name: string;
-  /** A browser takes a download, and never says whether it was kept. */
-  store(): Promise<"stored" | "handedOver" | "declined">;
+  /** To Downloads where the app can, or else to a folder that the owner picks. */
+  store(): Promise<StoreOutcome>;
+  /** To a folder that the owner picks. Present only where `store` does not ask. */
+  storeElsewhere?(): Promise<StoreOutcome>;
   /** Absent where there is no share sheet. */
   share?(): Promise<void>;
 }
@@ -18,6 +23,8 @@ export interface FinishedFile {
 export interface GrowingFile {
   append(bytes: Uint8Array<ArrayBuffer>): void;
   finish(): FinishedFile;
+  /** Ends the file by reading it, after which it is gone. */
+  readBack(): AsyncIterable<Uint8Array>;
   abandon(): void;
 }
 

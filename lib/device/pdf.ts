@@ -2,7 +2,7 @@ import type { File } from "expo-file-system";
 import type { Printable } from "@/lib/reports/build";
 import { downloads } from "./downloads";
 import { printToCache } from "./print";
-import { saveToFolder, shareFile } from "./share-file";
+import { saveFile, shareFile } from "./share-file";
 
 const PDF = "application/pdf";
 
@@ -18,8 +18,7 @@ export async function savePdf(printable: Printable): Promise<Delivery> {
   const pdf = await printToCache(printable);
   // iOS has no Downloads folder of its own; its share sheet has "Save to Files".
   if (!downloads) return offer(pdf);
-  if (await downloads.save(pdf.uri, PDF)) return "downloads";
-  return (await saveToFolder(pdf.uri)) ? "folder" : "asked";
+  return (await saveFile(pdf.uri, PDF)) ?? "asked";
 }
 
 export async function sharePdf(printable: Printable): Promise<Delivery> {

@@ -1,15 +1,14 @@
-import { Directory, File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { createQueue } from "@/lib/db/core";
 import { Refusal } from "@/lib/ledger/refusal";
 import type { Printable } from "@/lib/reports/build";
 import { PAPER } from "@/lib/reports/paper";
-import { newId } from "./ids";
+import { cacheShelf, clearCacheFolder } from "./shelf";
 
 export const PRINT_TIMEOUT_MS = 180_000;
 
-/** The app that a file was shared with may read it a while later, so it stays this long. */
-const KEPT_MS = 24 * 3_600_000;
+const reports = cacheShelf("reports", 24 * 3_600_000);
 
 const { width, height, margin } = PAPER;
 // Android takes the margins from the page's CSS, and iOS from here.
@@ -21,16 +20,8 @@ const OPTIONS = {
 };
 
 const enqueue = createQueue();
-
-/** Each PDF has a folder named by its time, so that two of one name never replace each other. */
-function clearOldFiles(shelf: Directory): void {
-  // expo-print's own folder, where a failed print leaves its file.
-  const unfinished = new Directory(Paths.cache, "Print");
-  if (unfinished.exists) unfinished.delete();
-  for (const folder of shelf.exists ? shelf.list() : []) {
-    if (Math.abs(Date.now() - parseInt(folder.name, 10)) > KEPT_MS) folder.delete();
-  }
-}
+/** A report that is shared again, or saved as well, is printed once. */
+const printed = new WeakMap<Printable, File>();
 
 /** expo-print has no timeout of its own. */
 function printInTime(html: string): Promise<{ uri: string }> {
@@ -42,14 +33,16 @@ function printInTime(html: string): Promise<{ uri: string }> {
   });
 }
 
-async function print({ html, fileName }: Printable): Promise<File> {
-  const shelf = new Directory(Paths.cache, "reports");
-  clearOldFiles(shelf);
-  const { uri } = await printInTime(html);
-  const folder = new Directory(shelf, `${Date.now()}-${newId()}`);
-  folder.create({ intermediates: true });
-  const pdf = new File(folder, `${fileName}.pdf`);
+async function print(printable: Printable): Promise<File> {
+  reports.clearOld();
+  const earlier = printed.get(printable);
+  if (earlier?.exists) return earlier;
+  // A failed print leaves its file here.
+  clearCacheFolder("Print");
+  const { uri } = await printInTime(printable.html);
+  const pdf = reports.placeFor(`${printable.fileName}.pdf`);
   await new File(uri).move(pdf);
+  printed.set(printable, pdf);
   return pdf;
 }
 

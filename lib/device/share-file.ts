@@ -1,5 +1,6 @@
 import { Directory, File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { downloads } from "./downloads";
 
 /** Opens the system's share sheet. It does not say whether the file was sent. */
 export function shareFile(
@@ -17,4 +18,10 @@ export async function saveToFolder(uri: string): Promise<boolean> {
   if (!folder) return false;
   await new File(uri).copy(folder);
   return true;
+}
+
+/** Resolves to where the file went, if anywhere. From Android 11 the folder picker refuses Downloads itself. */
+export async function saveFile(uri: string, mimeType: string): Promise<"downloads" | "folder" | undefined> {
+  if (await downloads?.save(uri, mimeType)) return "downloads";
+  return (await saveToFolder(uri)) ? "folder" : undefined;
 }

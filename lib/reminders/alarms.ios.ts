@@ -1,5 +1,6 @@
 import { openSettings } from "expo-linking";
 import * as Notifications from "expo-notifications";
+import { TRIAL_RING } from "@/lib/phone/trial-ring";
 import { promptToNotify } from "./notify-prompt";
 import type { Ring } from "./times";
 import type { DeviceAlarms } from "./types";
@@ -45,7 +46,8 @@ export const deviceAlarms: DeviceAlarms = {
     function openTapped(response: Notifications.NotificationResponse | null): void {
       if (!response) return;
       Notifications.clearLastNotificationResponse();
-      open(noteOf(response.notification.request));
+      const noteId = noteOf(response.notification.request);
+      if (noteId !== TRIAL_RING) open(noteId);
     }
     // Without a handler, nothing shows while the app is in front.
     Notifications.setNotificationHandler({
@@ -61,3 +63,8 @@ export const deviceAlarms: DeviceAlarms = {
     return () => taps.remove();
   },
 };
+
+/** iOS forgets a notification that was swiped away. */
+export const trialSoundedAt = null;
+
+export const alarmHindrances = null;

@@ -1,6 +1,8 @@
 import { AppState } from "react-native";
 import { translator } from "@/lib/i18n/translator";
-import { androidModule } from "./android-module";
+import type { Instant } from "@/lib/ledger/types";
+import { TRIAL_RING } from "@/lib/phone/trial-ring";
+import { androidModule, type AlarmHindrance } from "./android-module";
 import { promptToNotify } from "./notify-prompt";
 import { wallClockOf } from "./times";
 import type { DeviceAlarms } from "./types";
@@ -28,7 +30,7 @@ export const deviceAlarms: DeviceAlarms = {
   listen({ open }) {
     function openTapped(): void {
       const noteId = androidModule.takeTappedNote();
-      if (noteId !== null) open(noteId);
+      if (noteId !== null && noteId !== TRIAL_RING) open(noteId);
     }
     openTapped();
     // A tap passes through an activity of its own, so ours resumes even if it was in front.
@@ -36,3 +38,10 @@ export const deviceAlarms: DeviceAlarms = {
     return () => appState.remove();
   },
 };
+
+/** When a trial alarm last sounded. Null on a platform that keeps no account of it. */
+export const trialSoundedAt: (() => Promise<Instant | null>) | null = () =>
+  androidModule.soundedAt(TRIAL_RING);
+
+/** Null on a platform that lets an app see none. */
+export const alarmHindrances: (() => Promise<AlarmHindrance[]>) | null = () => androidModule.hindrances();

@@ -1,3 +1,5 @@
+import type { Instant } from "@/lib/ledger/types";
+import { TRIAL_RING } from "@/lib/phone/trial-ring";
 import type { Ring } from "./times";
 import type { DeviceAlarms, RingListener } from "./types";
 
@@ -14,6 +16,8 @@ function advance(): void {
   const now = Date.now();
   const dueByNote = new Map(waiting.filter(({ at }) => at <= now).map((ring) => [ring.noteId, ring]));
   waiting = waiting.filter(({ at }) => at > now);
+  // It has no note to offer, so its own screen shows that it came.
+  if (dueByNote.delete(TRIAL_RING)) localStorage.setItem(TRIAL_RING, String(now));
   for (const ring of dueByNote.values()) listener.show(ring);
   if (waiting[0]) timer = setTimeout(advance, Math.min(waiting[0].at - now, LONGEST_WAIT_MS));
 }
@@ -39,3 +43,8 @@ export const deviceAlarms: DeviceAlarms = {
     };
   },
 };
+
+export const trialSoundedAt = async (): Promise<Instant | null> =>
+  Number(localStorage.getItem(TRIAL_RING)) || null;
+
+export const alarmHindrances = null;

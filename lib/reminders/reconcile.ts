@@ -1,14 +1,15 @@
 import { AppState } from "react-native";
 import { commits, read } from "@/lib/db/core";
 import { remindersFingerprint } from "@/lib/db/notes";
+import { onZoneChange } from "@/lib/device/zone";
 import type { ReminderScheduler } from "./types";
 
 // Long enough that the check never stands between a save and the screen that shows it.
 const AFTER_COMMIT_MS = 1000;
 
 /**
- * Makes the alarms match the notes: now, on each return to the app, and after a write that changed
- * the reminders, such as a restore. Returns the function that stops it.
+ * Makes the alarms match the notes: now, on each return to the app, in a new time zone, and after a write that
+ * changed the reminders, such as a restore. Returns the function that stops it.
  */
 export function keepReconciled(
   scheduler: ReminderScheduler,
@@ -36,8 +37,10 @@ export function keepReconciled(
   });
   // Leaving checks at once, because Android stops our timers in the background.
   const appState = AppState.addEventListener("change", (state) => reconcile(state === "active"));
+  const stopZones = onZoneChange(() => reconcile(true));
   return () => {
     clearTimeout(delayed);
+    stopZones();
     stopCommits();
     appState.remove();
   };
