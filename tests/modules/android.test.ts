@@ -87,14 +87,17 @@ describe("the reminder module", () => {
       expectClass("reminder-alarms", NAMESPACE + $["android:name"], parent);
     }
   });
+});
 
-  test("has the name and the functions that the app calls", () => {
-    const kotlin = sourceOf("reminder-alarms", `${NAMESPACE}.ReminderAlarmsModule`);
-    const caller = readFileSync("lib/reminders/android-module.ts", "utf8");
-    const captures = (text, pattern) => [...text.matchAll(pattern)].map(([, name]) => name);
-    expect(captures(kotlin, /(?:Name|Function)\S*\("(\w+)"\)/g)).toEqual([
-      ...captures(caller, /\("(\w+)"\)/g),
-      ...captures(caller, /^ {2}(\w+)\(/gm),
-    ]);
-  });
+test.each([
+  ["reminder-alarms", "reminders.ReminderAlarmsModule", "lib/reminders/android-module.ts"],
+  ["downloads", "downloads.DownloadsModule", "lib/device/downloads.ts"],
+])("%s has the name and the functions that the app calls", (module, className, adapter) => {
+  const kotlin = sourceOf(module, `app.offlineledger.${className}`);
+  const caller = readFileSync(adapter, "utf8");
+  const captures = (text, pattern) => [...text.matchAll(pattern)].map(([, name]) => name);
+  expect(captures(kotlin, /(?:Name|Function)\S*\("(\w+)"\)/g)).toEqual([
+    ...captures(caller, /\("(\w+)"\)/g),
+    ...captures(caller, /^ {2}(\w+)\(/gm),
+  ]);
 });

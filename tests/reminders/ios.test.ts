@@ -3,29 +3,6 @@ import { schedulerOn, updateAlarm } from "@/lib/reminders/scheduler";
 import { emptyLedger } from "../support/ledger";
 import { addNote, at, changeNote, setNow } from "../support/reminders";
 
-// Our stand-in for iOS's notification centre. It fails where the real one would drop a notification.
-jest.mock("expo-notifications", () => {
-  const centre = { granted: true, pending: new Map(), showing: [], tapped: null };
-  return {
-    centre,
-    SchedulableTriggerInputTypes: { DATE: "date" },
-    getPermissionsAsync: async () => ({ granted: centre.granted }),
-    getAllScheduledNotificationsAsync: async () => [...centre.pending.values()],
-    cancelScheduledNotificationAsync: async (identifier) => centre.pending.delete(identifier),
-    async scheduleNotificationAsync(request) {
-      if (centre.pending.set(request.identifier, request).size > 64) throw new Error("More than 64 pending");
-    },
-    getPresentedNotificationsAsync: async () => centre.showing.map((request) => ({ request })),
-    async dismissNotificationAsync(identifier) {
-      centre.showing = centre.showing.filter((request) => request.identifier !== identifier);
-    },
-    setNotificationHandler: jest.fn(),
-    getLastNotificationResponse: () => centre.tapped,
-    clearLastNotificationResponse: () => (centre.tapped = null),
-    addNotificationResponseReceivedListener: () => ({ remove() {} }),
-  };
-});
-
 const { centre } = jest.requireMock("expo-notifications");
 const scheduler = schedulerOn(deviceAlarms);
 const pending = () =>

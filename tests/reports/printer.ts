@@ -11,10 +11,11 @@ export async function printPlainly({ html }) {
   return { uri: file.uri };
 }
 
-/** Gives the mocked modules the answers of a recent Android phone that has an app to share to. */
+/** Gives the mocked modules the answers of a recent phone that has an app to share to. */
 export function pretendPhone() {
   jest.clearAllMocks();
   printToFileAsync.mockImplementation(printPlainly);
-  downloads.hasShareTarget.mockResolvedValue(true);
-  downloads.save.mockResolvedValue(true);
+  downloads?.canSave.mockReturnValue(true);
+  downloads?.hasShareTarget.mockResolvedValue(true);
+  downloads?.save.mockResolvedValue(true);
 }

@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { read } from "@/lib/db/core";
 import { copyState } from "@/lib/db/settings";
+import { pickFile } from "@/lib/device/copy-files";
 import { Refusal } from "@/lib/ledger/refusal";
 import { openText, recordsOf, SAMPLE_TEXT, sampleRecords } from "../storage/support";
 import { find, launch, settle, tap, type } from "../support/app";
@@ -13,7 +14,8 @@ jest.mock("expo-document-picker", () => jest.requireActual("../support/phone-fil
 jest.mock("expo-sharing", () => jest.requireActual("../support/phone-files"));
 
 beforeEach(() => {
-  Object.assign(phone, { files: new Map(), picked: undefined, folder: undefined, shared: [] });
+  resetPhone();
+  pretendPhone();
   return emptyLedger();
 });
 afterEach(() => {
@@ -37,7 +39,47 @@ test("first run refuses a cut copy, then opens a whole one and ends on the Dashb
   expect(find("question")).toHaveTextContent(/2 parties, 4 entries, 2 notes/);
   await tapAndAwait("confirm", "total-get");
   expect(find("total-get")).toHaveTextContent("₹1,299.50");
-  expect([...phone.files.keys()]).toEqual(["content://picked"]);
+  expect([...phone.files.keys()]).toEqual([]);
+});
+
+test("a second tap while the picker is coming up shows no error, and the copy opens", async () => {
+  await launch({ started: false });
+  phone.picked = SAMPLE_TEXT;
+  const close = linger();
+  for (let taps = 0; taps < 2; taps += 1) await tap("open-copy");
+  expect(screen.queryByTestId("error")).toBeNull();
+  close();
+  await tapAndAwait(await screen.findByTestId("confirm", {}, { timeout: 30_000 }), "total-get");
+});
+
+test("a picked file has its true size, and one that was never read goes at the next pick", async () => {
+  phone.picked = "12345";
+  expect(await pickFile()).toMatchObject({ size: 5 });
+  phone.picked = undefined;
+  expect([await pickFile(), phone.files.size]).toEqual([undefined, 0]);
+});
+
+test("a copy goes to Downloads with no picker, and before Android 10 to a folder", async () => {
+  await openText(SAMPLE_TEXT);
+  await launch();
+  await tap("settings");
+  await tapAndAwait("save-copy", "store-copy");
+  downloads.save.mockRejectedValueOnce(new Error("No space left"));
+  await tapAndAwait("store-copy", "error");
+  expect((await read(copyState.read)).lastCopyAt).toBeNull();
+  await tap("store-copy");
+  const [uri, mimeType] = downloads.save.mock.lastCall;
+  expect([recordsOf(JSON.parse(phone.files.get(uri))), mimeType]).toEqual([sampleRecords(), "application/json"]);
+  expect((await read(copyState.read)).lastCopyAt).not.toBeNull();
+
+  downloads.canSave.mockReturnValue(false);
+  downloads.save.mockResolvedValue(false);
+  phone.folder = "content://folder";
+  await tapAndAwait("save-copy", "store-copy");
+  expect(screen.queryByTestId("store-copy-elsewhere")).toBeNull();
+  await tap("store-copy");
+  // The app that the first was handed to may still be reading it.
+  expect([...phone.files.keys()]).toEqual(expect.arrayContaining([uri, expect.stringContaining("content://folder/ledger-")]));
 });
 
 test("a copy counts only once it is stored, or the owner says that it was sent", async () => {
@@ -45,7 +87,7 @@ test("a copy counts only once it is stored, or the owner says that it was sent",
   await launch({ theme: "dark" });
   await tap("settings");
   await tapAndAwait("save-copy", "store-copy");
-  await tap("store-copy");
+  await tap("store-copy-elsewhere");
   expect((await read(copyState.read)).lastCopyAt).toBeNull();
   await tap("share-copy");
   await tap("cancel");
@@ -57,7 +99,7 @@ test("a copy counts only once it is stored, or the owner says that it was sent",
 
   phone.folder = "content://folder";
   await tapAndAwait("save-copy", "store-copy");
-  await tap("store-copy");
+  await tap("store-copy-elsewhere");
   const [, stored] = [...phone.files].find(([uri]) => uri.startsWith("content://folder/ledger-"));
   expect(recordsOf(JSON.parse(stored))).toEqual(sampleRecords());
 });

@@ -16,7 +16,14 @@ jest.mock("@/lib/device/database-files", () => ({
       .databaseFolder()
       .map(({ name, size }) => ({ name, bytes: size })),
 }));
-jest.mock("@react-native-community/datetimepicker", () => ({ DateTimePickerAndroid: { open: jest.fn() } }));
+// A phone that the ledger was not moved to. tests/phone/device-id.test.ts has the real one.
+jest.mock("@/lib/device/installation", () => ({ installationId: async () => null }));
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: require("react-native").View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock("expo-contacts/legacy", () => ({ presentContactPickerAsync: jest.fn() }));
 jest.mock("expo-contacts", () => ({
   Contact: { presentPicker: jest.fn() },
   requestPermissionsAsync: jest.fn(),
@@ -25,7 +32,16 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
-jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
+// A keyboard that tests/support/app.tsx raises, and the app may dismiss.
+jest.mock("react-native-keyboard-controller", () => {
+  const useKeyboardState = require("zustand").create(() => ({ isVisible: false }));
+  require("react-native").Keyboard.dismiss = () => useKeyboardState.setState({ isVisible: false });
+  return {
+    ...require("react-native-keyboard-controller/jest"),
+    KeyboardAvoidingView: "KeyboardAvoidingView",
+    useKeyboardState,
+  };
+});
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const measured = (height) => () => ({ x: 0, y: 0, width: 360, height });
   return {

@@ -6,4 +6,6 @@ jest.mock("@/lib/device/font-data", () => ({ fontDataUri: async () => "data:font
 
 // tests/reports/printer.ts gives these their answers.
 jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
-jest.mock("@/lib/device/downloads", () => ({ downloads: { hasShareTarget: jest.fn(), save: jest.fn() } }));
+jest.mock("@/lib/device/downloads", () => ({
+  downloads: require("react-native").Platform.OS === "android" ? { hasShareTarget: jest.fn(), canSave: jest.fn(), save: jest.fn() } : null,
+}));
