@@ -30,7 +30,9 @@ test("Face ID has its reason", () => {
 
 test("of expo-screen-capture's permissions, only the one that it needs to start is left", () => {
   const asked = readFileSync("node_modules/expo-screen-capture/android/src/main/AndroidManifest.xml", "utf8");
-  const blocked = manifest["uses-permission"].filter(({ $ }) => $["tools:node"] === "remove").map(({ $ }) => $["android:name"]);
+  const blocked = manifest["uses-permission"]
+    .filter(({ $ }) => $["tools:node"] === "remove")
+    .map(({ $ }) => $["android:name"]);
   expect(asked.match(/android\.permission\.\w+/g).filter((name) => !blocked.includes(name))).toEqual([
     "android.permission.DETECT_SCREEN_CAPTURE",
   ]);
@@ -53,7 +55,9 @@ test("on every Android the cloud gets nothing, and from Android 9 a new phone ge
 
   const ledgers = { domain: "file", path: "SQLite" };
   const nothing = {
-    exclude: expect.arrayContaining(["root", "file", "database", "sharedpref"].map((domain) => ({ $: { domain, path: "." } }))),
+    exclude: expect.arrayContaining(
+      ["root", "file", "database", "sharedpref"].map((domain) => ({ $: { domain, path: "." } })),
+    ),
   };
   expect(from7).toEqual(nothing);
   expect(from9).toEqual({ include: [{ $: { ...ledgers, requireFlags: "deviceToDeviceTransfer" } }] });

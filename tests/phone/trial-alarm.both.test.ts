@@ -13,8 +13,11 @@ const TRIAL = `${TRIAL_RING} 2027-01-06T10:01:00`;
 
 /** What the phone holds. */
 function rings() {
-  if (android) return JSON.parse(android.setTimetable.mock.lastCall[0]).rings.map((ring) => `${ring.noteId} ${ring.at}`);
-  return [...centre.pending.values()].map(({ content, trigger }) => `${content.data.noteId} ${wallClockOf(trigger.date)}`);
+  if (android)
+    return JSON.parse(android.setTimetable.mock.lastCall[0]).rings.map((ring) => `${ring.noteId} ${ring.at}`);
+  return [...centre.pending.values()].map(
+    ({ content, trigger }) => `${content.data.noteId} ${wallClockOf(trigger.date)}`,
+  );
 }
 
 const verdict = async () => (await readAlarmTrial()).outcome.words.split(".").at(-1);

@@ -22,7 +22,10 @@ test("a fault at any statement fails the trial, leaves no file, and leaves the l
       struck = true;
       throw new Error("database disk image is malformed");
     };
-    const passed = await tryScratchLedger("বাকি").then(() => true, () => false);
+    const passed = await tryScratchLedger("বাকি").then(
+      () => true,
+      () => false,
+    );
     expect({ point, passed, files: files() }).toEqual({ point, passed: !struck, files: before });
   }
   expect(point).toBeGreaterThan(20);

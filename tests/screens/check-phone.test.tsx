@@ -19,11 +19,15 @@ jest.mock("expo-linking", () => ({ openSettings: jest.fn(async () => undefined) 
 
 // tests/browser/check-phone.spec.ts holds the same reading to a real PDF.
 const pdfWith = (...scripts) =>
-  printPlainly({ html: `%PDF-1.4 ${scripts.map((script) => `/BaseFont /AAAAAA+NotoSans${script}-Regular`).join(" ")}` });
+  printPlainly({
+    html: `%PDF-1.4 ${scripts.map((script) => `/BaseFont /AAAAAA+NotoSans${script}-Regular`).join(" ")}`,
+  });
 
 const shows = (testID) => screen.findByTestId(testID, {}, { timeout: 30_000 });
 const rows = (verdict) =>
-  screen.queryAllByTestId(new RegExp(`^check-\\w+-${verdict}$`)).map(({ props }) => props.testID.split("-")[1]);
+  screen
+    .queryAllByTestId(new RegExp(`^check-\\w+-${verdict}$`))
+    .map(({ props }) => props.testID.split("-")[1]);
 
 async function openCheck() {
   await launch();
@@ -50,12 +54,25 @@ afterEach(() => Date.now.mockRestore());
 test("a sound phone passes, nothing is left behind, and the result holds nothing of the ledger", async () => {
   await addEntry({ partyId: await addParty({ phone: "98765" }), amount: 432_100, note: "Rice" });
   await addNote({ remindAt: at("2027-02-01T09:00") });
-  const traces = async () => [await read(readRevision), databaseFolder().map(({ name }) => name), [...phone.files.keys()], [...items.keys()]];
+  const traces = async () => [
+    await read(readRevision),
+    databaseFolder().map(({ name }) => name),
+    [...phone.files.keys()],
+    [...items.keys()],
+  ];
   await launch();
   const before = await traces();
   for (const step of ["settings", "check-phone"]) await tap(step);
   await shows("phone-alarmLeft");
-  expect(rows("passed")).toEqual(["permissions", "battery", "volume", "database", "keystore", "files", "pdf"]);
+  expect(rows("passed")).toEqual([
+    "permissions",
+    "battery",
+    "volume",
+    "database",
+    "keystore",
+    "files",
+    "pdf",
+  ]);
   expect(await traces()).toEqual(before);
   expect(printToFileAsync.mock.lastCall[0].html).toMatch(/লক্ষ্মী.*लक्ष्मी/);
 
@@ -67,12 +84,24 @@ test("a sound phone passes, nothing is left behind, and the result holds nothing
 });
 
 test.each([
-  [["keystore"], "Keystore is locked", () => setItemAsync.mockRejectedValueOnce(new Error("Keystore is locked"))],
+  [
+    ["keystore"],
+    "Keystore is locked",
+    () => setItemAsync.mockRejectedValueOnce(new Error("Keystore is locked")),
+  ],
   [["keystore"], "could not be kept", () => getItemAsync.mockResolvedValueOnce(null)],
   [["files", "pdf"], "No space left", () => (phone.full = true)],
   [["pdf"], "[Devanagari]", () => printToFileAsync.mockImplementationOnce(() => pdfWith("Bengali"))],
-  [["pdf"], "Not a PDF (0 bytes)", () => printToFileAsync.mockImplementationOnce(() => printPlainly({ html: "" }))],
-  [["battery"], "could not be checked", () => androidModule.hindrances.mockRejectedValueOnce(new Error("Lost"))],
+  [
+    ["pdf"],
+    "Not a PDF (0 bytes)",
+    () => printToFileAsync.mockImplementationOnce(() => printPlainly({ html: "" })),
+  ],
+  [
+    ["battery"],
+    "could not be checked",
+    () => androidModule.hindrances.mockRejectedValueOnce(new Error("Lost")),
+  ],
 ])("only %j fails, says %j, and passes once mended", async (failing, cause, spoil) => {
   await launch();
   await tap("settings");

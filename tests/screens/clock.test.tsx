@@ -41,10 +41,14 @@ test.each([
 
 test("a zone that changes with the app in front leaves a reminder one ring a day, at its clock time", async () => {
   const firstRings = () =>
-    JSON.parse(androidModule.setTimetable.mock.lastCall[0]).rings.slice(0, 2).map((ring) => ring.at);
+    JSON.parse(androidModule.setTimetable.mock.lastCall[0])
+      .rings.slice(0, 2)
+      .map((ring) => ring.at);
   await addNote({ remindAt: at("2027-01-06T23:55"), repeat: "daily" });
   await launch();
-  await waitFor(() => expect(firstRings()).toEqual(["2027-01-06T23:55:00", "2027-01-07T23:55:00"]), { timeout: 30_000 });
+  await waitFor(() => expect(firstRings()).toEqual(["2027-01-06T23:55:00", "2027-01-07T23:55:00"]), {
+    timeout: 30_000,
+  });
 
   // Android rings the first as its clock jumps past it. The calendar looks at the zone each minute.
   setZone("Asia/Dhaka");

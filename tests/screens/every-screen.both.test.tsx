@@ -49,5 +49,9 @@ test.each([
   }
 
   const listed = [...stops.map(([route]) => route), ...NOT_WALKED];
-  expect(stack().getState().routeNames.filter((route) => !listed.includes(route))).toEqual([]);
+  expect(
+    stack()
+      .getState()
+      .routeNames.filter((route) => !listed.includes(route)),
+  ).toEqual([]);
 });

@@ -22,7 +22,11 @@ beforeEach(() => {
 });
 
 test.each([
-  [{ firstName: "Meena", lastName: "Devi", phoneNumbers: [{ number: "98765 43210" }] }, "Meena Devi", "98765 43210"],
+  [
+    { firstName: "Meena", lastName: "Devi", phoneNumbers: [{ number: "98765 43210" }] },
+    "Meena Devi",
+    "98765 43210",
+  ],
   [{ company: "Ravi Stores" }, "Ravi Stores", ""],
   [null, "", ""],
 ])("a contact is picked with no access to the others: %j", async (contact, name, number) => {
@@ -43,7 +47,9 @@ test("the date wheel takes the keyboard's place, and changes only the day", asyn
   expect(keyboardIsUp()).toBe(false);
   fireEvent(find("wheel"), "valueChange", {}, new Date("2026-03-02T00:00"));
   for (const step of ["close-wheel", "save"]) await tap(step);
-  expect(await read((sql) => sql.all("SELECT occurred_at AS at FROM entries"))).toEqual([{ at: at("2026-03-02T15:48") }]);
+  expect(await read((sql) => sql.all("SELECT occurred_at AS at FROM entries"))).toEqual([
+    { at: at("2026-03-02T15:48") },
+  ]);
 });
 
 test("with no Downloads, a PDF is saved through the share sheet and a copy to a folder", async () => {

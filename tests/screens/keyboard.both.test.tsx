@@ -20,7 +20,9 @@ test("a dialog stands above the keyboard, and its first tap counts", async () =>
 
 test("a namesake is named above the form for as long as the keyboard is up", async () => {
   await type("party-name", "Ravi Stores");
-  expect(await screen.findByTestId("duplicate-banner", {}, { timeout: 30_000 })).toHaveTextContent(/Ravi Stores/);
+  expect(await screen.findByTestId("duplicate-banner", {}, { timeout: 30_000 })).toHaveTextContent(
+    /Ravi Stores/,
+  );
   await tap("see-duplicate");
   expect([keyboardIsUp(), screen.queryByTestId("duplicate-banner")]).toEqual([false, null]);
   await tap("duplicate-party");

@@ -69,7 +69,10 @@ test("a copy goes to Downloads with no picker, and before Android 10 to a folder
   expect((await read(copyState.read)).lastCopyAt).toBeNull();
   await tap("store-copy");
   const [uri, mimeType] = downloads.save.mock.lastCall;
-  expect([recordsOf(JSON.parse(phone.files.get(uri))), mimeType]).toEqual([sampleRecords(), "application/json"]);
+  expect([recordsOf(JSON.parse(phone.files.get(uri))), mimeType]).toEqual([
+    sampleRecords(),
+    "application/json",
+  ]);
   expect((await read(copyState.read)).lastCopyAt).not.toBeNull();
 
   downloads.canSave.mockReturnValue(false);
@@ -79,7 +82,9 @@ test("a copy goes to Downloads with no picker, and before Android 10 to a folder
   expect(screen.queryByTestId("store-copy-elsewhere")).toBeNull();
   await tap("store-copy");
   // The app that the first was handed to may still be reading it.
-  expect([...phone.files.keys()]).toEqual(expect.arrayContaining([uri, expect.stringContaining("content://folder/ledger-")]));
+  expect([...phone.files.keys()]).toEqual(
+    expect.arrayContaining([uri, expect.stringContaining("content://folder/ledger-")]),
+  );
 });
 
 test("a copy counts only once it is stored, or the owner says that it was sent", async () => {

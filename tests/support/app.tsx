@@ -49,7 +49,8 @@ export const keyboardIsUp = () => useKeyboardState.getState().isVisible;
 
 export const raiseKeyboard = () => act(async () => useKeyboardState.setState({ isVisible: true }));
 
-export const isClearOfKeyboard = (element) => around(element).some(({ type }) => type === "KeyboardAvoidingView");
+export const isClearOfKeyboard = (element) =>
+  around(element).some(({ type }) => type === "KeyboardAvoidingView");
 
 /** While the keyboard is up, such a scroll view takes a tap for itself, and closes the keyboard. */
 const takesFirstTap = ({ type, props }) =>
@@ -63,7 +64,9 @@ export async function tap(target) {
 }
 
 /** The navigation of the stack's first screen. */
-export const stack = () => screen.UNSAFE_root.findAll(({ props }) => props.route && props.navigation, { deep: false })[0].props.navigation;
+export const stack = () =>
+  screen.UNSAFE_root.findAll(({ props }) => props.route && props.navigation, { deep: false })[0].props
+    .navigation;
 
 /** Opens a screen by its route, whatever leads there. */
 export async function visit(route, params) {

@@ -47,7 +47,9 @@ export class Directory extends Path {
   list() {
     if (this.uri === "file:///documents/SQLite") return databaseFolder();
     const names = new Set(filesUnder(this).map((uri) => uri.slice(this.uri.length + 1).split("/")[0]));
-    return [...names].map((name) => new (phone.files.has(`${this.uri}/${name}`) ? File : Directory)(this, name));
+    return [...names].map(
+      (name) => new (phone.files.has(`${this.uri}/${name}`) ? File : Directory)(this, name),
+    );
   }
   delete() {
     for (const uri of filesUnder(this)) phone.files.delete(uri);
@@ -73,7 +75,8 @@ export class File extends Path {
     return new Uint8Array(phone.files.get(this.uri));
   }
   delete() {
-    if (!phone.files.delete(this.uri)) throw new Error("Unable to delete file or directory: it does not exist");
+    if (!phone.files.delete(this.uri))
+      throw new Error("Unable to delete file or directory: it does not exist");
   }
   /** It copies as many bytes as the source's size, which for a stream is none. */
   async copy(target) {
@@ -114,7 +117,9 @@ export const getDocumentAsync = oneAtATime(
   "Different document picking in progress. Await other document picking first.",
   ({ copyToCacheDirectory = true } = {}) => {
     if (phone.picked === undefined) return { canceled: true, assets: null };
-    const uri = copyToCacheDirectory ? uriOf([Paths.cache, "DocumentPicker", randomUUID()]) : "content://picked";
+    const uri = copyToCacheDirectory
+      ? uriOf([Paths.cache, "DocumentPicker", randomUUID()])
+      : "content://picked";
     new File(uri).write(phone.picked);
     return { canceled: false, assets: [{ uri, name: phone.pickedName, size: null }] };
   },

@@ -1,6 +1,7 @@
 // A phone that allows everything, and on which no reminder was tapped.
 jest.mock("@/lib/reminders/android-module", () => {
-  if (require("react-native").Platform.OS !== "android") throw new Error("Cannot find native module 'ReminderAlarms'");
+  if (require("react-native").Platform.OS !== "android")
+    throw new Error("Cannot find native module 'ReminderAlarms'");
   return {
     androidModule: {
       setTimetable: jest.fn(async () => undefined),

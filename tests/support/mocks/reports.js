@@ -7,5 +7,8 @@ jest.mock("@/lib/device/font-data", () => ({ fontDataUri: async () => "data:font
 // tests/reports/printer.ts gives these their answers.
 jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
 jest.mock("@/lib/device/downloads", () => ({
-  downloads: require("react-native").Platform.OS === "android" ? { hasShareTarget: jest.fn(), canSave: jest.fn(), save: jest.fn() } : null,
+  downloads:
+    require("react-native").Platform.OS === "android"
+      ? { hasShareTarget: jest.fn(), canSave: jest.fn(), save: jest.fn() }
+      : null,
 }));
