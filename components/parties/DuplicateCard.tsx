@@ -4,7 +4,7 @@ import { Button, cardRow, Text } from "@/components/ui";
 import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { DuplicatePair } from "@/lib/db/parties";
-import { PartyCard } from "./PartyCard";
+import { PartyRow } from "./PartyRow";
 
 export function DuplicateCard({ pair, onMerge }: { pair: DuplicatePair; onMerge(): void }): ReactElement {
   const { t } = useLocale();
@@ -12,7 +12,7 @@ export function DuplicateCard({ pair, onMerge }: { pair: DuplicatePair; onMerge(
   return (
     <View className="pt-3" testID="duplicate-pair">
       {pair.parties.map((party, place) => (
-        <PartyCard
+        <PartyRow
           key={party.id}
           party={party}
           showsPhone

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Banner, Notice, useKeyboardOpen } from "@/components/ui";
 import { useNamesakes } from "@/hooks/parties/useNamesakes";
 import { useLocale } from "@/hooks/shell/useLocale";
-import { PartyCard } from "./PartyCard";
+import { PartyRow } from "./PartyRow";
 
 interface DuplicateWarningProps {
   name: string;
@@ -58,7 +58,7 @@ export function DuplicateWarning({
       testID="duplicate-warning"
     >
       {namesakes.map((party) => (
-        <PartyCard
+        <PartyRow
           key={party.id}
           party={party}
           words={NO_WORDS}

@@ -6,7 +6,7 @@ import type { PartyAccount, PartyResult, PartyResults } from "@/lib/db/parties";
 import { foldSearch, foldText } from "@/lib/ledger/fold";
 import type { TypedParty } from "@/lib/ledger/matching/typed-party";
 import { AddTyped } from "./AddTyped";
-import { PartyCard } from "./PartyCard";
+import { PartyRow } from "./PartyRow";
 import { SimilarHeading } from "./SimilarHeading";
 
 interface PartyListProps {
@@ -63,7 +63,7 @@ export function PartyList({
       renderRow={(party, index) => (
         <>
           {party.kind === "similar" && rows[index - 1]?.kind !== "similar" && similarHeading}
-          <PartyCard
+          <PartyRow
             party={party}
             words={found?.words}
             first={rows[index - 1] === undefined || isSimilar(index - 1) !== isSimilar(index)}
@@ -75,7 +75,7 @@ export function PartyList({
             testID={rowTestID}
           >
             {found && counter?.ofParty(party)}
-          </PartyCard>
+          </PartyRow>
         </>
       )}
       empty={found ? noMatch : empty}

@@ -37,7 +37,7 @@ function marked(name: string, words: string[]): ReactNode {
   );
 }
 
-export function PartyCard({
+export function PartyRow({
   party,
   words,
   showsType,
