@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Keyboard, View } from "react-native";
 import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Banner, Notice, useKeyboardOpen } from "@/components/ui";
+import { Banner, Button, Notice, useKeyboardOpen } from "@/components/ui";
 import { useNamesakes } from "@/hooks/parties/useNamesakes";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { PartyRow } from "./PartyRow";
@@ -14,6 +14,8 @@ interface DuplicateWarningProps {
   /** The party in the form. */
   exceptId: string;
   onOpen(partyId: string): void;
+  /** Absent for a new party, which has nothing to merge. */
+  onMerge?(intoId: string): void;
 }
 
 const NO_WORDS: string[] = [];
@@ -47,6 +49,7 @@ export function DuplicateWarning({
   phone,
   exceptId,
   onOpen,
+  onMerge,
 }: DuplicateWarningProps): ReactElement | null {
   const { t } = useLocale();
   const namesakes = useNamesakes(name, phone, exceptId);
@@ -65,7 +68,17 @@ export function DuplicateWarning({
           showsType
           onChoose={({ id }) => onOpen(id)}
           testID="duplicate-party"
-        />
+        >
+          {onMerge && (
+            <Button
+              small
+              variant="plain"
+              label={t("tidy.merge.confirm")}
+              onPress={() => onMerge(party.id)}
+              testID="merge-duplicate"
+            />
+          )}
+        </PartyRow>
       ))}
       <OverTitle name={namesakes[0].name} />
     </Notice>

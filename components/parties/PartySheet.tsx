@@ -82,7 +82,13 @@ export function PartySheet({ stored, params }: PartySheetProps): ReactElement {
         autoComplete="off"
         testID="party-phone"
       />
-      <DuplicateWarning name={name} phone={phone} exceptId={form.id} onOpen={form.switchTo} />
+      <DuplicateWarning
+        name={name}
+        phone={phone}
+        exceptId={form.id}
+        onOpen={form.switchTo}
+        onMerge={stored && form.mergeInto}
+      />
       <AmountField
         control={control}
         name="opening"
