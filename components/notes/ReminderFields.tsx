@@ -17,18 +17,18 @@ export function ReminderFields({ form }: { form: NoteForm }): ReactElement {
     fieldState: { error },
   } = useController({ control, name: "remindAt" });
 
-  if (remindAt === null) {
+  if (remindAt === null || status === "done") {
     return (
       <Button
         variant="tinted"
         icon="add-alarm"
-        label={t("notes.addReminder")}
+        label={t(remindAt === null ? "notes.addReminder" : "notes.newTime")}
         onPress={form.addReminder}
         testID="add-reminder"
       />
     );
   }
-  const again = status === "done" ? undefined : form.timeAfter({ remindAt, repeat });
+  const again = form.timeAfter({ remindAt, repeat });
   return (
     <>
       <View>

@@ -45,13 +45,14 @@ export function timingToStore(
   return { remindAt: keepsDay ? onDayOfMonth(remindAt, getDate(stored.remindAt)) : remindAt, repeat };
 }
 
-/** Only a time that is being set or changed must lie in the future. */
+/** Only a time that is being set or changed must lie in the future. A done note shows none to correct. */
 export function noteForm(shown: Timing, stored: Timing | undefined): z.ZodMiniType<NoteFields, NoteFields> {
-  const remindAt = z
-    .nullable(instantRule)
-    .check(z.refine((at) => at === null || at === shown.remindAt || at > Date.now(), PAST_TIME));
+  const inTime = ({ remindAt: at, status }: NoteFields): boolean =>
+    status === "done" || at === null || at === shown.remindAt || at > Date.now();
   return z.pipe(
-    z.object({ ...rulesOf(NOTE_FIELDS), remindAt }),
+    z
+      .object({ ...rulesOf(NOTE_FIELDS), remindAt: z.nullable(instantRule) })
+      .check(z.refine(inTime, { error: PAST_TIME, path: ["remindAt"], when: () => true })),
     z.transform((fields) => ({
       ...fields,
       ...timingToStore(fields, shown, stored),
