@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
+import { ReminderNotices } from "@/components/notes/ReminderNotices";
 import { Button, Labelled, MomentField, Prompt } from "@/components/ui";
 import { END_OF_TIME } from "@/constants/limits";
 import { useLocale } from "@/hooks/shell/useLocale";
@@ -8,6 +9,7 @@ import { PARTY_KEEPER, type PartyAccount } from "@/lib/db/parties";
 import { promiseDays } from "@/lib/ledger/dues";
 import { dayOf, unitSpan, type LocalDay } from "@/lib/ledger/periods";
 import type { Instant } from "@/lib/ledger/types";
+import { deviceAlarms } from "@/lib/reminders/alarms";
 import { useCalendar } from "@/store/calendar";
 import { announceFailure } from "@/store/feedback";
 
@@ -21,6 +23,7 @@ export function PromiseButton({ party: { id, promisedOn } }: { party: PartyAccou
   function promise(day: LocalDay | null): void {
     close();
     apply((batch) => putRecords(batch, PARTY_KEEPER, [{ id, promisedOn: day }])).catch(announceFailure);
+    if (day !== null) deviceAlarms.askToNotify().catch(announceFailure);
   }
 
   const isPast = picked !== undefined && !(picked >= todaySpan.from && picked < END_OF_TIME);
@@ -80,6 +83,7 @@ export function PromiseButton({ party: { id, promisedOn } }: { party: PartyAccou
               />
             </View>
           </Labelled>
+          {promisedOn !== null && <ReminderNotices />}
         </Prompt>
       )}
     </>
