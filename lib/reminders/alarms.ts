@@ -16,7 +16,7 @@ export const deviceAlarms: DeviceAlarms = {
     return androidModule.setTimetable(
       JSON.stringify({
         channelName: t("notes.alarm.channel"),
-        openLabel: t("notes.alarm.open"),
+        openLabel: t("phone.openAlarm"),
         dismissLabel: t("notes.alarm.dismiss"),
         noteIds,
         rings: rings.map((ring) => ({ ...ring, at: wallClockOf(ring.at) })),

@@ -7,9 +7,12 @@ import type { ReminderScheduler } from "./types";
 // Long enough that the check never stands between a save and the screen that shows it.
 const AFTER_COMMIT_MS = 1000;
 
+/** Promises are the parties', and the language is a setting. */
+const SOURCES = ["notes", "parties", "settings"] as const;
+
 /**
- * Makes the alarms match the notes: now, on each return to the app, in a new time zone, and after a write that
- * changed the reminders, such as a restore. Returns the function that stops it.
+ * Makes the alarms match the notes and promises: now, on each return to the app, in a new time zone, and after a
+ * write that changed them, such as a payment or a restore. Returns the function that stops it.
  */
 export function keepReconciled(
   scheduler: ReminderScheduler,
@@ -31,7 +34,7 @@ export function keepReconciled(
 
   reconcile(true);
   const stopCommits = commits.listen((tables) => {
-    if (!tables.includes("notes") && !tables.includes("settings")) return;
+    if (!SOURCES.some((table) => tables.includes(table))) return;
     clearTimeout(delayed);
     delayed = setTimeout(() => reconcile(false), AFTER_COMMIT_MS);
   });
