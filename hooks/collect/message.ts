@@ -35,8 +35,11 @@ export async function readMessage(sql: Sql, partyId: string, entries?: EntryFiel
   };
 }
 
-export async function offerToShare(text: string): Promise<void> {
-  if ((await shareText(text)) === "copied") announce({ message: currentLocale().t("parties.ledger.copied") });
+/** Resolves to false if the owner is known to have closed the sheet unused. */
+export async function offerToShare(text: string): Promise<boolean> {
+  const delivery = await shareText(text);
+  if (delivery === "copied") announce({ message: currentLocale().t("parties.ledger.copied") });
+  return delivery !== "declined";
 }
 
 /** Goes by the channel that was last used, or by the share sheet if that cannot be had. */

@@ -80,7 +80,8 @@ export function useMessages(partyId: string | undefined): Messages {
   const number = message?.numbers.find((each) => each === picked) ?? message?.numbers[0];
 
   async function send({ party, text, isReminder }: Message, channel?: Channel): Promise<void> {
-    await (channel && number ? openChat(channel, number, text) : offerToShare(text));
+    if (channel && number) await openChat(channel, number, text);
+    else if (!(await offerToShare(text))) return;
     await apply(async (batch) => {
       if (isReminder) await putRecords(batch, PARTY_KEEPER, [{ id: party.id, remindedAt: Date.now() }]);
       if (run) await chasing.put(batch, { reminderRun: { ...run, reminded: run.reminded + 1 } });

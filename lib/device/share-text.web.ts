@@ -1,11 +1,16 @@
+import type { TextDelivery } from "./share-text";
+
 /** Desktop browsers have no share sheet, so there the text goes to the clipboard. */
-export async function shareText(text: string): Promise<"offered" | "copied"> {
+export async function shareText(text: string): Promise<TextDelivery> {
   if (!navigator.share) {
     await navigator.clipboard.writeText(text);
     return "copied";
   }
-  await navigator.share({ text }).catch((failure: Error) => {
-    if (failure.name !== "AbortError") throw failure;
-  });
-  return "offered";
+  try {
+    await navigator.share({ text });
+    return "offered";
+  } catch (failure) {
+    if ((failure as Error).name !== "AbortError") throw failure;
+    return "declined";
+  }
 }
