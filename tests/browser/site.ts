@@ -49,7 +49,7 @@ class Site {
 
   /** Puts a later build in place of this one. Its page and its code each say which they are. */
   async publish(version: number) {
-    const code = this.files().find((path) => /\/index-\w+\.js$/.test(path));
+    const [code] = /\/_expo\S*\/index-\w+\.js/.exec(readFileSync(join(this.folder, "index.html"), "utf8"));
     const renamed = code.replace(/\w+\.js$/, `${String(version).repeat(32)}.js`);
     this.edit(code, (text) => `${text}\nwindow.codeVersion = ${version};`);
     renameSync(join(this.folder, code), join(this.folder, renamed));

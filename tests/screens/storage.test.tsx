@@ -2,12 +2,14 @@ import { act, screen } from "@testing-library/react-native";
 import { read } from "@/lib/db/core";
 import { copyState } from "@/lib/db/settings";
 import { pickFile } from "@/lib/device/copy-files";
+import { downloads } from "@/lib/device/downloads";
 import { Refusal } from "@/lib/ledger/refusal";
+import { pretendPhone } from "../reports/printer";
 import { openText, recordsOf, SAMPLE_TEXT, sampleRecords } from "../storage/support";
 import { find, launch, settle, tap, type } from "../support/app";
 import { probe } from "../support/expo-sqlite";
 import { addEntry, addParty, deleteEntry, emptyLedger, tamper } from "../support/ledger";
-import { phone } from "../support/phone-files";
+import { linger, phone, resetPhone } from "../support/phone-files";
 
 jest.mock("expo-file-system", () => jest.requireActual("../support/phone-files"));
 jest.mock("expo-document-picker", () => jest.requireActual("../support/phone-files"));
