@@ -1,4 +1,4 @@
-import { compileModsAsync, XML } from "expo/config-plugins";
+import { XML } from "expo/config-plugins";
 import { execFileSync } from "node:child_process";
 import { mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";

@@ -5,7 +5,7 @@ import { preferences } from "@/lib/db/settings";
 import { keepReconciled } from "@/lib/reminders/reconcile";
 import { schedulerOn, updateAlarm } from "@/lib/reminders/scheduler";
 import { stageSnapshot } from "@/lib/snapshot/stage";
-import { addEntry, deleteNote, emptyLedger } from "../support/ledger";
+import { addEntry, addParty, deleteNote, deleteParty, emptyLedger } from "../support/ledger";
 import {
   addNote,
   at,
@@ -174,6 +174,25 @@ describe("while the app runs", () => {
     );
   });
 
+  test("a day's promises ring once in the morning, with no name or amount, until the last is paid", async () => {
+    const promise = (name, promisedOn) => addParty({ name, openingBalance: 50_000, promisedOn });
+    const pay = (partyId) => addEntry({ partyId, direction: "in", amount: 50_000 });
+    const [rent, on8, on9] = [
+      "Rent 2027-01-07T09:00",
+      "Payments are promised for today 2027-01-08T09:00",
+      "Payments are promised for today 2027-01-09T09:00",
+    ];
+    const [ravi, meena] = [await promise("Ravi", "2027-01-08"), await promise("Meena", "2027-01-08")];
+    const karim = await promise("Karim", "2027-01-09");
+    await eventually(() => expect(scheduler.rings()).toEqual([rent, on8, on9]));
+
+    await pay(ravi);
+    await deleteParty(karim);
+    await eventually(() => expect(scheduler.rings()).toEqual([rent, on8]));
+    await pay(meena);
+    await eventually(() => expect(scheduler.rings()).toEqual([rent]));
+  });
+
   test("a new language reaches the alarms", async () => {
     await preferences.save({ language: "bn" });
     moveApp("background");
@@ -182,7 +201,7 @@ describe("while the app runs", () => {
 
   test("each return to the app sets the alarms again, and an entry does not", async () => {
     const rescheduleAll = jest.spyOn(scheduler, "rescheduleAll");
-    await addEntry();
+    await addEntry({ partyId: await addParty() });
     moveApp("background");
     await queueDrained();
     expect(rescheduleAll).not.toHaveBeenCalled();

@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { launch, stack, tap, visit } from "../support/app";
-import { addEntry, addParty, deleteEntry, emptyLedger } from "../support/ledger";
+import { addCount, addEntry, addParty, deleteEntry, emptyLedger } from "../support/ledger";
 import { addNote } from "../support/reminders";
 
 /** A line a screen: its route, a test id that shows once it is drawn, and its params. */
-const screens = ({ partyId, entryId, noteId }) => [
+const screens = ({ partyId, entryId, noteId, countId }) => [
   ["Tabs", "cash-in", { screen: "CashBook" }],
   ["Tabs", "note-row", { screen: "Notes" }],
   ["Tabs", "generate", { screen: "Reports" }],
@@ -14,6 +14,12 @@ const screens = ({ partyId, entryId, noteId }) => [
   ["PartyForm", "party-name", { partyId }],
   ["PartyPicker", "party-choice"],
   ["EntryForm", "amount", { entryId }],
+  ["Duplicates", "duplicate-pair"],
+  ["DrawerForm", "amount", { recordId: countId }],
+  ["Collect", "due-row"],
+  ["Message", "message-preview", { partyId }],
+  ["ReminderWords", "words", { language: "hi" }],
+  ["ShopDetails", "shop-name"],
   ["NoteEditor", "note-title", { noteId }],
   ["ReportPreview", "report-preview", { job: { kind: "statement", partyId, period: { unit: "all" } } }],
   ["Settings", "save-copy"],
@@ -33,11 +39,11 @@ test.each([
   ["hi", "light"],
 ])("every screen is drawn (%s, %s)", async (language, theme) => {
   await emptyLedger();
-  const partyId = await addParty();
+  const [partyId] = [await addParty(), await addParty()];
   const entryId = await addEntry({ partyId });
   await deleteEntry(await addEntry({ partyId }));
   const note = await addNote({ remindAt: Date.now() + 3_600_000 });
-  const stops = screens({ partyId, entryId, noteId: note.id });
+  const stops = screens({ partyId, entryId, noteId: note.id, countId: await addCount() });
 
   await launch({ started: false, theme });
   for (const step of [`language-${language}`, "start"]) await tap(step);

@@ -63,6 +63,32 @@ test.each([
   },
 );
 
+test("a done note shows no time, and a new time opens it again", async () => {
+  const { id } = await addNote({ remindAt: at("2020-01-31T09:00"), status: "done" });
+  await launch();
+  for (const step of ["tab-notes", "note-row"]) await tap(step);
+  expect(screen.queryAllByTestId(/^(reminder|repeat)-/)).toEqual([]);
+  await tap("add-reminder");
+  await pick("reminder-date", "2190-01-31T00:00");
+  await pick("reminder-time", "2190-01-31T09:00");
+  await tap("save");
+  expect((await storedNote(id)).status).toBe("open");
+  expect(handed().rings).toMatchObject([{ at: "2190-01-31T09:00:00" }]);
+});
+
+test("a past time is refused beside an empty title, but does not keep a note from being done", async () => {
+  const { id } = await addNote({ remindAt: at("2190-01-31T09:00") });
+  await launch();
+  for (const step of ["tab-notes", "note-row"]) await tap(step);
+  await pick("reminder-date", "2020-01-31T00:00");
+  await type("note-title", "");
+  await tap("save");
+  expect(screen.getAllByTestId("error")).toHaveLength(2);
+  await type("note-title", "Rent");
+  for (const step of ["note-done", "save"]) await tap(step);
+  expect((await storedNote(id)).status).toBe("done");
+});
+
 test("deleting a note asks first, and cancels its alarm", async () => {
   const { id } = await addNote({ remindAt: at("2190-01-31T09:00") });
   await launch();
