@@ -1,10 +1,12 @@
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, type ReactElement } from "react";
+import { LockHost } from "@/components/lock/LockHost";
 import { FeedbackHost } from "@/components/shell/FeedbackHost";
 import { Providers } from "@/components/shell/Providers";
 import { ErrorBoundary } from "@/components/storage/ErrorBoundary";
 import { StorageDialogs } from "@/components/storage/StorageDialogs";
 import { useStartup } from "@/hooks/shell/useStartup";
+import { useIsLocked } from "@/store/lock";
 import { Navigation } from "./Navigation";
 import { OpenFailedScreen } from "./storage/OpenFailedScreen";
 import { OtherTabScreen } from "./storage/OtherTabScreen";
@@ -13,6 +15,7 @@ void preventAutoHideAsync();
 
 export function App(): ReactElement {
   const startup = useStartup();
+  const locked = useIsLocked();
   useEffect(() => {
     if (startup.stage !== "opening") hide();
   }, [startup.stage]);
@@ -21,8 +24,9 @@ export function App(): ReactElement {
       <ErrorBoundary>
         {startup.stage === "ready" && <Navigation />}
         {startup.stage === "otherTab" && <OtherTabScreen />}
-        {startup.stage === "failed" && <OpenFailedScreen {...startup} />}
+        {startup.stage === "failed" && !locked && <OpenFailedScreen {...startup} />}
       </ErrorBoundary>
+      <LockHost />
       <StorageDialogs />
       <FeedbackHost />
     </Providers>

@@ -9,6 +9,9 @@ import { CollectScreen } from "@/app/collect/CollectScreen";
 import { MessageScreen } from "@/app/collect/MessageScreen";
 import { ReminderWordsScreen } from "@/app/collect/ReminderWordsScreen";
 import { DrawerFormScreen } from "@/app/counts/DrawerFormScreen";
+import { AppLockScreen } from "@/app/lock/AppLockScreen";
+import { MeanwhileScreen } from "@/app/lock/MeanwhileScreen";
+import { gated, type GateProps } from "@/app/lock/gate";
 import { DuplicatesScreen } from "@/app/parties/DuplicatesScreen";
 import { PartyChangesScreen } from "@/app/parties/PartyChangesScreen";
 import { CheckPhoneScreen } from "@/app/phone/CheckPhoneScreen";
@@ -41,9 +44,7 @@ const EVERY_SCREEN = { ...STACKING, headerShown: false };
 // Not a native modal: on iOS that would cover our dialogs and toasts.
 const SHEET: NativeStackNavigationOptions = { animation: "fade_from_bottom" };
 
-const stacked = ({ children }: { children: ReactElement }): ReactElement => (
-  <StackedScreen>{children}</StackedScreen>
-);
+const stacked = (screen: GateProps): ReactElement => <StackedScreen>{gated(screen)}</StackedScreen>;
 
 export function Navigation(): ReactElement {
   const { t } = useLocale();
@@ -72,7 +73,9 @@ export function Navigation(): ReactElement {
             <Stack.Screen name="CheckPhone" getComponent={() => CheckPhoneScreen} />
             <Stack.Screen name="RecoverySheet" getComponent={() => RecoverySheetScreen} />
             <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+            <Stack.Screen name="Meanwhile" getComponent={() => MeanwhileScreen} />
             <Stack.Group screenOptions={SHEET}>
+              <Stack.Screen name="AppLock" getComponent={() => AppLockScreen} />
               <Stack.Screen name="PartyForm" getComponent={() => PartyFormScreen} />
               <Stack.Screen name="PartyPicker" getComponent={() => PartyPickerScreen} />
               <Stack.Screen name="EntryForm" getComponent={() => EntryFormScreen} />

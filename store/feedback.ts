@@ -20,6 +20,8 @@ interface Wording {
   message?: string;
   /** With null, there is nothing to decline. */
   cancelLabel?: string | null;
+  /** It holds nothing of the ledger. */
+  discreet?: boolean;
 }
 
 export interface Reply<Value> {

@@ -9,7 +9,8 @@ export const useSettings = create<Preferences>(() => preferences.defaults);
 
 /** For words that are put together outside any component. */
 export function currentLocale(): Locale {
-  return localeFor(useSettings.getState());
+  const settings = useSettings.getState();
+  return localeFor(settings, { masked: settings.amountsMasked });
 }
 
 /** For start-up, and for when the ledger has been replaced. */

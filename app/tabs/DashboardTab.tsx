@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { AddPartyButton } from "@/components/dashboard/AddPartyButton";
 import { DashboardList } from "@/components/dashboard/DashboardList";
 import { DashboardSearch } from "@/components/dashboard/DashboardSearch";
-import { PrivacyEye } from "@/components/dashboard/PrivacyEye";
+import { HandOverButton } from "@/components/lock/HandOverButton";
 import { Page } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { useSettings } from "@/store/settings";
@@ -11,7 +11,7 @@ export function DashboardTab(): ReactElement {
   const { t } = useLocale();
   const shopName = useSettings((settings) => settings.shopName);
   return (
-    <Page kind="tab" title={shopName || t("common.appName")} actions={<PrivacyEye />}>
+    <Page kind="tab" title={shopName || t("common.appName")} hasEye actions={<HandOverButton />}>
       <DashboardSearch />
       <DashboardList />
       <AddPartyButton />

@@ -2,8 +2,10 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
 import { enableScreens } from "react-native-screens";
+import { gated } from "@/app/lock/gate";
 import { TabBar } from "@/components/shell/TabBar";
 import { useAutoBackup } from "@/hooks/backup/useAutoBackup";
+import { useArrivals } from "@/hooks/lock/useArrivals";
 import { useReminders } from "@/hooks/notes/useReminders";
 import type { TabRoutes } from "@/hooks/shell/routes";
 import { CashBookTab } from "./CashBookTab";
@@ -20,8 +22,14 @@ const NO_HEADER = { headerShown: false };
 export function TabNavigator(): ReactElement {
   useAutoBackup();
   useReminders();
+  useArrivals();
   return (
-    <Tab.Navigator screenOptions={NO_HEADER} tabBar={(props) => <TabBar {...props} />} detachInactiveScreens>
+    <Tab.Navigator
+      screenOptions={NO_HEADER}
+      screenLayout={gated}
+      tabBar={(props) => <TabBar {...props} />}
+      detachInactiveScreens
+    >
       <Tab.Screen name="Dashboard" component={DashboardTab} />
       <Tab.Screen name="CashBook" getComponent={() => CashBookTab} />
       <Tab.Screen name="Notes" getComponent={() => NotesTab} />

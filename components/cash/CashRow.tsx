@@ -38,7 +38,7 @@ function DayHeader({ occurredAt, day }: CashLine): ReactElement {
 }
 
 /** A party's entry starts with the way to that party. */
-function EntryRow({ entry, ...edges }: RowEdges & { entry: ListedEntry }): ReactElement {
+export function EntryRow({ entry, ...edges }: RowEdges & { entry: ListedEntry }): ReactElement {
   const locale = useLocale();
   const { t, time } = locale;
   const navigation = useStack();

@@ -1,12 +1,10 @@
 import type { ReactElement } from "react";
 import { Card, OUTLOOK_LOOKS, Text, TotalTile } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
-import { useMasking } from "@/hooks/shell/useMasking";
 import { bookTotalsOf, type PartyGroup } from "@/lib/ledger/party-view";
 
 export function BookTiles({ groups }: { groups: PartyGroup[] }): ReactElement {
-  const { t } = useLocale();
-  const { masked, money } = useMasking();
+  const { t, money } = useLocale();
   const { willGet, willPay, advancesPaid } = bookTotalsOf(groups);
   const inAdvance = willPay < 0;
   return (
@@ -15,14 +13,14 @@ export function BookTiles({ groups }: { groups: PartyGroup[] }): ReactElement {
         {...OUTLOOK_LOOKS.get}
         label={t("dashboard.willGet")}
         amount={willGet}
-        masked={masked}
+
         testID="total-get"
       />
       <TotalTile
         {...OUTLOOK_LOOKS[inAdvance ? "get" : "pay"]}
         label={t(inAdvance ? "dashboard.inAdvance" : "dashboard.willPay")}
         amount={Math.abs(willPay)}
-        masked={masked}
+
         testID="total-pay"
       />
       {advancesPaid > 0 && advancesPaid !== -willPay && (

@@ -1,26 +1,24 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { BackupNotice } from "@/components/backup/BackupNotice";
-import { RunOffer } from "@/components/collect/RunOffer";
 import { PartyList } from "@/components/parties/PartyList";
 import { MoveIn } from "@/components/sheets/MoveIn";
-import { CopyNudge } from "@/components/storage/CopyNudge";
-import { FoundLedgers } from "@/components/storage/FoundLedgers";
 import { Awaiting, Button, EmptyState, useKeyboardOpen } from "@/components/ui";
 import { useDashboardParties } from "@/hooks/dashboard/useDashboardParties";
 import { prefetchLedger } from "@/hooks/parties/usePartyLedger";
 import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { tallyOf } from "@/lib/ledger/party-view";
+import { useAtCounter } from "@/store/lock";
 import { BookTiles } from "./BookTiles";
 import { CounterButtons } from "./CounterButtons";
-import { DraftOffers } from "./DraftOffers";
+import { DashboardNotices } from "./DashboardNotices";
 import { DashboardTabs, FilterChips } from "./ScopeSelectors";
 import { SearchSummary } from "./SearchSummary";
 
 export function DashboardList(): ReactElement {
   const { t } = useLocale();
   const navigation = useStack();
+  const atCounter = useAtCounter();
   const keyboardOpen = useKeyboardOpen();
   const { book, results } = useDashboardParties();
   if (!book.data) return <Awaiting query={book} />;
@@ -50,16 +48,8 @@ export function DashboardList(): ReactElement {
         <>
           {!cramped && (
             <View className="gap-2 pt-2">
-              <BookTiles groups={book.data} />
-              {!found && (
-                <>
-                  <DraftOffers />
-                  <RunOffer />
-                  <FoundLedgers />
-                  <BackupNotice />
-                  <CopyNudge />
-                </>
-              )}
+              {!atCounter && <BookTiles groups={book.data} />}
+              {!found && <DashboardNotices />}
             </View>
           )}
           <DashboardTabs />
@@ -79,7 +69,7 @@ export function DashboardList(): ReactElement {
               label={t(`parties.add.${side}`)}
               onPress={() => navigation.navigate("PartyForm", { type: side })}
             />
-            <MoveIn />
+            {!atCounter && <MoveIn />}
           </EmptyState>
         ) : (
           <EmptyState

@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Chip, OUTLOOK_LOOKS, Text } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
-import { useMasking } from "@/hooks/shell/useMasking";
 import { balanceFigure } from "@/lib/i18n/balance-words";
 import { outlookOf } from "@/lib/ledger/balance";
 import { otherSide, tallyOf, type PartyGroup, type PartyScope } from "@/lib/ledger/party-view";
 import { changeDashboardView } from "@/store/dashboard";
+import { useAtCounter } from "@/store/lock";
 
 interface SearchSummaryProps extends Required<PartyScope> {
   /** The exact matches, on both tabs. */
@@ -17,7 +17,7 @@ interface SearchSummaryProps extends Required<PartyScope> {
 export function SearchSummary({ groups, side, filter }: SearchSummaryProps): ReactElement {
   const locale = useLocale();
   const { t } = locale;
-  const { money } = useMasking();
+  const atCounter = useAtCounter();
   const { count, balance } = tallyOf(groups, { side, filter });
   const filteredOut = tallyOf(groups, { side, filter: "all" }).count - count;
   const across = { side: otherSide(side), filter: "all" } as const;
@@ -32,11 +32,16 @@ export function SearchSummary({ groups, side, filter }: SearchSummaryProps): Rea
           aria-live="polite"
           testID="search-summary"
         >
-          {`${t("dashboard.matches", { count })} · `}
-          <Text size="small" weight="semibold" tone={OUTLOOK_LOOKS[outlookOf(side, balance)].tone}>
-            {/* Dues and advances can cancel out with nobody settled. */}
-            {balanceFigure({ ...locale, money }, balance)}
-          </Text>
+          {t("dashboard.matches", { count })}
+          {!atCounter && (
+            <>
+              {" · "}
+              <Text size="small" weight="semibold" tone={OUTLOOK_LOOKS[outlookOf(side, balance)].tone}>
+                {/* Dues and advances can cancel out with nobody settled. */}
+                {balanceFigure(locale, balance)}
+              </Text>
+            </>
+          )}
         </Text>
       )}
       {filteredOut > 0 && (

@@ -4,7 +4,9 @@ import { View, type TextInput } from "react-native";
 import { Field, Text, Touchable } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { readAmount } from "@/lib/ledger/amount";
+import { showMoney } from "@/lib/ledger/money";
 import { Refusal } from "@/lib/ledger/refusal";
+import type { Minor } from "@/lib/ledger/types";
 
 /** Five keys would crowd the amount out, so two hold a second sign, as on a phone's keyboard. */
 const KEYS = [
@@ -74,7 +76,9 @@ export function AmountField<Values extends FieldValues, Output>({
   onSubmit,
   ...props
 }: AmountFieldProps<Values, Output>): ReactElement {
-  const { t, money, currencySymbol } = useLocale();
+  const { t, language, currencySymbol } = useLocale();
+  // What is being typed is never masked.
+  const money = (amount: Minor): string => showMoney(amount, { language, currencySymbol });
   const input = useRef<TextInput>(null);
   const {
     field: { value, onChange, ref: register },

@@ -6,6 +6,7 @@ import type { StackRoutes } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { Entry, WithEdits } from "@/lib/db/entries";
 import { movementInWords } from "@/lib/i18n/history-words";
+import { useAtCounter } from "@/store/lock";
 import { AmountField } from "./AmountField";
 import { EntryHistory } from "./EntryHistory";
 import { EntryResult } from "./EntryResult";
@@ -22,6 +23,7 @@ interface EntrySheetProps {
 export function EntrySheet({ stored, params }: EntrySheetProps): ReactElement {
   const locale = useLocale();
   const { t } = locale;
+  const atCounter = useAtCounter();
   const form = useEntryForm(stored, params);
   const { control, partyId, party, direction, lastSaved } = form;
   return (
@@ -83,7 +85,7 @@ export function EntrySheet({ stored, params }: EntrySheetProps): ReactElement {
       />
       <NoteChips control={control} partyId={partyId} />
       <PartyField name={party?.name} onPick={form.pickParty} onClear={form.clearParty} />
-      <MomentFields control={control} name="when" />
+      {!atCounter && <MomentFields control={control} name="when" />}
     </Sheet>
   );
 }

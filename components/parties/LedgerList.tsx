@@ -9,6 +9,7 @@ import { useLocale } from "@/hooks/shell/useLocale";
 import type { LedgerLine } from "@/lib/db/entries";
 import { balanceFigure } from "@/lib/i18n/balance-words";
 import { ALL_TIME } from "@/lib/ledger/periods";
+import { useAtCounter } from "@/store/lock";
 import { BalanceCard } from "./BalanceCard";
 import { Counterpart } from "./Counterpart";
 import { columnWidthFor } from "./LedgerCell";
@@ -40,6 +41,7 @@ function StartingLine({ span, totals }: LedgerHead): ReactElement {
 export function LedgerList({ pages, paging, filter, onFilter }: LedgerListProps): ReactElement {
   const { t, money } = useLocale();
   const { fontScale } = useWindowDimensions();
+  const atCounter = useAtCounter();
   const { head, rows, ended } = pages;
   const scrolling = useTopAfterAdding(head.party.id, () => onFilter(null));
   const columnWidth = columnWidthFor(
@@ -58,7 +60,11 @@ export function LedgerList({ pages, paging, filter, onFilter }: LedgerListProps)
         <View className="pt-2">
           <BalanceCard party={head.party} />
           {head.counterpart && <Counterpart party={head.party} other={head.counterpart} />}
-          <LedgerFilters {...head} filter={filter} onFilter={onFilter} />
+          {atCounter ? (
+            <View className="h-2" />
+          ) : (
+            <LedgerFilters {...head} filter={filter} onFilter={onFilter} />
+          )}
           {head.insideWords && rows.length > 0 && <InsideWords />}
         </View>
       }

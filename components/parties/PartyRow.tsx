@@ -3,7 +3,6 @@ import { View } from "react-native";
 import { cardRow, Initials, Money, OUTLOOK_LOOKS, Text, Touchable, type RowEdges } from "@/components/ui";
 import { useDayLabel } from "@/hooks/shell/useDayLabel";
 import { useLocale } from "@/hooks/shell/useLocale";
-import { useMasking } from "@/hooks/shell/useMasking";
 import type { PartyAccount } from "@/lib/db/parties";
 import { outlookOf } from "@/lib/ledger/balance";
 import { daysOld } from "@/lib/ledger/dues";
@@ -53,7 +52,6 @@ export function PartyRow({
   const dayLabel = useDayLabel();
   const today = useCalendar((calendar) => calendar.todaySpan.from);
   const edges = { first, last };
-  const { masked } = useMasking();
   const { type, name, phone, balance, dueSince, archivedAt } = party;
   const { tone } = OUTLOOK_LOOKS[outlookOf(type, balance)];
   const standing =
@@ -81,7 +79,7 @@ export function PartyRow({
         </Text>
       </View>
       <View className="max-w-full items-end">
-        <Money amount={Math.abs(balance)} masked={masked} tone={tone} />
+        <Money amount={Math.abs(balance)} tone={tone} />
         <Text size="caption" tone="muted">
           {t(`dashboard.standing.${standing}`)}
         </Text>

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { Card, Choice, Field, Labelled } from "@/components/ui";
 import { CURRENCY_SYMBOLS } from "@/constants/choices";
 import { useLocale } from "@/hooks/shell/useLocale";
-import type { NumberStyle } from "@/lib/ledger/money";
+import { showMoney, type NumberStyle } from "@/lib/ledger/money";
 import { Refusal } from "@/lib/ledger/refusal";
 import { completesSymbol, readSymbol } from "@/lib/ledger/symbol";
 import { LanguageChoice } from "./LanguageChoice";
@@ -15,7 +15,7 @@ interface LocaleChoicesProps {
 }
 
 export function LocaleChoices({ onChange, onValidity }: LocaleChoicesProps): ReactElement {
-  const { t, money, language, currencySymbol } = useLocale();
+  const { t, language, currencySymbol } = useLocale();
   const offered = CURRENCY_SYMBOLS.some((symbol) => symbol === currencySymbol);
   const [typed, setTyped] = useState(offered ? "" : currencySymbol);
   // What the book goes back to while the field is empty or refused.
@@ -56,7 +56,7 @@ export function LocaleChoices({ onChange, onValidity }: LocaleChoicesProps): Rea
         onBlur={() => setKept(reading instanceof Refusal ? kept : reading)}
         autoCorrect={false}
         error={reading instanceof Refusal ? t(reading.key) : undefined}
-        hint={t("settings.sample", { amount: money(SAMPLE_AMOUNT) })}
+        hint={t("settings.sample", { amount: showMoney(SAMPLE_AMOUNT, { language, currencySymbol }) })}
         testID="currency-custom"
       />
     </Card>

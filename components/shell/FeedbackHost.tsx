@@ -4,6 +4,7 @@ import { Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Text, Touchable, useKeyboardOpen } from "@/components/ui";
 import { dismissToast, useFeedback, type ToastAction } from "@/store/feedback";
+import { useIsLocked } from "@/store/lock";
 import { QuestionDialog } from "./QuestionDialog";
 
 const BRIEF_MS = 3000;
@@ -38,10 +39,11 @@ export function FeedbackHost(): ReactElement {
   const { toast, question } = useFeedback();
   const keyboardOpen = useKeyboardOpen();
   const { top } = useSafeAreaInsets();
+  const locked = useIsLocked();
   const action = toast?.action;
   return (
     <>
-      {toast && (
+      {toast && !locked && (
         <Snackbar
           key={toast.number}
           visible

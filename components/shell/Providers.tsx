@@ -25,12 +25,13 @@ function LocaleProvider({ children }: { children: ReactNode }): ReactElement {
   "use no memo";
   const language = useSettings((settings) => settings.language);
   const currencySymbol = useSettings((settings) => settings.currencySymbol);
+  const masked = useSettings((settings) => settings.amountsMasked);
   const calendar = useCalendar();
   const { t } = useTranslation(undefined, { i18n: translator, lng: language });
   // A new day or time zone makes a new locale, so that every date on screen is worded again.
   const locale = useMemo(
-    () => calendar && localeFor({ language, currencySymbol }, t),
-    [calendar, language, currencySymbol, t],
+    () => calendar && localeFor({ language, currencySymbol }, { translate: t, masked }),
+    [calendar, language, currencySymbol, t, masked],
   );
   return <LocaleContext value={locale}>{children}</LocaleContext>;
 }

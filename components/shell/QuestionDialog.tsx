@@ -5,7 +5,14 @@ import { useLocale } from "@/hooks/shell/useLocale";
 import type { OpenQuestion } from "@/store/feedback";
 
 /** A yes stands beside its no. Several answers stand one under another. */
-export function QuestionDialog({ title, message, replies, cancelLabel, answer }: OpenQuestion): ReactElement {
+export function QuestionDialog({
+  title,
+  message,
+  replies,
+  cancelLabel,
+  discreet,
+  answer,
+}: OpenQuestion): ReactElement {
   const { t } = useLocale();
   const decline = (): void => answer(undefined);
   const cancel = cancelLabel !== null && (
@@ -17,6 +24,7 @@ export function QuestionDialog({ title, message, replies, cancelLabel, answer }:
   return (
     <Prompt
       title={title}
+      discreet={discreet}
       onDismiss={decline}
       buttons={
         replies.length > 1 ? (

@@ -6,6 +6,7 @@ import { prefetchCashBook } from "@/hooks/cash/useCashBook";
 import type { TabRoutes } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { TextKey } from "@/lib/i18n/resources";
+import { useIsLocked } from "@/store/lock";
 
 const TAB_LOOKS: Record<keyof TabRoutes, { icon: Glyph; label: TextKey; testID: string }> = {
   Dashboard: { icon: "people", label: "common.tabs.dashboard", testID: "tab-dashboard" },
@@ -15,8 +16,9 @@ const TAB_LOOKS: Record<keyof TabRoutes, { icon: Glyph; label: TextKey; testID: 
 };
 
 /** The stock bar has a fixed height, which cuts Bengali and Hindi marks and large text. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const { t } = useLocale();
+  if (useIsLocked()) return null;
   return (
     <View
       role="tablist"

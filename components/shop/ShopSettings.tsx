@@ -2,12 +2,14 @@ import type { ReactElement } from "react";
 import { MenuGroup, MenuItem } from "@/components/ui";
 import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
+import { useLock } from "@/store/lock";
 import { useSettings } from "@/store/settings";
 
 export function ShopSettings(): ReactElement {
   const { t } = useLocale();
   const navigation = useStack();
   const shopName = useSettings((settings) => settings.shopName);
+  const lockIsOn = useLock(({ lock }) => lock !== null);
   return (
     <MenuGroup title={t("shop.group")}>
       <MenuItem
@@ -16,6 +18,13 @@ export function ShopSettings(): ReactElement {
         hint={shopName || t("shop.hint")}
         onPress={() => navigation.navigate("ShopDetails")}
         testID="shop-details"
+      />
+      <MenuItem
+        icon="lock-outline"
+        label={t("lock.title")}
+        hint={t(lockIsOn ? "lock.on" : "lock.off")}
+        onPress={() => navigation.navigate("AppLock")}
+        testID="app-lock"
       />
       <MenuItem
         icon="merge-type"

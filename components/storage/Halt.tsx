@@ -8,7 +8,7 @@ export function Halt({ children, ...message }: ComponentProps<typeof EmptyState>
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }} testID="halt">
-      <ScrollView contentContainerClassName="grow justify-center">
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-center">
         <EmptyState {...message} />
         <View className="gap-3 px-6 pb-6">{children}</View>
       </ScrollView>

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { IconButton } from "./icon-button";
+import { PrivacyEye } from "./privacy-eye";
 import { Text } from "./text";
 
 export interface HeaderProps {
@@ -12,10 +13,12 @@ export interface HeaderProps {
   /** A tab ends in the Settings button, a page starts with Back, and a sheet with Close. */
   kind: "tab" | "page" | "sheet";
   actions?: ReactNode;
+  /** Without it, the eye shows only while it is shut. */
+  hasEye?: boolean;
 }
 
-export function Header({ title, subtitle, kind, actions }: HeaderProps): ReactElement {
-  const { t } = useLocale();
+export function Header({ title, subtitle, kind, actions, hasEye }: HeaderProps): ReactElement {
+  const { t, masked } = useLocale();
   const navigation = useStack();
   const { top } = useSafeAreaInsets();
   const isSheet = kind === "sheet";
@@ -56,6 +59,7 @@ export function Header({ title, subtitle, kind, actions }: HeaderProps): ReactEl
           )}
         </View>
         <View className="min-w-12 flex-row justify-end">
+          {(hasEye || (masked && !isSheet)) && <PrivacyEye />}
           {actions}
           {kind === "tab" && (
             <IconButton

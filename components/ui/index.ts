@@ -13,7 +13,7 @@ export { FormField } from "./form-field";
 export { Icon, type Glyph } from "./icon";
 export { IconButton } from "./icon-button";
 export { Initials } from "./initials";
-export { KeyboardProvider, useKeyboardOpen } from "./keyboard";
+export { KeyboardProvider, useKeyboardOpen, AboveKeyboard } from "./keyboard";
 export { List } from "./list";
 export { MenuGroup, MenuItem, SectionTitle } from "./menu";
 export { MomentField } from "./moment-field";

@@ -15,10 +15,10 @@ export function SectionTitle({ title }: { title: string }): ReactElement {
 }
 
 /** A card of rows with hairlines between them. */
-export function MenuGroup({ title, children }: { title: string; children: ReactNode }): ReactElement {
+export function MenuGroup({ title, children }: { title?: string; children: ReactNode }): ReactElement {
   return (
     <View className="gap-2">
-      <SectionTitle title={title} />
+      {title !== undefined && <SectionTitle title={title} />}
       <Card className="p-0">
         {Children.toArray(children).map((row, index) => (
           <Fragment key={index}>
@@ -37,6 +37,8 @@ interface MenuItemProps {
   hint?: string;
   hintTone?: Tone;
   hintTestID?: string;
+  /** Makes the whole row a switch, so that a thumb cannot miss it. */
+  isOn?: boolean;
   /** Without it the row only informs. */
   onPress?(): void;
   testID?: string;
@@ -48,12 +50,18 @@ export function MenuItem({
   hint,
   hintTone = "muted",
   hintTestID,
+  isOn,
   onPress,
   testID,
 }: MenuItemProps): ReactElement {
   const Row = onPress ? Touchable : View;
   return (
-    <Row className="flex-row items-center gap-3 px-4 py-3" onPress={onPress} testID={testID}>
+    <Row
+      {...(isOn !== undefined && { role: "switch", "aria-checked": isOn })}
+      className="w-full flex-row items-center gap-3 px-4 py-3"
+      onPress={onPress}
+      testID={testID}
+    >
       <View className="size-9 items-center justify-center rounded-xl bg-well">
         <Icon name={icon} tone="brand" />
       </View>
@@ -65,7 +73,13 @@ export function MenuItem({
           </Text>
         )}
       </View>
-      {onPress && <Icon name="chevron-right" />}
+      {isOn === undefined ? (
+        onPress && <Icon name="chevron-right" />
+      ) : (
+        <View className={`w-11 rounded-full p-0.5 ${isOn ? "items-end bg-fill" : "items-start bg-outline"}`}>
+          <View className="size-5 rounded-full bg-on-fill" />
+        </View>
+      )}
     </Row>
   );
 }

@@ -8,11 +8,10 @@ export const LARGEST_MONEY_SCALE = 1.5;
 
 interface MoneyProps extends Omit<TextProps, "children"> {
   amount: Minor;
-  masked?: boolean;
 }
 
-export function Money({ amount, masked = false, ...props }: MoneyProps): ReactElement {
-  const { money, maskedMoney, t } = useLocale();
+export function Money({ amount, ...props }: MoneyProps): ReactElement {
+  const { money, masked, t } = useLocale();
   return (
     <Text
       weight="bold"
@@ -20,7 +19,7 @@ export function Money({ amount, masked = false, ...props }: MoneyProps): ReactEl
       accessibilityLabel={masked ? t("common.maskedAmount") : undefined}
       {...props}
     >
-      {masked ? maskedMoney : money(amount)}
+      {money(amount)}
     </Text>
   );
 }

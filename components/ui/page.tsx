@@ -2,6 +2,7 @@ import { useEffect, type ReactElement, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { dismissToast } from "@/store/feedback";
+import { useIsLocked } from "@/store/lock";
 import { FailureNotice } from "./failure";
 import { Header, type HeaderProps } from "./header";
 import { AboveKeyboard, useKeyboardOpen } from "./keyboard";
@@ -14,10 +15,11 @@ interface PageProps extends HeaderProps {
   failure?: unknown;
 }
 
-/** The frame of every screen. */
-export function Page({ children, footer, failure, ...header }: PageProps): ReactElement {
+/** The frame of every screen. Behind the lock it draws nothing, while the screen keeps what was typed. */
+export function Page({ children, footer, failure, ...header }: PageProps): ReactElement | null {
   const { bottom } = useSafeAreaInsets();
   const keyboardOpen = useKeyboardOpen();
+  if (useIsLocked()) return null;
   const background = header.kind === "sheet" ? "bg-card" : "bg-page";
   const frame = (
     <View

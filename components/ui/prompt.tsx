@@ -3,6 +3,7 @@ import { ScrollView, View } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
 import { useOpenDialog } from "@/hooks/phone/open-dialogs";
 import { usePalette } from "@/hooks/shell/usePalette";
+import { useIsLocked } from "@/store/lock";
 import { AboveKeyboard } from "./keyboard";
 import { Text } from "./text";
 
@@ -11,11 +12,17 @@ interface PromptProps {
   /** Without it, only the buttons close the dialog. */
   onDismiss?(): void;
   buttons?: ReactNode;
+  /** It holds nothing of the ledger, and so may show over the lock. */
+  discreet?: boolean;
   children?: ReactNode;
 }
 
 /** A dialog, shown for as long as it is rendered. For a yes or no, call `ask`. */
-export function Prompt({ title, onDismiss, buttons, children }: PromptProps): ReactElement {
+export function Prompt({ discreet, ...props }: PromptProps): ReactElement | null {
+  return useIsLocked() && !discreet ? null : <OpenPrompt {...props} />;
+}
+
+function OpenPrompt({ title, onDismiss, buttons, children }: PromptProps): ReactElement {
   const palette = usePalette();
   useOpenDialog(onDismiss);
   return (

@@ -11,7 +11,6 @@ interface TotalTileProps {
   amount: Minor;
   tone: Tone;
   icon: Glyph;
-  masked?: boolean;
   testID?: string;
   children?: ReactNode;
 }

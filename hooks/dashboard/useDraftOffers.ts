@@ -11,6 +11,7 @@ import type { Locale } from "@/lib/i18n/locale";
 import { readAmount } from "@/lib/ledger/amount";
 import { Refusal } from "@/lib/ledger/refusal";
 import { announceFailure, offerUndo } from "@/store/feedback";
+import { useAtCounter } from "@/store/lock";
 
 export interface DraftOffer {
   id: string;
@@ -48,6 +49,7 @@ function gistOf(locale: Locale, { form, values, partyName }: Offered): (string |
 export function useDraftOffers(): DraftOffer[] {
   const locale = useLocale();
   const navigation = useStack();
+  const atCounter = useAtCounter();
   const { data = [] } = useReading({ key: ["drafts"], tables: ["drafts"], load: () => read(readOffered) });
 
   function resume(draft: Draft): void {
@@ -63,11 +65,13 @@ export function useDraftOffers(): DraftOffer[] {
     offerUndo(locale.t("common.draft.discarded"), () => apply((batch) => keepDraft(batch, draft)));
   }
 
-  return data.map((draft) => ({
-    id: draft.id,
-    title: locale.t(`common.draft.${draft.form}`),
-    gist: gistOf(locale, draft).filter(Boolean).join(" · "),
-    resume: () => resume(draft),
-    discard: () => void discard(draft).catch(announceFailure),
-  }));
+  return data
+    .filter((draft) => draft.atCounter || !atCounter)
+    .map((draft) => ({
+      id: draft.id,
+      title: locale.t(`common.draft.${draft.form}`),
+      gist: gistOf(locale, draft).filter(Boolean).join(" · "),
+      resume: () => resume(draft),
+      discard: () => void discard(draft).catch(announceFailure),
+    }));
 }

@@ -18,6 +18,7 @@ import { entryInWords } from "@/lib/i18n/history-words";
 import type { Direction, Minor } from "@/lib/ledger/types";
 import { callNextCustomer } from "@/store/dashboard";
 import { ask, offerUndo } from "@/store/feedback";
+import { useAtCounter } from "@/store/lock";
 import { useSavedEntry } from "@/store/saved-entry";
 import { absorbSecondTap } from "@/store/taps";
 import { partPayment, restOfSettlement } from "./companion";
@@ -50,6 +51,7 @@ export function useEntryForm(stored: Entry | undefined, params: StackRoutes["Ent
   const locale = useLocale();
   const { t, money, currencySymbol } = locale;
   const navigation = useStack();
+  const atCounter = useAtCounter();
   const [{ id, companionId }, setIds] = useState(() => ({
     id: stored?.id ?? draft?.id ?? newId(),
     companionId: newId(),
@@ -69,7 +71,7 @@ export function useEntryForm(stored: Entry | undefined, params: StackRoutes["Ent
   const { finish, discard } = useDraft(
     form,
     { form: "entry", id, isEdit: stored !== undefined },
-    { unsaved, resumed: draft && resumedValues(draft) },
+    { unsaved, resumed: draft && (atCounter ? draft.values : resumedValues(draft)) },
   );
   const leave = useLeaveGuard(unsaved, discard);
   const { run, ...saving } = useSaving();

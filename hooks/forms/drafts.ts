@@ -18,6 +18,8 @@ export interface DraftOf<Form extends keyof DraftValues> {
   id: string;
   isEdit: boolean;
   typedAt: Instant;
+  /** The owner's own drafts are not offered at the counter. */
+  atCounter: boolean;
   values: DraftValues[Form];
 }
 

@@ -3,6 +3,7 @@ import type { UseFormReturn } from "react-hook-form";
 import { AppState } from "react-native";
 import { apply, applyUndoable, type Change } from "@/lib/db/changes";
 import { dropDraft, keepDraft } from "@/lib/db/drafts";
+import { useLock } from "@/store/lock";
 import type { DraftOf, DraftValues } from "./drafts";
 
 /** At most this much typing is lost if the app is killed with no warning. */
@@ -32,7 +33,8 @@ export function useDraft<Form extends keyof DraftValues, Output>(
   // A draft that cannot be written interrupts nobody: the form still holds it, and Save will tell the cause.
   function store(wanted: boolean): void {
     stopTimer();
-    const draft = { ...about, typedAt: Date.now(), values: form.getValues() };
+    const atCounter = useLock.getState().holder === "counter";
+    const draft = { ...about, typedAt: Date.now(), atCounter, values: form.getValues() };
     if (wanted || isStored.current) {
       apply((batch) => (wanted ? keepDraft(batch, draft) : dropDraft(batch, about.id))).catch(
         () => undefined,

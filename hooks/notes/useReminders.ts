@@ -8,6 +8,7 @@ import { PROMISES } from "@/lib/reminders/promises";
 import { keepReconciled } from "@/lib/reminders/reconcile";
 import type { Ring } from "@/lib/reminders/times";
 import { announceFailure, ask } from "@/store/feedback";
+import { useLock } from "@/store/lock";
 
 // None of the reminders' code loads until the Dashboard has had its turn.
 const AFTER_LAUNCH_MS = 1000;
@@ -25,9 +26,11 @@ export function useReminders(): void {
     navigation.push("NoteEditor", { noteId });
   });
   const offer = useEffectEvent(async ({ noteId, title }: Ring) => {
+    const discreet = useLock.getState().holder !== "owner";
     const wanted = await ask({
       title: t("notes.reminder"),
-      message: title,
+      message: discreet ? undefined : title,
+      discreet,
       confirmLabel: t(noteId === PROMISES ? "collect.title" : "notes.alarm.open"),
       cancelLabel: t("notes.alarm.dismiss"),
     });

@@ -46,6 +46,9 @@ export type StackRoutes = {
   Message: { partyId?: string };
   ReminderWords: { language: Language };
   ShopDetails: undefined;
+  /** With `renewing`, the PIN was forgotten, and a new one is asked for at once. */
+  AppLock: { renewing: true } | undefined;
+  Meanwhile: undefined;
   BackupSetup: { url?: string } | undefined;
   Restore: { url?: string } | undefined;
   RecentlyDeleted: undefined;

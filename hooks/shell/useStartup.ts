@@ -4,6 +4,7 @@ import { askToKeepFiles, claimDatabaseFiles } from "@/lib/device/database-files"
 import { loadFonts } from "@/lib/device/fonts";
 import { dailyUpkeep } from "@/lib/snapshot/upkeep";
 import { followCalendar, useCalendar } from "@/store/calendar";
+import { followAbsences, loadLock } from "@/store/lock";
 import { loadSettings } from "@/store/settings";
 
 type Stage = { stage: "opening" | "otherTab" | "ready" } | { stage: "failed"; failure: unknown };
@@ -14,7 +15,11 @@ export type Startup = Stage & { retry(): void };
 const CHORES_DELAY_MS = 1500;
 
 function open(show: (stage: Stage) => void): void {
-  Promise.all([claimDatabaseFiles(() => show({ stage: "otherTab" })), loadSettings(), loadFonts()]).then(
+  Promise.all([
+    claimDatabaseFiles(() => show({ stage: "otherTab" })),
+    loadSettings().finally(loadLock),
+    loadFonts(),
+  ]).then(
     () => show({ stage: "ready" }),
     (failure: unknown) => show({ stage: "failed", failure }),
   );
@@ -26,6 +31,7 @@ export function useStartup(): Startup {
   const ready = stage.stage === "ready";
 
   useEffect(followCalendar, []);
+  useEffect(followAbsences, []);
   useEffect(() => {
     open(setStage);
     return damage.listen((failure) => setStage({ stage: "failed", failure }));

@@ -6,9 +6,9 @@ import { remembering, translator, type Translate } from "./translator";
 /** Everything that is worded or formatted by the owner's language and currency. */
 export interface Locale extends NumberStyle {
   t: Translate;
+  /** Every amount on a screen is written by this, so the privacy eye misses none. */
   money(amount: Minor): string;
-  /** What stands for any amount while the privacy eye is shut. */
-  maskedMoney: string;
+  masked: boolean;
   count(count: number): string;
   digits(text: string): string;
   /** "6 Jan 2027" */
@@ -39,7 +39,10 @@ const DAY_PARTS = [
 
 export function localeFor(
   style: NumberStyle,
-  translate: Translate = translator.getFixedT(style.language),
+  {
+    translate = translator.getFixedT(style.language),
+    masked = false,
+  }: { translate?: Translate; masked?: boolean } = {},
 ): Locale {
   const t = remembering(translate, style.language);
   const digits = (text: string | number): string => localDigits(String(text), style.language);
@@ -78,8 +81,8 @@ export function localeFor(
     language: style.language,
     currencySymbol: style.currencySymbol,
     t,
-    money: (amount) => showMoney(amount, style),
-    maskedMoney: withSymbol("••••", style.currencySymbol),
+    money: (amount) => (masked ? withSymbol("••••", style.currencySymbol) : showMoney(amount, style)),
+    masked,
     count: (count) => showCount(count, style),
     digits,
     day,

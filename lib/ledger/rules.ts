@@ -2,6 +2,7 @@ import * as z from "zod/mini";
 import { END_OF_TIME, FIRST_INSTANT, MAX_AMOUNT } from "@/constants/limits";
 import type { TextKey } from "@/lib/i18n/resources";
 import { readAmount, type AmountRules } from "./amount";
+import { toAsciiDigits } from "./digits";
 import { Refusal } from "./refusal";
 import { readSymbol } from "./symbol";
 import { fitsLength, tidyLine, tidyText } from "./text";
@@ -68,3 +69,13 @@ export function typedAmountRule(rules: AmountRules): z.ZodMiniType<Minor, string
     }),
   );
 }
+
+export const digitsRule = z.string().check(z.trim(), z.overwrite(toAsciiDigits));
+
+export const pinsAgree = z.refine<{ pin: string; pinAgain: string }>(
+  ({ pin, pinAgain }) => pin === pinAgain,
+  {
+    path: ["pinAgain"],
+    ...refuse("backup.rules.pinsDiffer"),
+  },
+);

@@ -1,3 +1,4 @@
+import { refuseUnlessOwner } from "@/lib/db/changes";
 import { explainFailure } from "@/lib/db/core";
 import type { Census } from "@/lib/db/files";
 import { copyState } from "@/lib/db/settings";
@@ -21,6 +22,7 @@ function copyName(now: Date): string {
 }
 
 export async function writeCopy(watch: Watch): Promise<SavedCopy> {
+  refuseUnlessOwner();
   const file = beginFile(copyName(new Date()), "application/json");
   const encoder = new TextEncoder();
   let size = 0;

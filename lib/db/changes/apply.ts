@@ -7,6 +7,7 @@ import { inTransaction } from "../core/transaction";
 import { refuseInexactTotals, StaleFigures } from "../figures/refresh";
 import { followBalances } from "../parties/parties";
 import type { HistoryLine, RecordList } from "./fields";
+import { currentHolder, refuseBeyondRights, type Holder } from "./rights";
 
 /** One thing that a batch did to some records. For an edit, the ids are those of its lines of history. */
 export interface Step {
@@ -30,16 +31,23 @@ export interface Batch {
 export type Change<Result = void> = (batch: Batch) => Promise<Result>;
 
 /** The transaction of `apply`, on any ledger's file. */
-export function applyTo<Result>(sql: SqlWriter, change: Change<Result>): Promise<[Result, Table[]]> {
+export function applyTo<Result>(
+  sql: SqlWriter,
+  change: Change<Result>,
+  holder: Holder = "owner",
+): Promise<[Result, Table[]]> {
   return inTransaction(sql, async () => {
     const batch: Batch = { id: newId(), sql, touched: new Set(), stale: new StaleFigures(), steps: [] };
     const result = await change(batch);
+    await refuseBeyondRights(batch, holder);
     const { id, touched, stale, steps } = batch;
     await stale.refresh(sql);
     await followBalances(batch);
     if (touched.has("parties") || touched.has("entries")) await refuseInexactTotals(sql);
     if (steps.length > 0) {
-      await insertRows(sql, "batches", [{ id, made_at: Date.now(), steps: JSON.stringify(steps) }]);
+      await insertRows(sql, "batches", [
+        { id, made_at: Date.now(), steps: JSON.stringify(steps), unseen: Number(holder === "counter") },
+      ]);
       touched.add("revision");
     }
     if (touched.has("revision")) await raiseRevision(sql);
@@ -49,9 +57,11 @@ export function applyTo<Result>(sql: SqlWriter, change: Change<Result>): Promise
 
 /** The one way to change the ledger. It resolves only after its COMMIT has succeeded. */
 export function apply<Result>(change: Change<Result>): Promise<Result> {
+  // What the owner has begun is finished, even if the lock falls meanwhile.
+  const holder = currentHolder();
   return withConnection(async (database) => {
     try {
-      const [result, tables] = await applyTo(database, change);
+      const [result, tables] = await applyTo(database, change, holder);
       if (tables.length > 0) commits.tell(tables);
       return result;
     } finally {

@@ -6,3 +6,5 @@ export { restoreRecord } from "./keepers";
 export { countDayOfUse, DAYS_KEPT, purgeExpired } from "./purge";
 export { markRecords, putRecords } from "./records";
 export { undoBatch } from "./undo";
+export { type UnseenRecord, unseenRecords, markAllSeen, hasUnseen } from "./unseen";
+export { type Holder, setHolder, refuseUnlessOwner } from "./rights";

@@ -18,7 +18,7 @@ const EXPIRED = [
     (list) => `SELECT '${list}', id, deleted_at FROM ${list} WHERE deleted_at <= $cutoff
       ${list === "entries" ? `AND NOT ${WENT_WITH_PARTY}` : ""}`,
   ),
-  "SELECT 'batches', id, made_at FROM batches WHERE made_at <= $cutoff",
+  "SELECT 'batches', id, made_at FROM batches WHERE made_at <= $cutoff AND NOT unseen",
 ].join(" UNION ALL ");
 
 const cutoffAt = (now: Instant): { $cutoff: Instant } => ({ $cutoff: now - DAYS_KEPT * DAY_MS });

@@ -7,6 +7,7 @@ export const TABLES = [
   "settings",
   "revision",
   "drafts",
+  "batches",
   "files",
 ] as const;
 
@@ -41,3 +42,6 @@ export const damage = channel<unknown>();
 
 /** How far the upgrade of an older ledger has come, from 0 to 1. */
 export const upgrades = channel<number>();
+
+/** Somebody tried what only the owner may do. */
+export const ownerWanted = channel<void>();

@@ -1,5 +1,6 @@
 import { listDatabaseFiles } from "@/lib/device/database-files";
 import { Refusal } from "@/lib/ledger/refusal";
+import { refuseUnlessOwner } from "../changes/rights";
 import { withConnection } from "../core/connection";
 import { deleteSqlite } from "../core/driver";
 import { commits } from "../core/events";
@@ -56,6 +57,7 @@ export async function refuseUnlessKept(name: string): Promise<void> {
 /** For good. */
 export function deleteEarlierLedger({ name }: KeptFile): Promise<void> {
   return withConnection(async () => {
+    refuseUnlessOwner();
     await refuseUnlessKept(name);
     // The file goes first: on a full disk, the catalogue can be written only once there is room.
     await deleteSqlite(name);

@@ -1,5 +1,6 @@
 import { Refusal } from "@/lib/ledger/refusal";
 import { applyTo, type Batch } from "../changes/apply";
+import { refuseUnlessOwner } from "../changes/rights";
 import { changingLedger, holdingLedger } from "../core/connection";
 import type { KeptOpen } from "../core/driver";
 import { commits, doubts, TABLES } from "../core/events";
@@ -43,6 +44,7 @@ async function roleOfReplaced(outgoing: Sql): Promise<FileRole> {
 
 /** Makes a staged or kept file the ledger, and keeps the present one. Until the catalogue commits, nothing has changed. */
 export async function replaceLedger(name: string, alongside: Alongside): Promise<void> {
+  refuseUnlessOwner();
   async function replace(ledger: KeptOpen): Promise<void> {
     const outgoing = await ledger.get();
     const replaced = await findLiveFile();
@@ -73,6 +75,7 @@ export async function bringBack({ name }: KeptFile, alongside: Alongside): Promi
 
 /** Keeps a ledger that cannot be used, untouched, and starts an empty one. */
 export async function setLedgerAside(): Promise<void> {
+  refuseUnlessOwner();
   await changingLedger(async (ledger) => {
     await ledger.close();
     const unusable = await findLiveFile();

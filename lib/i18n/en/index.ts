@@ -7,6 +7,7 @@ import dashboard from "./dashboard.json";
 import drawer from "./drawer.json";
 import entries from "./entries.json";
 import history from "./history.json";
+import lock from "./lock.json";
 import notes from "./notes.json";
 import parties from "./parties.json";
 import phone from "./phone.json";
@@ -29,6 +30,7 @@ export const en = {
   drawer,
   entries,
   history,
+  lock,
   notes,
   parties,
   phone,

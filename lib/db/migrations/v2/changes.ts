@@ -19,8 +19,10 @@ export const CHANGES_2 = `
   CREATE TABLE batches (
     id TEXT NOT NULL PRIMARY KEY,
     made_at INTEGER NOT NULL,
-    steps TEXT NOT NULL
+    steps TEXT NOT NULL,
+    unseen INTEGER NOT NULL
   ) STRICT;
+  CREATE INDEX batches_unseen ON batches (unseen) WHERE unseen = 1;
 
   CREATE TABLE expiry_days (
     list TEXT NOT NULL,
