@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { PartPicker } from "@/components/reports/PartPicker";
 import { ReportFrame } from "@/components/reports/ReportFrame";
 import { ReportStatus } from "@/components/reports/ReportStatus";
 import { ShopInvite } from "@/components/shop/ShopInvite";
@@ -51,6 +52,7 @@ export function ReportPreviewScreen({ navigation, route }: ScreenProps<"ReportPr
           />
         )}
       </View>
+      <PartPicker report={report} />
       <ShopInvite />
       <View className="flex-1">
         {report.data && (

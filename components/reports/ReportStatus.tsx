@@ -4,20 +4,16 @@ import { Button, DetailButton, EmptyState, Progress, Scroller } from "@/componen
 import type { LiveReport } from "@/hooks/reports/useReport";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { describeFailure } from "@/lib/i18n/translator";
-import { TooLong } from "@/lib/reports/entry-rows";
 
-/** Covers the preview until the report is on screen: how far it has got, or why there is none. */
+/** Covers the preview until the report is on screen, or says why there is none. */
 export function ReportStatus({ report }: { report: LiveReport }): ReactElement {
   const { t } = useLocale();
-  const { failure, progress, retry } = report;
+  const { failure, retry } = report;
   return (
     <View className="absolute inset-0 bg-page">
       <Scroller>
         {failure === undefined ? (
-          <Progress
-            label={progress ? t("reports.reading", { ...progress }) : t("reports.preparing")}
-            done={progress && progress.done / progress.total}
-          />
+          <Progress label={t("reports.preparing")} />
         ) : (
           <EmptyState
             failed
@@ -25,9 +21,7 @@ export function ReportStatus({ report }: { report: LiveReport }): ReactElement {
             title={t("reports.notMade")}
             hint={describeFailure(t, failure)}
           >
-            {!(failure instanceof TooLong) && (
-              <Button variant="tinted" label={t("common.retry")} onPress={retry} />
-            )}
+            <Button variant="tinted" label={t("common.retry")} onPress={retry} />
             <DetailButton failure={failure} />
           </EmptyState>
         )}

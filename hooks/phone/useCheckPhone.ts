@@ -2,8 +2,8 @@ import { useSaving, type Saving } from "@/hooks/forms/useSaving";
 import { useReminderPermissions } from "@/hooks/notes/useReminderPermissions";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { openAppSettings } from "@/lib/device/app-settings";
+import { sharePdf } from "@/lib/device/pdf";
 import { shareText } from "@/lib/device/share-text";
-import { showPage } from "@/lib/device/trial-print";
 import { settingChecks, TRIALS } from "@/lib/phone/checks";
 import type { CheckName, CheckOutcomes } from "@/lib/phone/outcome";
 import { checksInWords } from "@/lib/phone/summary";
@@ -50,7 +50,7 @@ export function useCheckPhone(): CheckPhone {
   }
 
   async function showPdf(): Promise<void> {
-    const delivery = await showPage(await trialPage(locale));
+    const delivery = await sharePdf(await trialPage(locale));
     if (delivery !== "asked") announce({ message: t(`reports.saved.${delivery}`) });
   }
 

@@ -25,3 +25,8 @@ export async function sharePdf(printable: Printable): Promise<Delivery> {
   if (downloads && !(await downloads.hasShareTarget(PDF))) return savePdf(printable);
   return offer(await printToCache(printable));
 }
+
+/** Does the slow work ahead of Save or Share. */
+export async function preparePdf(printable: Printable): Promise<unknown> {
+  return printToCache(printable);
+}

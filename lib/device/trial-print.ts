@@ -11,6 +11,3 @@ export async function unprintedScripts(page: Printable): Promise<string[]> {
     pdf.delete();
   }
 }
-
-/** Puts the page before the owner's eyes. */
-export { sharePdf as showPage } from "./pdf";

@@ -24,11 +24,52 @@ export function composeReport(source: Source, job: ReportJob): Promise<Report> {
   return job.scope === "cash" ? cashSummary(source) : partySummary(source, job.scope);
 }
 
-export async function buildReport(job: ReportJob, source: Omit<Source, "sql">): Promise<Printable> {
+/** A longer report comes in parts, each a file of its own. */
+export const ROWS_A_PART = 10_000;
+
+/** Which part, from 0, of a report that is cut every `size` rows. */
+export interface Part {
+  index: number;
+  size: number;
+}
+
+export interface ReportFile extends Printable {
+  partCount: number;
+  /** How many rows this part has, and how many of those a preview has left out. */
+  rowCount: number;
+  unshown: number;
+}
+
+interface Order extends Omit<Source, "sql" | "window"> {
+  part?: Part;
+  /** For a preview. */
+  firstRows?: number;
+}
+
+export async function buildReport(
+  job: ReportJob,
+  { part = { index: 0, size: ROWS_A_PART }, firstRows = part.size, ...source }: Order,
+): Promise<ReportFile> {
   const { locale, span } = source;
-  const report = await read((sql) => composeReport({ ...source, sql }, job));
+  const { t } = locale;
+  const window = { skipped: part.index * part.size, limit: Math.min(firstRows, part.size) };
+  const report = await read((sql) => composeReport({ ...source, sql, window }, job));
+
+  const partCount = Math.max(Math.ceil(report.rowCount / part.size), part.index + 1);
+  const fromHere = Math.max(report.rowCount - window.skipped, 0);
+  const rowCount = Math.min(fromHere, part.size);
+  const unshown = rowCount - report.rows.length;
+  const gap = (key: "earlier" | "later" | "unshown", count: number): string | undefined =>
+    count > 0 ? t(`reports.gap.${key}`, { count }) : undefined;
+  const gaps = {
+    before: gap("earlier", window.skipped),
+    after: gap("unshown", unshown) ?? gap("later", fromHere - rowCount),
+  };
+  if (partCount > 1) report.title += ` (${t("reports.part", { place: part.index + 1, total: partCount })})`;
+
   const madeAt = Date.now();
   const fileName = reportFileName(report, span, madeAt);
-  const body = reportBody(report, locale, { span, madeAt, settings: await read(readLedgerSettings) });
-  return { fileName, html: reportPage(locale.language, fileName, await fontRules(body), body) };
+  const body = reportBody(report, locale, { span, gaps, madeAt, settings: await read(readLedgerSettings) });
+  const html = reportPage(locale.language, fileName, await fontRules(body), body);
+  return { fileName, html, partCount, rowCount, unshown };
 }

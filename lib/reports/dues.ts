@@ -3,7 +3,7 @@ import { AGES, daysOld, totalsByAge } from "@/lib/ledger/dues";
 import { dayOf } from "@/lib/ledger/periods";
 import type { PartyType } from "@/lib/ledger/types";
 import { partyNamer } from "./cells";
-import type { Report, Source } from "./report";
+import { inWindow, type Report, type Source } from "./report";
 
 /** What is due today, by age, in the order of Collect. */
 export async function duesByAge(source: Source, type: PartyType): Promise<Report> {
@@ -23,7 +23,8 @@ export async function duesByAge(source: Source, type: PartyType): Promise<Report
       ...AGES.map((age) => ({ heading: t(`collect.age.${age}`), holds: "figure" as const })),
       { heading: t("reports.totalDue"), holds: "figure" },
     ],
-    rows: dues.map(({ id, name, dueSince, ages, balance }) => [
+    rowCount: dues.length,
+    rows: inWindow(source, dues).map(({ id, name, dueSince, ages, balance }) => [
       named(id, name),
       { text: t("collect.days", { count: daysOld(dueSince, now) }), aside: day(dueSince) },
       ...AGES.map((age) => (ages[age] ? money(ages[age]) : "")),

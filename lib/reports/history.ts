@@ -14,6 +14,7 @@ export async function entryHistory(source: Source, scope: ReportScope): Promise<
   const named = await partyNamer(source);
   const flow = flowColumns(locale, scope, totals.waived);
   const isCash = scope === "cash";
+  const conditions = isCash ? [] : [ofPartyType(scope)];
   return {
     title: t(`reports.title.history.${scope}`),
     ...entryCounts(locale, totals.entryCount),
@@ -24,9 +25,10 @@ export async function entryHistory(source: Source, scope: ReportScope): Promise<
       { heading: t("entries.mode.label"), holds: "word" },
       ...flow.columns,
     ],
-    rows: await entryRows<ListedEntry>(source, {
+    ...(await entryRows<ListedEntry>(source, {
       total: totals.entryCount,
-      page: (request) => entryPage(sql, span, isCash ? [] : [ofPartyType(scope)], request),
+      conditions,
+      page: (request) => entryPage(sql, span, conditions, request),
       cells: (entry) => [
         day(entry.occurredAt),
         named(entry.partyId, entry.partyName ?? ""),
@@ -34,7 +36,7 @@ export async function entryHistory(source: Source, scope: ReportScope): Promise<
         t(`entries.mode.${entry.mode}`),
         ...flow.ofEntry(entry),
       ],
-    }),
+    })),
     totals: flow.ofFlow(totals, totals.waived),
     closing: totals.modes ? [netFact(locale, totals), ...modeFacts(locale, totals.modes)] : [],
   };

@@ -28,12 +28,20 @@ function fact({ label, value, quiet }: Fact): string {
   return `<p class="fact${quiet ? " quiet" : ""}">${escape(label)} <b>${escape(value)}</b></p>`;
 }
 
-function table({ columns, rows, totals, counted }: Report, { t }: Locale): string {
+/** What is said in place of the rows that a page leaves out. */
+export interface Gaps {
+  before?: string;
+  after?: string;
+}
+
+function table({ columns, rows, totals, counted }: Report, { t }: Locale, { before, after }: Gaps): string {
+  const gap = (words = ""): string =>
+    words && `<tr><td class="gap" colspan="${columns.length}">${escape(words)}</td></tr>`;
   const labelled = columns.length - totals.length;
   const label = content({ text: t("reports.total"), aside: counted });
   return `<table>
 <thead><tr>${columns.map(({ heading, holds }) => `<th class="${holds}">${escape(heading)}</th>`).join("")}</tr></thead>
-<tbody>${rows.map((row) => `<tr>${cells(row, columns)}</tr>`).join("\n")}</tbody>
+<tbody>${gap(before)}${rows.map((row) => `<tr>${cells(row, columns)}</tr>`).join("\n")}${gap(after)}</tbody>
 <tfoot><tr><th colspan="${labelled}">${label}</th>${cells(totals, columns.slice(labelled))}</tr></tfoot>
 </table>`;
 }
@@ -56,7 +64,7 @@ function payment({ t, money }: Locale, settings: LedgerSettings, amount: Minor):
 export function reportBody(
   report: Report,
   locale: Locale,
-  { span, madeAt, settings }: { span: Span; madeAt: Instant; settings: LedgerSettings },
+  { span, madeAt, settings, gaps }: { span: Span; gaps: Gaps; madeAt: Instant; settings: LedgerSettings },
 ): string {
   const { title, party, opening, closing, verdict } = report;
   const made = locale.t("reports.madeAt", { moment: locale.dayAndTime(madeAt) });
@@ -68,7 +76,7 @@ export function reportBody(
     `</div><p><b>${content({ text: locale.span(span), aside: made })}</b></p></header>`,
     opening && `<section id="opening">${fact(opening)}</section>`,
     report.empty && `<p id="empty">${escape(report.empty)}</p>`,
-    report.rows.length > 0 && table(report, locale),
+    report.rows.length > 0 && table(report, locale, gaps),
     closing.length > 0 &&
       `<footer id="closing">${closing.map(fact).join("")}${verdict ? `<p id="verdict">${escape(verdict)}</p>` : ""}</footer>`,
     payment(locale, settings, report.payable ?? 0),

@@ -5,7 +5,7 @@ import { addFlows, addTallies } from "@/lib/ledger/flow";
 import type { Flow, Minor, PartyType } from "@/lib/ledger/types";
 import { balanceCell, entryCounts, partyNamer } from "./cells";
 import { flowColumns } from "./flow-columns";
-import type { Cell, Fact, Report, Source } from "./report";
+import { inWindow, type Cell, type Fact, type Report, type Source } from "./report";
 
 /** The Dashboard's figure leads, under its name. For suppliers alone, it nets advances against dues. */
 function closingFacts({ t, money }: Locale, type: PartyType, due: Minor, advance: Minor): Fact[] {
@@ -46,7 +46,11 @@ export async function partySummary(source: Source, type: PartyType): Promise<Rep
       ...flow.columns,
       { heading: t("reports.closing"), holds: "figure" },
     ],
-    rows: parties.map((party) => [named(party.id, party.name), ...figures(party, waived.get(party.id))]),
+    rowCount: parties.length,
+    rows: inWindow(source, parties).map((party) => [
+      named(party.id, party.name),
+      ...figures(party, waived.get(party.id)),
+    ]),
     totals: figures(
       {
         ...tally,

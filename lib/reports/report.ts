@@ -29,7 +29,9 @@ export interface Report {
   /** Said in place of rows, or above rows that hold only balances. */
   empty?: string;
   columns: Column[];
+  /** Those in the source's window. Every total is that of the whole report. */
   rows: Cell[][];
+  rowCount: number;
   /** The last cells of the totals' row; its label spans the columns before them. */
   totals: Cell[];
   closing: Fact[];
@@ -39,9 +41,13 @@ export interface Report {
   payable?: Minor;
 }
 
-export interface RowProgress {
-  done: number;
-  total: number;
+export interface RowWindow {
+  skipped: number;
+  limit: number;
+}
+
+export function inWindow<Item>({ window }: Source, items: Item[]): Item[] {
+  return window ? items.slice(window.skipped, window.skipped + window.limit) : items;
 }
 
 /** What a report is made from. All of it is read in one job of the queue, so no write lands in between. */
@@ -50,5 +56,7 @@ export interface Source {
   span: Span;
   locale: Locale;
   signal?: AbortSignal;
-  onProgress?(progress: RowProgress): void;
+  /** Without it, every row is made, however many. */
+  window?: RowWindow;
+  onProgress?(share: number): void;
 }

@@ -2,6 +2,7 @@ import {
   balanceNow,
   ledgerPage,
   ledgerTotals,
+  ofParty,
   totalWaived,
   withEdits,
   type LedgerLine,
@@ -55,8 +56,9 @@ export async function partyStatement(source: Source, partyId: string): Promise<R
       ...flow.columns,
       { heading: t("reports.balance"), holds: "figure" },
     ],
-    rows: await entryRows<WithEdits<LedgerLine>>(source, {
+    ...(await entryRows<WithEdits<LedgerLine>>(source, {
       total: totals.entryCount,
+      conditions: [ofParty(partyId)],
       page: async (request) => withEdits(sql, await ledgerPage(sql, party, { span }, request)),
       cells: (line) => [
         day(line.occurredAt),
@@ -64,7 +66,7 @@ export async function partyStatement(source: Source, partyId: string): Promise<R
         ...flow.ofEntry(line),
         balanceCell(locale, line.balance),
       ],
-    }),
+    })),
     totals: [...flow.ofFlow(totals, waived), ""],
     closing: [{ label: t("reports.closing"), value: balanceFigure(locale, totals.closing) }],
     payable: type === "customer" ? stated - since.totalIn : undefined,

@@ -62,6 +62,7 @@ td.date, .word, td.figure, td.in, td.out { white-space: nowrap }
 td.in { color: ${gain} }
 td.out { color: ${loss} }
 
+.gap { flex: 1; padding: 1em 0.6em; text-align: center; color: ${muted} }
 .fact { display: flex; flex-wrap: wrap; justify-content: space-between; padding: 0.2em 0.6em }
 .fact b { margin-left: auto; padding-left: 1em }
 .quiet, .quiet b { font-size: 0.85rem; font-weight: 400; color: ${muted} }

@@ -17,7 +17,14 @@ export const reportOf = (job, source = {}) =>
   read((sql) => composeReport({ sql, span: ALL_TIME, locale: english, ...source }, job));
 
 export function addEntries(entries) {
-  const usual = { partyId: null, direction: "out", amount: 100, occurredAt: noon(1, 6), note: "" };
+  const usual = {
+    partyId: null,
+    direction: "out",
+    amount: 100,
+    mode: "cash",
+    occurredAt: noon(1, 6),
+    note: "",
+  };
   const stamps = { updatedAt: 0, deletedAt: null };
   const rows = entries.map((fields, createdAt) =>
     ENTRY.row({ id: randomUUID(), createdAt, ...stamps, ...usual, ...fields }),

@@ -18,7 +18,7 @@ export {
   type WithEdits,
 } from "./entry-history";
 export { hasWords, isMatch, narrows, NO_FILTER, type EntryFilter } from "./entry-match";
-export { entryPage, type ListedEntry } from "./entry-pages";
+export { entryPage, type ListedEntry, type Condition, type EntryKey, keysFrom, ofParty } from "./entry-pages";
 export { matchPage, matchTotals, settleSearch, type EntrySearch } from "./entry-search";
 export { ENTRY_FIELDS, type Entry, type EntryFields } from "./fields";
 export { frequentNotes } from "./frequent-notes";

@@ -8,7 +8,7 @@ import { ENTRY_SUMS } from "../figures/aggregate";
 import { STRETCH_MS, stretchOf } from "../figures/stretches";
 import type { Party, PartyAccount } from "../parties/fields";
 import { hasWords, wordsMatch } from "./entry-match";
-import { entryPage, type EntryKey, type ListedEntry } from "./entry-pages";
+import { entryPage, ofParty, type EntryKey, type ListedEntry } from "./entry-pages";
 
 export interface LedgerLine extends ListedEntry {
   /** The party's balance after this entry. */
@@ -77,7 +77,7 @@ async function ledgerEntries(
   page: PageRequest<EntryKey>,
 ): Promise<ListedEntry[]> {
   const words = await wordsMatch(sql, search, { insideWords, names: false });
-  return entryPage(sql, span, [{ clause: "party_id = ?", params: [id] }, ...words], page);
+  return entryPage(sql, span, [ofParty(id), ...words], page);
 }
 
 /** Whether a search has to look inside words, since none starts with what was typed. */

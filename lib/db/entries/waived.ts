@@ -5,6 +5,7 @@ import type { Sql } from "../core/sql";
 import { ENTRY_SUMS } from "../figures/aggregate";
 import { ofPartyType } from "../figures/type-totals";
 import type { Party } from "../parties/fields";
+import { ofParty } from "./entry-pages";
 
 /** The condition for a discount or a write-off. They are few, and have an index of their own. */
 export const WAIVED = "mode IN ('discount', 'write-off')";
@@ -15,8 +16,7 @@ export async function waivedIn(
   { from, to }: Span,
   whose: Pick<Party, "id"> | Pick<Party, "type">,
 ): Promise<Map<string, Flow>> {
-  const { clause, params } =
-    "id" in whose ? { clause: "party_id = ?", params: [whose.id] } : ofPartyType(whose.type);
+  const { clause, params } = "id" in whose ? ofParty(whose.id) : ofPartyType(whose.type);
   const rows = await sql.all<Flow & { id: string }>(
     `SELECT party_id AS id, total_in AS totalIn, total_out AS totalOut FROM (
        SELECT party_id, ${ENTRY_SUMS} FROM entries INDEXED BY entries_waived

@@ -1,9 +1,9 @@
 import { FIRST_INSTANT } from "@/constants/limits";
 import { balanceAfter, countsBy } from "@/lib/ledger/balance";
-import { lessTally, type Tally } from "@/lib/ledger/flow";
+import { lessTally, NO_TALLY, type Tally } from "@/lib/ledger/flow";
 import type { Span } from "@/lib/ledger/periods";
 import type { Instant, PartyType } from "@/lib/ledger/types";
-import { onlyRow, type Sql } from "../core/sql";
+import { jsonRows, onlyRow, type Sql } from "../core/sql";
 import type { Condition } from "../entries/entry-pages";
 import type { LedgerTotals } from "../entries/party-ledger";
 import type { PartyAccount } from "../parties/fields";
@@ -18,6 +18,8 @@ export type PartyPeriod = Pick<PartyAccount, "id" | "name"> & LedgerTotals;
 const ADDED_UP = `coalesce(sum(total_in), 0) AS totalIn, coalesce(sum(total_out), 0) AS totalOut,
   coalesce(sum(entry_count), 0) AS entryCount`;
 
+const TALLY = Object.keys(NO_TALLY);
+const pairsOf = (...names: string[]): string => names.map((name) => `'${name}', ${name}`).join();
 const OF_TYPE = "parties.type = $type AND parties.deleted_at IS NULL";
 
 /** Rows that add up to each party's entries from `at` on. Counting back from the end keeps recent periods quick. */
@@ -48,7 +50,9 @@ export async function typeTotals(sql: Sql, $type: PartyType, span: Span): Promis
 /** Every party of a type that counts by then, with its figures for a span, by name. */
 export async function partyPeriods(sql: Sql, $type: PartyType, span: Span): Promise<PartyPeriod[]> {
   async function since($at: Instant): Promise<Map<string, Tally>> {
-    const rows = await sql.all<Tally & { id: string }>(
+    const rows = await jsonRows<Tally & { id: string }>(
+      sql,
+      pairsOf("id", ...TALLY),
       `SELECT party_id AS id, ${ADDED_UP} FROM (${partsSince($at)}) GROUP BY party_id`,
       { $type, $at },
     );
@@ -56,9 +60,11 @@ export async function partyPeriods(sql: Sql, $type: PartyType, span: Span): Prom
   }
   const sinceStart = await since(span.from);
   const sinceEnd = await since(span.to);
-  const parties = await sql.all<
+  const parties = await jsonRows<
     Tally & Pick<PartyAccount, "id" | "name" | "type" | "openingBalance" | "createdAt">
   >(
+    sql,
+    pairsOf("id", "name", "type", "openingBalance", "createdAt", ...TALLY),
     `SELECT id, name, type, created_at AS createdAt, opening_balance AS openingBalance,
        total_in AS totalIn, total_out AS totalOut, entry_count AS entryCount
      FROM parties WHERE ${OF_TYPE} ORDER BY name_key, id`,
