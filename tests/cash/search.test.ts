@@ -1,11 +1,11 @@
 import * as fc from "fast-check";
-import { matchPage, matchTotals, NO_FILTER } from "@/lib/db/entries";
+import { matchPage, matchTotals, NO_FILTER, settleSearch } from "@/lib/db/entries";
 import { foldText } from "@/lib/ledger/fold";
 import { ALL_TIME, spanOf } from "@/lib/ledger/periods";
 import { probe } from "../support/expo-sqlite";
 import { addEntry } from "../support/ledger";
 import { setZone } from "../support/zone";
-import { added, anyEntries, anyPeriod, at, fillBook, sameDay, within, ZONES } from "./book";
+import { added, addedByMode, anyEntries, anyPeriod, at, fillBook, sameDay, within, ZONES } from "./book";
 
 const START = at("2027-01-06T10:00Z");
 const DAY = 86_400_000;
@@ -32,6 +32,7 @@ const anyFilter = fc.record({
   }),
   direction: fc.constantFrom(null, null, "in", "out"),
   withParty: fc.constantFrom(null, null, true, false),
+  mode: fc.constantFrom(null, null, null, "cash", "credit"),
 });
 const small = (max) => fc.integer({ min: 1, max });
 
@@ -49,17 +50,21 @@ test.each(ZONES)(
         async (drafts, period, filter, sliceSize, page) => {
           const span = spanOf(period, "2026-09-06");
           const expected = within((await fillBook(drafts)).live, span).filter(
-            ({ direction, partyId, partyName, note, amount }) =>
+            ({ direction, mode, partyId, partyName, note, amount }) =>
               [null, direction].includes(filter.direction) &&
+              [null, mode].includes(filter.mode) &&
               [null, partyId !== null].includes(filter.withParty) &&
               filter.search.every(
                 (word) => foldText(`${note} ${partyName ?? ""}`).includes(word) || amount === AMOUNTS[word],
               ),
           );
           const rows = expected.map((entry) => ({ ...entry, day: added(sameDay(expected, entry)) }));
-          const search = searchOf({ ...filter, search: filter.search.join(" ") }, { span, sliceSize });
+          const search = searchOf(
+            { ...filter, search: filter.search.join(" ") },
+            { span, sliceSize, insideWords: true },
+          );
           expect(await everyMatch(search, page)).toMatchObject(rows);
-          expect(await matchTotals(search)).toEqual(added(expected));
+          expect(await matchTotals(search)).toEqual(addedByMode(expected));
         },
       ),
       { numRuns: 40 },
@@ -87,6 +92,39 @@ test.each([
   ];
   await fillBook(drafts.map((draft, index) => ({ ...draft, occurredAt: START + index * 3 * DAY })));
   expect((await everyMatch(searchOf({ search }))).map(({ id }) => id)).toEqual(ids);
+});
+
+test.each([
+  ["rent", ["shop rent", "(rent) paid"], false],
+  ["urre", ["current bill"], true],
+  ["500", ["five hundred"], false],
+  ["₹ 500", ["five hundred"], false],
+  ["Rs. 500/-", ["five hundred"], false],
+  ["৫০০ টাকা", ["five hundred"], false],
+  ["1500", ["bill 1500"], false],
+  ["120-20", [], false],
+  ["डीजल", ["डीज़ल"], false],
+  ["सब्ज़ी", ["सब्जी"], false],
+  ["मूंग", ["मूँग"], false],
+])("%s finds %j from a word's start, or else inside words (%s)", async (search, notes, insideWords) => {
+  const written = [
+    "(rent) paid",
+    "shop rent",
+    "current bill",
+    "bill 1500",
+    "bill 2,500",
+    "डीज़ल",
+    "सब्जी",
+    "मूँग",
+  ];
+  const drafts = [
+    ...written.map((note) => ({ note, amount: 100_00 })),
+    { note: "five hundred", amount: 500_00 },
+  ];
+  await fillBook(drafts.map((draft, index) => ({ ...draft, occurredAt: START + index * DAY })));
+  const settled = await settleSearch(searchOf({ search }));
+  expect(settled.insideWords).toBe(insideWords);
+  expect((await everyMatch(searchOf({ search }, settled))).map(({ note }) => note)).toEqual(notes);
 });
 
 test("a name is found whether it is that of one party, a busy one or hundreds", async () => {

@@ -115,10 +115,11 @@ async function expectLedger(paper, entries, span) {
       .filter(({ amount }) => amount === 5)
       .map(lineOf),
   );
+  const counts = Math.min(party.createdAt, entries[0]?.occurredAt ?? Infinity) < span.to;
   expect(await read((sql) => ledgerTotals(sql, party, span))).toEqual({
     ...flow(within(entries, span)),
-    broughtForward: balanceOf(within(entries, { from: 0, to: span.from })),
-    closing: balanceOf(within(entries, { from: 0, to: span.to })),
+    broughtForward: counts ? balanceOf(within(entries, { from: 0, to: span.from })) : 0,
+    closing: counts ? balanceOf(within(entries, { from: 0, to: span.to })) : 0,
   });
 
   let paid = total(entries, payment);

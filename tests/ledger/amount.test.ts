@@ -233,7 +233,7 @@ test("a field is refilled in the language's digits", () => {
 });
 
 test("a hidden amount keeps the space after a letter symbol", () => {
-  expect(localeFor({ language: "en", currencySymbol: "Tk" }).maskedMoney).toBe("Tk\u00a0••••");
+  expect(localeFor({ language: "en", currencySymbol: "Tk" }, { masked: true }).money(5)).toBe("Tk\u00a0••••");
 });
 
 test("a symbol is complete when it is known or arrives whole, and never by erasing", () => {

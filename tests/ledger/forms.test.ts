@@ -1,26 +1,13 @@
-import { entryForm } from "@/hooks/entries/entry-input";
-import { partyForm } from "@/hooks/parties/party-input";
+import { entryForm, startingEntry } from "@/hooks/entries/entry-input";
+import { partyForm, startingParty } from "@/hooks/parties/party-input";
 
 const entry = (fields) =>
-  entryForm("₹").safeParse({
+  entryForm({ currencySymbol: "₹" }).safeParse({
+    ...startingEntry("en", undefined, {}),
     amount: "5",
-    direction: "in",
-    occurredAt: 0,
-    note: "",
-    partyId: null,
-    mode: "cash",
-    chosen: "time",
     ...fields,
   });
-const party = (fields) =>
-  partyForm("₹").safeParse({
-    type: "customer",
-    name: "A",
-    phone: "",
-    opening: "",
-    openingSide: "due",
-    ...fields,
-  });
+const party = (fields) => partyForm("₹").safeParse({ ...startingParty("en", { name: "A" }), ...fields });
 const causes = (result) => result.error.issues.map(({ message }) => message);
 
 test.each(["a", "ক্ষ্মী", "👨‍👩‍👧‍👦"])("a note holds 500 of %s, and not 501", (character) => {
@@ -47,12 +34,14 @@ test("an opening balance may be empty, due or an advance", () => {
     name: "A",
     phone: null,
     openingBalance: 0,
+    creditLimit: null,
+    language: null,
   });
   expect(party({ opening: "1,250" }).data.openingBalance).toBe(125000);
   expect(party({ opening: "1,250", openingSide: "advance" }).data.openingBalance).toBe(-125000);
 });
 
 test("a date outside 1970 to 2199 is refused", () => {
-  expect(causes(entry({ occurredAt: -1 }))).toEqual(["rules.date"]);
-  expect(causes(entry({ occurredAt: Date.UTC(2200, 0, 1) }))).toEqual(["rules.date"]);
+  expect(causes(entry({ when: { at: -1, chosen: "time" } }))).toEqual(["rules.date"]);
+  expect(causes(entry({ when: { at: Date.UTC(2200, 0, 1), chosen: "time" } }))).toEqual(["rules.date"]);
 });

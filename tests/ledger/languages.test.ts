@@ -16,11 +16,11 @@ test("a missing key or placeholder is found", () => {
   const file = join(root, "bn/common.json");
   writeFileSync(
     file,
-    JSON.stringify({ ...JSON.parse(readFileSync(file, "utf8")), save: undefined, failed: "হয়নি" }),
+    JSON.stringify({ ...JSON.parse(readFileSync(file, "utf8")), save: undefined, lengthUsed: "{{used}}" }),
   );
   expect(languageFaults(root)).toEqual([
     "bn lacks common.save",
-    "bn has other placeholders in common.failed",
+    "bn has other placeholders in common.lengthUsed",
   ]);
 });
 

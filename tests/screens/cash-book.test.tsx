@@ -26,13 +26,19 @@ test.each([
   expect(find("today-net")).toHaveTextContent(net);
   expect(find("range-out")).toHaveStyle({ color: PALETTES[theme].loss });
 
-  const counts = { today: 2, yesterday: 0, week: 2, month: 2, year: 2, all: 3 };
+  const counts = { today: 2, yesterday: 0, week: 2, month: 2, "last-month": 0, year: 2, all: 3 };
   for (const name of Object.keys(NAMED_PERIODS)) {
     await tap(`period-${name}`);
     expect(rows()).toHaveLength(counts[name]);
   }
   await tap("entry-filters");
-  for (const [filter, count] of Object.entries({ in: 1, out: 2, "with-party": 1, "without-party": 2 })) {
+  for (const [filter, count] of Object.entries({
+    in: 1,
+    out: 2,
+    "with-party": 1,
+    "without-party": 2,
+    online: 0,
+  })) {
     await tap(`only-${filter}`);
     expect(rows()).toHaveLength(count);
     await tap(`only-${filter}`);

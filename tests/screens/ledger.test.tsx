@@ -103,6 +103,7 @@ test("a party is filled in from the contact picker, once that is allowed", async
   expect(openURL).toHaveBeenCalledWith("tel:+919876543210");
   const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
   await tap("send-balance");
+  await tap("remind-share");
   expect(share).toHaveBeenCalledWith({ message: expect.stringContaining("you have ₹40 to pay") });
 });
 
@@ -125,8 +126,8 @@ test("the system's pickers set an entry's date and time, and a save gives one li
   fireEvent.press(find("save"));
   await tap("save");
   expect(impactAsync.mock.calls).toEqual([["light"]]);
-  expect(screen.getByText("29 Feb 2020")).toBeOnTheScreen();
-  expect(screen.getByTestId("entry-row")).toHaveTextContent(/Gave₹53:48 pm₹5 due/);
+
+  expect(screen.getByTestId("entry-row")).toHaveTextContent(/29 Feb 2020, 3:48 pm₹5 Gave₹5 due/);
 
   for (const choice of ["ledger-find", "period-today", "period-dates"]) await tap(choice);
   expect(screen.queryByTestId("entry-row")).toBeNull();

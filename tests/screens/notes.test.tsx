@@ -155,8 +155,6 @@ test("when the alarm cannot be set, the note is kept and the owner is told", asy
   await type("note-title", "Rent");
   androidModule.setTimetable.mockRejectedValueOnce(new Error("No space left"));
   await tap("save");
-  expect(find("error")).toHaveTextContent(
-    "Your notes are saved, but their alarms could not be set: No space left",
-  );
+  expect(find("error")).toHaveTextContent("Your notes are saved, but their alarms could not be set.");
   expect(find("note-row")).toHaveTextContent(/Rent/);
 });

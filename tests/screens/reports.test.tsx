@@ -33,7 +33,7 @@ test("check 9: a statement lists 5 rows and the closing balance, and Share opens
   for (const step of ["tab-reports", "kind-statement", "party-choice", "period-all", "generate"])
     await tap(step);
   expect(rowCount()).toBe(5);
-  expect(html()).toContain("Ravi Stores has to pay ₹600.");
+  expect(html()).toContain("₹600 was due from Ravi Stores.");
   expect(find("report-share")).toBeDisabled();
   finishLoading();
   await tap("report-share");
@@ -104,7 +104,10 @@ test("a failed save shows its cause, and can be tried again", async () => {
   await openStatement();
   finishLoading();
   await tap("report-save");
-  expect(find("error")).toHaveTextContent(/No space left/);
+  expect(find("error")).toHaveTextContent("That did not work. Try again.");
+  await tap("details");
+  expect(find("question")).toHaveTextContent("No space left");
+  await tap("confirm");
   await tap("report-save");
   expect(screen.queryByTestId("error")).toBeNull();
   expect(screen.getByText("Saved to Downloads")).toBeTruthy();
