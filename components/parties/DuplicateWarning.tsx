@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Banner, Button, Notice, useKeyboardOpen } from "@/components/ui";
 import { useNamesakes } from "@/hooks/parties/useNamesakes";
 import { useLocale } from "@/hooks/shell/useLocale";
+import { useIsLocked } from "@/store/lock";
 import { PartyRow } from "./PartyRow";
 
 interface DuplicateWarningProps {
@@ -26,7 +27,9 @@ function OverTitle({ name }: { name: string }): ReactElement | null {
   const { top } = useSafeAreaInsets();
   const keyboardOpen = useKeyboardOpen();
   const inFront = useIsFocused();
-  if (!keyboardOpen || !inFront) return null;
+  // A portal lies over the lock too, whose PIN brings up the keyboard.
+  const locked = useIsLocked();
+  if (!keyboardOpen || !inFront || locked) return null;
   return (
     <Portal>
       <View className="absolute left-14 right-2 mt-1.5" style={{ top }} role="status">
