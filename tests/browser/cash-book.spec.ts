@@ -1,3 +1,4 @@
+import { copyOf } from "./books";
 import { pickCopy } from "./copies";
 import { expect, test } from "./shop";
 
@@ -8,18 +9,11 @@ test.beforeEach(async ({ page, shop }) => {
   await shop.start();
 });
 
-/** Opens a ledger of Cash Out entries, each a time in India, rupees and a note, at its Cash Book. */
+/** Opens a ledger of Cash Out entries, each a time in India, rupees and a note, at this month's Cash Book. */
 async function openBook(shop, lines) {
-  const entries = lines.map(([time, rupees, note = ""], index) => {
-    const at = new Date(`${time}+05:30`).toISOString();
-    const stamps = { occurredAt: at, createdAt: at, updatedAt: at, deleted: false };
-    return { id: `entry-${index}`, direction: "out", amount: rupees * 100, note, ...stamps };
-  });
-  const settings = { language: "en", currencySymbol: "₹" };
-  const copy = { schemaVersion: 1, exportedAt: NOON.toISOString(), deviceId: "test", settings, entries };
   await shop.tap("settings");
-  await pickCopy(shop, Buffer.from(JSON.stringify(copy)));
-  await shop.tap("confirm", "tab-cash-book");
+  await pickCopy(shop, copyOf({ entries: lines.map(([time, rupees, note]) => [null, rupees, time, note]) }));
+  await shop.tap("confirm", "tab-cash-book", "period-month");
 }
 
 test("check 4: today's Cash Book totals equal the sum of the parties' entries", async ({ shop }) => {
@@ -37,14 +31,15 @@ test("check 4: today's Cash Book totals equal the sum of the parties' entries", 
   await expect(shop.find("today-in")).toHaveText("₹1,200");
   await expect(shop.find("today-out")).toHaveText("₹1,500");
   await expect(shop.find("today-net")).toHaveText("−₹300");
-  await expect(shop.find("range-title")).toHaveText("January 2027");
+  await expect(shop.find("range-title")).toHaveText("20 Jan 2027");
   await expect(shop.find("entry-row")).toHaveCount(4);
 
   await shop.record("cash-in", "50");
   await expect(shop.find("range-in")).toHaveText("₹1,250");
   await expect(shop.find("range-out")).toHaveText("₹1,500");
-  await expect(shop.find("split-party")).toHaveText("In ₹1,200 · Out ₹1,500");
-  await expect(shop.find("split-cash")).toHaveText("In ₹50 · Out ₹0");
+  await shop.tap("period-month", "range");
+  await expect(shop.find("split-mode-credit")).toHaveText("In ₹1,000 · Out ₹500");
+  await expect(shop.find("split-mode-cash")).toHaveText("In ₹250 · Out ₹1,000");
   await expect(shop.find("day-header")).toHaveText("TodayIn ₹1,250 · Out ₹1,500Net −₹250");
 
   await shop.find("entry-party").last().click();
@@ -64,7 +59,7 @@ test("arrows, bars and two dates choose the range", async ({ shop }) => {
     await expect(shop.find("entry-row")).toHaveCount(rows);
     await expect(shop.find("today-out")).toHaveText("₹4,000");
   }
-  await shop.tap("period-earlier");
+  await shop.tap("period-earlier", "range");
   await shows("December 2026", "₹321", 3);
   await shop.page.getByRole("button", { name: "7 Dec – 13 Dec 2026: in ₹0, out ₹21" }).click();
   await shows("7 Dec – 13 Dec 2026", "₹21", 2);
@@ -102,7 +97,7 @@ test("what tea cost this year is one search", async ({ shop }) => {
   await shop.find("entry-search").fill("৭");
   await expect(shop.find("match-count")).toHaveText("0 matches");
   await shop.tap("all-time");
-  await expect(shop.find("entry-row")).toHaveText([/₹7tea/]);
+  await expect(shop.find("entry-row")).toHaveText([/tea.*₹7/]);
 });
 
 for (const search of ["", "sack"]) {

@@ -87,7 +87,10 @@ test("Save and add another keeps the date and the party", async ({ shop }) => {
   await shop.find("amount").fill("50");
   await shop.tap("usual-note");
   await shop.save();
-  await expect(shop.find("entry-row")).toHaveText([/₹50rice.*₹150 due/, /₹100rice.*₹100 due/]);
+  await expect(shop.find("entry-row")).toHaveText([
+    /^rice.*₹50\sGave₹150\sdue/,
+    /^rice.*₹100\sGave₹100\sdue/,
+  ]);
 });
 
 test("leaving with typed input asks first", async ({ shop }) => {
@@ -135,7 +138,7 @@ test("an edit can move an entry to a party made on the spot, and turn it round",
   await expect(shop.find("party-balance")).toHaveText("₹0");
   await shop.tap("back");
   await shop.openParty("Meena");
-  await expect(shop.find("entry-row")).toHaveText(/Got₹400.*Edited₹400 advance/);
+  await expect(shop.find("entry-row")).toHaveText(/Edited₹400\sGot₹400\sadvance/);
 });
 
 test("a deleted entry comes back with Undo", async ({ shop }) => {
@@ -152,8 +155,8 @@ test("an entry is repeated as a new one dated now, and a future date is marked",
   await expect(shop.find("entry-date")).toHaveValue("2027-01-20");
   await shop.save();
   await expect(shop.find("entry-row")).toHaveText([
-    /milk7:00 am · Future date₹120 due/,
-    /milk3:48 pm₹60 due/,
+    /milk1 Feb, 7:00 am · Future date₹60\sGave₹120\sdue/,
+    /milkToday, 3:48 pm₹60\sGave₹60\sdue/,
   ]);
 });
 
@@ -168,6 +171,6 @@ test.describe("in Dhaka", () => {
       await shop.find("note").fill(note);
       await shop.save();
     }
-    await expect(shop.find("entry-row")).toContainText("oil3:48 pm · Edited");
+    await expect(shop.find("entry-row")).toContainText("oilYesterday, 3:48 pm · Edited");
   });
 });

@@ -74,7 +74,9 @@ test("deleting a party says what goes with it, and can be undone", async ({ shop
   await shop.record("gave", "500");
   await shop.record("got", "200");
   await shop.tap("edit-party", "delete");
-  await expect(shop.find("question")).toHaveText("2 entries go with it, and Cash Book totals will change.");
+  await expect(shop.find("question")).toHaveText(
+    "Balance: ₹300 due. 2 entries go with it, and Cash Book totals will change.",
+  );
   await shop.tap("confirm");
   await expect(shop.find("total-get")).toHaveText("₹0");
   await shop.tap("undo");

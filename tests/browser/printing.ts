@@ -12,6 +12,14 @@ export async function previewHtml(shop: Shop) {
   return shop.find("report-preview").getAttribute("srcdoc");
 }
 
+/** The page that Share prints, for a report of which the preview shows only the start. */
+export async function sharedHtml(shop: Shop) {
+  await shop.tap("report-share");
+  const file = shop.page.getByTestId("report-file").contentFrame();
+  await expect(file.locator("#closing")).toBeAttached({ timeout: 60_000 });
+  return file.locator("html").evaluate(({ outerHTML }) => `<!DOCTYPE html>${outerHTML}`);
+}
+
 /** A machine whose only font is one of icons, so that every letter has to come from the page. */
 function fontlessEnvironment() {
   const file = test.info().outputPath("fonts.conf");

@@ -41,7 +41,7 @@ test("check 9: a statement's PDF lists 5 rows and the closing balance, and Share
       "Brought forward ₹100 due",
       "Total ₹1,25,512.50 ₹600",
       "Closing balance ₹1,25,012.50 due",
-      "Ravi Stores has to pay ₹1,25,012.50.",
+      "On 31 Mar 2026, ₹1,25,012.50 was due from Ravi Stores.",
     ]),
   );
 

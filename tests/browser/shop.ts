@@ -13,6 +13,17 @@ export class Shop {
     for (const testID of testIDs) await this.find(testID).click();
   }
 
+  /** Fills each field, by its test id. */
+  async fill(fields: Record<string, string>) {
+    for (const [testID, text] of Object.entries(fields)) await this.find(testID).fill(text);
+  }
+
+  /** Two taps in the middle of a box, on whatever is there at each. */
+  async doubleTap({ x, y, width, height }: Record<"x" | "y" | "width" | "height", number>) {
+    await expect(this.page.getByTestId("tap-shield")).toHaveCount(0);
+    await this.page.mouse.dblclick(x + width / 2, y + height / 2, { delay: 40 });
+  }
+
   async start({ language = "en", symbol = "₹" } = {}) {
     await this.page.goto("/");
     await this.tap(`language-${language}`, `currency-${symbol}`, "start");
@@ -38,8 +49,9 @@ export class Shop {
   }
 
   /** `button` is gave, got, cash-in or cash-out; `date` is as 2027-01-06 and `time` as 15:48. */
-  async record(button: string, amount: string, { note = "", date = "", time = "" } = {}) {
+  async record(button: string, amount: string, { note = "", date = "", time = "", mode = "" } = {}) {
     await this.tap(button);
+    if (mode) await this.tap(`mode-${mode}`);
     await this.find("amount").fill(amount);
     await this.find("note").fill(note);
     if (date) await this.find("entry-date").fill(date);

@@ -1,5 +1,6 @@
+import { NOW } from "./books";
 import { expect, test } from "./shop";
-import { DOUBLED_TEXT, tour, TOUR_TIME } from "./tour";
+import { enlargedText, tour } from "./tour";
 
 /** Runs in the page. Lists the controls that are too small, and the text that is cut off. */
 function layoutFaults() {
@@ -58,10 +59,10 @@ for (const [language, colorScheme, width, doubled] of [
     );
     await page.setViewportSize({ width, height: 740 });
     await page.emulateMedia({ colorScheme, reducedMotion: "reduce" });
-    await page.clock.setSystemTime(TOUR_TIME);
+    await page.clock.setSystemTime(NOW);
     await page.goto("/");
     await page.addScriptTag({ path: require.resolve("axe-core/axe.min.js") });
-    if (doubled) await page.addStyleTag({ content: DOUBLED_TEXT });
+    if (doubled) await page.addStyleTag({ content: enlargedText(2) });
 
     await tour(shop, language, async (name) => {
       await page.evaluate(() => document.fonts.ready);

@@ -1,4 +1,5 @@
 import { MAX_AMOUNT } from "@/constants/limits";
+import { copyOf } from "./books";
 import { pickCopy } from "./copies";
 import { expect, type Shop } from "./shop";
 
@@ -20,51 +21,23 @@ const WORDS = {
   },
 };
 
-export const TOUR_TIME = "2027-01-20T15:48:30+05:30";
-
 /** A small ledger at the limits: the longest name and the largest amount. */
 function awkwardCopy(language: string) {
   const { long, short, note } = WORDS[language];
-  const at = (day) => `2027-01-${day}T06:30:00.000Z`;
-  const stamps = { createdAt: at("01"), updatedAt: at("01"), deleted: false };
-  const party = (id, type, name) => ({ id, type, name, phone: "98765 43210", openingBalance: 0, ...stamps });
-  const entry = (id, partyId, direction, amount, day) => ({
-    id,
-    partyId,
-    direction,
-    amount,
-    occurredAt: at(day),
-    note,
-    ...stamps,
-  });
-  return JSON.stringify({
-    schemaVersion: 1,
-    exportedAt: at("20"),
-    deviceId: "tour",
-    settings: { language, currencySymbol: "₹" },
-    parties: [
-      party("long", "customer", long),
-      party("short", "customer", short),
-      party("mill", "supplier", short),
-    ],
+  const party = (name, type = "customer") => ({ name, type, phone: "98765 43210" });
+  const most = MAX_AMOUNT / 100;
+  return copyOf({
+    language,
+    parties: [party(long), party(short), party(`${short} 2`, "supplier")],
     entries: [
-      entry("1", "long", "out", MAX_AMOUNT, "20"),
-      entry("2", "long", "in", 1250, "12"),
-      entry("3", "short", "in", 30000, "19"),
-      entry("4", "mill", "in", MAX_AMOUNT, "20"),
-      entry("5", null, "out", 4500, "02"),
+      [long, most, "2027-01-20", note],
+      [long, -12.5, "2027-01-12", note],
+      [short, -300, "2027-01-19", note],
+      [`${short} 2`, -most, "2027-01-20", note],
+      [null, 45, "2027-01-02", note],
     ],
     notes: [
-      {
-        id: "1",
-        title: long,
-        body: note,
-        items: [{ text: note, done: false }],
-        remindAt: at("25"),
-        repeat: "monthly",
-        status: "open",
-        updatedAt: at("01"),
-      },
+      { title: long, body: note, items: [{ text: note, done: false }], at: "2027-01-25", repeat: "monthly" },
     ],
   });
 }
@@ -83,15 +56,25 @@ export async function tour(shop: Shop, language: string, visit: (name: string) =
   await stop("empty-cash-book", "today-in", "tab-cash-book");
   await stop("empty-notes", "add-note", "tab-notes");
   await stop("settings", "open-copy", "settings");
-  await pickCopy(shop, Buffer.from(awkwardCopy(language)));
+  await pickCopy(shop, awkwardCopy(language));
   await stop("open-copy", "confirm");
   await stop("dashboard", "party-row", "confirm");
   await shop.find("search").fill(short);
   await stop("search", "search-summary");
   await shop.find("search").fill("");
+  await stop("collect", "due-row", "collect");
+  await stop("reminder", "message-preview", "remind-all");
+  await stop("reminder-words", "words", "edit-words");
+  await stop("shop-details", "shop-name", "back", "shop-invite-add");
+  await shop.fill({ "shop-name": short, "shop-pay-id": "shop@okbank" });
+  await shop.save();
+  await shop.tap("back", "back");
   await shop.openParty(long);
   await stop("ledger", "entry-row");
-  await stop("ledger-filters", "period-from", "ledger-find", "period-dates");
+  await stop("qr", "qr", "pay-qr");
+  await stop("promise", "promise-date", "cancel", "will-pay");
+  await stop("changes", "change-row", "promise-tomorrow", "party-changes");
+  await stop("ledger-filters", "period-from", "back", "ledger-find", "period-dates");
   await stop("entry-form", "result", "entry-row");
   await stop("party-picker", "party-choice", "entry-party");
   await stop("new-entry", "error", "back", "back", "gave", "save");
@@ -100,6 +83,9 @@ export async function tour(shop: Shop, language: string, visit: (name: string) =
   await stop("party-form", "duplicate-warning");
   await stop("statement", "report-preview", "back", "confirm", "share");
   await stop("cash-book", "entry-row", "back", "back", "tab-cash-book");
+  await stop("count-cash", "banknote-500", "count-cash", "count-by-note");
+  await shop.fill({ "banknote-500": "3" });
+  await stop("drawer", "drawer", "save");
   await stop("undo", "undo", "entry-row", "delete");
   await stop("notes", "note-row", "tab-notes");
   await stop("note-editor", "note-title", "note-row");
@@ -108,11 +94,27 @@ export async function tour(shop: Shop, language: string, visit: (name: string) =
   await stop("restore", "restore-fetch", "back", "restore");
   await stop("recently-deleted", "deleted-row", "back", "recently-deleted");
   await stop("check-ledger", "verdict", "back", "check-ledger");
+  await stop("earlier-ledgers", "back", "back", "earlier-ledgers");
+  await stop("duplicates", "duplicate-pair", "back", "duplicates");
+  await stop("new-pin", "lock-pin-again", "back", "app-lock");
+  await shop.fill({ "lock-pin": "2468", "lock-pin-again": "2468" });
+  await stop("recovery-code", "recovery-code", "save");
+  await shop.tap("confirm", "app-lock");
+  await shop.fill({ "lock-pin": "2468" });
+  await stop("lock-choices", "lock-now", "unlock");
+  await stop("locked", "lock-pin", "lock-now");
+  await shop.fill({ "lock-pin": "2468" });
+  await stop("counter", "counter-open", "unlock", "leave-counter");
+  await shop.record("cash-in", "50");
+  await stop("counter-pin", "lock-pin", "close-counter");
+  await shop.fill({ "lock-pin": "2468" });
+  await stop("meanwhile", "meanwhile", "unlock");
 }
 
-export const DOUBLED_TEXT = Object.entries({ xs: 12, sm: 14, base: 16, lg: 18, xl: 20, "2xl": 24, "3xl": 30 })
-  .map(
-    ([size, points]) =>
-      `.text-${size} { font-size: ${points * 2}px !important; line-height: 1.5 !important }`,
-  )
-  .join("");
+export const enlargedText = (scale: number) =>
+  Object.entries({ xs: 12, sm: 14, base: 16, lg: 18, xl: 20, "2xl": 24, "3xl": 30 })
+    .map(
+      ([size, points]) =>
+        `.text-${size} { font-size: ${points * scale}px !important; line-height: 1.5 !important }`,
+    )
+    .join("");

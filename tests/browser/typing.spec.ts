@@ -1,5 +1,5 @@
 import { expect, test, type Shop } from "./shop";
-import { DOUBLED_TEXT } from "./tour";
+import { enlargedText } from "./tour";
 
 for (const [width, doubled] of [
   [360, true],
@@ -12,7 +12,7 @@ for (const [width, doubled] of [
   }) => {
     await page.setViewportSize({ width, height: 740 });
     await shop.start();
-    if (doubled) await page.addStyleTag({ content: DOUBLED_TEXT });
+    if (doubled) await page.addStyleTag({ content: enlargedText(2) });
     await shop.tap("tab-cash-book", "cash-in");
     for (const amount of ["12500.50", "88888888", "999999999.99", "৯৯৯৯৯৯৯৯৯.৯৯", "99,99,99,999.99"]) {
       await shop.find("amount").clear();
