@@ -84,7 +84,7 @@ test("a reminder run takes a tap a party, survives a kill, and never opens a str
   await shop.fill({ "remind-phone": "90000 12345" });
   await shop.tap("remind-phone-save", "remind-whatsapp");
   await expect(page.getByRole("heading", { name: "4 of 4" })).toBeVisible();
-  await shop.tap("remind-skip", "remind-close");
+  await shop.tap("remind-skip", "remind-close", "collect");
 
   expect(links.map((link) => link.split(/[?&](body|text)=/)[0])).toEqual([
     "whatsapp://send?phone=919876543210",
