@@ -19,6 +19,7 @@ import { useLocale } from "@/hooks/shell/useLocale";
 import type { CashLine, ListedEntry } from "@/lib/db/entries";
 import { movementInWords } from "@/lib/i18n/history-words";
 import type { DayGrouped } from "@/lib/ledger/day-groups";
+import { initialsOf } from "@/lib/ledger/initials";
 import { isWaived } from "@/lib/ledger/modes";
 import { FlowLine } from "./FlowLine";
 
@@ -50,7 +51,7 @@ export function EntryRow({ entry, ...edges }: RowEdges & { entry: ListedEntry })
     <View className={cardRow(edges)}>
       {partyId !== null && (
         <Touchable
-          aria-label={t("cash.openParty", { name: partyName ?? "" })}
+          aria-label={`${t("cash.openParty", { name: partyName ?? "" })} (${initialsOf(partyName ?? "")})`}
           className="justify-center self-stretch px-3"
           onPress={() => navigation.navigate("PartyLedger", { partyId })}
           testID="entry-party"
