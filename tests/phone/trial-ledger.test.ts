@@ -1,4 +1,3 @@
-import { read } from "@/lib/db/core";
 import { liveFile } from "@/lib/db/files";
 import { tryScratchLedger } from "@/lib/db/trial";
 import { databaseFolder, openDatabaseAsync, probe } from "../support/expo-sqlite";

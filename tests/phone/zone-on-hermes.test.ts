@@ -1,11 +1,11 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { execFileSync } from "node:child_process";
 import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import { resolve } from "node:path";
 import { transpile } from "typescript";
 
 // Runs on Linux when HERMES names a Hermes VM. It needs a C compiler too.
-const { HERMES } = process.env;
+const HERMES = process.env.HERMES;
 const FOLDER = resolve("build/zone");
 
 // Kathmandu once kept India's time, and Phoenix is Denver without its summer time.

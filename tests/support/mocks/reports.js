@@ -5,7 +5,7 @@ jest.mock("react-native-webview", () => ({ WebView: require("react-native").View
 jest.mock("@/lib/device/font-data", () => ({ fontDataUri: async () => "data:font/ttf;base64," }));
 
 // tests/reports/printer.ts gives these their answers.
-jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
+jest.mock("expo-print", () => ({ printToFileAsync: jest.fn(() => Promise.reject(new Error("No printer"))) }));
 jest.mock("@/lib/device/downloads", () => ({
   downloads:
     require("react-native").Platform.OS === "android"
