@@ -7,6 +7,7 @@ import { Refusal } from "@/lib/ledger/refusal";
 import { digitsOfCode } from "@/lib/lock/recovery-code";
 import { writeLock, type StoredLock } from "@/lib/lock/stored-lock";
 import { waitLeft } from "@/lib/lock/tries";
+import { dismissToast } from "./feedback";
 import { loadLock, useLock } from "./lock";
 import { changeSettings, currentLocale, useSettings } from "./settings";
 
@@ -24,6 +25,7 @@ async function note(changes: Partial<StoredLock>): Promise<void> {
 async function letIn(forgotPin: boolean): Promise<void> {
   await note({ wrongTries: 0, counterIsOpen: false });
   const fromCounter = useLock.getState().holder === "counter";
+  if (fromCounter) dismissToast();
   useLock.setState({ holder: "owner", pinWanted: false, leftAt: null });
   useArrival.setState({ arrival: { fromCounter, forgotPin } });
 }

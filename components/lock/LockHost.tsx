@@ -36,7 +36,8 @@ export function LockHost(): ReactElement | null {
   useEffect(() => {
     if (!isOn) return;
     phoneLock?.hideFromSwitcher(true).catch(announceFailure);
-    return () => void phoneLock?.hideFromSwitcher(false).catch(announceFailure);
+    // It fails if Android has already ended the activity, and then there is nothing left to show.
+    return () => void phoneLock?.hideFromSwitcher(false).catch(() => undefined);
   }, [isOn]);
 
   if (holder === "nobody") {

@@ -1,70 +1,16 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { Snackbar } from "react-native-paper";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Text, Touchable, useKeyboardOpen } from "@/components/ui";
-import { dismissToast, useFeedback, type ToastAction } from "@/store/feedback";
+import { useFeedback } from "@/store/feedback";
 import { useIsLocked } from "@/store/lock";
 import { QuestionDialog } from "./QuestionDialog";
-
-const BRIEF_MS = 3000;
-const TIME_TO_ACT_MS = 8000;
-
-const styles = StyleSheet.create({
-  // Clear of the tab bar and of the buttons above it, so that a toast never takes a tap meant for them.
-  aboveButtons: { bottom: 132 },
-  letsTapsThrough: { pointerEvents: "box-none" },
-  rounded: { borderRadius: 12 },
-});
-
-function ToastButton({ label, onPress, testID }: ToastAction): ReactElement {
-  return (
-    <Touchable
-      className="-my-3 max-w-[35%] items-center justify-center pl-3"
-      onPress={() => {
-        dismissToast();
-        onPress();
-      }}
-      testID={testID}
-    >
-      <Text size="small" weight="semibold" tone="toast-action">
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
+import { ToastBar } from "./ToastBar";
 
 /** Draws the toast and the question that `store/feedback` holds. */
 export function FeedbackHost(): ReactElement {
   const { toast, question } = useFeedback();
-  const keyboardOpen = useKeyboardOpen();
-  const { top } = useSafeAreaInsets();
   const locked = useIsLocked();
-  const action = toast?.action;
   return (
     <>
-      {toast && !locked && (
-        <Snackbar
-          key={toast.number}
-          visible
-          duration={action || toast.isFailure ? TIME_TO_ACT_MS : BRIEF_MS}
-          onDismiss={dismissToast}
-          wrapperStyle={keyboardOpen ? { top, bottom: "auto" } : styles.aboveButtons}
-          contentStyle={styles.letsTapsThrough}
-          style={styles.rounded}
-        >
-          <View className="flex-row items-center" style={styles.letsTapsThrough}>
-            <View className="pointer-events-none flex-1">
-              <Text size="small" tone="on-fill" testID={toast.isFailure ? "error" : "toast"}>
-                {toast.message}
-              </Text>
-            </View>
-            {toast.secondAction && <ToastButton {...toast.secondAction} />}
-            {action && <ToastButton {...action} />}
-          </View>
-        </Snackbar>
-      )}
-
+      {toast && !locked && <ToastBar key={toast.number} toast={toast} />}
       {question && <QuestionDialog {...question} />}
     </>
   );

@@ -1,6 +1,6 @@
 import MaterialIcons from "@expo/vector-icons/MaterialIcons";
 import type { ReactElement } from "react";
-import { Text } from "react-native";
+import { PlainText } from "./primitives";
 import { INKS, type Ink } from "./tones";
 
 export type Glyph = keyof typeof MaterialIcons.glyphMap;
@@ -25,12 +25,12 @@ interface IconProps {
 /** Decoration only: the control around it carries the label. One text, as a list draws many. */
 export function Icon({ name, tone = "muted", size = 20 }: IconProps): ReactElement {
   return (
-    <Text
+    <PlainText
       aria-hidden
       allowFontScaling={false}
       className={`select-none font-icons ${SIZES[size]} ${INKS[tone]}`}
     >
       {String.fromCodePoint(Number(MaterialIcons.glyphMap[name]))}
-    </Text>
+    </PlainText>
   );
 }

@@ -1,6 +1,7 @@
 import {
   Fragment,
   memo,
+  startTransition,
   useEffect,
   useEffectEvent,
   useLayoutEffect,
@@ -26,8 +27,11 @@ function watchNearness(
     (changes) => {
       // A list that is hidden or covered stays as it was.
       if (!child?.checkVisibility()) return;
-      for (const { isIntersecting, boundingClientRect } of changes)
-        report(isIntersecting, boundingClientRect.height);
+      // What is only near must not hold up a frame of what is in view.
+      startTransition(() => {
+        for (const { isIntersecting, boundingClientRect } of changes)
+          report(isIntersecting, boundingClientRect.height);
+      });
     },
     { root: child?.parentElement, rootMargin: `${NEAR_PX}px 0px` },
   );

@@ -1,9 +1,10 @@
 import { cva, type VariantProps } from "class-variance-authority";
 import type { ReactElement } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import type { TextProps as NativeTextProps } from "react-native";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { FontWeight } from "@/lib/device/font-files";
 import { FONTS } from "@/lib/device/fonts";
+import { PlainText } from "./primitives";
 import { INKS } from "./tones";
 
 const look = cva("min-w-0 max-w-full", {
@@ -37,6 +38,6 @@ export function Text({
 }: TextProps): ReactElement {
   const font = FONTS[useLocale().language][weight];
   return (
-    <NativeText className={look({ size, tone, className })} style={style ? [font, style] : font} {...props} />
+    <PlainText className={look({ size, tone, className })} style={style ? [font, style] : font} {...props} />
   );
 }

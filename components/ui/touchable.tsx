@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
-import { Pressable, type GestureResponderEvent, type PressableProps } from "react-native";
+import type { GestureResponderEvent, PressableProps } from "react-native";
 import { absorbSecondTap } from "@/store/taps";
+import { PlainPressable } from "./primitives";
 
 export interface TouchableProps extends PressableProps {
   /** Told as a finger lands or a pointer arrives, before it is known to be a tap. */
@@ -25,7 +26,7 @@ export function Touchable({
   }
 
   return (
-    <Pressable
+    <PlainPressable
       role="button"
       className={`min-h-12 min-w-12 active:opacity-60 ${className}`}
       onTouchStart={onAim}

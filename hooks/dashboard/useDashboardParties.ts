@@ -1,4 +1,6 @@
-import { usePartyResults, type PartyResultsAnswer } from "@/hooks/parties/usePartyResults";
+import { partiesReading, usePartyResults, type PartyResultsAnswer } from "@/hooks/parties/usePartyResults";
+import { prefetch, type Reading } from "@/hooks/query/client";
+import { pagesOf } from "@/hooks/query/usePages";
 import { useReading, type Answer } from "@/hooks/query/useReading";
 import { read } from "@/lib/db/core";
 import { partyGroups } from "@/lib/db/parties";
@@ -12,9 +14,24 @@ export interface DashboardParties {
   results: PartyResultsAnswer;
 }
 
+const BOOK: Reading<PartyGroup[]> = {
+  key: ["party groups"],
+  tables: ["parties"],
+  load: () => read(partyGroups),
+};
+
+/** For start-up: SQLite reads while the navigation is drawn. */
+export function prefetchDashboard(): void {
+  const { awaitsName, ...view } = useDashboardView.getState();
+  prefetch(BOOK);
+  prefetch(
+    pagesOf(partiesReading({ ...view, order: useSettings.getState().partyOrder, similarWanted: false })),
+  );
+}
+
 export function useDashboardParties(): DashboardParties {
   const { awaitsName, ...view } = useDashboardView();
   const order = useSettings((settings) => settings.partyOrder);
-  const book = useReading({ key: ["party groups"], tables: ["parties"], load: () => read(partyGroups) });
+  const book = useReading(BOOK);
   return { book, results: usePartyResults({ ...view, order }) };
 }

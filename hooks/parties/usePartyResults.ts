@@ -19,7 +19,7 @@ export function prepareSearch(): void {
   read(readNameBook).catch(() => undefined);
 }
 
-function partiesReading(request: PartyRequest): PagedReading<PartyResults, PartyResult> {
+export function partiesReading(request: PartyRequest): PagedReading<PartyResults, PartyResult> {
   return {
     key: ["parties", request],
     tables: ["parties"],

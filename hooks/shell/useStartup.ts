@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { prefetchDashboard } from "@/hooks/dashboard/useDashboardParties";
 import { damage } from "@/lib/db/core";
 import { askToKeepFiles, claimDatabaseFiles } from "@/lib/device/database-files";
 import { loadFonts } from "@/lib/device/fonts";
@@ -17,7 +18,7 @@ const CHORES_DELAY_MS = 1500;
 function open(show: (stage: Stage) => void): void {
   Promise.all([
     claimDatabaseFiles(() => show({ stage: "otherTab" })),
-    loadSettings().finally(loadLock),
+    loadSettings().finally(loadLock).then(prefetchDashboard),
     loadFonts(),
   ]).then(
     () => show({ stage: "ready" }),

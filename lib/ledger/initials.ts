@@ -1,12 +1,10 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
-import { soundsOf } from "@/lib/ledger/matching/sounds";
-import { titleOf } from "@/lib/ledger/matching/titles";
-import { foldKeepingMarks } from "./fold";
+import { isWrittenTitle } from "@/lib/ledger/matching/titles";
 
 /** Two letters of a name in Latin letters, or the first syllable of any other. Titles are passed over. */
 export function initialsOf(name: string): string {
   const words = name.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}\u200c\u200d]*/gu) ?? [name];
-  const titled = words.length > 1 && titleOf(soundsOf(foldKeepingMarks(words[0]))[0] ?? "");
+  const titled = words.length > 1 && isWrittenTitle(words[0]);
   const [first = "", second = ""] = words
     .slice(titled ? 1 : 0, 3)
     .map((word) => splitGraphemes(word).next().value);

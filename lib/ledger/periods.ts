@@ -1,4 +1,4 @@
-import { startOfWeek } from "date-fns";
+import { startOfWeek } from "date-fns/startOfWeek";
 import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
 import { addWeeks } from "date-fns/addWeeks";

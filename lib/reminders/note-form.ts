@@ -1,4 +1,6 @@
-import { getDate, setDate, subMonths } from "date-fns";
+import { getDate } from "date-fns/getDate";
+import { setDate } from "date-fns/setDate";
+import { subMonths } from "date-fns/subMonths";
 import { addMinutes } from "date-fns/addMinutes";
 import { roundToNearestHours } from "date-fns/roundToNearestHours";
 import * as z from "zod/mini";

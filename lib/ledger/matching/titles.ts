@@ -64,3 +64,11 @@ export function withoutTitles(sounds: string[]): string[] {
   while (to - from > 1 && titleOf(sounds[from]!)?.stands === "before") from += 1;
   return sounds.slice(from, to);
 }
+
+let written: Set<string> | undefined;
+
+/** By its spelling alone, so that a list can ask without the sounds being loaded. */
+export function isWrittenTitle(word: string): boolean {
+  written ??= new Set(Object.values(SPELLINGS).flat().join(" ").normalize().toLowerCase().split(/\s+/));
+  return written.has(word.normalize().toLowerCase());
+}

@@ -1,0 +1,1 @@
+export { Pressable as PlainPressable, Text as PlainText } from "react-native";
