@@ -29,8 +29,12 @@ const OPTIONAL_MARKS = /\u093c|\u0981/g;
 const CHANDRABINDU = /\u0901/g;
 const ANUSVARA = "\u0902";
 
+/** Words of ASCII with single spaces between them, which need only lower case. */
+const PLAIN = /^(?:[!-~]+(?: [!-~]+)*)?$/;
+
 /** The form in which text is searched. It is stored, so a change here needs a migration. */
 export function foldText(text: string): string {
+  if (PLAIN.test(text)) return text.toLowerCase();
   return foldKeepingMarks(text.normalize("NFD").replace(OPTIONAL_MARKS, "").replace(CHANDRABINDU, ANUSVARA));
 }
 

@@ -1,15 +1,17 @@
 import * as z from "zod/mini";
+import type { TimedSettings } from "@/lib/db/changes";
 import { absentValues, rulesOf } from "@/lib/db/core";
-import { LEDGER_SETTINGS, type LedgerSettings } from "@/lib/db/settings";
+import { LEDGER_SETTINGS } from "@/lib/db/settings";
 import { Refusal } from "@/lib/ledger/refusal";
 import type { Instant } from "@/lib/ledger/types";
 import { SNAPSHOT_VERSION } from "./format";
-import { isoTime } from "./records";
+import { isoText, isoTime } from "./records";
 
-export interface SnapshotHead {
+export interface SnapshotHead extends TimedSettings {
   exportedAt: Instant;
   deviceId: string;
-  settings: LedgerSettings;
+  /** In a record of changes, the snapshot that they follow. */
+  follows?: string;
 }
 
 const head = z.object({
@@ -21,7 +23,14 @@ const head = z.object({
     ),
     z.object(rulesOf(LEDGER_SETTINGS)),
   ),
+  settingTimes: z.pipe(
+    z.transform((given) => given ?? {}),
+    z.record(z.string(), isoTime),
+  ),
+  follows: z.optional(z.string()),
 });
+
+export const HEAD_KEYS = ["schemaVersion", ...Object.keys(head.shape), "counts", "checksum"];
 
 /** Every format up to the present one is read. */
 export function checkVersion(version: unknown): void {
@@ -36,4 +45,15 @@ export function readHead(fields: Record<string, unknown>): SnapshotHead {
   if (path.length === 1 && fields[String(path[0])] === undefined)
     throw new Refusal("storage.refused.notACopy");
   throw new Refusal("storage.refused.badPart", { part: path.join(".") });
+}
+
+export function writeHead({ exportedAt, deviceId, follows, settings, settingTimes }: SnapshotHead): object {
+  return {
+    schemaVersion: SNAPSHOT_VERSION,
+    exportedAt: isoText(exportedAt),
+    deviceId,
+    follows,
+    settings,
+    settingTimes: Object.fromEntries(Object.entries(settingTimes).map(([name, at]) => [name, isoText(at)])),
+  };
 }

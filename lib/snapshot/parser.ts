@@ -1,16 +1,12 @@
-import { JSONParser, TokenType } from "@streamparser/json";
 import { forEachList, LISTS, type ListName, type Records } from "@/lib/db/files";
 import { Refusal } from "@/lib/ledger/refusal";
+import { refuseOversize } from "./format";
 import { checkVersion, readHead, type SnapshotHead } from "./head";
-import { readRecord } from "./records";
+import { Outline } from "./outline";
+import { unpack } from "./packs";
+import { readPackedRecord, readRecord } from "./records";
 import { Seal } from "./seal";
 
-const HEAD_KEYS = ["schemaVersion", "exportedAt", "deviceId", "settings", "counts", "checksum"];
-// Far past any record of ours. They bound the time and memory that a strange file can take.
-const MAX_DEPTH = 32;
-const MAX_RECORD_BYTES = 8 * 1024 * 1024;
-
-const isList = (key: unknown): key is ListName => LISTS.includes(key as ListName);
 const noRecords = (): Records => forEachList(() => []);
 
 export interface CheckedHead extends SnapshotHead {
@@ -21,39 +17,24 @@ export interface CheckedHead extends SnapshotHead {
 
 /** Reads a snapshot a chunk at a time, and holds only the records of the chunk in hand. */
 export class SnapshotParser {
-  private readonly json = new JSONParser({
-    paths: [...HEAD_KEYS.map((key) => `$.${key}`), ...LISTS.map((list) => `$.${list}.*`)],
-    keepStack: false,
+  private readonly decoder = new TextDecoder("utf-8", { fatal: true });
+  private readonly outline = new Outline({
+    onHead: (key, value) => {
+      this.head[key] = value;
+      if (key === "schemaVersion") checkVersion(value);
+    },
+    onItem: (list, item) => this.addItem(list, item),
+    onBadList: (part) => void (this.fault ??= new Refusal("storage.refused.badPart", { part })),
   });
   private readonly head: Record<string, unknown> = {};
   private readonly seal = new Seal();
-  private readonly keys = new Set<string>();
   private records = noRecords();
   private fault: Refusal | undefined;
-  private started = false;
-  private depth = 0;
-  private key = "";
-  private previousToken: TokenType | undefined;
-  private bytesInRecord = 0;
-
-  constructor() {
-    this.json.onToken = ({ token, value }) => this.follow(token, value);
-    this.json.onValue = ({ value, key, stack }) => {
-      if (stack.length > 1) return this.addRecord(stack[1]?.key as ListName, value);
-      this.head[String(key)] = value;
-      if (key === "schemaVersion") checkVersion(value);
-    };
-  }
+  private unpackedBytes = 0;
 
   /** The records that this chunk completes. */
   write(chunk: Uint8Array | string): Records {
-    this.bytesInRecord += chunk.length;
-    try {
-      this.json.write(chunk);
-    } catch (failure) {
-      throw failure instanceof Refusal ? failure : this.unreadable("storage.refused.garbled");
-    }
-    if (this.bytesInRecord > MAX_RECORD_BYTES) throw this.unreadable("storage.refused.garbled");
+    this.reading(() => this.outline.write(typeof chunk === "string" ? chunk : this.decode(chunk)));
     if (this.fault && "schemaVersion" in this.head) throw this.fault;
     const { records } = this;
     this.records = noRecords();
@@ -67,8 +48,12 @@ export class SnapshotParser {
   }
 
   end(): CheckedHead {
-    if (!this.started || this.depth > 0) throw this.unreadable("storage.refused.cutShort");
+    this.reading(() => {
+      if (!this.outline.end()) throw this.unreadable("storage.refused.cutShort");
+      this.decoder.decode();
+    });
     checkVersion(this.head.schemaVersion);
+    if (this.fault) throw this.fault;
     const { counts, checksum, ...head } = this.head;
     this.seal.add(head);
     const sealed = head.schemaVersion !== 1 || checksum !== undefined;
@@ -79,44 +64,48 @@ export class SnapshotParser {
     };
   }
 
+  private reading(job: () => void): void {
+    try {
+      job();
+    } catch (failure) {
+      throw failure instanceof Refusal ? failure : this.unreadable("storage.refused.garbled");
+    }
+  }
+
+  private decode(bytes: Uint8Array): string {
+    try {
+      return this.decoder.decode(bytes, { stream: true });
+    } catch (failure) {
+      // What comes before the bad byte tells a damaged copy from a file of another kind.
+      this.outline.write(new TextDecoder().decode(bytes).split("\ufffd", 1)[0] ?? "");
+      throw failure;
+    }
+  }
+
   private unreadable(key: "storage.refused.garbled" | "storage.refused.cutShort"): Refusal {
-    if (!this.started) return new Refusal("storage.refused.notACopy");
+    if (!this.outline.started) return new Refusal("storage.refused.notACopy");
     return new Refusal(key, { records: LISTS.reduce((sum, list) => sum + this.seal.counts[list], 0) });
   }
 
-  /** Watches the outline, which the records alone do not show: a list that is no list would read as empty. */
-  private follow(token: TokenType, value: unknown): void {
-    if (!this.started && token !== TokenType.LEFT_BRACE) throw new Refusal("storage.refused.notACopy");
-    this.started = true;
-    if (this.depth === 1 || (this.depth === 2 && !HEAD_KEYS.includes(this.key))) this.bytesInRecord = 0;
-    if (this.depth === 1) {
-      if (this.previousToken === TokenType.COLON) this.openPart(token);
-      else if (token === TokenType.STRING) this.key = String(value);
-      this.previousToken = token;
-    }
-    if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) this.depth += 1;
-    else if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET) this.depth -= 1;
-    if (this.depth > MAX_DEPTH) throw new Refusal("storage.refused.notACopy");
-  }
-
-  private openPart(token: TokenType): void {
-    if (!isList(this.key)) return;
-    const isOutline = token === TokenType.LEFT_BRACKET || token === TokenType.NULL;
-    if (!isOutline || this.keys.has(this.key)) {
-      this.fault ??= new Refusal("storage.refused.badPart", { part: this.key });
-    }
-    this.keys.add(this.key);
-  }
-
   /** A fault waits for `schemaVersion`, which may come last: a newer file or another app's is told as that. */
-  private addRecord(list: ListName, record: unknown): void {
-    this.seal.add(record, list);
-    if (this.fault) return;
+  private addItem(list: ListName, item: unknown): void {
+    if (this.fault) return this.seal.add(item, list);
     try {
-      this.records[list].push(readRecord(list, record, this.seal.counts[list]));
+      if (typeof item === "string") return this.addPack(list, item);
+      this.seal.add(item, list);
+      this.records[list].push(readRecord(list, item, this.seal.counts[list]));
     } catch (failure) {
       if (!(failure instanceof Refusal)) throw failure;
       this.fault = failure;
     }
+  }
+
+  private addPack(list: ListName, text: string): void {
+    let number = this.seal.counts[list];
+    const unpacked = unpack(list, text);
+    if (!unpacked) throw new Refusal(`storage.refused.${list}.notARecord`, { number: number + 1 });
+    refuseOversize((this.unpackedBytes += unpacked.bytes));
+    this.seal.add(text, list, unpacked.records.length);
+    for (const record of unpacked.records) this.records[list].push(readPackedRecord(list, record, ++number));
   }
 }

@@ -1,16 +1,30 @@
 import { holdBackup } from "@/lib/backup/state";
-import { replaceLedger, stageLedger, type Alongside, type Records, type StagedFile } from "@/lib/db/files";
+import { compareLedgers, joinLedger, type Batch, type Comparison } from "@/lib/db/changes";
+import { read } from "@/lib/db/core";
+import {
+  joining,
+  replaceLedger,
+  stageLedger,
+  type Alongside,
+  type Excerpt,
+  type Records,
+  type StagedFile,
+} from "@/lib/db/files";
 import { Refusal } from "@/lib/ledger/refusal";
-import { MAX_SNAPSHOT_BYTES, stopIfCancelled, type Watch } from "./format";
+import { refuseOversize, stopIfCancelled, tellProgress, type Watch } from "./format";
 import { SnapshotParser, type CheckedHead } from "./parser";
 
 /** A snapshot that has passed every check, and waits to be taken or discarded. */
 export interface StagedLedger
   extends
     Pick<StagedFile<unknown>, "counts" | "discard" | "keepAs">,
-    Omit<CheckedHead, "settings" | "lacksModes"> {
+    Pick<CheckedHead, "deviceId" | "exportedAt" | "altered"> {
   /** By default, backup then waits for the owner's word before it uploads the new ledger. */
   replace(alongside?: Alongside): Promise<void>;
+  /** What only it has, and what only the ledger in use has. */
+  compare(watch?: Watch): Promise<Comparison>;
+  /** Adds to the ledger in use all that it has. */
+  joinTo(batch: Batch, watch?: Watch): Promise<void>;
 }
 
 type Chunks = AsyncIterable<Uint8Array | string> | Iterable<Uint8Array | string>;
@@ -18,14 +32,12 @@ type Chunks = AsyncIterable<Uint8Array | string> | Iterable<Uint8Array | string>
 interface StageOptions extends Watch {
   /** Of all the chunks together, if known. */
   size?: number;
+  /** What was changed after the snapshot with this head, if anything. */
+  changesTo?(head: CheckedHead): Excerpt | undefined;
 }
 
 /** The share of the time that reading takes; the rest goes to indexes and figures. */
 const READING = 0.75;
-
-function refuseOversize(bytes: number): void {
-  if (bytes > MAX_SNAPSHOT_BYTES) throw new Refusal("storage.refused.tooLarge");
-}
 
 async function readChunks(
   chunks: Chunks,
@@ -64,10 +76,31 @@ export async function stageSnapshot(chunks: Chunks, options: StageOptions = {}):
   refuseOversize(options.size ?? 0);
   const { name, head, ...file } = await stageLedger(
     (add) => readChunks(chunks, add, options),
-    (done) => {
-      stopIfCancelled(options);
-      options.onProgress?.(READING + (1 - READING) * done);
-    },
+    (done) => tellProgress(options, READING + (1 - READING) * done),
+    options.changesTo,
   );
-  return { ...file, ...head, replace: (alongside = holdBackup) => replaceLedger(name, alongside) };
+  const { deviceId, exportedAt, altered } = head;
+  return {
+    ...file,
+    deviceId,
+    exportedAt,
+    altered,
+    replace: (alongside = holdBackup) => replaceLedger(name, alongside),
+    compare: (watch = {}) =>
+      read((sql) =>
+        joining(
+          sql,
+          name,
+          (done) => tellProgress(watch, done),
+          (join) => compareLedgers(sql, join),
+        ),
+      ),
+    joinTo: (batch, watch = {}) =>
+      joining(
+        batch.sql,
+        name,
+        (done) => tellProgress(watch, done),
+        (join) => joinLedger(batch, join),
+      ),
+  };
 }

@@ -4,13 +4,16 @@ import {
   withFrozenView,
   type AnyRecord,
   type Census,
+  type Excerpt,
   type FrozenView,
   type ListName,
 } from "@/lib/db/files";
 import { ensureDeviceId } from "@/lib/db/settings";
 import { Refusal } from "@/lib/ledger/refusal";
 import type { Instant } from "@/lib/ledger/types";
-import { SNAPSHOT_VERSION, stopIfCancelled, type Watch } from "./format";
+import { MAX_SNAPSHOT_BYTES, tellProgress, type Watch } from "./format";
+import { writeHead, type SnapshotHead } from "./head";
+import { pack } from "./packs";
 import { writeRecord } from "./records";
 import { Seal } from "./seal";
 
@@ -24,9 +27,61 @@ export interface WrittenSnapshot {
 interface WriteOptions extends Watch {
   /** A damaged ledger must not overwrite a backup, but what can be read of it may go to a new file. */
   evenIfDamaged?: boolean;
+  /** Whether long lists are written as packs. */
+  packed?: boolean;
+  exportedAt?: Instant;
 }
 
 type Sink = (piece: string) => void | Promise<void>;
+
+type Pages = (list: ListName) => AsyncIterable<AnyRecord[]> | AnyRecord[][];
+
+/** A shorter list stays readable in the database's console. It is less than a page, so the first page tells. */
+const LONGEST_PLAIN_LIST = 1000;
+
+async function writeText(
+  sink: Sink,
+  head: SnapshotHead,
+  pagesOf: Pages,
+  longestPlain: number,
+): Promise<void> {
+  const seal = new Seal();
+  let unpackedBytes = 0;
+
+  function packsOf(list: ListName, page: AnyRecord[]): string[] {
+    return pack(list, page).map(({ text, count, bytes }) => {
+      if ((unpackedBytes += bytes) > MAX_SNAPSHOT_BYTES) throw new Refusal("backup.problem.tooLarge");
+      seal.add(text, list, count);
+      return `"${text}"`;
+    });
+  }
+  function linesOf(list: ListName, page: AnyRecord[]): string[] {
+    return page.map((stored) => {
+      const record = writeRecord(list, stored);
+      seal.add(record, list);
+      return JSON.stringify(record);
+    });
+  }
+
+  const written = writeHead(head);
+  seal.add(written);
+  await sink(JSON.stringify(written).slice(0, -1));
+  for (const list of LISTS) {
+    await sink(`,\n"${list}":[`);
+    let itemsOf: typeof linesOf | undefined;
+    for await (const page of pagesOf(list)) {
+      const separator = itemsOf ? ",\n" : "\n";
+      itemsOf ??= page.length > longestPlain ? packsOf : linesOf;
+      await sink(separator + itemsOf(list, page).join(",\n"));
+    }
+    await sink("]");
+  }
+  await sink(`,\n${JSON.stringify({ counts: seal.counts, checksum: seal.checksum }).slice(1)}\n`);
+}
+
+async function refuseIfDamaged(): Promise<void> {
+  if ((await liveFile())?.damaged) throw new Refusal("storage.failure.damaged");
+}
 
 /** SQLite reads the next page on its own thread while this one is worked on. */
 async function* pagesIn(view: FrozenView, list: ListName): AsyncGenerator<AnyRecord[]> {
@@ -39,44 +94,31 @@ async function* pagesIn(view: FrozenView, list: ListName): AsyncGenerator<AnyRec
   }
 }
 
-async function writeLists(view: FrozenView, seal: Seal, sink: Sink, options: WriteOptions): Promise<void> {
-  let liveEntries = 0;
-  for (const list of LISTS) {
-    await sink(`,\n"${list}":[`);
-    let separator = "\n";
-    for await (const page of pagesIn(view, list)) {
-      stopIfCancelled(options);
-      const records = page.map((stored) => writeRecord(list, stored));
-      for (const record of records) seal.add(record, list);
-      await sink(separator + records.map((record) => JSON.stringify(record)).join(",\n"));
-      separator = ",\n";
-      if (list === "entries") liveEntries += records.filter(({ deleted }) => !deleted).length;
-      options.onProgress?.(liveEntries / Math.max(view.counts.entries, 1));
+/** Writes the ledger in pieces, as it was when the writing began. Saves go on meanwhile. */
+export function writeSnapshot(sink: Sink, options: WriteOptions = {}): Promise<WrittenSnapshot> {
+  return withFrozenView(async (view) => {
+    if (!options.evenIfDamaged) await refuseIfDamaged();
+    const { revision, counts } = view;
+    const stamp = { deviceId: await ensureDeviceId(), exportedAt: options.exportedAt ?? view.frozenAt };
+    let liveEntries = 0;
+
+    async function* pagesOf(list: ListName): AsyncGenerator<AnyRecord[]> {
+      for await (const page of pagesIn(view, list)) {
+        if (list === "entries") liveEntries += page.filter(({ deletedAt }) => deletedAt === null).length;
+        tellProgress(options, liveEntries / Math.max(counts.entries, 1));
+        yield page;
+      }
     }
-    await sink("]");
-  }
-  // A damaged file can pass over rows without an error.
-  if (liveEntries < view.counts.entries && !options.evenIfDamaged)
-    throw new Refusal("reports.figuresDisagree");
+
+    await writeText(sink, { ...view, ...stamp }, pagesOf, options.packed ? LONGEST_PLAIN_LIST : Infinity);
+    // A damaged file can pass over rows without an error.
+    if (liveEntries < counts.entries && !options.evenIfDamaged) throw new Refusal("reports.figuresDisagree");
+    return { revision, counts, ...stamp };
+  });
 }
 
-/** Writes the ledger in pieces, as it was when the writing began. Saves go on meanwhile. */
-export async function writeSnapshot(sink: Sink, options: WriteOptions = {}): Promise<WrittenSnapshot> {
-  return withFrozenView(async (view) => {
-    if (!options.evenIfDamaged && (await liveFile())?.damaged) throw new Refusal("storage.failure.damaged");
-    const { frozenAt, settings, revision, counts } = view;
-    const deviceId = await ensureDeviceId();
-    const head = {
-      schemaVersion: SNAPSHOT_VERSION,
-      exportedAt: new Date(frozenAt).toISOString(),
-      deviceId,
-      settings,
-    };
-    const seal = new Seal();
-    seal.add(head);
-    await sink(JSON.stringify(head).slice(0, -1));
-    await writeLists(view, seal, sink, options);
-    await sink(`,\n${JSON.stringify({ counts: seal.counts, checksum: seal.checksum }).slice(1)}\n`);
-    return { revision, deviceId, exportedAt: frozenAt, counts };
-  });
+/** A part of the ledger in the form of a snapshot, with every list packed. */
+export async function writeExcerpt(sink: Sink, { records, ...head }: Excerpt & SnapshotHead): Promise<void> {
+  await refuseIfDamaged();
+  await writeText(sink, head, (list) => (records[list].length > 0 ? [records[list]] : []), 0);
 }

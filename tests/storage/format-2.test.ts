@@ -79,6 +79,7 @@ const PHONE_TABLES = [
   "revision",
   "party_names_stamp",
   "batches",
+  "journal",
   "expiry_days",
   "drafts",
   "imports",

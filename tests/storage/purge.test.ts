@@ -45,7 +45,7 @@ beforeEach(async () => {
   firebase = await freshPhoneAndDatabase();
 });
 
-test("a deleted record goes, with its history, on the seventh day of use after its 30 days", async () => {
+test("a deleted record goes, with its earlier values, on the seventh day of use after its 30 days", async () => {
   const partyId = await addParty();
   const [kept, withParty, note] = [await addEntry(), await addEntry({ partyId }), await addNote()];
   for (const id of [kept, withParty]) await saveEntry(id, { amount: 7 });
@@ -62,7 +62,14 @@ test("a deleted record goes, with its history, on the seventh day of use after i
   await openOn(51);
   const { parties, entries, notes, history, batches } = await everyRow();
   expect([parties, notes, batches]).toEqual([[], [], []]);
-  expect([entries, history]).toMatchObject([[{ id: kept }], [{ record_id: kept }]]);
+  expect(entries).toMatchObject([{ id: kept }]);
+  // Of the others, only that they were deleted.
+  expect(
+    history.map(({ record_id, deed, party_id, earlier }) => [record_id, deed, party_id, earlier]),
+  ).toEqual([
+    [kept, "edited", null, '{"amount":100}'],
+    ...[partyId, note.id, later].map((id) => [id, "deleted", null, "{}"]),
+  ]);
   expect(await read(readRevision)).toBe(revision);
   expect((await checkLedger()).verdict).toBe("sound");
   await expect(restoreParty(partyId)).rejects.toThrow("rules.purged");

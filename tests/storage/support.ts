@@ -10,7 +10,15 @@ export const sample = () => JSON.parse(SAMPLE_TEXT);
 export const [RAVI, RAHIM, SUNITA] = sample().parties.map(({ id }) => id);
 export const ENTRY_IDS = sample().entries.map(({ id }) => id);
 
-export const recordsOf = ({ schemaVersion, exportedAt, deviceId, counts, checksum, ...records }) => records;
+export const recordsOf = ({
+  schemaVersion,
+  exportedAt,
+  deviceId,
+  settingTimes,
+  counts,
+  checksum,
+  ...records
+}) => records;
 
 /** The sample, as today's format writes it. */
 export function sampleRecords() {

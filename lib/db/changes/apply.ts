@@ -6,15 +6,8 @@ import { insertRows, type SqlWriter } from "../core/sql";
 import { inTransaction } from "../core/transaction";
 import { refuseInexactTotals, StaleFigures } from "../figures/refresh";
 import { followBalances } from "../parties/parties";
-import type { HistoryLine, RecordList } from "./fields";
 import { currentHolder, refuseBeyondRights, type Holder } from "./rights";
-
-/** One thing that a batch did to some records. For an edit, the ids are those of its lines of history. */
-export interface Step {
-  list: RecordList;
-  deed: "added" | HistoryLine["deed"];
-  ids: string[];
-}
+import type { Step } from "./steps";
 
 /** Changes that commit together, or not at all. */
 export interface Batch {

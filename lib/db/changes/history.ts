@@ -29,6 +29,27 @@ export async function addHistory(
   touched.add("history");
 }
 
+export async function replaceHistory(
+  { sql, touched }: Batch,
+  list: RecordList,
+  ids: string[],
+  lines: HistoryLine[],
+): Promise<void> {
+  await sql.run(`DELETE FROM ${OF_RECORDS}`, [list, JSON.stringify(ids)]);
+  await insertRows(sql, "history", lines.map(HISTORY.row));
+  touched.add("history");
+}
+
+/** Each record's latest line first. */
+export function historyOf(sql: Sql, list: RecordList, ids: string[]): Promise<HistoryLine[]> {
+  return jsonRows(
+    sql,
+    HISTORY.pairs,
+    `SELECT * FROM ${OF_RECORDS} ORDER BY serial DESC, changed_at DESC, id DESC`,
+    [list, JSON.stringify(ids)],
+  );
+}
+
 /** Every change to these records, each record's latest first. Versions are worked back from the record as it is now. */
 export async function amendmentsOf<Stored extends Stamps>(
   sql: Sql,
@@ -36,12 +57,7 @@ export async function amendmentsOf<Stored extends Stamps>(
   ids: string[],
 ): Promise<Amendment<Stored>[]> {
   if (ids.length === 0) return [];
-  const lines = await jsonRows<HistoryLine>(
-    sql,
-    HISTORY.pairs,
-    `SELECT * FROM ${OF_RECORDS} ORDER BY serial DESC, changed_at DESC, id DESC`,
-    [shape.list, JSON.stringify(ids)],
-  );
+  const lines = await historyOf(sql, shape.list, ids);
   const versions = await findRecords(
     sql,
     shape,
@@ -56,7 +72,8 @@ export async function amendmentsOf<Stored extends Stamps>(
   });
 }
 
-/** The condition for a line of history whose record is not stored. */
+/** The condition for a line of history that has lost its record. A deletion's line rightly outlasts the purge. */
 export const ORPHANED_HISTORY = RECORD_LISTS.map(
-  (list) => `(list = '${list}' AND NOT EXISTS (SELECT 1 FROM ${list} WHERE ${list}.id = record_id))`,
+  (list) =>
+    `(list = '${list}' AND deed <> 'deleted' AND NOT EXISTS (SELECT 1 FROM ${list} WHERE ${list}.id = record_id))`,
 ).join(" OR ");

@@ -42,12 +42,27 @@ export async function countDayOfUse({ sql }: Batch): Promise<void> {
 const ripe = (list: string): string =>
   `(SELECT id FROM expiry_days WHERE list = '${list}' GROUP BY id HAVING count(*) >= ${DAYS_OF_USE})`;
 
-/** Removes for good, with its history, whatever has been counted out. No figure counts it, and backup need not run. */
+/** Leaves of each record's history only that it was deleted, so that no other phone's ledger brings it back. */
+async function cutHistory(sql: SqlWriter, list: RecordList, condition: string): Promise<void> {
+  const ofRecords = `list = '${list}' AND record_id IN (SELECT id FROM ${list} WHERE ${condition})`;
+  const byItself = `${condition} ${list === "entries" ? `AND NOT ${WENT_WITH_PARTY}` : ""}`;
+  await sql.run(
+    `DELETE FROM history WHERE ${ofRecords}
+     AND NOT (deed = 'deleted' AND record_id IN (SELECT id FROM ${list} WHERE ${byItself}))`,
+  );
+  await sql.run(`UPDATE history SET party_id = NULL WHERE ${ofRecords}`);
+  // Release 1 deleted without a line.
+  await sql.run(
+    `INSERT INTO history (id, list, record_id, serial, deed, changed_at, earlier)
+     SELECT lower(hex(randomblob(16))), '${list}', id, 1, 'deleted', deleted_at, '{}' FROM ${list}
+     WHERE ${byItself} AND NOT EXISTS (SELECT 1 FROM history WHERE list = '${list}' AND record_id = ${list}.id)`,
+  );
+}
+
+/** Removes for good, with its earlier values, whatever has been counted out. No figure counts it, and backup need not run. */
 export async function purgeExpired({ sql, touched }: Batch): Promise<void> {
   async function remove(list: RecordList, condition: string): Promise<void> {
-    await sql.run(
-      `DELETE FROM history WHERE list = '${list}' AND record_id IN (SELECT id FROM ${list} WHERE ${condition})`,
-    );
+    await cutHistory(sql, list, condition);
     if ((await sql.run(`DELETE FROM ${list} WHERE ${condition}`)) > 0) touched.add(list).add("history");
   }
   await forgetUnexpired(sql, Date.now());

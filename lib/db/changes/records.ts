@@ -4,9 +4,10 @@ import type { TextKey } from "@/lib/i18n/resources";
 import { Refusal } from "@/lib/ledger/refusal";
 import { absentValues, findRecords, STAMP_FIELDS, type Shape, type Stamps } from "../core/shape";
 import { insertRows, updateRows } from "../core/sql";
-import type { Batch, Step } from "./apply";
+import type { Batch } from "./apply";
 import type { RecordList } from "./fields";
 import { addHistory } from "./history";
+import type { RecordStep } from "./steps";
 
 /** A record before and after a change. A new one has no `was`. */
 export interface Revised<Stored> {
@@ -41,7 +42,7 @@ function replacedValues<Stored extends Stamps>(
 async function store<Stored extends Stamps>(
   batch: Batch,
   { shape, partyOf, prepare }: Keeper<Stored>,
-  deed: Step["deed"],
+  deed: RecordStep["deed"],
   records: Revised<Stored>[],
 ): Promise<void> {
   if (records.length === 0) return;

@@ -102,9 +102,13 @@ export function absentValues<Specs extends FieldSpecs>(fields: Specs): OptionalV
   return Object.fromEntries(optional.map(([name, { absent }]) => [name, absent])) as OptionalValues<Specs>;
 }
 
+export function pick(values: Record<string, unknown>, names: string[]): Record<string, unknown> {
+  return Object.fromEntries(names.map((name) => [name, values[name]]));
+}
+
 /** Only these fields of a record. */
 export function valuesOf<Specs extends FieldSpecs>(fields: Specs, record: ValuesOf<Specs>): ValuesOf<Specs> {
-  return Object.fromEntries(Object.keys(fields).map((name) => [name, record[name]])) as ValuesOf<Specs>;
+  return pick(record, Object.keys(fields)) as ValuesOf<Specs>;
 }
 
 /** Finds deleted records too. */

@@ -1,28 +1,24 @@
 import { Refusal } from "@/lib/ledger/refusal";
 import type { Instant } from "@/lib/ledger/types";
+import { readTimedSettings, type TimedSettings } from "../changes/settings";
 import { holdingLedger, read, withConnection } from "../core/connection";
 import type { Database } from "../core/driver";
 import { readRevision } from "../core/revision";
-import { columnOf } from "../core/shape";
-import { jsonRows, type Sql, type SqlValue, type SqlWriter } from "../core/sql";
-import type { LedgerSettings } from "../settings/fields";
-import { readLedgerSettings } from "../settings/preferences";
+import { jsonRows, type Sql, type SqlWriter } from "../core/sql";
 import { countLedger, type Census } from "./contents";
-import { LISTS, SHAPES, type AnyRecord, type ListName } from "./lists";
+import { beyond, LISTS, PAGE_ROWS, SHAPES, type AnyRecord, type ListName } from "./lists";
 
 // A view of the ledger as it was at one moment, read a page at a time while saves go on in between.
 // Temporary triggers keep each row as it was before its first change, and the view reads that instead.
 
-export interface FrozenView {
+export interface FrozenView extends TimedSettings {
   frozenAt: Instant;
   revision: number;
   counts: Census;
-  settings: LedgerSettings;
   /** The records that follow `after`. There are none at the list's end. */
   page(list: ListName, after?: AnyRecord): Promise<AnyRecord[]>;
 }
 
-const PAGE_ROWS = 2000;
 const EVENTS = { INSERT: "new", UPDATE: "old", DELETE: "old" };
 
 function thaw(sql: SqlWriter): Promise<void> {
@@ -50,17 +46,14 @@ function freeze(sql: SqlWriter): Promise<void> {
 }
 
 function frozenPage(sql: Sql, list: ListName, after?: AnyRecord): Promise<AnyRecord[]> {
-  const { key, pairs } = SHAPES[list];
-  const order = key.map(columnOf).join();
-  const start = after ? key.map((name) => after[name] as SqlValue) : [];
-  const beyond = after ? `(${order}) > (${key.map(() => "?").join()})` : "TRUE";
+  const { condition, order, params } = beyond(list, after);
   return jsonRows(
     sql,
-    pairs,
-    `SELECT * FROM ${list} WHERE ${beyond} AND id NOT IN changed_${list}
-     UNION ALL SELECT * FROM former_${list} WHERE ${beyond}
+    SHAPES[list].pairs,
+    `SELECT * FROM ${list} WHERE ${condition} AND id NOT IN changed_${list}
+     UNION ALL SELECT * FROM former_${list} WHERE ${condition}
      ORDER BY ${order} LIMIT ${PAGE_ROWS}`,
-    [...start, ...start],
+    [...params, ...params],
   );
 }
 
@@ -70,7 +63,7 @@ async function openView(frozen: Database): Promise<FrozenView> {
     frozenAt: Date.now(),
     revision: await readRevision(frozen),
     counts: await countLedger(frozen),
-    settings: await readLedgerSettings(frozen),
+    ...(await readTimedSettings(frozen)),
     page: (list, after) =>
       read((sql) => {
         // A connection that failed meanwhile was reopened, and took the view with it.

@@ -1,5 +1,6 @@
 import { HISTORY, type RecordList } from "../changes/fields";
-import type { Shape } from "../core/shape";
+import { columnOf, type Shape } from "../core/shape";
+import type { SqlValue } from "../core/sql";
 import { DRAWER } from "../counts/fields";
 import { ENTRY } from "../entries/fields";
 import { NOTE } from "../notes/fields";
@@ -26,3 +27,19 @@ export function forEachList<Value>(valueOf: (list: ListName) => Value): Record<L
 export type AnyRecord = { id: string } & Record<string, unknown>;
 
 export type Records = Record<ListName, AnyRecord[]>;
+
+export const PAGE_ROWS = 2000;
+
+/** The clauses that page through a list in the order of its key. */
+export function beyond(
+  list: ListName,
+  after?: AnyRecord,
+): { condition: string; order: string; params: SqlValue[] } {
+  const { key } = SHAPES[list];
+  const order = key.map(columnOf).join();
+  return {
+    order,
+    condition: after ? `(${order}) > (${key.map(() => "?").join()})` : "TRUE",
+    params: after ? key.map((name) => after[name] as SqlValue) : [],
+  };
+}

@@ -1,6 +1,7 @@
 import { Refusal } from "@/lib/ledger/refusal";
 import { applyTo, type Batch } from "../changes/apply";
 import { refuseUnlessOwner } from "../changes/rights";
+import type { TimedSettings } from "../changes/settings";
 import { changingLedger, holdingLedger } from "../core/connection";
 import type { KeptOpen } from "../core/driver";
 import { commits, doubts, TABLES } from "../core/events";
@@ -29,7 +30,9 @@ export type Alongside = (batch: Batch, revision: number) => Promise<void>;
 async function takeOver(batch: Batch, outgoing: Sql, alongside: Alongside): Promise<void> {
   const { sql } = batch;
   const ofPhone = `FROM settings WHERE name NOT IN ${GIVEN}`;
-  const travelling = [JSON.stringify(Object.keys(LEDGER_SETTINGS))];
+  const travelling = [
+    JSON.stringify([...Object.keys(LEDGER_SETTINGS), "settingTimes" satisfies keyof TimedSettings]),
+  ];
   await sql.run(`DELETE ${ofPhone}`, travelling);
   await insertRows(sql, "settings", await outgoing.all(`SELECT name, value ${ofPhone}`, travelling));
   await preferences.put(batch, { started: true });

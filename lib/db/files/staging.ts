@@ -1,14 +1,15 @@
 import { Refusal } from "@/lib/ledger/refusal";
 import { applyTo, type Batch } from "../changes/apply";
 import { ORPHANED_HISTORY } from "../changes/history";
+import { joinLedger } from "../changes/join";
+import { putSettings, type TimedSettings } from "../changes/settings";
 import { commits } from "../core/events";
 import { insertRows, type Sql, type SqlRow, type SqlWriter } from "../core/sql";
-import { rebuildFigures } from "../figures/refresh";
+import { rebuildFigures, StaleFigures } from "../figures/refresh";
 import { GIVE_FIRST_MODES } from "../migrations/v2/modes";
-import type { LedgerSettings } from "../settings/fields";
-import { preferences } from "../settings/preferences";
 import { assignRoles, reserveScratch, sweepScratch, type KeptRole } from "./catalogue";
 import { countLedger, type Census } from "./contents";
+import { joinOf, type Excerpt } from "./excerpt";
 import { LISTS, SHAPES, type ListName, type Records } from "./lists";
 import { openLedger } from "./open";
 
@@ -54,7 +55,7 @@ async function dropEntryIndexes(sql: SqlWriter): Promise<Index[]> {
   return indexes;
 }
 
-async function joinRecords({ sql }: Batch): Promise<void> {
+async function linkRecords({ sql }: Batch): Promise<void> {
   const [orphan] = await sql.all<{ id: string; partyId: string }>(
     `SELECT id, party_id AS partyId FROM entries
      WHERE party_id IS NOT NULL AND party_id NOT IN (SELECT id FROM parties) LIMIT 1`,
@@ -72,10 +73,12 @@ async function joinRecords({ sql }: Batch): Promise<void> {
 /**
  * Builds a whole ledger in a new file, while the present one stays in use. `fill` hands over the records
  * in any order. `onStep` is told how far the finishing has come, and may throw to stop it.
+ * What `changesTo` gives is joined to those records.
  */
-export async function stageLedger<Head extends { settings: LedgerSettings; lacksModes: boolean }>(
+export async function stageLedger<Head extends TimedSettings & { lacksModes: boolean }>(
   fill: (add: (records: Records) => Promise<void>) => Promise<Head>,
   onStep: (done: number) => void,
+  changesTo?: (head: Head) => Excerpt | undefined,
 ): Promise<StagedFile<Head>> {
   const name = await reserveScratch();
   const discard = (): Promise<void> => sweepScratch(name);
@@ -90,22 +93,25 @@ export async function stageLedger<Head extends { settings: LedgerSettings; lacks
     const indexes = await dropEntryIndexes(sql);
     const head = await fill((records) => addRecords(sql, records));
     if (head.lacksModes) await sql.script(GIVE_FIRST_MODES);
-    await preferences.put(batch, head.settings);
-    // Its revision stays 0, so that it is never taken for the ledger that was in use.
-    batch.touched.delete("revision");
+    await putSettings(batch, { ...head.settings, settingTimes: head.settingTimes });
+    const changes = changesTo?.(head);
     const steps = [
       ...indexes.map(
         ({ definition }) =>
           () =>
             sql.script(definition).catch((failure: unknown) => blameDuplicate(sql, "entries", [], failure)),
       ),
-      joinRecords,
+      async () => changes && joinLedger(batch, joinOf(changes)),
+      linkRecords,
       rebuildFigures,
     ];
     for (const [done, step] of steps.entries()) {
       onStep(done / steps.length);
       await step(batch);
     }
+    // Every figure is fresh. With no steps its revision stays 0, so it is never taken for the ledger that was in use.
+    batch.stale = new StaleFigures();
+    batch.steps = [];
     onStep(1);
     return { name, head, counts: await countLedger(sql), discard, keepAs };
   }

@@ -1,6 +1,6 @@
 import { apply, type Batch } from "../changes/apply";
+import { putSettings } from "../changes/settings";
 import type { Sql } from "../core/sql";
-import { LEDGER_SETTINGS } from "./fields";
 
 export interface SettingsGroup<Values> {
   defaults: Values;
@@ -11,23 +11,20 @@ export interface SettingsGroup<Values> {
   save(changes: Partial<Values>): Promise<void>;
 }
 
+export async function readSettingRows(sql: Sql): Promise<Record<string, unknown>> {
+  const rows = await sql.all<{ name: string; value: string }>("SELECT name, value FROM settings");
+  return Object.fromEntries(rows.map(({ name, value }) => [name, JSON.parse(value)]));
+}
+
 /** Typed access to the rows of the settings table that one subject keeps. Names are unique across groups. */
 export function settingsGroup<Values extends object>(defaults: Values): SettingsGroup<Values> {
-  async function put({ sql, touched }: Batch, changes: Partial<Values>): Promise<void> {
-    for (const [name, value] of Object.entries(changes)) {
-      await sql.run("INSERT OR REPLACE INTO settings VALUES (?, ?)", [name, JSON.stringify(value)]);
-      touched.add("settings");
-      if (name in LEDGER_SETTINGS) touched.add("revision");
-    }
-  }
   return {
     defaults,
     async read(sql) {
-      const rows = await sql.all<{ name: string; value: string }>("SELECT name, value FROM settings");
-      const own = rows.filter(({ name }) => name in defaults);
-      return { ...defaults, ...Object.fromEntries(own.map(({ name, value }) => [name, JSON.parse(value)])) };
+      const own = Object.entries(await readSettingRows(sql)).filter(([name]) => name in defaults);
+      return { ...defaults, ...Object.fromEntries(own) };
     },
-    put,
-    save: (changes) => apply((batch) => put(batch, changes)),
+    put: (batch, changes) => putSettings(batch, changes),
+    save: (changes) => apply((batch) => putSettings(batch, changes)),
   };
 }

@@ -1,4 +1,4 @@
-// Only the history is in a snapshot. The other three tables belong to this phone.
+// Only the history is in a snapshot. The other tables belong to this phone.
 export const CHANGES_2 = `
   CREATE TABLE history (
     id TEXT NOT NULL PRIMARY KEY,
@@ -23,6 +23,16 @@ export const CHANGES_2 = `
     unseen INTEGER NOT NULL
   ) STRICT;
   CREATE INDEX batches_unseen ON batches (unseen) WHERE unseen = 1;
+
+  CREATE TABLE journal (
+    revision INTEGER PRIMARY KEY,
+    made_at INTEGER NOT NULL,
+    steps TEXT
+  ) STRICT;
+  CREATE TRIGGER batch_made AFTER INSERT ON batches BEGIN
+    INSERT INTO journal SELECT number + 1, new.made_at, iif(length(new.steps) < 100000, new.steps, NULL) FROM revision;
+    DELETE FROM journal WHERE revision <= (SELECT number FROM revision) - 5000;
+  END;
 
   CREATE TABLE expiry_days (
     list TEXT NOT NULL,
