@@ -1,12 +1,13 @@
 import { registered } from "expo-background-task";
 import { getNetworkStateAsync } from "expo-network";
 import { items } from "expo-secure-store";
-import { turnBackupOn } from "@/lib/backup/configure";
+import { keepBoth, restoreAndTurnOn, turnBackupOn } from "@/lib/backup/configure";
 import { credentialsFor } from "@/lib/backup/credentials";
+import { fetchBackup } from "@/lib/backup/download";
 import { backUpNow } from "@/lib/backup/schedule";
 import { readBackupHealth } from "@/lib/backup/state";
 import { read } from "@/lib/db/core";
-import { DATABASE_URL, PIN, SECRET } from "./firebase";
+import { DATABASE_URL, FirebaseStandIn, PIN, SECRET } from "./firebase";
 import { connectFirebase } from "./firebase-adapter";
 import { emptyLedger } from "./ledger";
 
@@ -32,4 +33,62 @@ export async function freshPhoneAndDatabase() {
 export async function setUpAndBackUp(access = ACCESS) {
   await turnBackupOn(await credentialsFor(access), null);
   await backUpNow();
+}
+
+async function withBackup(use) {
+  const credentials = await credentialsFor(ACCESS);
+  const found = await fetchBackup(credentials);
+  return use(credentials, found).finally(found.discard);
+}
+
+export const restoreBackup = () =>
+  withBackup((credentials, found) =>
+    restoreAndTurnOn(credentials, found, (alongside) => found.replace(alongside).then(() => true)),
+  );
+
+export const joinBackup = () => withBackup(keepBoth);
+
+export const compareBackup = () => withBackup((_, found) => found.compare());
+
+/** Of the live entries, smallest first. */
+export async function amounts() {
+  const rows = await read((sql) =>
+    sql.all("SELECT amount FROM entries WHERE deleted_at IS NULL ORDER BY amount"),
+  );
+  return rows.map(({ amount }) => amount);
+}
+
+const PHONE_MODULES = [
+  "@/lib/backup/configure",
+  "@/lib/backup/schedule",
+  "@/lib/backup/state",
+  "@/lib/db/changes",
+  "@/lib/db/core",
+  "@/lib/db/entries",
+  "@/lib/db/settings",
+  "@/lib/snapshot/check",
+  "@/lib/snapshot/upkeep",
+  "../storage/support",
+  "./backup",
+  "./firebase-adapter",
+  "./ledger",
+];
+
+/** The app's code loaded afresh, with a ledger and a keystore of its own. */
+export function anotherPhone() {
+  let phone;
+  jest.isolateModules(() => {
+    phone = Object.assign({}, ...PHONE_MODULES.map((path) => jest.requireActual(path)));
+  });
+  return phone;
+}
+
+/** Reinstalls each, and gives them one empty database. */
+export async function shareDatabase(...phones) {
+  const firebase = new FirebaseStandIn();
+  for (const phone of phones) {
+    await phone.reinstall();
+    phone.connectFirebase(firebase);
+  }
+  return firebase;
 }

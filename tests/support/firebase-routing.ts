@@ -5,10 +5,13 @@ import { FirebaseStandIn } from "./firebase";
 export async function routeFirebase(browser: Page | BrowserContext, firebase = new FirebaseStandIn()) {
   await browser.route(/^https:/, async (route) => {
     const request = route.request();
-    const answer = await firebase.answer(request.method(), request.url(), request.postData());
-    if (!answer) return route.abort("internetdisconnected");
-    const headers = { "Access-Control-Allow-Origin": "*" };
-    return route.fulfill({ ...answer, headers, contentType: "application/json; charset=utf-8" });
+    const answer = await firebase.answer(
+      request.method(),
+      request.url(),
+      request.postData(),
+      request.headers(),
+    );
+    return answer ? route.fulfill(answer) : route.abort("internetdisconnected");
   });
   return firebase;
 }

@@ -31,3 +31,11 @@ jest.mock("expo-background-task", () => {
     unregisterTaskAsync: async (name) => void registered.delete(name),
   };
 });
+
+jest.mock("@/lib/device/transfers", () => ({
+  transfers: {
+    begin: jest.fn(async () => {}),
+    end: jest.fn(async () => {}),
+    clearHttpCache: jest.fn(async () => {}),
+  },
+}));
