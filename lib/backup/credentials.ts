@@ -22,6 +22,11 @@ export async function recordKey(origin: string, pin: string): Promise<string> {
   return sha256(pin + (await sha256(origin)));
 }
 
+/** Another record of the same backup. Its key is as long as any, so the same rules admit it. */
+export async function placeBeside(place: Place, name: string): Promise<Place> {
+  return { ...place, key: await sha256(place.key + name) };
+}
+
 export async function credentialsFor({ url, pin, secret }: Access): Promise<Credentials> {
   const salt = newId();
   return { url, secret, key: await recordKey(url, pin), pinHash: `${salt}:${await sha256(pin + salt)}` };

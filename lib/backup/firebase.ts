@@ -1,96 +1,93 @@
-import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
-import type { TextKey } from "@/lib/i18n/resources";
+import { COSTLY_BACKUP_BYTES } from "@/constants/backup";
 import { Refusal } from "@/lib/ledger/refusal";
 import { recordKey, type Place } from "./credentials";
-import type { Mark } from "./state";
+import { markIn, type Mark } from "./marks";
+import { PRECONDITION_FAILED, send, SMALL_TIMEOUT_MS, type Call } from "./request";
 
-// A request's URL holds the key and the secret, so no error of axios and no text of the server leaves this file.
-
-const SMALL_TIMEOUT_MS = 30_000;
 /** Firebase itself gives up on a read after this long. */
 const LONGEST_TIMEOUT_MS = 15 * 60_000;
 /** A poor mobile connection, about 80 kbit/s. */
 const SLOWEST_BYTES_PER_MS = 10;
 
-const PROBLEMS: Record<number, TextKey> = {
-  401: "backup.problem.refused",
-  402: "backup.problem.overQuota",
-  403: "backup.problem.refused",
-  404: "backup.problem.wrongAddress",
-  408: "backup.problem.busy",
-  413: "backup.problem.tooLarge",
-  423: "backup.problem.deactivated",
-  429: "backup.problem.busy",
-};
+const WITH_TAG = { "X-Firebase-ETag": "true" };
 
-function reasonFor({ status, data }: AxiosResponse<string>): TextKey {
-  if (status >= 500) return "backup.problem.busy";
-  // Only its text tells one kind of 400 from another.
-  if (status === 400 && /exceeds/i.test(data)) return "backup.problem.tooLarge";
-  if (status === 400 && /auth/i.test(data)) return "backup.problem.refused";
-  return PROBLEMS[status] ?? "backup.problem.unexpected";
+/** The tag of a place that holds nothing. */
+export const EMPTY_TAG = "null_etag";
+
+export interface Stored {
+  json: string | null;
+  /** Changes whenever the record does. A browser may not be let read it. */
+  tag?: string;
 }
 
-async function send(place: Omit<Place, "key">, path: string, request: AxiosRequestConfig): Promise<string> {
-  const response = await axios
-    .request<string>({
-      timeout: SMALL_TIMEOUT_MS,
-      ...request,
-      url: `${place.url}/${path}.json`,
-      params: { ...request.params, auth: place.secret || undefined },
-      responseType: "text",
-      // By default axios parses a JSON body only to check it, and a snapshot can be very large.
-      transformRequest: [],
-      validateStatus: null,
-    })
-    .catch(() => {
-      throw new Refusal("backup.problem.unreachable");
-    });
-  if (response.status === 200 || response.status === 204) return response.data;
-  throw new Refusal(reasonFor(response), { status: response.status });
+export function parseAnswer(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch {
+    throw new Refusal("backup.problem.unreachable");
+  }
 }
 
-export async function putRecord(place: Place, json: string, signal?: AbortSignal): Promise<void> {
-  await send(place, `backups/${place.key}`, {
+/** With `over`, it writes only if that is still the record's tag, and otherwise resolves to null. */
+export async function putRecord(
+  place: Place,
+  json: string,
+  { over, signal }: { over?: string; signal?: AbortSignal } = {},
+): Promise<Pick<Stored, "tag"> | null> {
+  const { status, tag } = await send(place, `backups/${place.key}`, {
     method: "PUT",
     data: json,
     signal,
-    headers: { "Content-Type": "application/json" },
-    // Otherwise the whole record is sent back.
-    params: { print: "silent" },
-    timeout: Math.min(SMALL_TIMEOUT_MS + Math.round(json.length / SLOWEST_BYTES_PER_MS), LONGEST_TIMEOUT_MS),
+    headers: { "Content-Type": "application/json", ...(over && { ...WITH_TAG, "if-match": over }) },
+    // Firebase sends the whole record back unless told not to, and a conditional write may not tell it so.
+    params: { writeSizeLimit: "unlimited", print: over ? undefined : "silent" },
+    headersOnly: over !== undefined && json.length > COSTLY_BACKUP_BYTES,
+    timeout: Math.min(
+      SMALL_TIMEOUT_MS + Math.round((2 * json.length) / SLOWEST_BYTES_PER_MS),
+      LONGEST_TIMEOUT_MS,
+    ),
   });
+  return status === PRECONDITION_FAILED ? null : { tag };
 }
 
 export async function putProbe(place: Place, signal?: AbortSignal): Promise<void> {
   const probe = { ...place, key: await recordKey(place.url, "probe") };
-  await putRecord(probe, JSON.stringify({ probedAt: new Date().toISOString() }), signal);
+  await putRecord(probe, JSON.stringify({ probedAt: new Date().toISOString() }), { signal });
 }
 
-// Firebase answers a read of a missing path with 200 and this body.
-const isNothing = (json: string): boolean => json.trim() === "null";
+export async function getRecord(place: Place, limits?: Pick<Call, "signal" | "timeout">): Promise<Stored> {
+  const call = { headers: WITH_TAG, timeout: LONGEST_TIMEOUT_MS, ...limits };
+  const { body, tag } = await send(place, `backups/${place.key}`, call);
+  // Firebase answers a read of a missing path with 200 and this body.
+  return { json: body.trim() === "null" ? null : body, tag };
+}
 
-export async function getRecord(place: Place, signal?: AbortSignal): Promise<string | null> {
-  const json = await send(place, `backups/${place.key}`, { timeout: LONGEST_TIMEOUT_MS, signal });
-  return isNothing(json) ? null : json;
+export async function getTag(place: Place): Promise<string | undefined> {
+  const { tag } = await send(place, `backups/${place.key}`, {
+    headers: WITH_TAG,
+    params: { print: "silent" },
+  });
+  return tag ?? (await getRecord(place)).tag;
 }
 
 /** Reads who wrote the record, and when, without downloading it. */
 export async function getMark(place: Place): Promise<Mark | null> {
-  const child = async (name: keyof Mark): Promise<string | null> =>
-    JSON.parse(await send(place, `backups/${place.key}/${name}`, {}));
-  const [deviceId, exportedAt] = await Promise.all([child("deviceId"), child("exportedAt")]);
-  if (deviceId === null && exportedAt === null) return null;
-  return { deviceId: deviceId ?? "", exportedAt: Date.parse(exportedAt ?? "") };
+  // One after the other, they share a connection.
+  const child = async (name: keyof Mark): Promise<unknown> =>
+    parseAnswer((await send(place, `backups/${place.key}/${name}`)).body);
+  const head = { deviceId: await child("deviceId"), exportedAt: await child("exportedAt") };
+  const isEmpty =
+    head.deviceId === null && head.exportedAt === null && (await getRecord(place)).json === null;
+  return isEmpty ? null : markIn(head);
 }
 
 /** Asks for the list of keys as a stranger would. Whoever gets it can read every backup. */
-export async function isPublic({ url }: Place, signal?: AbortSignal): Promise<boolean> {
-  const listing = await send({ url, secret: "" }, "backups", { params: { shallow: true }, signal }).catch(
+export async function isPublic({ url, key }: Place, signal?: AbortSignal): Promise<boolean> {
+  const { body } = await send({ url, secret: "" }, "backups", { params: { shallow: true }, signal }).catch(
     (failure: unknown) => {
-      if (failure instanceof Refusal && failure.key === "backup.problem.refused") return "null";
+      if (failure instanceof Refusal && failure.key === "backup.problem.refused") return { body: "null" };
       throw failure;
     },
   );
-  return !isNothing(listing);
+  return Object.keys(parseAnswer(body) ?? {}).some((listed) => listed.length === key.length);
 }

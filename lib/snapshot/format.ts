@@ -16,6 +16,11 @@ export function refuseDepth(depth: number): void {
   if (depth > MAX_DEPTH) throw new Refusal("storage.refused.notACopy");
 }
 
+/** Whether a failure is the snapshot's fault, and not the phone's or the app's. */
+export function isBadSnapshot(failure: unknown): failure is Refusal {
+  return failure instanceof Refusal && failure.key.startsWith("storage.refused.");
+}
+
 export interface Watch {
   signal?: AbortSignal;
   /** From 0 to 1. */

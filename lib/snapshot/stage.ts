@@ -10,8 +10,7 @@ import {
   type Records,
   type StagedFile,
 } from "@/lib/db/files";
-import { Refusal } from "@/lib/ledger/refusal";
-import { refuseOversize, stopIfCancelled, tellProgress, type Watch } from "./format";
+import { isBadSnapshot, refuseOversize, stopIfCancelled, tellProgress, type Watch } from "./format";
 import { SnapshotParser, type CheckedHead } from "./parser";
 
 /** A snapshot that has passed every check, and waits to be taken or discarded. */
@@ -49,7 +48,7 @@ async function readChunks(
   let storing: Promise<unknown> = Promise.resolve();
   async function stored(): Promise<void> {
     const failure = await storing;
-    if (failure instanceof Refusal && failure.key.startsWith("storage.refused.")) parser.defer(failure);
+    if (isBadSnapshot(failure)) parser.defer(failure);
     else if (failure) throw failure;
   }
   try {

@@ -10,9 +10,10 @@ export const NUDGE_AFTER_DAYS = 14;
 
 /** When the Dashboard should start to ask for a copy, or null while there is nothing to lose. */
 export async function nudgeDueAt(sql: Sql): Promise<Instant | null> {
-  if ((await bookSpan(sql)) === null) return null;
+  const { backupUrl, lastBackupAt } = await backupState.read(sql);
+  // A backup that is on has a notice of its own, which leads to what is wrong with it.
+  if (backupUrl !== null || (await bookSpan(sql)) === null) return null;
   const { lastCopyAt, nudgeDismissedAt } = await copyState.read(sql);
-  const { lastBackupAt } = await backupState.read(sql);
   const moments = [(await liveFile())?.since, lastCopyAt, lastBackupAt, nudgeDismissedAt];
   // A moment in the future was stamped by a wrong clock, and would silence the nudge until then.
   const past = moments.map((moment) => (moment && moment <= Date.now() + DAY_MS ? moment : 0));

@@ -72,7 +72,7 @@ test("a PUT that was kept but never answered is not mistaken for another phone's
   }
   firebase.losesAnswers = false;
   await backUpIfDue("leaving");
-  expect((await health()).status).toBe("ok");
+  expect([(await health()).status, firebase.uploads]).toEqual(["ok", 3]);
 });
 
 test("an entry saves during an upload, and is not marked as backed up", async () => {
@@ -91,9 +91,10 @@ test("a ledger swapped during an upload stays held once that upload ends", async
 });
 
 test("backup turned off during an upload stays off, and leaves nothing in the keystore", async () => {
+  const { lastBackupAt } = await health();
   onceDuringWrite(turnBackupOff);
   await backUpNow();
-  expect(await health()).toMatchObject({ status: "off", lastBackupAt: null });
+  expect(await health()).toMatchObject({ status: "off", lastBackupAt });
   expect(items.size).toBe(0);
 });
 

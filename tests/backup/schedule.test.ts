@@ -1,8 +1,10 @@
 import { registered } from "expo-background-task";
 import { tasks } from "expo-task-manager";
-import { turnBackupOff } from "@/lib/backup/configure";
+import { turnBackupOff, turnBackupOn } from "@/lib/backup/configure";
+import { credentialsFor } from "@/lib/backup/credentials";
 import { backUpIfDue, backUpNow } from "@/lib/backup/schedule";
-import { freshPhoneAndDatabase, setConnected, setUpAndBackUp, health } from "../support/backup";
+import { transfers } from "@/lib/device/transfers";
+import { ACCESS, freshPhoneAndDatabase, health, setConnected, setUpAndBackUp } from "../support/backup";
 import { RECORD } from "../support/firebase";
 import { addEntry } from "../support/ledger";
 
@@ -94,6 +96,39 @@ test("runs that start together send once", async () => {
   await addEntry();
   now += 15 * MINUTE;
   await Promise.all([backUpIfDue("timer"), backUpIfDue("leaving"), backUpIfDue("timer")]);
+  expect(firebase.uploads).toBe(2);
+});
+
+test("a check that falls within setup does not make the first backup go twice", async () => {
+  firebase = await freshPhoneAndDatabase();
+  await turnBackupOn(await credentialsFor(ACCESS), null);
+  await backUpIfDue("timer");
+  await backUpNow("needed");
+  expect([firebase.uploads, (await health()).status]).toEqual([1, "ok"]);
+});
+
+test("the system is asked for time once, from before an upload until the run that waits for it has ended", async () => {
+  const calls = () => [transfers.begin, transfers.end].map(({ mock }) => mock.calls.length);
+  [transfers.begin, transfers.end].forEach((mock) => mock.mockClear());
+  await backUpIfDue("leaving");
+  expect(calls()).toEqual([0, 0]);
+
+  const first = backUpNow();
+  const landFirst = await firebase.delayWrite();
+  await addEntry();
+  const second = backUpIfDue("leaving");
+  await new Promise(setImmediate);
+  landFirst();
+  const landSecond = await firebase.delayWrite();
+  expect(calls()).toEqual([1, 0]);
+  landSecond();
+  await Promise.all([first, second]);
+  expect(calls()).toEqual([1, 1]);
+});
+
+test("a system that gives no time does not stop the run", async () => {
+  transfers.begin.mockRejectedValueOnce(new Error("Out of quota"));
+  await backUpNow();
   expect(firebase.uploads).toBe(2);
 });
 

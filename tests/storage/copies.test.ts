@@ -155,6 +155,31 @@ test.each([
   expect(await savedRecords()).toEqual(sampleRecords());
 });
 
+test("text that looks like JSON, in chunks of any size, loses and adds no record", () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.string({ unit: fc.constantFrom(...'{}[],:"\\টা😀'), minLength: 1 }), {
+        minLength: 1,
+        maxLength: 20,
+      }),
+      fc.integer({ min: 1, max: 3000 }),
+      fc.constantFrom(0, 2),
+      async (texts, chunkSize, indent) => {
+        const { entries, notes, ...rest } = manyEntries(texts.length);
+        const items = texts.map((text) => ({ text, done: false }));
+        const copy = {
+          ...rest,
+          entries: entries.map((entry, at) => ({ ...entry, note: texts[at] })),
+          notes: notes.map((note) => ({ ...note, items })),
+        };
+        await openText(JSON.stringify(copy, null, indent), chunkSize);
+        expect(await savedRecords()).toMatchObject({ entries: copy.entries, notes: copy.notes });
+        await emptyLedger();
+      },
+    ),
+    { numRuns: 40 },
+  ));
+
 test("a copy with no lists is an empty ledger", async () => {
   const { parties, entries, notes, ...head } = sample();
   const staged = await stageSnapshot([JSON.stringify({ ...head, notes: null })]);

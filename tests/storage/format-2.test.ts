@@ -1,7 +1,8 @@
 import * as fc from "fast-check";
 import { credentialsFor } from "@/lib/backup/credentials";
 import { fetchBackup } from "@/lib/backup/download";
-import { backUpNow } from "@/lib/backup/schedule";
+import { backUpIfDue, backUpNow } from "@/lib/backup/schedule";
+import { dataSaving } from "@/lib/backup/state";
 import { read } from "@/lib/db/core";
 import { LEDGER_SETTINGS, preferences } from "@/lib/db/settings";
 import { readLedgerSettings } from "@/lib/db/settings/preferences";
@@ -10,7 +11,15 @@ import { Refusal } from "@/lib/ledger/refusal";
 import { DIRECTIONS } from "@/lib/ledger/types";
 import { checkLedger } from "@/lib/snapshot/check";
 import { stageSnapshot } from "@/lib/snapshot/stage";
-import { ACCESS, freshPhoneAndDatabase, health, reinstall, setUpAndBackUp } from "../support/backup";
+import {
+  ACCESS,
+  freshPhoneAndDatabase,
+  health,
+  joinBackup,
+  reinstall,
+  restoreBackup,
+  setUpAndBackUp,
+} from "../support/backup";
 import { RECORD } from "../support/firebase";
 import {
   account,
@@ -39,8 +48,9 @@ import {
 } from "./support";
 
 /** Every field has, in some record, a value that is neither null nor empty. So has every kind of earlier value. */
-async function fillEveryField() {
+async function fillEveryField(beforeChanges = async () => {}) {
   await openText(SAMPLE_TEXT);
+  await beforeChanges();
   const note = await addNote({ remindAt: Date.UTC(2030, 0, 1) });
   await saveNote(note.id, { items: [{ text: "Oil", done: false }], remindAt: null });
   await deleteNote(note.id);
@@ -141,6 +151,21 @@ test("every stored column survives a backup, whose checksum holds", async () => 
   const found = await fetchBackup(await credentialsFor(ACCESS));
   expect(found.altered).toBe(false);
   await found.replace();
+  expect(await travellingRows()).toEqual(before);
+  expect(await read(readLedgerSettings)).toEqual(SETTINGS);
+});
+
+test.each([
+  ["packed, as the changes after a snapshot", restoreBackup],
+  ["Keep both", joinBackup],
+])("every stored column survives %s", async (_, bringBack) => {
+  await reinstall();
+  await fillEveryField(() => setUpAndBackUp().then(() => dataSaving.save({ saveData: true })));
+  await backUpIfDue("leaving");
+  expect(firebase.uploads).toBe(1);
+  const before = await travellingRows();
+  await reinstall();
+  await bringBack();
   expect(await travellingRows()).toEqual(before);
   expect(await read(readLedgerSettings)).toEqual(SETTINGS);
 });

@@ -64,6 +64,16 @@ test.each([
     "entry 1 is not a record",
   ],
   ["a cut file", SAMPLE_TEXT.slice(0, SAMPLE_TEXT.indexOf(ENTRY_IDS[2])), "cut short after record 5"],
+  [
+    "a comma after the last record",
+    JSON.stringify(sample()).replace('}],"entries"', '},],"entries"'),
+    "cannot be read after record 3",
+  ],
+  [
+    "no comma between two records",
+    JSON.stringify(sample()).replace("},{", "}{"),
+    "cannot be read after record 1",
+  ],
   ["text after the end", `${SAMPLE_TEXT}{}`, "cannot be read after record 11"],
   [
     "bytes that are not UTF-8",

@@ -1,13 +1,14 @@
 export { apply, applyUndoable, type Batch, type Change } from "./apply";
-export { compareLedgers, type Comparison } from "./compare";
+export { compareLedgers, hasNovelties, type Comparison, type Novelties, type Novelty } from "./compare";
 export { deletedPage, type DeletedRecord } from "./deleted";
 export { RECORD_LISTS, type HistoryLine, type RecordList } from "./fields";
 export type { Amendment } from "./history";
 export { joinLedger } from "./join";
+export { firstChangeAfter } from "./journal";
 export { restoreRecord } from "./keepers";
 export { countDayOfUse, DAYS_KEPT, purgeExpired } from "./purge";
 export { markRecords, putRecords } from "./records";
 export type { TimedSettings } from "./settings";
-export { undoBatch } from "./undo";
+export { takeBack, undoBatch } from "./undo";
 export { type UnseenRecord, unseenRecords, markAllSeen, hasUnseen } from "./unseen";
 export { type Holder, setHolder, refuseUnlessOwner } from "./rights";

@@ -20,6 +20,8 @@ export interface Join {
   theirs: Side;
   /** The records in which the two may differ. */
   ids: RecordIds;
+  /** No deletion that the join makes is dated before this, so that it has its 30 days here too. */
+  deletesFrom: Instant;
   /** Told how far it has come, and may throw to stop it. */
   onStep?(done: number): void;
 }
@@ -69,7 +71,7 @@ function deletionTime(one: Story, other: Story): Instant | null {
   const deleting = standing.length === 0 && isGone(one) && isGone(other) ? sides : standing;
   if (deleting.length === 0) return null;
   const times = deleting.flatMap(([own, facing]) => (own.record ?? facing.record)?.deletedAt ?? []);
-  return times.length > 0 ? Math.max(...times) : Date.now();
+  return Math.max(0, ...times);
 }
 
 function withDeletion(story: Story, deletedAt: Instant | null): Story {
@@ -110,7 +112,7 @@ function followingParty(story: Story, goneParties: Side["goneParties"]): Story {
 /** What becomes of each record, a page at a time. Parties come before their entries. */
 export async function* outcomesOf(
   mine: Side,
-  { theirs, ids, onStep }: Join,
+  { theirs, ids, deletesFrom, onStep }: Join,
 ): AsyncGenerator<[RecordList, Outcome[]]> {
   const goneParties = new Map(mine.goneParties);
   const total = RECORD_LISTS.reduce((sum, list) => sum + ids[list].size, 0);
@@ -124,7 +126,15 @@ export async function* outcomesOf(
       const outcomes = (await mine.stories(list, page)).map((was, index): Outcome => {
         const own = apartFromParty(was, mine);
         const other = apartFromParty(ofTheirs[index] ?? was, theirs);
-        const joined = withDeletion(joinStories(list, own, other), deletionTime(own, other));
+        const went = deletionTime(own, other);
+        // A party that was live on either side may take new entries with it.
+        const isNews = [own, ...(list === "parties" ? [other] : [])].some(
+          ({ record }) => record?.deletedAt === null,
+        );
+        const joined = withDeletion(
+          joinStories(list, own, other),
+          went !== null && isNews ? Math.max(went, deletesFrom) : went,
+        );
         return { mine: own, theirs: other, was, now: followingParty(joined, goneParties) };
       });
       for (const { now } of list === "parties" ? outcomes : []) {

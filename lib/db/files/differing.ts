@@ -69,6 +69,7 @@ export async function joining<Result>(
     return await use({
       theirs: await sideOf(theirs),
       ids,
+      deletesFrom: Date.now(),
       onStep: (share) => onStep(FINDING + (1 - FINDING) * share),
     });
   } finally {

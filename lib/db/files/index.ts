@@ -1,5 +1,5 @@
 export { keptFiles, liveFile, markLiveFile, type KeptFile } from "./catalogue";
-export { countLedger, fileIsSound, type Census } from "./contents";
+export { countLedger, fileIsSound, holdsAnything, type Census } from "./contents";
 export { joining } from "./differing";
 export {
   deleteEarlierLedger,
@@ -8,7 +8,7 @@ export {
   markFilesSeen,
   type EarlierLedger,
 } from "./earlier";
-export type { Excerpt } from "./excerpt";
+export { excerptSince, type Excerpt } from "./excerpt";
 export { withFrozenView, type FrozenView } from "./frozen-view";
 export { forEachList, LISTS, SHAPES, type AnyRecord, type ListName, type Records } from "./lists";
 export { bringBack, replaceLedger, setLedgerAside, type Alongside } from "./replace";
