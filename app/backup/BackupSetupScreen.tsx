@@ -24,9 +24,9 @@ export function BackupSetupScreen({ route }: ScreenProps<"BackupSetup">): ReactE
         />
       }
     >
-      <Notice tone="warn" message={t("backup.setup.warning")} />
-      <AccessFields control={setup.control} names={["url", "pin", "pinAgain", "secret"]} />
       <SetupSteps />
+      <AccessFields control={setup.control} names={["url", "pin", "pinAgain", "secret"]} />
+      <Notice tone="warn" message={t("backup.setup.warning")} />
       <Button
         small
         variant="plain"

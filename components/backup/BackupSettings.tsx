@@ -1,45 +1,23 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { FailureNotice, MenuGroup, MenuItem, type Glyph, type Tone } from "@/components/ui";
+import { MenuGroup, MenuItem } from "@/components/ui";
 import { useBackupSettings } from "@/hooks/backup/useBackupSettings";
+import { useBackupTrial } from "@/hooks/backup/useBackupTrial";
 import { useLocale } from "@/hooks/shell/useLocale";
-import type { BackupStatus } from "@/lib/backup/state";
 import { BackupOffer } from "./BackupOffer";
-
-const LOOKS: Record<BackupStatus, { icon: Glyph; hintTone: Tone }> = {
-  off: { icon: "cloud-off", hintTone: "muted" },
-  ok: { icon: "cloud-done", hintTone: "gain" },
-  pending: { icon: "cloud-queue", hintTone: "warn" },
-  failed: { icon: "error-outline", hintTone: "loss" },
-};
-
-const UNREAD = { status: "off", lastBackupAt: null, backupUrl: null } as const;
-const BLANK = "\u00a0";
+import { BackupStanding } from "./BackupStanding";
+import { DataSwitch } from "./DataSwitch";
+import { TrialResult } from "./TrialResult";
 
 export function BackupSettings(): ReactElement {
-  const { t, dayAndTime } = useLocale();
-  const { health, busy, failure, offer, ...backup } = useBackupSettings();
-  // The rows stand while their state is read, so that none moves under a thumb.
-  const { status, lastBackupAt, backupUrl } = health ?? UNREAD;
-  const lastBackup =
-    lastBackupAt === null ? t("backup.never") : t("backup.last", { when: dayAndTime(lastBackupAt) });
+  const { t } = useLocale();
+  const backup = useBackupSettings();
+  const { trial, start, close } = useBackupTrial();
+  const { health, busy, offer } = backup;
+  const isOn = health !== undefined && health.status !== "off";
   return (
     <>
       <MenuGroup title={t("backup.title")}>
-        <View>
-          <MenuItem
-            {...LOOKS[status]}
-            label={health ? lastBackup : BLANK}
-            hint={health ? t(`backup.status.${status}`) : BLANK}
-            hintTestID={health && "backup-status"}
-            testID="backup-last"
-          />
-          {failure !== undefined && (
-            <View className="px-4 pb-3">
-              <FailureNotice tone={status === "pending" ? "warn" : "loss"} failure={failure} />
-            </View>
-          )}
-        </View>
+        <BackupStanding {...backup} />
         <MenuItem
           icon="cloud-upload"
           label={t("backup.now")}
@@ -50,7 +28,7 @@ export function BackupSettings(): ReactElement {
         <MenuItem
           icon="tune"
           label={t("backup.setup.title")}
-          hint={backupUrl?.replace("https://", "") ?? t("backup.setup.hint")}
+          hint={health?.backupUrl?.replace("https://", "") ?? t("backup.setup.hint")}
           onPress={backup.openSetup}
           testID="backup-setup"
         />
@@ -61,7 +39,34 @@ export function BackupSettings(): ReactElement {
           onPress={backup.openRestore}
           testID="restore"
         />
-        {status !== "off" && (
+        {backup.undoJoin && (
+          <MenuItem
+            icon="undo"
+            label={t("backup.both.undo")}
+            onPress={backup.undoJoin}
+            testID="undo-keep-both"
+          />
+        )}
+        {isOn && <DataSwitch on={health.saveData === true} />}
+        {isOn && (
+          <MenuItem
+            icon="fact-check"
+            label={t("backup.trial.title")}
+            hint={t("backup.trial.hint")}
+            onPress={start}
+            testID="test-backup"
+          />
+        )}
+        {isOn && (
+          <MenuItem
+            icon="print"
+            label={t("backup.sheet.title")}
+            hint={t("backup.sheet.hint")}
+            onPress={backup.openSheet}
+            testID="recovery-sheet"
+          />
+        )}
+        {isOn && (
           <MenuItem
             icon="cloud-off"
             label={t("backup.off.label")}
@@ -71,6 +76,7 @@ export function BackupSettings(): ReactElement {
         )}
       </MenuGroup>
       {offer && <BackupOffer {...offer} />}
+      {trial && <TrialResult trial={trial} onClose={close} />}
     </>
   );
 }

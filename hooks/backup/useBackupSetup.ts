@@ -46,7 +46,8 @@ export function useBackupSetup(url: string): BackupSetup {
       throw new Refusal("backup.problem.public");
     }
     if (!(await claim(credentials))) return;
-    backUpNow().catch(announceFailure);
+    // A due run may have slipped in since backup was turned on, and sent everything already.
+    backUpNow("needed").catch(announceFailure);
     await leave();
   }
 

@@ -1,22 +1,28 @@
 import { useState } from "react";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { useReplaceLedger } from "@/hooks/storage/useReplaceLedger";
-import { restoreAndTurnOn, turnBackupOn } from "@/lib/backup/configure";
+import { keepBoth, restoreAndTurnOn, turnBackupOn, undoKeepBoth } from "@/lib/backup/configure";
 import type { Credentials } from "@/lib/backup/credentials";
-import { fetchBackup } from "@/lib/backup/download";
+import { DamagedBackup, fetchBackup, orDamaged, type FoundBackup } from "@/lib/backup/download";
+import { noveltiesInWords } from "@/lib/backup/novelty-words";
+import type { Comparison } from "@/lib/db/changes";
 import { read } from "@/lib/db/core";
-import { countLedger } from "@/lib/db/files";
+import { countLedger, holdsAnything, type Census } from "@/lib/db/files";
 import { countsInWords } from "@/lib/i18n/counts-words";
+import { describeFailure } from "@/lib/i18n/translator";
 import { Refusal } from "@/lib/ledger/refusal";
-import type { StagedLedger } from "@/lib/snapshot/stage";
-import { ask } from "@/store/feedback";
-import { watchTask } from "@/store/task";
+import { ask, offerUndo } from "@/store/feedback";
+import { currentLocale, loadSettings } from "@/store/settings";
+import { waitFor, waitIfSlow, watchTask } from "@/store/task";
 
-type Decision = "restore" | "replace" | "cancel";
+type Decision = "keepBoth" | "restore" | "replace" | "cancel";
 
 /** A backup that is in the way, waiting for the owner's word. */
 export interface Offer {
-  message: string;
+  found: FoundBackup;
+  local: Census;
+  /** Null if the phone holds nothing. */
+  comparison: Comparison | null;
   answer(answer: Decision): void;
 }
 
@@ -27,63 +33,99 @@ export interface RemoteBackup {
   claim(credentials: Credentials): Promise<boolean>;
 }
 
+type Fetched = Pick<Offer, "found" | "comparison">;
+
 /** Resolves to null if there is no backup, and to undefined if the owner cancelled. */
-function download(credentials: Credentials): Promise<StagedLedger | null | undefined> {
-  return watchTask("backup.fetching", (watch) => fetchBackup(credentials, watch));
+async function download(credentials: Credentials): Promise<Fetched | null | undefined> {
+  const found = await watchTask("backup.fetching", (watch) => fetchBackup(credentials, watch));
+  if (!found) return found;
+  let comparison: Offer["comparison"] | undefined;
+  try {
+    comparison = (await read(holdsAnything)) ? await watchTask("backup.comparing", found.compare) : null;
+  } finally {
+    if (comparison === undefined) await found.discard();
+  }
+  return comparison === undefined ? undefined : { found, comparison };
+}
+
+export async function takeKeepBothBack(): Promise<void> {
+  await waitIfSlow("backup.both.undoing", undoKeepBoth().then(loadSettings));
+}
+
+async function join(credentials: Credentials, found: FoundBackup): Promise<boolean> {
+  const changed = await watchTask("backup.both.joining", (watch) => keepBoth(credentials, found, watch));
+  if (changed) {
+    // The language may have come from the other phone.
+    await loadSettings();
+    offerUndo(currentLocale().t("backup.both.done"), takeKeepBothBack);
+  }
+  return changed !== undefined;
 }
 
 /** The steps that download the backup and put a question about it. */
 export function useRemoteBackup(): RemoteBackup {
-  const { t, dayAndTime } = useLocale();
+  const locale = useLocale();
+  const { t, dayAndTime } = locale;
   const replaceLedger = useReplaceLedger();
   const [offer, setOffer] = useState<Offer>();
 
-  function restoreFrom(credentials: Credentials, found: StagedLedger): Promise<void> {
-    return restoreAndTurnOn(credentials, found, (alongside) => replaceLedger(found, alongside));
+  function restoreFrom(credentials: Credentials, { found, comparison }: Fetched): Promise<void> {
+    const unsent = comparison ? noveltiesInWords(locale, comparison.mine) : [];
+    const remarks = [
+      found.changesLost && t("backup.changesLost"),
+      unsent.length > 0 && [t("backup.restore.putsAside"), ...unsent].join("\n• "),
+      t("backup.restore.turnsOn"),
+    ];
+    return restoreAndTurnOn(credentials, found, (alongside) =>
+      replaceLedger(found, { alongside, remarks, done: "backup.restore.done" }),
+    );
   }
 
-  async function choose(found: StagedLedger): Promise<Decision> {
+  const askToReplace = (title: string, message: string): Promise<boolean> =>
+    ask({ title, message, confirmLabel: t("backup.replace.confirm"), destructive: true });
+
+  async function replaceDamaged(credentials: Credentials, damaged: DamagedBackup): Promise<boolean> {
+    const message = `${describeFailure(t, damaged)}\n\n${t("backup.damaged.message")}`;
+    if (!(await askToReplace(t("backup.damaged.title"), message))) return false;
+    await waitFor("backup.damaged.keeping", damaged.keep);
+    await turnBackupOn(credentials, damaged.marks);
+    return true;
+  }
+
+  async function settle(credentials: Credentials, fetched: Fetched): Promise<boolean> {
+    const { found } = fetched;
+    const local = await read(countLedger);
+    const choice = await new Promise<Decision>((answer) => setOffer({ ...fetched, local, answer }));
+    setOffer(undefined);
+    if (choice === "keepBoth") return join(credentials, found);
+    if (choice === "restore") await restoreFrom(credentials, fetched);
+    if (choice !== "replace") return false;
+
     const facts = {
       when: dayAndTime(found.exportedAt),
       remote: countsInWords(t, found.counts),
-      local: countsInWords(t, await read(countLedger)),
+      local: countsInWords(t, local),
     };
-    const choice = await new Promise<Decision>((answer) =>
-      setOffer({
-        message: `${t("backup.found.remote", facts)}\n\n${t("backup.found.local", facts)}`,
-        answer,
-      }),
-    );
-    setOffer(undefined);
-    if (choice !== "replace") return choice;
-    const sure = await ask({
-      title: t("backup.replace.title"),
-      message: t("backup.replace.message", facts),
-      confirmLabel: t("backup.replace.confirm"),
-      destructive: true,
-    });
-    return sure ? "replace" : "cancel";
+    if (!(await askToReplace(t("backup.replace.title"), t("backup.replace.message", facts)))) return false;
+    // The backup is about to be overwritten, and may be the only place that holds some entries.
+    await found.keepAs("replacedBackup");
+    await turnBackupOn(credentials, found.marks);
+    return true;
   }
 
   return {
     offer,
     async restore(credentials) {
-      const found = await download(credentials);
-      if (found === null) throw new Refusal("backup.problem.notFound");
-      if (found) await restoreFrom(credentials, found);
+      const fetched = await download(credentials);
+      if (fetched === null) throw new Refusal("backup.problem.notFound");
+      if (fetched) await restoreFrom(credentials, fetched);
     },
     async claim(credentials) {
-      const found = await download(credentials);
-      if (found === undefined) return false;
-      const choice = found ? await choose(found) : "replace";
-      if (found && choice === "restore") await restoreFrom(credentials, found);
-      else {
-        // The backup is about to be overwritten, and may be the only place that holds some entries.
-        if (choice === "replace") await found?.keepAs("replacedBackup");
-        await found?.discard();
-      }
-      if (choice === "replace") await turnBackupOn(credentials, found);
-      return choice === "replace";
+      const fetched = await download(credentials).catch(orDamaged);
+      if (fetched instanceof DamagedBackup) return replaceDamaged(credentials, fetched);
+      if (fetched) return settle(credentials, fetched).finally(fetched.found.discard);
+      if (fetched === null) await turnBackupOn(credentials, null);
+      return fetched === null;
     },
   };
 }
