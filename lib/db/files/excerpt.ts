@@ -37,6 +37,8 @@ export function joinOf({ records, settings, settingTimes }: Excerpt): Join {
   const parties = records.parties as OwnRecord[];
   return {
     ids,
+    // They are this ledger's own later changes, so each deletion keeps its time.
+    deletesFrom: 0,
     theirs: {
       settings,
       settingTimes,
