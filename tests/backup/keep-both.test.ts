@@ -2,8 +2,10 @@ import { keepBoth, undoKeepBoth } from "@/lib/backup/configure";
 import { credentialsFor } from "@/lib/backup/credentials";
 import { fetchBackup } from "@/lib/backup/download";
 import { backUpNow } from "@/lib/backup/schedule";
+import { apply } from "@/lib/db/changes";
 import { read } from "@/lib/db/core";
 import { findEntryWithEdits } from "@/lib/db/entries";
+import { mergeParties } from "@/lib/db/parties";
 import { preferences } from "@/lib/db/settings";
 import { checkLedger } from "@/lib/snapshot/check";
 import { dailyUpkeep } from "@/lib/snapshot/upkeep";
@@ -149,6 +151,37 @@ test("new entries of a party that the other side deleted are warned of, and come
   await passDays({ dailyUpkeep }, 29);
   await restoreParty(ravi);
   expect(await amounts()).toEqual([100, 5000]);
+});
+
+test("a merge holds beside the other phone's edit, and one into a party that is gone is warned of", async () => {
+  const twin = await addParty({ name: "Ravi Store", openingBalance: 40 });
+  await backUpNow();
+  await other.restoreBackup();
+  await apply((batch) => mergeParties(batch, ravi, twin));
+  await other.saveEntry(entry, { amount: 150 });
+  await other.deleteParty(twin);
+  await other.backUpNow();
+  expect((await compareBackup()).stranded).toBe(1);
+  await other.restoreParty(twin);
+  await other.backUpNow();
+  expect((await compareBackup()).stranded).toBe(0);
+  await takeOther();
+  expect((await account(twin)).balance).toBe(190);
+});
+
+test("the other phone's entries end a promise and an archiving, and Undo brings both back", async () => {
+  const settled = await addParty({ name: "Anil" });
+  await backUpNow();
+  await other.restoreBackup();
+  await saveParty(ravi, { promisedOn: "2027-01-09" });
+  await saveParty(settled, { archivedAt: 5 });
+  await other.addEntry({ partyId: ravi, direction: "in", amount: 100 });
+  await other.addEntry({ partyId: settled });
+  const marks = async () => [(await account(ravi)).promisedOn, (await account(settled)).archivedAt];
+  await takeOther();
+  expect(await marks()).toEqual([null, null]);
+  await undoKeepBoth();
+  expect(await marks()).toEqual(["2027-01-09", 5]);
 });
 
 test.each([

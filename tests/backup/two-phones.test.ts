@@ -20,7 +20,7 @@ const KINDS = {
 const TRACED = { parties: "name", entries: "amount", notes: "title", drawer: "occurredAt" };
 
 const deed = fc.record({
-  act: fc.constantFrom("add", "add", "edit", "edit", "edit", "delete", "restore", "undo", "setting"),
+  act: fc.constantFrom("add", "add", "edit", "edit", "edit", "delete", "restore", "undo", "setting", "merge"),
   list: fc.constantFrom("parties", "parties", "entries", "entries", "entries", "notes", "drawer"),
   picks: fc.tuple(fc.nat(9), fc.nat(9), fc.nat(9)),
   // A clock can stand still, or be put back.
@@ -50,6 +50,10 @@ async function live(phone, deeds) {
       edit: () => id && phone[`save${kind}`](id, { [field]: values[field] }),
       delete: () => id && phone[`delete${kind}`](id),
       restore: () => id && phone[`restore${kind}`](id),
+      merge: () =>
+        phone.applyUndoable((batch) =>
+          phone.mergeParties(batch, among(rows.parties, picks[0]), among(rows.parties, picks[0] + 1)),
+        ),
       undo: () => phone.undoBatch(lastBatch),
       setting: () =>
         phone.preferences.save({ [picks[0] % 2 ? "shopName" : "shopPhone"]: picks[1] ? `${serial}` : "" }),

@@ -65,6 +65,7 @@ const PHONE_MODULES = [
   "@/lib/db/changes",
   "@/lib/db/core",
   "@/lib/db/entries",
+  "@/lib/db/parties",
   "@/lib/db/settings",
   "@/lib/snapshot/check",
   "@/lib/snapshot/upkeep",

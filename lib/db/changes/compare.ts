@@ -26,7 +26,7 @@ export interface Novelties {
 export interface Comparison {
   mine: Novelties;
   theirs: Novelties;
-  /** New entries of a party that the other side has deleted. A join deletes them with it. */
+  /** Entries that one side put on a party which the other has deleted or merged away. A join deletes them with it. */
   stranded: number;
 }
 
@@ -46,6 +46,9 @@ function deedOf(own: Story, other: Story, joined: Story): Novelty["deed"] | unde
   const edited = didAlone(own, other, "edited") || own.record.updatedAt >= other.record.updatedAt;
   return edited && differs(own.record, other.record) ? "edited" : undefined;
 }
+
+const wentOn = ({ goneParties }: Side, story: Story): boolean =>
+  isGone(story) || goneParties.has(story.record?.partyId);
 
 const timeOf = ({ record }: Novelty): number => record.deletedAt ?? record.updatedAt;
 
@@ -79,13 +82,15 @@ export async function compareLedgers(sql: Sql, join: Join): Promise<Comparison> 
     stranded: 0,
   };
   for await (const [list, outcomes] of outcomesOf(sides.mine, join)) {
+    found.stranded += outcomes.filter(
+      ({ mine, theirs, now }) => isGone(now) && !wentOn(sides.mine, mine) && !wentOn(sides.theirs, theirs),
+    ).length;
     for (const [own, other] of pairs) {
       const novelties = outcomes.flatMap((outcome): Novelty[] => {
         const deed = deedOf(outcome[own], outcome[other], outcome.now);
         const record = outcome[own].record ?? outcome.now.record;
         // A deleted party is named once, for all its entries.
         if (!deed || !record || sides[own].goneParties.has(record.partyId)) return [];
-        if (deed === "added" && isGone(outcome.now)) found.stranded += 1;
         return [{ list, deed, record, partyName: null }];
       });
       found[own].count += novelties.length;
