@@ -1,50 +1,9 @@
-import { FirebaseStandIn, RECORD, RULES, SECRET } from "../support/firebase";
-import { routeFirebase } from "../support/firebase-routing";
+import { readFileSync } from "node:fs";
+import { DATABASE_URL, RECORD, RULES, SECRET } from "../support/firebase";
 import { enterAccess, setUpBackup } from "./backup";
-import { expect, test as shopTest, Shop } from "./shop";
-
-const test = shopTest.extend<{ firebase: FirebaseStandIn; newPhone: Shop }>({
-  firebase: [async ({ context }, provide) => provide(await routeFirebase(context)), { auto: true }],
-  /** A fresh install, at first run, that reaches the same database. */
-  newPhone: async ({ browser, firebase }, provide) => {
-    const context = await browser.newContext();
-    await routeFirebase(context, firebase);
-    const page = await context.newPage();
-    await page.goto("/");
-    await provide(new Shop(page));
-    await context.close();
-  },
-});
-
-async function startWithRavi(shop: Shop) {
-  await shop.start();
-  await shop.addParty("Ravi Stores");
-  await shop.openParty("Ravi Stores");
-  await shop.record("gave", "500", { note: "চাল ১০ কেজি" });
-  await shop.tap("back");
-}
-
-async function recordGot(shop: Shop, amount: string) {
-  await shop.openParty("Ravi Stores");
-  await shop.record("got", amount);
-  await shop.tap("back");
-}
-
-async function restoreAtFirstRun(phone: Shop) {
-  await phone.tap("restore");
-  await enterAccess(phone);
-  await phone.tap("confirm");
-  await expect(phone.find("total-get")).toBeVisible();
-}
-
-function leaveApp({ page }: Shop) {
-  return page.evaluate(() => {
-    for (const value of ["hidden", "visible"]) {
-      Object.defineProperty(document, "visibilityState", { value, configurable: true });
-      document.dispatchEvent(new Event("visibilitychange"));
-    }
-  });
-}
+import { SAMPLE_PATH, savedCopy } from "./copies";
+import { expect } from "./shop";
+import { leaveApp, recordGot, restoreAtFirstRun, startWithRavi, test } from "./two-phones";
 
 test("check 6: offline, an entry saves and the backup is pending", async ({ shop, context, firebase }) => {
   await startWithRavi(shop);
@@ -186,4 +145,36 @@ test("a test of the database that hangs can be cancelled, and saves nothing", as
   await expect(shop.find("error")).toBeHidden();
   await shop.tap("back", "confirm");
   await expect(shop.find("backup-status")).toHaveText("Off");
+});
+
+test("a backup of release 1 restores, and backup carries on from it", async ({ newPhone, firebase }) => {
+  const written = JSON.parse(readFileSync(SAMPLE_PATH, "utf8"));
+  firebase.set(RECORD, written);
+  await restoreAtFirstRun(newPhone);
+  await newPhone.tap("settings", "backup-now");
+  await expect.poll(() => firebase.get(RECORD).schemaVersion).toBe(2);
+  const byId = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
+  const restored = await savedCopy(newPhone);
+  for (const list of ["parties", "entries", "notes"])
+    expect(byId(restored[list])).toMatchObject(byId(written[list]));
+});
+
+test("after setup the recovery sheet is offered, and the backup can be tested", async ({
+  shop,
+  firebase,
+}) => {
+  await startWithRavi(shop);
+  await setUpBackup(shop);
+  await shop.tap("backup-new-sheet");
+  const sheet = shop.find("report-preview").contentFrame();
+  await expect(sheet.locator("code")).toHaveText([DATABASE_URL, SECRET]);
+  await expect(shop.find("print-sheet")).toBeEnabled();
+
+  await shop.tap("back", "test-backup");
+  await expect(shop.find("verdict")).toContainText("matches this phone");
+  firebase.set(RECORD, null);
+  await shop.tap("cancel", "test-backup");
+  await expect(shop.find("verdict")).toContainText("not in the database");
+  await shop.tap("cancel");
+  await expect(shop.find("backup-status")).toHaveText("Pending");
 });

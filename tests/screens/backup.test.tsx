@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { items, setItemAsync } from "expo-secure-store";
 import { AppState } from "react-native";
+import { backUpNow } from "@/lib/backup/schedule";
 import { read } from "@/lib/db/core";
 import { countLedger } from "@/lib/db/files";
 import { localeFor } from "@/lib/i18n/locale";
@@ -150,7 +151,80 @@ test("leaving the app backs up, and the owner hears of a refusal on coming back"
   firebase.forcedStatus = 401;
   await goTo("background");
   await goTo("active");
-  await shows("toast", "Backup is not working.");
-  await tap(screen.getByText("See why"));
+  await shows("backup-notice", "Backup is not working.");
+  await tap("backup-see");
   await shows("error", "Database refused access");
+});
+
+test("a change that has waited three days is told on the Dashboard, which leads to the cause", async () => {
+  const clock = jest.spyOn(Date, "now").mockReturnValue(Date.now() - 3 * 86_400_000);
+  await setUpAndBackUp();
+  await addEntry();
+  clock.mockRestore();
+  firebase.forcedStatus = 503;
+  await backUpNow();
+  await launch();
+  await shows("backup-notice", "are not in the backup");
+  await tap("backup-see");
+  await shows("error", "not answering");
+  firebase.forcedStatus = null;
+  await tap("backup-now");
+  await shows("backup-status", "Backed up");
+  await tap("back");
+  await waitFor(() => expect(screen.queryByTestId("backup-notice")).toBeNull());
+});
+
+test("setup walks through the console, shows what is typed, and says that a PIN had no backup", async () => {
+  await setUpAndBackUp();
+  await reinstall();
+  await openFromSettings("backup-setup");
+  for (const button of ["setup-steps", "step-next", "step-next"]) await tap(button);
+  await shows("setup-step", "locked mode");
+  const hidden = () =>
+    ["pin", "pin-again", "secret"].map((name) => find(`backup-${name}`).props.secureTextEntry);
+  expect(hidden()).toEqual([true, true, true]);
+  await tap("show-pin");
+  expect(hidden()).toEqual([false, false, true]);
+  await enterAccess("backup-test", { pin: "654321" });
+  await shows("backup-new", "No backup found for this PIN");
+  await shows("backup-status", "Backed up");
+  expect(firebase.uploads).toBe(1);
+});
+
+test("setup gets past a damaged record, and keeps it in the database", async () => {
+  await setUpAndBackUp();
+  await reinstall();
+  firebase.set(`${RECORD}/entries/0/amount`, "lots");
+  const damaged = firebase.get(RECORD);
+  await openFromSettings("backup-setup");
+  await enterAccess("backup-test");
+  await shows("question", "cannot be restored");
+  await tap("confirm");
+  await shows("backup-status", "Backed up");
+  expect(firebase.get(RECORD).entries).toBeUndefined();
+  expect(Object.values(firebase.get("backups"))).toContainEqual(damaged);
+});
+
+test("Keep both joins two ledgers, and Test my backup then finds them the same", async () => {
+  await setUpAndBackUp();
+  await reinstall();
+  await addEntry({ amount: 30000 });
+  await openFromSettings("backup-setup");
+  await enterAccess("backup-test");
+  await shows("only-mine", "₹300");
+  await shows("only-theirs", "₹500");
+  await tap("keep-both");
+  await shows("backup-status", "Backed up");
+  expect([await entryCount(), firebase.get(RECORD).entries.length]).toEqual([2, 2]);
+  await tap("test-backup");
+  await shows("verdict", "matches this phone");
+});
+
+test("the recovery sheet has the URL and the secret, and not the PIN", async () => {
+  await setUpAndBackUp();
+  await openFromSettings("recovery-sheet");
+  const { html } = await waitFor(() => find("report-preview").props.source);
+  expect(html).toContain(`<code>${ACCESS.url}</code>`);
+  expect(html).toContain(`<code>${ACCESS.secret.replace("&", "&amp;")}</code>`);
+  expect(html).not.toContain(ACCESS.pin);
 });
