@@ -1,8 +1,7 @@
 import { registered } from "expo-background-task";
 import { getNetworkStateAsync } from "expo-network";
-import { items } from "expo-secure-store";
 import { keepBoth, restoreAndTurnOn, turnBackupOn } from "@/lib/backup/configure";
-import { credentialsFor } from "@/lib/backup/credentials";
+import { credentialsFor, forgetCredentials } from "@/lib/backup/credentials";
 import { fetchBackup } from "@/lib/backup/download";
 import { backUpNow } from "@/lib/backup/schedule";
 import { readBackupHealth } from "@/lib/backup/state";
@@ -20,7 +19,7 @@ export const setConnected = (isConnected) => getNetworkStateAsync.mockResolvedVa
 /** An empty ledger, with a new device id, and an empty keystore. */
 export async function reinstall() {
   await emptyLedger();
-  items.clear();
+  await forgetCredentials();
   registered.clear();
   setConnected(true);
 }
@@ -67,6 +66,7 @@ const PHONE_MODULES = [
   "@/lib/db/entries",
   "@/lib/db/parties",
   "@/lib/db/settings",
+  "@/lib/device/keystore",
   "@/lib/snapshot/check",
   "@/lib/snapshot/upkeep",
   "../storage/support",
@@ -80,6 +80,13 @@ export function anotherPhone() {
   let phone;
   jest.isolateModules(() => {
     phone = Object.assign({}, ...PHONE_MODULES.map((path) => jest.requireActual(path)));
+  });
+  // Jest lends it the mocks that are already loaded, the secure store among them.
+  const items = new Map();
+  Object.assign(phone.keystore, {
+    get: async (name) => items.get(name) ?? null,
+    set: async (name, value) => void items.set(name, value),
+    remove: async (name) => void items.delete(name),
   });
   return phone;
 }

@@ -145,6 +145,7 @@ export async function* outcomesOf(
       yield [list, outcomes];
     }
   }
+  onStep?.(1);
 }
 
 /** Takes into the batch's ledger all that another knows. */
