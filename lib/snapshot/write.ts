@@ -11,11 +11,9 @@ import {
 import { ensureDeviceId } from "@/lib/db/settings";
 import { Refusal } from "@/lib/ledger/refusal";
 import type { Instant } from "@/lib/ledger/types";
-import { MAX_SNAPSHOT_BYTES, tellProgress, type Watch } from "./format";
-import { writeHead, type SnapshotHead } from "./head";
-import { pack } from "./packs";
-import { writeRecord } from "./records";
-import { Seal } from "./seal";
+import { tellProgress, type Watch } from "./format";
+import type { SnapshotHead } from "./head";
+import { writeText, type Sink } from "./text";
 
 export interface WrittenSnapshot {
   revision: number;
@@ -32,52 +30,8 @@ interface WriteOptions extends Watch {
   exportedAt?: Instant;
 }
 
-type Sink = (piece: string) => void | Promise<void>;
-
-type Pages = (list: ListName) => AsyncIterable<AnyRecord[]> | AnyRecord[][];
-
 /** A shorter list stays readable in the database's console. It is less than a page, so the first page tells. */
 const LONGEST_PLAIN_LIST = 1000;
-
-async function writeText(
-  sink: Sink,
-  head: SnapshotHead,
-  pagesOf: Pages,
-  longestPlain: number,
-): Promise<void> {
-  const seal = new Seal();
-  let unpackedBytes = 0;
-
-  function packsOf(list: ListName, page: AnyRecord[]): string[] {
-    return pack(list, page).map(({ text, count, bytes }) => {
-      if ((unpackedBytes += bytes) > MAX_SNAPSHOT_BYTES) throw new Refusal("backup.problem.tooLarge");
-      seal.add(text, list, count);
-      return `"${text}"`;
-    });
-  }
-  function linesOf(list: ListName, page: AnyRecord[]): string[] {
-    return page.map((stored) => {
-      const record = writeRecord(list, stored);
-      seal.add(record, list);
-      return JSON.stringify(record);
-    });
-  }
-
-  const written = writeHead(head);
-  seal.add(written);
-  await sink(JSON.stringify(written).slice(0, -1));
-  for (const list of LISTS) {
-    await sink(`,\n"${list}":[`);
-    let itemsOf: typeof linesOf | undefined;
-    for await (const page of pagesOf(list)) {
-      const separator = itemsOf ? ",\n" : "\n";
-      itemsOf ??= page.length > longestPlain ? packsOf : linesOf;
-      await sink(separator + itemsOf(list, page).join(",\n"));
-    }
-    await sink("]");
-  }
-  await sink(`,\n${JSON.stringify({ counts: seal.counts, checksum: seal.checksum }).slice(1)}\n`);
-}
 
 async function refuseIfDamaged(): Promise<void> {
   if ((await liveFile())?.damaged) throw new Refusal("storage.failure.damaged");
