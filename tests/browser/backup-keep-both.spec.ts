@@ -1,7 +1,7 @@
 import { RECORD } from "../support/firebase";
-import { enterAccess, setUpBackup } from "./backup";
+import { enterAccess, leaveApp, setUpBackup } from "./backup";
 import { expect } from "./shop";
-import { leaveApp, recordGot, restoreAtFirstRun, startWithRavi, test } from "./two-phones";
+import { recordGot, restoreAtFirstRun, startWithRavi, test } from "./two-phones";
 
 const rupeesIn = (firebase) => firebase.get(RECORD).entries.map(({ amount }) => amount / 100);
 

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { CHANGES, RECORD } from "../support/firebase";
-import { setUpBackup } from "./backup";
+import { leaveApp, setUpBackup } from "./backup";
 import { pickCopy } from "./copies";
 import { expect } from "./shop";
-import { leaveApp, recordGot, restoreAtFirstRun, test } from "./two-phones";
+import { recordGot, restoreAtFirstRun, test } from "./two-phones";
 
 /** Ravi owes ₹1 on each of 8,000 entries. */
 function longCopy() {

@@ -1,9 +1,9 @@
 import { readFileSync } from "node:fs";
 import { DATABASE_URL, RECORD, RULES, SECRET } from "../support/firebase";
-import { enterAccess, setUpBackup } from "./backup";
+import { enterAccess, leaveApp, setUpBackup } from "./backup";
 import { SAMPLE_PATH, savedCopy } from "./copies";
 import { expect } from "./shop";
-import { leaveApp, recordGot, restoreAtFirstRun, startWithRavi, test } from "./two-phones";
+import { recordGot, restoreAtFirstRun, startWithRavi, test } from "./two-phones";
 
 test("check 6: offline, an entry saves and the backup is pending", async ({ shop, context, firebase }) => {
   await startWithRavi(shop);

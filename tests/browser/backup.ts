@@ -17,3 +17,12 @@ export async function setUpBackup(shop: Shop, { timeout = 60_000 } = {}) {
   await enterAccess(shop);
   await expect(shop.find("backup-status")).toContainText("Backed up", { timeout });
 }
+
+export function leaveApp({ page }: Shop) {
+  return page.evaluate(() => {
+    for (const value of ["hidden", "visible"]) {
+      Object.defineProperty(document, "visibilityState", { value, configurable: true });
+      document.dispatchEvent(new Event("visibilitychange"));
+    }
+  });
+}

@@ -36,12 +36,3 @@ export async function restoreAtFirstRun(phone: Shop) {
   await phone.tap("confirm");
   await expect(phone.find("total-get")).toBeVisible();
 }
-
-export function leaveApp({ page }: Shop) {
-  return page.evaluate(() => {
-    for (const value of ["hidden", "visible"]) {
-      Object.defineProperty(document, "visibilityState", { value, configurable: true });
-      document.dispatchEvent(new Event("visibilitychange"));
-    }
-  });
-}
