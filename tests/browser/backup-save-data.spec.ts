@@ -5,7 +5,7 @@ import { pickCopy } from "./copies";
 import { expect } from "./shop";
 import { recordGot, restoreAtFirstRun, test } from "./two-phones";
 
-/** Ravi owes ₹1 on each of 8,000 entries. */
+/** Ravi owes ₹1 on each of 10,000 entries. */
 function longCopy() {
   const at = "2026-01-05T06:30:00.000Z";
   const stamps = { createdAt: at, updatedAt: at };
@@ -16,7 +16,7 @@ function longCopy() {
     deviceId: "test",
     settings: { language: "en", currencySymbol: "₹" },
     parties: [{ id: "ravi", type: "customer", name: "Ravi Stores", openingBalance: 0, ...stamps }],
-    entries: Array.from({ length: 8000 }, () => ({ id: randomUUID(), ...sale })),
+    entries: Array.from({ length: 10_000 }, () => ({ id: randomUUID(), ...sale })),
   });
 }
 
@@ -45,12 +45,12 @@ test("a costly backup offers Save mobile data, whose small uploads all restore",
   expect(firebase.uploads).toBe(1);
   expect(firebase.bytes.up + firebase.bytes.down).toBeLessThan(30_000);
   await restoreAtFirstRun(newPhone);
-  await expect(newPhone.find("total-get")).toHaveText("₹7,700");
+  await expect(newPhone.find("total-get")).toHaveText("₹9,700");
 
   await shop.tap("settings", "save-data");
   await expect(shop.find("save-data")).not.toBeChecked();
   await shop.tap("back");
   await recordGot(shop, "100");
   await leaveApp(shop);
-  await expect.poll(() => firebase.get(RECORD).counts.entries).toBe(8004);
+  await expect.poll(() => firebase.get(RECORD).counts.entries).toBe(10_004);
 });
