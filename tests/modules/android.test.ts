@@ -92,6 +92,7 @@ describe("the reminder module", () => {
 test.each([
   ["reminder-alarms", "reminders.ReminderAlarmsModule", "lib/reminders/android-module.ts"],
   ["downloads", "downloads.DownloadsModule", "lib/device/downloads.ts"],
+  ["transfers", "transfers.TransfersModule", "lib/device/transfers.ts"],
 ])("%s has the name and the functions that the app calls", (module, className, adapter) => {
   const kotlin = sourceOf(module, `app.offlineledger.${className}`);
   const caller = readFileSync(adapter, "utf8");
