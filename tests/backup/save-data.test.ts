@@ -2,10 +2,9 @@ import { credentialsFor } from "@/lib/backup/credentials";
 import { fetchBackup } from "@/lib/backup/download";
 import { backUpIfDue, backUpNow } from "@/lib/backup/schedule";
 import { dataSaving } from "@/lib/backup/state";
-import { putRecords } from "@/lib/db/changes";
+import { apply, putRecords } from "@/lib/db/changes";
 import { ENTRY_KEEPER } from "@/lib/db/entries";
 import { rebuildFigures } from "@/lib/db/figures";
-import { apply } from "../kills/model";
 import { openText, RAVI, SAMPLE_TEXT, savedRecords } from "../storage/support";
 import {
   ACCESS,

@@ -92,7 +92,9 @@ function valuesIn(ledger) {
 function expectJoined(joined, sides) {
   expect(new Set(valuesIn(joined))).toEqual(new Set(sides.flatMap(valuesIn)));
   const alone = sides.map((side, at) =>
-    side.history.filter(({ id }) => !sides[1 - at].history.some((line) => line.id === id)),
+    side.history
+      .filter(({ id }) => !sides[1 - at].history.some((line) => line.id === id))
+      .sort((a, b) => a.serial - b.serial),
   );
   for (const [list, field] of Object.entries(TRACED)) {
     for (const record of joined[list]) {
