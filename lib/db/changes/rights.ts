@@ -2,7 +2,8 @@ import { Refusal } from "@/lib/ledger/refusal";
 import { ownerWanted } from "../core/events";
 import { GIVEN, type Sql } from "../core/sql";
 import { WAIVED } from "../entries/waived";
-import type { Batch, Step } from "./apply";
+import type { Batch } from "./apply";
+import type { Step } from "./steps";
 
 /** Who has the app: its owner, somebody at the open counter, or nobody, while it is locked. */
 export type Holder = "owner" | "counter" | "nobody";
@@ -28,8 +29,9 @@ export function refuseUnlessOwner(): void {
 /** An entry is dated a moment before it is stamped. */
 const SAME_MOMENT_MS = 60_000;
 
-async function isCounterWork(sql: Sql, { list, deed, ids }: Step): Promise<boolean> {
-  if (deed !== "added") return false;
+async function isCounterWork(sql: Sql, step: Step): Promise<boolean> {
+  if (step.deed !== "added") return false;
+  const { list, ids } = step;
   if (list !== "entries") return list === "parties";
   const others = await sql.all(
     `SELECT 1 FROM entries WHERE entries.id IN ${GIVEN} AND (${WAIVED} OR abs(occurred_at - created_at) > ?) LIMIT 1`,
@@ -39,8 +41,7 @@ async function isCounterWork(sql: Sql, { list, deed, ids }: Step): Promise<boole
 }
 
 /** The counter may add parties, and entries dated now. The app's own upkeep takes no steps, and goes on for anyone. */
-export async function refuseBeyondRights({ sql, steps, touched }: Batch, writer: Holder): Promise<void> {
+export async function refuseBeyondRights({ sql, steps }: Batch, writer: Holder): Promise<void> {
   if (writer === "owner") return;
-  if (touched.has("settings") && touched.has("revision")) refuse();
   for (const step of steps) if (writer === "nobody" || !(await isCounterWork(sql, step))) refuse();
 }
