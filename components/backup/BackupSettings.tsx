@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { MenuGroup, MenuItem } from "@/components/ui";
+import { chooseDataSaving } from "@/hooks/backup/useBackupHealth";
 import { useBackupSettings } from "@/hooks/backup/useBackupSettings";
 import { useBackupTrial } from "@/hooks/backup/useBackupTrial";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { BackupOffer } from "./BackupOffer";
 import { BackupStanding } from "./BackupStanding";
-import { DataSwitch } from "./DataSwitch";
 import { TrialResult } from "./TrialResult";
 
 export function BackupSettings(): ReactElement {
@@ -47,7 +47,16 @@ export function BackupSettings(): ReactElement {
             testID="undo-keep-both"
           />
         )}
-        {isOn && <DataSwitch on={health.saveData === true} />}
+        {isOn && (
+          <MenuItem
+            icon="data-saver-on"
+            label={t("backup.data.title")}
+            hint={t("backup.data.hint")}
+            isOn={health.saveData === true}
+            onPress={() => chooseDataSaving(!health.saveData)}
+            testID="save-data"
+          />
+        )}
         {isOn && (
           <MenuItem
             icon="fact-check"

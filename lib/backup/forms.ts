@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 import type { TextKey } from "@/lib/i18n/resources";
-import { toAsciiDigits } from "@/lib/ledger/digits";
+import { digitsRule, pinsAgree } from "@/lib/ledger/rules";
 
 /** What the owner types to reach a backup. Once checked, `url` is an origin and `pin` has ASCII digits. */
 export interface Access {
@@ -27,15 +27,9 @@ const url = z.string().check(
   z.regex(ORIGIN, { error: ({ input }) => addressFault(String(input)) }),
   z.overwrite((address) => ORIGIN.exec(address)?.[0] ?? address),
 );
-const digits = z.string().check(z.trim(), z.overwrite(toAsciiDigits));
-const pin = digits.check(z.regex(/^\d{6,8}$/, { error: "backup.rules.pin" satisfies TextKey }));
+const pin = digitsRule.check(z.regex(/^\d{6,8}$/, { error: "backup.rules.pin" satisfies TextKey }));
 const secret = z.string().check(z.trim());
 
 export const restoreForm = z.object({ url, pin, secret });
 
-export const setupForm = z.object({ url, pin, pinAgain: digits, secret }).check(
-  z.refine((input) => input.pin === input.pinAgain, {
-    path: ["pinAgain"],
-    error: "backup.rules.pinsDiffer" satisfies TextKey,
-  }),
-);
+export const setupForm = z.object({ url, pin, pinAgain: digitsRule, secret }).check(pinsAgree);

@@ -2,7 +2,7 @@ import { credentialsFor } from "@/lib/backup/credentials";
 import { fetchBackup } from "@/lib/backup/download";
 import { backUpIfDue, backUpNow } from "@/lib/backup/schedule";
 import { dataSaving } from "@/lib/backup/state";
-import { apply, putRecords } from "@/lib/db/changes";
+import { apply, putRecords, setHolder } from "@/lib/db/changes";
 import { ENTRY_KEEPER } from "@/lib/db/entries";
 import { rebuildFigures } from "@/lib/db/figures";
 import { openText, RAVI, SAMPLE_TEXT, savedRecords } from "../storage/support";
@@ -151,4 +151,11 @@ test("a phone that restored before the last changes does not overwrite them", as
   await other.backUpNow();
   expect((await other.health()).backupProblem.key).toBe("backup.problem.otherPhone");
   expect(firebase.uploads).toBe(1);
+});
+
+test("backup goes on while the app is locked", async () => {
+  await addEntry({ partyId: RAVI });
+  setHolder("nobody");
+  await backUpIfDue("leaving").finally(() => setHolder("owner"));
+  await expectRestorable();
 });
