@@ -1,5 +1,4 @@
 import {
-  LISTS,
   liveFile,
   withFrozenView,
   type AnyRecord,

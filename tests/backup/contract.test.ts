@@ -17,7 +17,8 @@ import { addEntry } from "../support/ledger";
 // What backup relies on of Firebase. With CONTRACT_URL and CONTRACT_SECRET, these run against that locked database,
 // under random keys that they delete again. Without them, no request leaves the machine.
 
-const { CONTRACT_URL, CONTRACT_SECRET } = process.env;
+const CONTRACT_URL = process.env.CONTRACT_URL;
+const CONTRACT_SECRET = process.env.CONTRACT_SECRET;
 
 const realDatabase = {
   answer: (method, address, body, headers) =>

@@ -1,6 +1,6 @@
 import type { FirebaseStandIn } from "../support/firebase";
 import { routeFirebase } from "../support/firebase-routing";
-import { enterAccess, setUpBackup } from "./backup";
+import { enterAccess } from "./backup";
 import { expect, test as shopTest, Shop } from "./shop";
 
 export const test = shopTest.extend<{ firebase: FirebaseStandIn; newPhone: Shop }>({

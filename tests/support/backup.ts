@@ -34,10 +34,10 @@ export async function setUpAndBackUp(access = ACCESS) {
   await backUpNow();
 }
 
-async function withBackup(use) {
+async function withBackup(work) {
   const credentials = await credentialsFor(ACCESS);
   const found = await fetchBackup(credentials);
-  return use(credentials, found).finally(found.discard);
+  return work(credentials, found).finally(found.discard);
 }
 
 export const restoreBackup = () =>

@@ -45,12 +45,12 @@ async function countRows(sql: Sql): Promise<number> {
   return (await onlyRow<{ count: number }>(sql, `SELECT ${counts.join(" + ")} AS count`)).count;
 }
 
-/** Opens the ledger in the file `name`, finds where it differs from `mine`, and lends `use` the join of the two. */
+/** Opens the ledger in the file `name`, finds where it differs from `mine`, and lends `work` the join of the two. */
 export async function joining<Result>(
   mine: Sql,
   name: string,
   onStep: (done: number) => void,
-  use: (join: Join) => Promise<Result>,
+  work: (join: Join) => Promise<Result>,
 ): Promise<Result> {
   const theirs = await openLedger(name, "existing");
   try {
@@ -66,7 +66,7 @@ export async function joining<Result>(
         onStep((FINDING * (done += passed)) / Math.max(total, 1));
       }
     }
-    return await use({
+    return await work({
       theirs: await sideOf(theirs),
       ids,
       deletesFrom: Date.now(),
