@@ -1,0 +1,1 @@
+export { ensureString as decodeText } from "ensure-string";
