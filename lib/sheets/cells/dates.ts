@@ -1,4 +1,5 @@
 import { foldText } from "@/lib/ledger/fold";
+import { remembered } from "../collections";
 import type { Cell } from "../files/table";
 import { monthOf } from "./months";
 import { serialAsText } from "./serials";
@@ -84,6 +85,19 @@ function dayIn(text: string): WrittenDate | undefined {
   return second > 31 ? undefined : { unordered: numbers };
 }
 
+const knownDayIn = remembered(dayIn);
+
+const readWritten = remembered((written: string): WrittenDate | undefined => {
+  const text = foldText(written);
+  if (/^\d+(\.\d+)?$/.test(text)) {
+    const date = bareDate(text);
+    return date && { ...date, bare: true };
+  }
+  const [time, rest] = takeClock(text);
+  const day = knownDayIn(rest);
+  return day && { ...day, ...time };
+});
+
 export function readDate(cell: Cell): WrittenDate | undefined {
   const written = String(cell);
   const iso = ISO.exec(written);
@@ -91,15 +105,7 @@ export function readDate(cell: Cell): WrittenDate | undefined {
     const clock = iso[4] === undefined ? undefined : clockOf(Number(iso[4]), iso[5], iso[6]);
     return { year: Number(iso[1]), month: Number(iso[2]), day: Number(iso[3]), clock };
   }
-  if (written === "" || written.length > LONGEST_DATE) return undefined;
-  const text = foldText(written);
-  if (/^\d+(\.\d+)?$/.test(text)) {
-    const date = bareDate(text);
-    return date && { ...date, bare: true };
-  }
-  const [time, rest] = takeClock(text);
-  const day = dayIn(rest);
-  return day && { ...day, ...time };
+  return written === "" || written.length > LONGEST_DATE ? undefined : readWritten(written);
 }
 
 /** A cell of a column of times, as milliseconds since midnight. */

@@ -96,3 +96,19 @@ export function owedAs(way: Way | undefined, amount: Minor): Owed | undefined {
   if (way === "due" || way === "loan") return { get: 0, due: amount };
   return way === "advance" || way === "deposit" ? { get: 0, due: -amount } : undefined;
 }
+
+export function addOwed(one: Owed, other: Owed): Owed {
+  return { get: one.get + other.get, due: one.due + other.due };
+}
+
+/** What an amount on a side adds to a party's balance. */
+export function owedBy({ side, amount }: { side: Side; amount: Minor }): Owed {
+  const { customer, supplier } = SIDES[side];
+  const signed = customer === "out" ? amount : -amount;
+  return customer === supplier ? { get: signed, due: 0 } : { get: 0, due: signed };
+}
+
+/** What the owner will get of a balance. */
+export function toGet(type: PartyType, { get, due }: Owed): Minor {
+  return get + (type === "customer" ? due : -due);
+}

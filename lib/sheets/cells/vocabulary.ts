@@ -5,7 +5,7 @@
 export const VOCABULARY = {
   // What a column is about.
   date: `date, dated, dt, dat, datetime, timestamp, when, tarikh, tarik, tareekh, dinank, তারিখ, তাং, तारीख, दिनांक, तिथि, मिति, डेट`,
-  otherDate: `day, value date, value dt, due date, due on, created, created at, created on, updated, last activity, দিন, दिन`,
+  otherDate: `day, value date, value dt, due date, due on, created, created at, created on, updated, last, latest, oldest, দিন, दिन`,
   since: `added on, due since, since, যোগের তারিখ, जोड़ने की तारीख`,
   archived: `archived on, আর্কাইভের তারিখ, आर्काइव की तारीख`,
   time: `time, samay, সময়, টাইম, समय, टाइम, वक्त`,
@@ -42,7 +42,7 @@ export const VOCABULARY = {
   balance: `balance, balances, bal, remaining, cash in hand, ব্যালেন্স, ব্যালান্স, জের, স্থিতি, অবশিষ্ট, উদ্বৃত্ত, बैलेंस, बेलेंस, शेष`,
   opening: `opening, op, previous, prev, old, starting, beginning, initial, brought forward, brought down, balance forward, b f, b d, bf, purana, pichla,
     পূর্বের, পূর্ব, আগের, সাবেক, প্রারম্ভিক, পুরাতন, ওপেনিং, शुरुआती, प्रारंभिक, आरंभिक, पिछला, पिछली, पुराना, पुरानी, ओपनिंग`,
-  closing: `closing, final, ending, carried forward, carried down, c f, c d, শেষ, সমাপনী, आखिरी, अंतिम`,
+  closing: `closing, final, last balance, ending, carried forward, carried down, c f, c d, শেষ, সমাপনী, आखिरी, अंतिम`,
 
   // Which way money or goods went.
   gave: `gave, given, give, lent, diya, diye, dilam, given to customer, given to supplier, credit given,

@@ -1,5 +1,6 @@
 import { read, SSF, type CellObject, type WorkBook, type WorkSheet } from "@e965/xlsx";
 import { Refusal } from "@/lib/ledger/refusal";
+import { isFigure, readFigureCell } from "../cells/figures";
 import { serialAsText } from "../cells/serials";
 import { remembered } from "../collections";
 import { stageOf, type Pace } from "../pace";

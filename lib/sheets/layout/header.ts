@@ -9,7 +9,7 @@ import { headingOf, type Heading } from "./headings";
 
 export const MOST_TITLE_ROWS = 60;
 
-const isValue = (cell: Cell): boolean =>
+export const isValue = (cell: Cell): boolean =>
   /[\d০-৯०-९]/.test(String(cell)) && (isFigure(readFigureCell(cell)) || isDate(cell) || isPhone(cell));
 
 export const isWay = (heading: Heading | undefined): heading is (typeof WAYS)[number] => WAYS.some((way) => way === heading);
