@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { PartPicker } from "@/components/reports/PartPicker";
 import { ReportFrame } from "@/components/reports/ReportFrame";
 import { ReportStatus } from "@/components/reports/ReportStatus";
+import { ShareWorkbook } from "@/components/sheets/ShareWorkbook";
 import { ShopInvite } from "@/components/shop/ShopInvite";
 import { Button, Page, PeriodPicker, Progress } from "@/components/ui";
 import { useReportPreview } from "@/hooks/reports/useReportPreview";
@@ -18,6 +19,7 @@ export function ReportPreviewScreen({ navigation, route }: ScreenProps<"ReportPr
     <Page
       kind="page"
       title={t("reports.preview")}
+      actions={<ShareWorkbook job={job} />}
       failure={failure}
       footer={
         <>
