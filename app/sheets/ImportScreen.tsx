@@ -1,3 +1,16 @@
-export function ImportScreen(): null {
-  return null;
+import { useEffect, type ReactElement } from "react";
+import { ContactChooser } from "@/components/sheets/ContactChooser";
+import { ImportPreview } from "@/components/sheets/ImportPreview";
+import { PasteSheet } from "@/components/sheets/PasteSheet";
+import { forgetPreview, usePreviewed } from "@/hooks/sheets/handover";
+import { usePastedRows } from "@/hooks/sheets/usePastedRows";
+import type { ScreenProps } from "@/hooks/shell/routes";
+
+export function ImportScreen({ route }: ScreenProps<"Import">): ReactElement {
+  const { from } = route.params;
+  const plan = usePreviewed((state) => state.plan);
+  const pasted = usePastedRows();
+  useEffect(() => forgetPreview, []);
+  if (plan) return <ImportPreview plan={plan} onEdit={from === "pasted" ? forgetPreview : undefined} />;
+  return from === "contacts" ? <ContactChooser /> : <PasteSheet {...pasted} />;
 }

@@ -1,6 +1,6 @@
-// Outside this folder, import only types and `loadSheets`. Anything else would join the start-up bundle.
+// Outside this folder, import only types, `layout/roles` and `loadSheets`. Anything else would join the start-up bundle.
 export { writeBook } from "./export/book";
-export { writeWorkbook } from "./export/writer";
+export { writeReport } from "./export/report";
 export { openContacts, openFile, openPasted } from "./files/open";
-export { commitImport } from "./plan/commit";
+export { commitImport, readBook } from "./plan/ledger";
 export { planImport } from "./plan/plan";

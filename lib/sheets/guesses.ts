@@ -6,15 +6,47 @@ export type Choices = Readonly<Record<string, string>>;
 
 /** In the order of asking: an earlier answer may settle a later question. */
 const TOPICS = [
-  "again", "amount", "owner", "dateOrder", "year", "undated", "blankDates", "type", "side", "word", "repeats",
-  "listed", "earlier", "which", "clash",
+  "again",
+  "amount",
+  "owner",
+  "dateOrder",
+  "year",
+  "undated",
+  "blankDates",
+  "type",
+  "side",
+  "word",
+  "repeats",
+  "listed",
+  "earlier",
+  "which",
+  "clash",
 ] as const;
 export type Topic = (typeof TOPICS)[number];
 
 /** An answer that the language files word. */
 export type StockAnswer =
-  | "out" | "in" | "settled" | "skip" | "customer" | "supplier" | "bySide" | "asInBook" | "none" | "bySheet"
-  | "today" | "above" | "apart" | "together" | "after" | "before" | "opening" | "keep" | "add" | "missing" | "new";
+  | "out"
+  | "in"
+  | "settled"
+  | "skip"
+  | "customer"
+  | "supplier"
+  | "bySide"
+  | "asInBook"
+  | "none"
+  | "bySheet"
+  | "today"
+  | "above"
+  | "apart"
+  | "together"
+  | "after"
+  | "before"
+  | "opening"
+  | "keep"
+  | "add"
+  | "missing"
+  | "new";
 
 export type Option =
   | { value: StockAnswer }
@@ -55,7 +87,14 @@ export class Guesses {
     const key = of === undefined ? topic : `${topic}:${of}`;
     const told = this.choices[key];
     const chosen = told ?? options[0]?.value ?? "";
-    const guess = this.made.get(key) ?? { topic, key, about, options, chosen, open: !sure && told === undefined };
+    const guess = this.made.get(key) ?? {
+      topic,
+      key,
+      about,
+      options,
+      chosen,
+      open: !sure && told === undefined,
+    };
     this.made.set(key, guess);
     return guess.chosen;
   }

@@ -22,7 +22,11 @@ export function readBookParties(sql: Sql): Promise<BookParty[]> {
 }
 
 /** Live entries in a span, oldest first. */
-export function entriesAfter(sql: Sql, span: Span, { after, limit }: PageRequest<EntryKey>): Promise<Entry[]> {
+export function entriesAfter(
+  sql: Sql,
+  span: Span,
+  { after, limit }: PageRequest<EntryKey>,
+): Promise<Entry[]> {
   return jsonRows(
     sql,
     ENTRY.pairs,

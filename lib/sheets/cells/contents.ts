@@ -7,7 +7,8 @@ import { wayOfCell } from "./sides";
 import { looseWordingOf, modeIn, partyTypeIn } from "./words";
 
 /** What a column's cells look like, whatever its heading says. */
-export type Content = "empty" | "date" | "time" | "phone" | "serial" | "number" | "type" | "side" | "mode" | "text";
+export type Content =
+  "empty" | "date" | "time" | "phone" | "serial" | "number" | "type" | "side" | "mode" | "text";
 
 /** A column of one-word answers has no more different ones than this. */
 const FEW_WORDS = 12;
@@ -18,12 +19,15 @@ export function isPhone(cell: Cell): boolean {
   return /^(\+?\d{10,}|0\d{7,})$/.test(first.replace(/[ ()'-]/g, "")) && !isDate(cell);
 }
 
-const isTime = (cell: Cell): boolean => /:|m\.?$/i.test(String(cell)) && String(cell).length < 18 && readTime(cell) !== undefined;
+const isTime = (cell: Cell): boolean =>
+  /:|m\.?$/i.test(String(cell)) && String(cell).length < 18 && readTime(cell) !== undefined;
 
 function countsUp(cells: Cell[]): boolean {
   const numbers = cells.map((cell) => Number(toAsciiDigits(String(cell))));
   const [first = NaN] = numbers;
-  return numbers.length >= (first === 1 ? 2 : 3) && numbers.every((number, place) => number === first + place);
+  return (
+    numbers.length >= (first === 1 ? 2 : 3) && numbers.every((number, place) => number === first + place)
+  );
 }
 
 function wordsIn(cells: Cell[]): Content {

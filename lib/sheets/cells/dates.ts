@@ -50,7 +50,9 @@ function takeClock(text: string): [Pick<WrittenDate, "clock" | "offset">, string
     hours = (hours % 12) + (LATER.test(text) || (atNight && hours % 12 >= 6) ? 12 : 0);
   const after = text.slice(found.index + found[0].length);
   const zone = ZONE.exec(after);
-  const offset = zone ? (zone[1] === "-" ? -1 : 1) * (Number(zone[2] ?? 0) * 60 + Number(zone[3] ?? 0)) : undefined;
+  const offset = zone
+    ? (zone[1] === "-" ? -1 : 1) * (Number(zone[2] ?? 0) * 60 + Number(zone[3] ?? 0))
+    : undefined;
   const rest = `${text.slice(0, found.index)} ${zone ? "" : after}`;
   return [
     { clock: clockOf(hours, found[2] ?? found[5], found[3]), offset },
@@ -63,7 +65,8 @@ function bareDate(digits: string): WrittenDate | undefined {
   if (/^\d{5}(\.\d+)?$/.test(digits)) return readDate(serialAsText(value) ?? "");
   if (/^(19|20)\d\d(0\d|1[0-2])\d\d$/.test(digits)) return readDate(digits.replace(/(....)(..)/, "$1-$2-"));
   if (/^\d{4}(19|20)\d\d$/.test(digits)) return readDate(digits.replace(/(..)(..)/, "$1/$2/"));
-  if (/^1\d{9}(\d{3})?$/.test(digits)) return readDate(new Date(Number(digits.padEnd(13, "0"))).toISOString());
+  if (/^1\d{9}(\d{3})?$/.test(digits))
+    return readDate(new Date(Number(digits.padEnd(13, "0"))).toISOString());
   return /^\d\d?$/.test(digits) && value >= 1 && value <= 31 ? { day: value } : undefined;
 }
 
@@ -80,8 +83,10 @@ function dayIn(text: string): WrittenDate | undefined {
     if (first > 31) return { year: fullYear(first), month, day: second };
     return { day: first, month, year: second === undefined ? undefined : fullYear(second) };
   }
-  if (second === undefined || !/^\D*\d+ ?([-/.\\।|_ ]) ?\d+( ?[-/.\\।|_ ] ?\d+)?\D*$/.test(text)) return undefined;
-  if (first > 31) return third === undefined ? undefined : { year: fullYear(first), month: second, day: third };
+  if (second === undefined || !/^\D*\d+ ?([-/.\\।|_ ]) ?\d+( ?[-/.\\।|_ ] ?\d+)?\D*$/.test(text))
+    return undefined;
+  if (first > 31)
+    return third === undefined ? undefined : { year: fullYear(first), month: second, day: third };
   return second > 31 ? undefined : { unordered: numbers };
 }
 
@@ -111,7 +116,11 @@ export function readDate(cell: Cell): WrittenDate | undefined {
 /** A cell of a column of times, as milliseconds since midnight. */
 export function readTime(cell: Cell): number | undefined {
   const isShare = /^0\.\d{3,}$/.test(String(cell)) || (typeof cell === "number" && cell < 1);
-  const text = isShare ? (serialAsText(Number(cell)) ?? "") : typeof cell === "number" ? cell.toFixed(2) : cell;
+  const text = isShare
+    ? (serialAsText(Number(cell)) ?? "")
+    : typeof cell === "number"
+      ? cell.toFixed(2)
+      : cell;
   return takeClock(foldText(text.slice(0, LONGEST_DATE)).replace(/^(\d\d?)\.(\d\d)$/, "$1:$2"))[0].clock;
 }
 
@@ -141,8 +150,10 @@ export interface MonthNamed {
 /** The month that a heading or a title starts from: "April 2023", "1-Apr-23 to 31-Mar-24", "FY 2023-24". */
 export function monthNamedIn(heading: string): MonthNamed | undefined {
   const text = foldText(heading.slice(0, 300));
-  const named = [...text.matchAll(/([\p{L}\p{M}]+)(?:[ ,.॰]+(?:\d\d?, ?)?(\d{4})|[-/'] ?(\d{4}|\d\d))(?!\d)/gu)].flatMap(
-    ([, word = "", long, short]) => (monthOf(word) ? { month: monthOf(word), year: fullYear(Number(long ?? short)) } : []),
+  const named = [
+    ...text.matchAll(/([\p{L}\p{M}]+)(?:[ ,.॰]+(?:\d\d?, ?)?(\d{4})|[-/'] ?(\d{4}|\d\d))(?!\d)/gu),
+  ].flatMap(([, word = "", long, short]) =>
+    monthOf(word) ? { month: monthOf(word), year: fullYear(Number(long ?? short)) } : [],
   );
   const [first, last] = named;
   if (first) return { ...first, runsOn: last !== undefined && last.year > first.year };

@@ -18,7 +18,8 @@ export interface SheetFigure {
 /** Undefined for a cell that says "nothing here". */
 export type FigureReading = SheetFigure | Refusal | undefined;
 
-const NOTHING = /^(?:[₹৳$£€]|rs\.?|tk\.?)?[\s\-–—−_.]*$|^(nil|null|none|n\/?a|settled|নেই|নাই|পরিশোধিত|शून्य|हिसाब बराबर)$/i;
+const NOTHING =
+  /^(?:[₹৳$£€]|rs\.?|tk\.?)?[\s\-–—−_.]*$|^(nil|null|none|n\/?a|settled|নেই|নাই|পরিশোধিত|शून्य|हिसाब बराबर)$/i;
 const LEADING_WORDS = /^[\p{L}\p{M}][\p{L}\p{M}' ]*[.:]?/u;
 const TRAILING_WORDS = /\(?[\p{L}\p{M}]+\.?\)?$/u;
 const LONGEST_FIGURE = 100;
@@ -28,7 +29,9 @@ export const isFigure = (reading: FigureReading): reading is SheetFigure =>
 
 /** A spreadsheet's number is a float: 4057.8 may be kept as 4057.7999999999997, and a third as 33.333…. */
 function readFloat(value: number): SheetFigure | Refusal {
-  const digits = Math.min(Math.abs(value), 1e12).toFixed(6).replace(/\.?0+$/, "");
+  const digits = Math.min(Math.abs(value), 1e12)
+    .toFixed(6)
+    .replace(/\.?0+$/, "");
   const rounded = /\.\d{3}/.test(digits);
   // The form's reader rounds a product, where it would refuse the bare number as doubtful.
   const amount = readAmount(rounded ? `${digits}*1` : digits, { allowZero: true });

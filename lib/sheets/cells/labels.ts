@@ -14,7 +14,8 @@ export interface RowLabel {
 /** Spares most cells a closer look. */
 const LIKELY =
   /tot|sum|bal|open|clos|forward|\b[bc] ?\/ ?[fd]\b|due|ba+ki|kul|net|মোট|যোগ|টোটাল|জের|বাক|বকে|ব্যাল|স্থিতি|कुल|योग|जोड|टोटल|शेष|बाक|बकाया|बैलेंस|हिसाब/i;
-const LABEL_AND_FIGURE = /^(?:.*\()?([^:=\d০-৯०-९₹৳$£€]+)[:=]? *([-₹৳$£€]* ?[\d০-৯०-९][\d০-৯०-९.,]*(?: ?[dc]r)?)?\)?$/i;
+const LABEL_AND_FIGURE =
+  /^(?:.*\()?([^:=\d০-৯०-९₹৳$£€]+)[:=]? *([-₹৳$£€]* ?[\d০-৯०-९][\d০-৯०-९.,]*(?: ?[dc]r)?)?\)?$/i;
 
 export function labelOf(cell: Cell): RowLabel | undefined {
   if (typeof cell !== "string" || cell.length > 80 || !LIKELY.test(cell)) return undefined;
@@ -23,9 +24,12 @@ export function labelOf(cell: Cell): RowLabel | undefined {
   const { cues, whole } = wording;
   if (!whole || firstCue(wording, ["note", "other", "date"])) return undefined;
   const way = wayIn(wording);
-  const ofBalance = way === undefined || way === "due" || ((way === "debit" || way === "credit") && cues.has("balance"));
+  const ofBalance =
+    way === undefined || way === "due" || ((way === "debit" || way === "credit") && cues.has("balance"));
   if (ofBalance && cues.has("opening")) return { kind: "opening", sure: way !== "due", figure };
   if (ofBalance && cues.has("closing")) return { kind: "closing", sure: true, figure };
   if (cues.has("total") || /^sum\b/i.test(cell)) return { kind: "total", sure: cues.size === 1, figure };
-  return ofBalance && (cues.has("balance") || /^net\b/i.test(cell)) ? { kind: "closing", sure: false, figure } : undefined;
+  return ofBalance && (cues.has("balance") || /^net\b/i.test(cell))
+    ? { kind: "closing", sure: false, figure }
+    : undefined;
 }

@@ -4,8 +4,25 @@ import { firstCue, looseWordingOf, type Wording } from "./words";
 
 /** The words for which way a figure goes. Where a text has several, the earlier tells more: "Loan repaid". */
 export const WAYS = [
-  "receivable", "payable", "returned", "discount", "writeOff", "gave", "got", "cashOut", "cashIn", "paid", "deposit",
-  "sale", "purchase", "debit", "loan", "credit", "advance", "due", "bill",
+  "receivable",
+  "payable",
+  "returned",
+  "discount",
+  "writeOff",
+  "gave",
+  "got",
+  "cashOut",
+  "cashIn",
+  "paid",
+  "deposit",
+  "sale",
+  "purchase",
+  "debit",
+  "loan",
+  "credit",
+  "advance",
+  "due",
+  "bill",
 ] as const;
 export type Way = (typeof WAYS)[number];
 
@@ -69,7 +86,11 @@ export function sideOf(way: Way, beside: ReadonlySet<Way | undefined>, together:
       return charge;
     case "paid":
       if (has("got", "cashIn")) return has("gave") ? "paid" : "out";
-      return has("sale", "bill", "loan", "credit", "due", "gave", "debit") ? "payment" : has("deposit") ? "out" : "paid";
+      return has("sale", "bill", "loan", "credit", "due", "gave", "debit")
+        ? "payment"
+        : has("deposit")
+          ? "out"
+          : "paid";
     case "deposit":
       return has("cashOut", "gave", "debit", "paid") ? "in" : "payment";
     default:

@@ -55,7 +55,7 @@ function read(text: string, forgiving: boolean): Wording {
   const words = text.length > LONGEST_TEXT ? [] : wordsOf(text);
   const cues = new Set<Cue>();
   let whole = words.length > 0;
-  for (let at = 0; at < words.length; ) {
+  for (let at = 0; at < words.length;) {
     const word = words[at] ?? "";
     let length = Math.min(LONGEST_PHRASE, words.length - at);
     while (length > 1 && !PHRASES.has(words.slice(at, at + length).join(" "))) length -= 1;
@@ -66,7 +66,11 @@ function read(text: string, forgiving: boolean): Wording {
       (forgiving ? PHRASES.get(spelledRightly(word)) : undefined);
     if (!cue) whole = false;
     // "Amount in Rs" is no money coming in.
-    else if (cue !== "filler" && !(word === "in" && isKnownCurrency(words[at] ?? "") && cues.size > 0 && length === 1)) cues.add(cue);
+    else if (
+      cue !== "filler" &&
+      !(word === "in" && isKnownCurrency(words[at] ?? "") && cues.size > 0 && length === 1)
+    )
+      cues.add(cue);
   }
   return { cues, whole };
 }
@@ -80,7 +84,10 @@ export const wordingOf = (cell: Cell): Wording => exactly(String(cell));
 /** For a heading or a one-word answer, which may be misspelt. */
 export const looseWordingOf = (cell: Cell): Wording => roughly(String(cell));
 
-export function firstCue<Wanted extends Cue>({ cues }: Wording, wanted: readonly Wanted[]): Wanted | undefined {
+export function firstCue<Wanted extends Cue>(
+  { cues }: Wording,
+  wanted: readonly Wanted[],
+): Wanted | undefined {
   return wanted.find((cue) => cues.has(cue));
 }
 

@@ -23,7 +23,7 @@ function listedChecksums(zip: Uint8Array, parts: number): number[] {
 function fewestRows(xml: Uint8Array): number {
   const rare = FILLED_ROW_END.length - 2;
   let count = 0;
-  for (let at = 0; (at = xml.indexOf(FILLED_ROW_END[rare] ?? 0, at + 1)) >= 0; )
+  for (let at = 0; (at = xml.indexOf(FILLED_ROW_END[rare] ?? 0, at + 1)) >= 0;)
     if (FILLED_ROW_END.every((code, place) => xml[at - rare + place] === code)) count += 1;
   return count;
 }
@@ -32,7 +32,8 @@ function fewestRows(xml: Uint8Array): number {
 export function checkedArchive(zip: Uint8Array): Uint8Array {
   const listed: UnzipFileInfo[] = [];
   unzipSync(zip, { filter: (part) => listed.push(part) < 0 });
-  if (!listed.some(({ name }) => /^\/?(xl[/\\]|content\.xml)/i.test(name))) throw new Refusal("sheets.refused.notSheet");
+  if (!listed.some(({ name }) => /^\/?(xl[/\\]|content\.xml)/i.test(name)))
+    throw new Refusal("sheets.refused.notSheet");
   const size = listed.filter(isWanted).reduce((sum, { originalSize }) => sum + originalSize, 0);
   if (size > MAX_UNPACKED_MEGABYTES * 1e6)
     throw new Refusal("sheets.refused.tooLargeUnpacked", { limit: MAX_UNPACKED_MEGABYTES });

@@ -27,7 +27,9 @@ function parsePiece(piece: string, delimiter: string): ParseResult<string[]> {
 function fitOf(start: string, delimiter: string): number {
   const rows = parsePiece(start, delimiter).data.filter((cells) => cells.length > 1);
   const alike = [...grouped(rows, (cells) => cells.length).values()].map((group) => group.length);
-  return Math.max(0, ...rows.map((cells) => headerScore(trimmed(cells)))) * LINES_TRIED + Math.max(0, ...alike);
+  return (
+    Math.max(0, ...rows.map((cells) => headerScore(trimmed(cells)))) * LINES_TRIED + Math.max(0, ...alike)
+  );
 }
 
 /** Whole rows from `from` on. A quoted cell may hold line ends, so a piece grows until its last quote closes. */
@@ -52,10 +54,12 @@ export async function readDelimited(written: string, pace: Pace): Promise<Table>
   const text = lined.slice(hint.length);
   const lines = text.slice(0, 2 * PIECE).split("\n", LINES_TRIED);
   const splitJotted = jottedCells(lines);
-  const delimiter = splitJotted ? "\t" : (told ?? bestOf(DELIMITERS, (one) => fitOf(lines.join("\n"), one)) ?? ",");
+  const delimiter = splitJotted
+    ? "\t"
+    : (told ?? bestOf(DELIMITERS, (one) => fitOf(lines.join("\n"), one)) ?? ",");
   const table = new TableBuilder("", delimiter === ",");
 
-  for (let from = 0, count = 0; from < text.length; ) {
+  for (let from = 0, count = 0; from < text.length;) {
     await pace(from / text.length);
     const [rows, next] = nextRows(text, from, delimiter, count);
     for (const cells of rows) table.add((count += 1), splitJotted?.(cells.join(" ")) ?? trimmed(cells));

@@ -22,7 +22,8 @@ function split(line: string): [date: string, name: string, phone: string, amount
     const tail = rest.slice(-count).join(" ");
     // 98765 43210 is a phone, as India writes them.
     const endsPhone = /^[6-9]\d{4} \d{5}$/.test(toAsciiDigits(rest.slice(-2).join(" ")));
-    if (!endsPhone && !isPhone(tail) && isFigure(readFigureCell(tail))) amount = rest.splice(-count).join(" ");
+    if (!endsPhone && !isPhone(tail) && isFigure(readFigureCell(tail)))
+      amount = rest.splice(-count).join(" ");
   }
   const phone = PHONE.exec(rest.join(" "))?.[0] ?? "";
   return [date, rest.join(" ").replace(phone, "").trim(), phone, amount];

@@ -19,7 +19,8 @@ export interface SheetSource {
 }
 
 function refuseTooLarge(bytes: number): void {
-  if (bytes > MAX_FILE_MEGABYTES * 1e6) throw new Refusal("sheets.refused.tooLarge", { limit: MAX_FILE_MEGABYTES });
+  if (bytes > MAX_FILE_MEGABYTES * 1e6)
+    throw new Refusal("sheets.refused.tooLarge", { limit: MAX_FILE_MEGABYTES });
 }
 
 async function bytesOf(file: PickedFile, pace: Pace): Promise<Uint8Array> {
@@ -41,7 +42,8 @@ async function tablesOfText(text: string, pace: Pace): Promise<Table[]> {
   const start = text.slice(0, 2000).trimStart();
   if (/^\{\s*"\w+"\s*:/.test(start))
     throw new Refusal(text.includes('"schemaVersion"') ? "sheets.refused.copy" : "sheets.refused.notSheet");
-  if (/^(<[!?a-z]|MIME-Version:)/i.test(start) && /<(\w+:)?table\b/i.test(text)) return readWorkbook(text.trimStart(), pace);
+  if (/^(<[!?a-z]|MIME-Version:)/i.test(start) && /<(\w+:)?table\b/i.test(text))
+    return readWorkbook(text.trimStart(), pace);
   if (/^(<[!?]|<html|\[\s*\{)/i.test(start) || (start.match(/[\x01-\x08\x0e-\x1a]/g)?.length ?? 0) > 1)
     throw new Refusal("sheets.refused.notSheet");
   return [await readDelimited(text, pace)];
@@ -51,9 +53,11 @@ async function tablesOfText(text: string, pace: Pace): Promise<Table[]> {
 async function tablesOf(bytes: Uint8Array, pace: Pace): Promise<Table[]> {
   const start = String.fromCharCode(...bytes.subarray(0, 16));
   if (start.includes("%PDF")) throw new Refusal("sheets.refused.pdf");
-  if (/^(\x89PNG|\xff\xd8\xff|GIF8|RIFF[^]{4}WEBP|[^]{4}ftyphei)/.test(start)) throw new Refusal("sheets.refused.picture");
+  if (/^(\x89PNG|\xff\xd8\xff|GIF8|RIFF[^]{4}WEBP|[^]{4}ftyphei)/.test(start))
+    throw new Refusal("sheets.refused.picture");
   if (/^PK[\x03\x05]/.test(start)) return readWorkbook(bytes, pace, true);
-  if (start.startsWith("\xd0\xcf\x11\xe0") || /^\t[\0\x02\x04\x08][^]\0/.test(start)) return readWorkbook(bytes, pace);
+  if (start.startsWith("\xd0\xcf\x11\xe0") || /^\t[\0\x02\x04\x08][^]\0/.test(start))
+    return readWorkbook(bytes, pace);
   return tablesOfText(decodeText(bytes), pace);
 }
 
@@ -76,7 +80,7 @@ export async function openPasted(text: string, watch: Watch = {}): Promise<Sheet
 
 export function openContacts(contacts: PhoneContact[], t: Translate): SheetSource {
   const table = new TableBuilder("");
-  table.add(1, [t("sheets.role.name"), t("sheets.role.phone")]);
+  table.add(1, [t("sheets.column.name"), t("sheets.column.phone")]);
   contacts.forEach(({ name, phone }, index) => table.add(index + 2, [name.trim(), phone.trim()]));
   return sourceOf("contacts", "", [table.finish()]);
 }

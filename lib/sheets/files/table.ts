@@ -68,5 +68,7 @@ export async function eachRow({ blocks }: Table, pace: Pace, visit: (row: Row) =
 
 /** A, B, … Z, AA */
 export function columnLetters(index: number): string {
-  return (index < 26 ? "" : columnLetters(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));
+  return (
+    (index < 26 ? "" : columnLetters(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26))
+  );
 }

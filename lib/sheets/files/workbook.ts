@@ -32,7 +32,8 @@ function cellOf(cell: CellObject | undefined, dayShift: number): Cell {
   // A formula that was saved without its result has no value to read.
   if (cell?.v === undefined || cell.t === "z") return cell?.f ? `=${cell.f}` : "";
   if (cell.v instanceof Date) return cell.v.toISOString().slice(0, -1);
-  if (typeof cell.v === "number" && Number.isFinite(cell.v)) return numberCell(cell.v, String(cell.z ?? ""), dayShift);
+  if (typeof cell.v === "number" && Number.isFinite(cell.v))
+    return numberCell(cell.v, String(cell.z ?? ""), dayShift);
   return String(cell.v).trim();
 }
 
@@ -48,7 +49,11 @@ async function tableOf(name: string, sheet: WorkSheet, dayShift: number, pace: P
   for (let index = 0; index < rows.length; index += 1) {
     if (index % 1000 === 0) await pace(index / rows.length);
     const row = rows[index];
-    if (row) table.add(index + 1, Array.from(row, (cell) => cellOf(cell, dayShift)));
+    if (row)
+      table.add(
+        index + 1,
+        Array.from(row, (cell) => cellOf(cell, dayShift)),
+      );
     rows[index] = undefined;
   }
   return table.finish();
@@ -68,7 +73,11 @@ function parsed(content: Uint8Array | string, zipped: boolean): WorkBook {
 }
 
 /** Every sheet that is not hidden. */
-export async function readWorkbook(content: Uint8Array | string, pace: Pace, zipped = false): Promise<Table[]> {
+export async function readWorkbook(
+  content: Uint8Array | string,
+  pace: Pace,
+  zipped = false,
+): Promise<Table[]> {
   const { SheetNames: names, Sheets: sheets, Workbook: about } = parsed(content, zipped);
   const dayShift = about?.WBProps?.date1904 ? DAYS_TO_1904 : 0;
   const tables: Table[] = [];
@@ -76,7 +85,9 @@ export async function readWorkbook(content: Uint8Array | string, pace: Pace, zip
     if (about?.Sheets?.[index]?.Hidden) continue;
     const sheet = sheets[name];
     if (!sheet) throw new Refusal("sheets.refused.damaged", { cause: name });
-    tables.push(await tableOf(name, sheet, dayShift, stageOf(pace, index / names.length, (index + 1) / names.length)));
+    tables.push(
+      await tableOf(name, sheet, dayShift, stageOf(pace, index / names.length, (index + 1) / names.length)),
+    );
   }
   return tables;
 }

@@ -27,8 +27,10 @@ export interface Column {
 
 const ROWS_JUDGED = 200;
 
-export const withRole = (columns: Column[], ...roles: Role[]): Column[] => columns.filter(({ role }) => roles.includes(role));
-export const hasRole = (columns: Column[], ...roles: Role[]): boolean => withRole(columns, ...roles).length > 0;
+export const withRole = (columns: Column[], ...roles: Role[]): Column[] =>
+  columns.filter(({ role }) => roles.includes(role));
+export const hasRole = (columns: Column[], ...roles: Role[]): boolean =>
+  withRole(columns, ...roles).length > 0;
 
 export const isWords = ({ content }: Column): boolean => ["text", "type", "side", "mode"].includes(content);
 
@@ -36,7 +38,8 @@ export const isWords = ({ content }: Column): boolean => ["text", "type", "side"
 export function plainRows({ sample }: Part): Row[] {
   const first = sample.slice(0, ROWS_JUDGED);
   const plain = first.filter(
-    ({ cells }) => countOf(cells, isFilled) > 1 && cells.some(isValue) && !cells.some((cell) => labelOf(cell)?.sure),
+    ({ cells }) =>
+      countOf(cells, isFilled) > 1 && cells.some(isValue) && !cells.some((cell) => labelOf(cell)?.sure),
   );
   return plain.length > 0 ? plain : first;
 }
@@ -67,7 +70,8 @@ export function columnsOf(part: Part, rows: Row[], currencySymbol: string): Colu
 }
 
 /** Tally writes To or By before each entry's other account. */
-export const isToBy = ({ cells }: Column): boolean => cells.length > 0 && cells.every((cell) => /^(to|by)$/i.test(String(cell)));
+export const isToBy = ({ cells }: Column): boolean =>
+  cells.length > 0 && cells.every((cell) => /^(to|by)$/i.test(String(cell)));
 
 function roleOfWords(column: Column): Role {
   const { heading, content } = column;
@@ -83,7 +87,9 @@ function roleOfWords(column: Column): Role {
     case "time":
       return content === "date" ? "ignore" : "time";
     case "phone":
-      return isWords(column) && !column.cells.some((cell) => /[\d০-৯०-९]/.test(String(cell))) ? "ignore" : "phone";
+      return isWords(column) && !column.cells.some((cell) => /[\d০-৯०-९]/.test(String(cell)))
+        ? "ignore"
+        : "phone";
     case "code":
       return content === "phone" ? "phone" : "code";
     case "note":
@@ -94,7 +100,12 @@ function roleOfWords(column: Column): Role {
     case "ledger":
       return content === "type" && column.cells.every((cell) => !/\d/.test(String(cell))) ? "type" : "ignore";
     case "other":
-      return content === "phone" && column.wording.cues.size === 1 && column.wording.cues.has("number") && column.wording.whole ? "phone" : "ignore";
+      return content === "phone" &&
+        column.wording.cues.size === 1 &&
+        column.wording.cues.has("number") &&
+        column.wording.whole
+        ? "phone"
+        : "ignore";
     case undefined:
       return isAnswer || content === "time" || content === "phone" ? content : "ignore";
     default:
@@ -111,7 +122,10 @@ function markDate(columns: Column[]): void {
   };
   const best = bestOf(columns, fitOf);
   // Under a month's heading, "Day" may be all that a row has.
-  const date = best && fitOf(best) > 0 ? best : columns.find((column) => /^(day|দিন|दिन)$/i.test(column.title) && !isWords(column));
+  const date =
+    best && fitOf(best) > 0
+      ? best
+      : columns.find((column) => /^(day|দিন|दिन)$/i.test(column.title) && !isWords(column));
   if (date) date.role = "date";
 }
 
@@ -121,7 +135,10 @@ function markName(columns: Column[]): void {
   // "Party name" is a better title than "Shop name", and either is better than "Bank name".
   const fitOf = (column: Column): number =>
     4 * Number(isWords(column)) + 2 * Number(column.content !== "empty") + Number(column.wording.whole);
-  const named = bestOf(headed("name").filter(({ wording }) => !wording.cues.has("online")), fitOf);
+  const named = bestOf(
+    headed("name").filter(({ wording }) => !wording.cues.has("online")),
+    fitOf,
+  );
   const parts = headed("namePart");
   const found = [
     parts.length > 1 ? parts : [...(named ? [named] : []), ...parts],
@@ -137,10 +154,13 @@ export function markWordColumns(columns: Column[]): void {
   markDate(columns);
   markName(columns);
   const unclaimed = columns.filter(
-    ({ role, heading, content }) => role === "ignore" && content === "text" && (!heading || isOfMoney(heading)),
+    ({ role, heading, content }) =>
+      role === "ignore" && content === "text" && (!heading || isOfMoney(heading)),
   );
   if (!hasRole(columns, "name", "code", "date")) {
-    const name = unclaimed.shift() ?? columns.find((column) => column.heading === "particulars" && column.role === "note");
+    const name =
+      unclaimed.shift() ??
+      columns.find((column) => column.heading === "particulars" && column.role === "note");
     if (name) name.role = "name";
   }
   // Beside a column of notes, words under a title that we do not know are left alone.

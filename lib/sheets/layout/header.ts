@@ -12,7 +12,8 @@ export const MOST_TITLE_ROWS = 60;
 export const isValue = (cell: Cell): boolean =>
   /[\d০-৯०-९]/.test(String(cell)) && (isFigure(readFigureCell(cell)) || isDate(cell) || isPhone(cell));
 
-export const isWay = (heading: Heading | undefined): heading is (typeof WAYS)[number] => WAYS.some((way) => way === heading);
+export const isWay = (heading: Heading | undefined): heading is (typeof WAYS)[number] =>
+  WAYS.some((way) => way === heading);
 
 export const isOfMoney = (heading: Heading | undefined): boolean =>
   isWay(heading) || ["amount", "total", "price", "balance", "opening", "bothWays"].includes(heading ?? "");
@@ -26,7 +27,8 @@ export function headerScore(cells: Cell[]): number {
   const says = (cue: "date" | "name"): boolean => words.some((cell) => looseWordingOf(cell).cues.has(cue));
   if (headings.length < 2 || (values > 0 && !says("date") && !says("name"))) return 0;
   const isTelling = (heading: Heading): number => Number(headings.includes(heading));
-  const score = headings.length + 3 * isTelling("date") + 2 * isTelling("name") + 2 * Number(headings.some(isOfMoney));
+  const score =
+    headings.length + 3 * isTelling("date") + 2 * isTelling("name") + 2 * Number(headings.some(isOfMoney));
   return Math.max(0, score - 4 * values);
 }
 
@@ -40,7 +42,9 @@ function unknownHeader(rows: Row[]): number {
   );
   const first = rows.findIndex(({ cells }) => cells.some(isValue) && countOf(cells, isFilled) > 1);
   const above = rows[first - 1]?.cells ?? [];
-  const covers = rows[first]?.cells.every((cell, index) => !isValue(cell) || index === 0 || isFilled(above[index]));
+  const covers = rows[first]?.cells.every(
+    (cell, index) => !isValue(cell) || index === 0 || isFilled(above[index]),
+  );
   if (covers && countOf(above, isFilled) > 1) return first - 1;
   return first < 0 || named < first ? named : -1;
 }
@@ -67,7 +71,10 @@ function continuesHeader(row: Row | undefined, header: Row): row is Row {
   const own = row.cells.filter((cell, index) => isFilled(cell) && cell !== header.cells[index]);
   const known = own.filter((cell) => looseWordingOf(cell).whole || /qty|^[([].*[)\]]$/i.test(String(cell)));
   const standsOverFigures = row.cells.some(
-    (cell, index) => index > 0 && known.includes(cell) && (!isFilled(header.cells[index]) || isOfMoney(headingOf(header.cells[index] ?? ""))),
+    (cell, index) =>
+      index > 0 &&
+      known.includes(cell) &&
+      (!isFilled(header.cells[index]) || isOfMoney(headingOf(header.cells[index] ?? ""))),
   );
   return standsOverFigures && known.length * 2 > own.length;
 }
@@ -79,7 +86,11 @@ function joinTitles(upper: Cell[], lower: Cell[], upperIsHeader: boolean): strin
     const [top, own] = [String(upper[index] ?? ""), String(lower[index] ?? "")];
     group = top || group;
     const [outer, inner] = [headingOf(group), headingOf(own)];
-    const adds = isWay(inner) ? !isWay(outer) : isOfMoney(inner) ? inner !== "balance" : !inner && looseWordingOf(own).whole;
+    const adds = isWay(inner)
+      ? !isWay(outer)
+      : isOfMoney(inner)
+        ? inner !== "balance"
+        : !inner && looseWordingOf(own).whole;
     if (isOfMoney(outer) && adds) return `${group} ${own}`;
     return upperIsHeader ? top || own : own || top;
   });
@@ -94,8 +105,10 @@ export function headerAt(rows: Row[], place: number): Header {
     rows: rows.slice(from, to + 1),
     below: rows.slice(to + 1),
   });
-  if (continuesHeader(after, row)) return spanning(place, place + 1, joinTitles(row.cells, after.cells, true));
-  if (continuesHeader(before, row)) return spanning(place - 1, place, joinTitles(before.cells, row.cells, false));
+  if (continuesHeader(after, row))
+    return spanning(place, place + 1, joinTitles(row.cells, after.cells, true));
+  if (continuesHeader(before, row))
+    return spanning(place - 1, place, joinTitles(before.cells, row.cells, false));
   return spanning(place, place, row.cells.map(String));
 }
 
@@ -105,8 +118,11 @@ export function tableStarts(titles: string[]): number[] {
   const lead = headings.find((heading) => heading && heading !== "other");
   if (lead !== "date" && lead !== "name") return [0];
   const starts = headings.flatMap((heading, index) => (heading === lead ? index : []));
-  const eachHasMoney = starts.every((start, place) => headings.slice(start, starts[place + 1]).some(isOfMoney));
-  return eachHasMoney && (lead === "name" || !headings.includes("name") || countOf(headings, (one) => one === "name") > 1)
+  const eachHasMoney = starts.every((start, place) =>
+    headings.slice(start, starts[place + 1]).some(isOfMoney),
+  );
+  return eachHasMoney &&
+    (lead === "name" || !headings.includes("name") || countOf(headings, (one) => one === "name") > 1)
     ? [0, ...starts.slice(1)]
     : [0];
 }

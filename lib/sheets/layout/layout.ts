@@ -38,7 +38,10 @@ const OF_PARTY: (Way | undefined)[] = ["gave", "loan", "due", "bill"];
 
 function waysOf(columns: Column[]): (Way | undefined)[] {
   const words = withRole(columns, "side").flatMap(({ cells }) => distinct(cells).map(wayOfCell));
-  return [...withRole(columns, ...SIDE_NAMES).map(({ way }) => way), ...(hasRole(columns, "amount") ? words : [])];
+  return [
+    ...withRole(columns, ...SIDE_NAMES).map(({ way }) => way),
+    ...(hasRole(columns, "amount") ? words : []),
+  ];
 }
 
 const hasVouchers = (columns: Column[]): boolean =>
@@ -46,11 +49,14 @@ const hasVouchers = (columns: Column[]): boolean =>
 
 /** In a bank's statement a debit is money out. In an accountant's cash book it is money in. */
 function turnCashDebits(rows: Row[], columns: Column[], isCashBook: boolean): void {
-  const [debit, credit] = ["debit", "credit"].map((way) => withRole(columns, "out", "in").find((column) => column.way === way));
+  const [debit, credit] = ["debit", "credit"].map((way) =>
+    withRole(columns, "out", "in").find((column) => column.way === way),
+  );
   const [balance] = withRole(columns, "balance");
   if (!debit || !credit) return;
   const trend = balance ? trendOf(rows, debit, balance) - trendOf(rows, credit, balance) : 0;
-  if (trend > 0 || (trend === 0 && isCashBook && hasVouchers(columns))) [debit.role, credit.role] = ["in", "out"];
+  if (trend > 0 || (trend === 0 && isCashBook && hasVouchers(columns)))
+    [debit.role, credit.role] = ["in", "out"];
 }
 
 /** For entries with no column of names: they are one party's, or the Cash Book's, or a column of words is the names. */
@@ -61,21 +67,35 @@ function settleOwner(layout: Layout, rows: Row[], { source, guesses }: Setting):
   const ofParty = ways.some((way) => OF_PARTY.includes(way)) || hasRole(columns, "charge");
   const isCashBook = /cash ?book|^(ledger: ?)?cash$|ক্যাশ ?বুক|নগদান|कैश ?बुक|रोकड/im.test(heading);
   const isBank =
-    !ofParty && !hasVouchers(columns) && !/party|ledger/i.test(heading) &&
-    (/\bbank\b|ifsc|(a\/c|account) (no|number)|ব্যাংক|बैंक/i.test(heading) || /withdraw|ch(e)?q|value d/i.test(part.titles.join()));
+    !ofParty &&
+    !hasVouchers(columns) &&
+    !/party|ledger/i.test(heading) &&
+    (/\bbank\b|ifsc|(a\/c|account) (no|number)|ব্যাংক|बैंक/i.test(heading) ||
+      /withdraw|ch(e)?q|value d/i.test(part.titles.join()));
   const named = namedIn(part.above);
   const sheetName = asName(part.table.name);
   const titled = named.sure ?? named.likely.find((name) => name === sheetName);
   const isCash = isBank || (!titled && !ofParty && (isCashBook || ways.some((way) => OF_CASH.includes(way))));
 
-  const words = withRole(columns, "note").find(({ content, heading: said }) => content === "text" && said !== "category");
-  const isLedger = columns.some(isToBy) || /ledger/i.test(heading) || words?.cells.every((cell) => /^(to|by) /i.test(String(cell)));
-  const isDayBook = words?.heading === "particulars" && !titled && !isLedger && (hasVouchers(columns) || /day ?book/i.test(heading));
+  const words = withRole(columns, "note").find(
+    ({ content, heading: said }) => content === "text" && said !== "category",
+  );
+  const isLedger =
+    columns.some(isToBy) ||
+    /ledger/i.test(heading) ||
+    words?.cells.every((cell) => /^(to|by) /i.test(String(cell)));
+  const isDayBook =
+    words?.heading === "particulars" &&
+    !titled &&
+    !isLedger &&
+    (hasVouchers(columns) || /day ?book/i.test(heading));
   const bySheet = !titled && sheetName !== undefined && source.tables.length > 1;
   const fileName = asName(source.name.replace(/( ?\(\d+\))?\.\w+$/, "").replace(/[_-]+/g, " "));
   const names = distinct([titled, ...named.likely, sheetName, fileName].flatMap((name) => name ?? []));
 
-  const byName: Option[] = bySheet ? stock("bySheet") : names.slice(0, MOST_NAMES_OFFERED).map((text) => ({ value: NAMED + text, text }));
+  const byName: Option[] = bySheet
+    ? stock("bySheet")
+    : names.slice(0, MOST_NAMES_OFFERED).map((text) => ({ value: NAMED + text, text }));
   const byColumn: Option[] = words ? [{ value: "column", column: words.label }] : [];
   const nobody = stock("none");
   let likeliest = nobody;
@@ -83,7 +103,7 @@ function settleOwner(layout: Layout, rows: Row[], { source, guesses }: Setting):
   else if (!isCash && (titled || bySheet || ofParty || isLedger)) likeliest = byName;
   const chosen = guesses.settle({
     topic: "owner",
-    of: titled || named.likely.length > 0 && !bySheet ? part.key : part.titles.join(),
+    of: titled || (named.likely.length > 0 && !bySheet) ? part.key : part.titles.join(),
     options: distinct([...likeliest, ...nobody, ...byName, ...byColumn]),
     sure: isCash || isDayBook || titled !== undefined,
   });
@@ -106,7 +126,9 @@ function kindOf(rows: Row[], columns: Column[]): Layout["kind"] {
 function typeOf({ above, table }: Part, columns: Column[]): PartyType | undefined {
   const titles = withRole(columns, "name", "code", ...SIDE_NAMES).flatMap(({ wording }) => [...wording.cues]);
   return (
-    partyTypeIn({ cues: new Set(titles), whole: true }) ?? typeNamedIn(above) ?? typeNamedIn([{ number: 0, cells: [table.name] }])
+    partyTypeIn({ cues: new Set(titles), whole: true }) ??
+    typeNamedIn(above) ??
+    typeNamedIn([{ number: 0, cells: [table.name] }])
   );
 }
 
@@ -114,7 +136,8 @@ export function layoutOf(part: Part, setting: Setting): Layout {
   const { guesses, currencySymbol } = setting;
   const rows = plainRows(part);
   const columns = columnsOf(part, rows, currencySymbol);
-  const toldRole = ({ key }: Column): Column["role"] | undefined => ROLES.find((role) => role === guesses.choices[key]);
+  const toldRole = ({ key }: Column): Column["role"] | undefined =>
+    ROLES.find((role) => role === guesses.choices[key]);
   const obey = (): void => columns.forEach((column) => (column.role = toldRole(column) ?? column.role));
 
   const own = ownRoles(part.titles);
@@ -129,7 +152,13 @@ export function layoutOf(part: Part, setting: Setting): Layout {
     if (isAside && hasRole(columns, "name") && !namesRepeat(rows, columns)) date.role = "ignore";
   }
   obey();
-  const layout: Layout = { part, columns, own: own !== undefined, kind: kindOf(rows, columns), type: typeOf(part, columns) };
+  const layout: Layout = {
+    part,
+    columns,
+    own: own !== undefined,
+    kind: kindOf(rows, columns),
+    type: typeOf(part, columns),
+  };
   if (layout.kind === "entries" && !hasRole(columns, "name", "code")) settleOwner(layout, rows, setting);
   obey();
   return layout;

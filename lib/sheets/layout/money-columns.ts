@@ -24,7 +24,10 @@ export function trendOf(rows: Row[], column: Column, balance: Column): number {
   const steps = (sign: number): number =>
     Math.max(
       ...[-1, 1].map((earlier) =>
-        countOf(amounts, (amount, at) => amount && (balances[at] ?? 0) - (balances[at + earlier] ?? 0) === sign * amount),
+        countOf(
+          amounts,
+          (amount, at) => amount && (balances[at] ?? 0) - (balances[at + earlier] ?? 0) === sign * amount,
+        ),
       ),
     );
   return (steps(1) - steps(-1)) / Math.max(1, countOf(amounts, Boolean));
@@ -32,12 +35,21 @@ export function trendOf(rows: Row[], column: Column, balance: Column): number {
 
 export function namesRepeat(rows: Row[], columns: Column[]): boolean {
   const telling = withRole(columns, "name", "code", "phone", "type");
-  const names = rows.map(({ cells }) => telling.map(({ index }) => cells[index]).join("").toLowerCase()).filter(Boolean);
+  const names = rows
+    .map(({ cells }) =>
+      telling
+        .map(({ index }) => cells[index])
+        .join("")
+        .toLowerCase(),
+    )
+    .filter(Boolean);
   return distinct(names).length < names.length;
 }
 
 function askSide(guesses: Guesses, { label }: Column): "out" | "in" {
-  return guesses.settle({ topic: "word", of: label, about: label, options: stock("out", "in") }) === "in" ? "in" : "out";
+  return guesses.settle({ topic: "word", of: label, about: label, options: stock("out", "in") }) === "in"
+    ? "in"
+    : "out";
 }
 
 /** Figures under no title, or under one that means nothing to us. */
@@ -53,7 +65,9 @@ function markUntitled(rows: Row[], figures: Column[], guesses: Guesses): void {
   }
   const runsOn = second && !third && trendOf(rows, first, second) > 0.5;
   if (runsOn) second.role = "balance";
-  const options = figures.map(({ key, label, cells }) => ({ value: key, text: `${label}: ${cells[0]}` })).reverse();
+  const options = figures
+    .map(({ key, label, cells }) => ({ value: key, text: `${label}: ${cells[0]}` }))
+    .reverse();
   const chosen = second && !runsOn ? guesses.settle({ topic: "amount", of: first.key, options }) : first.key;
   for (const column of figures) if (column.key === chosen) column.role = "amount";
 }
@@ -61,7 +75,8 @@ function markUntitled(rows: Row[], figures: Column[], guesses: Guesses): void {
 /** Of "Price", "Amount" and "Total", the last word is the bill, unless it only adds up the rows so far. */
 function mainAmount(rows: Row[], figures: Column[]): Column | undefined {
   const plain = figures.filter(
-    ({ heading, content }) => content !== "empty" && ["amount", "total", "price", "bothWays"].includes(heading ?? ""),
+    ({ heading, content }) =>
+      content !== "empty" && ["amount", "total", "price", "bothWays"].includes(heading ?? ""),
   );
   const [before, last] = plain.slice(-2);
   if (before && last?.heading === "total" && rows.length > 2 && trendOf(rows, before, last) > 0.5) {
@@ -79,7 +94,10 @@ function mainAmount(rows: Row[], figures: Column[]): Column | undefined {
 function isNumbering({ title, content, cells }: Column, figures: Column[]): boolean {
   if (!/^(inv(oice)?|bill|receipt|বিল|बिल)$/i.test(title)) return false;
   if (!cells.every((cell) => /^[^.,]+$/.test(String(cell)))) return false;
-  return content === "serial" || figures.some(({ heading }) => ["amount", "total", "debit", "gave"].includes(heading ?? ""));
+  return (
+    content === "serial" ||
+    figures.some(({ heading }) => ["amount", "total", "debit", "gave"].includes(heading ?? ""))
+  );
 }
 
 /** Looks further for the column that says each amount's side. */
@@ -87,29 +105,45 @@ function findSideColumn(columns: Column[]): void {
   if (hasRole(columns, "side")) return;
   const fewWords = (column: Column): boolean => isWords(column) && distinct(column.cells).length <= 8;
   const found =
-    columns.find((column) => column.content === "side" && (["mode", "category"].includes(column.heading ?? "") || isToBy(column)) && distinct(column.cells).length > 1) ??
-    columns.find((column) => ["ignore", "note"].includes(column.role) && ["kind", "bothWays"].includes(column.heading ?? "") && fewWords(column));
+    columns.find(
+      (column) =>
+        column.content === "side" &&
+        (["mode", "category"].includes(column.heading ?? "") || isToBy(column)) &&
+        distinct(column.cells).length > 1,
+    ) ??
+    columns.find(
+      (column) =>
+        ["ignore", "note"].includes(column.role) &&
+        ["kind", "bothWays"].includes(column.heading ?? "") &&
+        fewWords(column),
+    );
   if (found) found.role = "side";
 }
 
 function markSides(sided: Column[], guesses: Guesses): void {
   const ways = new Set(sided.map(({ way }) => way));
-  for (const column of sided) column.role = (column.way && sideOf(column.way, ways, true)) ?? askSide(guesses, column);
+  for (const column of sided)
+    column.role = (column.way && sideOf(column.way, ways, true)) ?? askSide(guesses, column);
 }
 
 function goBothWays(sided: Column[]): boolean {
   const ways = new Set(sided.map(({ way }) => way));
-  const sides = sided.flatMap(({ way }) => (way && way !== "discount" ? (sideOf(way, ways, true) ?? []) : []));
+  const sides = sided.flatMap(({ way }) =>
+    way && way !== "discount" ? (sideOf(way, ways, true) ?? []) : [],
+  );
   return distinct(sides.map((side) => directionOf(side, "customer"))).length > 1;
 }
 
 export function markMoneyColumns(rows: Row[], columns: Column[], guesses: Guesses): void {
-  const numeric = columns.filter((column) => column.role === "ignore" && !isWords(column) && column.content !== "date");
+  const numeric = columns.filter(
+    (column) => column.role === "ignore" && !isWords(column) && column.content !== "date",
+  );
   for (const column of numeric) if (isNumbering(column, numeric)) column.role = "reference";
   const figures = numeric.filter(({ heading, role }) => role === "ignore" && isOfMoney(heading));
   const untitled = numeric.filter(({ heading, content }) => !heading && content === "number");
   const standings = figures.filter(({ heading }) => STANDINGS.includes(heading));
-  for (const column of standings) column.role = column.heading === "due" ? "balance" : (column.heading as Role);
+  for (const column of standings)
+    column.role = column.heading === "due" ? "balance" : (column.heading as Role);
 
   const amount = mainAmount(rows, figures);
   let sided = figures.filter((column) => isWay(column.heading) && !standings.includes(column));
@@ -122,7 +156,9 @@ export function markMoneyColumns(rows: Row[], columns: Column[], guesses: Guesse
   if (goBothWays(sided)) return markSides(sided, guesses);
   if (amount) {
     findSideColumn(columns);
-    const payments = figures.filter((column) => column !== amount && (PAYMENTS.includes(column.way) || column.heading === "bothWays"));
+    const payments = figures.filter(
+      (column) => column !== amount && (PAYMENTS.includes(column.way) || column.heading === "bothWays"),
+    );
     const saysSide = withRole(columns, "side").some(({ heading }) => heading !== "status");
     if (saysSide || payments.length === 0) {
       amount.role = "amount";
@@ -131,7 +167,14 @@ export function markMoneyColumns(rows: Row[], columns: Column[], guesses: Guesse
     }
     amount.way = "bill";
     for (const column of payments) column.way ??= "paid";
-    return markSides(distinct([amount, ...sided, ...payments.filter(({ heading }) => !isWay(heading) || heading === "advance")]), guesses);
+    return markSides(
+      distinct([
+        amount,
+        ...sided,
+        ...payments.filter(({ heading }) => !isWay(heading) || heading === "advance"),
+      ]),
+      guesses,
+    );
   }
   if (sided.length === 0 && (standings.length === 0 || (hasRole(columns, "date") && untitled.length > 0))) {
     markUntitled(rows, untitled, guesses);
@@ -142,7 +185,8 @@ export function markMoneyColumns(rows: Row[], columns: Column[], guesses: Guesse
   const isDated = hasRole(columns, "date");
   const isList = hasRole(columns, "name", "code") && !namesRepeat(rows, columns);
   if (sided.length === 0 && (isList || !isDated)) {
-    for (const date of withRole(columns, "date")) date.role = date.heading === "otherDate" ? "ignore" : "since";
+    for (const date of withRole(columns, "date"))
+      date.role = date.heading === "otherDate" ? "ignore" : "since";
     return;
   }
   // In a dated book with no other column for credit, "Due" is the credit of that row.

@@ -56,7 +56,14 @@ export function partsOf(table: Table, sheet: number, choices: Choices): Part[] {
   const rows = firstRows(table);
   const told = choices[headerKey(sheet)];
   const headers =
-    told === undefined ? headersIn(rows) : [headerAt(rows, rows.findIndex(({ number }) => number === Number(told)))];
+    told === undefined
+      ? headersIn(rows)
+      : [
+          headerAt(
+            rows,
+            rows.findIndex(({ number }) => number === Number(told)),
+          ),
+        ];
 
   return headers.flatMap((header, place) => {
     const before = headers[place + 1]?.rows[0]?.number ?? Infinity;
@@ -80,7 +87,11 @@ export function partsOf(table: Table, sheet: number, choices: Choices): Part[] {
   });
 }
 
-export function eachRowOf({ table, rows, columns }: Part, pace: Pace, visit: (row: Row) => void): Promise<void> {
+export function eachRowOf(
+  { table, rows, columns }: Part,
+  pace: Pace,
+  visit: (row: Row) => void,
+): Promise<void> {
   const [after, before] = rows;
   return eachRow(table, pace, (whole) => {
     const row = whole.number > after && whole.number < before ? within(whole, columns) : undefined;

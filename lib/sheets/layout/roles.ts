@@ -2,9 +2,34 @@
 
 /** What a column can be read as. */
 export const ROLES = [
-  "ignore", "name", "date", "out", "in", "amount", "side", "balance", "opening", "receivable", "payable", "advance",
-  "note", "phone", "type", "time", "mode", "charge", "payment", "paid", "sale", "purchase", "paidNow",
-  "reference", "code", "limit", "since", "archived",
+  "ignore",
+  "name",
+  "date",
+  "out",
+  "in",
+  "amount",
+  "side",
+  "balance",
+  "opening",
+  "receivable",
+  "payable",
+  "advance",
+  "note",
+  "phone",
+  "type",
+  "time",
+  "mode",
+  "charge",
+  "payment",
+  "paid",
+  "sale",
+  "purchase",
+  "paidNow",
+  "reference",
+  "code",
+  "limit",
+  "since",
+  "archived",
 ] as const;
 export type Role = (typeof ROLES)[number];
 

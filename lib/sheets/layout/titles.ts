@@ -16,12 +16,20 @@ const linesOf = (rows: Row[]): string[][] => rows.map(({ cells }) => cells.filte
 
 function isPartyLabel(text: string): boolean {
   const { cues, whole } = wordingOf(text);
-  return whole && cues.size > 0 && [...cues].every((cue) => PARTY_CUES.includes(cue)) && !/company|firm|\d/i.test(text);
+  return (
+    whole &&
+    cues.size > 0 &&
+    [...cues].every((cue) => PARTY_CUES.includes(cue)) &&
+    !/company|firm|\d/i.test(text)
+  );
 }
 
 /** The text as a party's name, unless it is a period, a figure or only a book's usual words. */
 export function asName(text: string): string | undefined {
-  const name = tidyLine(text.slice(0, 200).replace(PERIOD, "").replace(LEDGER_WORDS, "")).replace(/\s[-–—]$/, "");
+  const name = tidyLine(text.slice(0, 200).replace(PERIOD, "").replace(LEDGER_WORDS, "")).replace(
+    /\s[-–—]$/,
+    "",
+  );
   const isPlain = /\p{L}/u.test(name) && !/:|^(sheet|table|book|page|untitled|file)\s?\d*$/i.test(name);
   return isPlain && !wordingOf(name).whole && !isDate(name) ? name : undefined;
 }
@@ -53,16 +61,23 @@ export function namedIn(titles: Row[]): Named {
   const worded = firsts.filter((text) => LEDGER_WORDS.test(text.replace(PERIOD, "")));
   // An address has commas or numbers. Of the other lines, the shop's own comes first.
   const plain = firsts.filter((text) => !/[,\d]/.test(text)).reverse();
-  const sure = lines.map(labelledIn).find(Boolean) ?? (marker > 1 && plain.includes(overMarker ?? "") ? overMarker : undefined);
+  const sure =
+    lines.map(labelledIn).find(Boolean) ??
+    (marker > 1 && plain.includes(overMarker ?? "") ? overMarker : undefined);
   const likely = [...worded, ...plain, ...firsts].map(asName);
   return { sure, likely: distinct([sure, ...likely].flatMap((name) => name ?? [])) };
 }
 
-const phrasesOf = (rows: Row[]): string[] => linesOf(rows).flat().flatMap((text) => text.split(PARTING).flatMap((part) => part.split(/[()]/)));
+const phrasesOf = (rows: Row[]): string[] =>
+  linesOf(rows)
+    .flat()
+    .flatMap((text) => text.split(PARTING).flatMap((part) => part.split(/[()]/)));
 
 /** From "Sundry Creditors" or "Customer: Ravi", but not from a firm called "Sharma Suppliers". */
 export function typeNamedIn(titles: Row[]): PartyType | undefined {
-  const wordings = phrasesOf(titles).map(wordingOf).filter(({ whole }) => whole);
+  const wordings = phrasesOf(titles)
+    .map(wordingOf)
+    .filter(({ whole }) => whole);
   return partyTypeIn({ whole: true, cues: new Set(wordings.flatMap(({ cues }) => [...cues])) });
 }
 

@@ -27,7 +27,10 @@ export function shortened(text: string, limit: number): string {
   return `${[...splitGraphemes(text.slice(0, limit * 8))].slice(0, limit - 1).join("")}…`;
 }
 
-function likenessOf(partyId: string | null, { occurredAt, direction, amount, note }: Omit<EntryFields, "partyId">): string {
+function likenessOf(
+  partyId: string | null,
+  { occurredAt, direction, amount, note }: Omit<EntryFields, "partyId">,
+): string {
   return [partyId, new Date(occurredAt).setHours(12, 0, 0, 0), direction, amount, note].join();
 }
 
@@ -35,7 +38,11 @@ function likenessOf(partyId: string | null, { occurredAt, direction, amount, not
  * Tells whether the book has an entry already. Each of the book's answers for one row only, so two teas in the file
  * against one in the book add one.
  */
-async function recogniser(book: Book, entries: FileEntry[], pace: Pace): Promise<(entry: PlannedEntry, timed: boolean) => boolean> {
+async function recogniser(
+  book: Book,
+  entries: FileEntry[],
+  pace: Pace,
+): Promise<(entry: PlannedEntry, timed: boolean) => boolean> {
   const stored = new Map<string, Instant[]>();
   const amounts = new Set<number>();
   let [from, to] = [Infinity, 0];
@@ -46,7 +53,8 @@ async function recogniser(book: Book, entries: FileEntry[], pace: Pace): Promise
   }
   if (entries.length > 0) {
     await book.eachEntry({ from, to }, (some) => {
-      for (const entry of some) if (amounts.has(entry.amount)) addTo(stored, likenessOf(entry.partyId, entry), entry.occurredAt);
+      for (const entry of some)
+        if (amounts.has(entry.amount)) addTo(stored, likenessOf(entry.partyId, entry), entry.occurredAt);
       return pace(0);
     });
   }
@@ -60,7 +68,12 @@ async function recogniser(book: Book, entries: FileEntry[], pace: Pace): Promise
 }
 
 /** Gives each entry its direction and mode, leaves out those that the book has, and adds up each party's. */
-export async function planEntries(reading: Reading, parties: PlannedParty[], book: Book, pace: Pace): Promise<PlannedEntry[]> {
+export async function planEntries(
+  reading: Reading,
+  parties: PlannedParty[],
+  book: Book,
+  pace: Pace,
+): Promise<PlannedEntry[]> {
   const plannedOf = new Map(parties.map((party) => [party.read, party]));
   const isKnown = await recogniser(book, reading.entries, pace);
   const planned: PlannedEntry[] = [];
@@ -84,7 +97,8 @@ export async function planEntries(reading: Reading, parties: PlannedParty[], boo
     };
     const effect = type ? effectOn(type, entry) : 0;
     if (party) party.moved += effect;
-    if (isKnown(entry, timed)) return void reading.leftOut.push({ sheet, row, text: read?.name ?? note, why: "known" });
+    if (isKnown(entry, timed))
+      return void reading.leftOut.push({ sheet, row, text: read?.name ?? note, why: "known" });
     if (party) party.added += effect;
     if (entry.note !== whole) reading.shortened += 1;
     planned.push(entry);

@@ -75,7 +75,10 @@ function onceEach(parties: PlannedParty[]): PlannedParty[] {
   const written = new Map<unknown, PlannedParty>();
   for (const party of parties) {
     const before = written.get(party.known ?? party);
-    written.set(party.known ?? party, before ? { ...before, opening: before.opening + party.opening } : party);
+    written.set(
+      party.known ?? party,
+      before ? { ...before, opening: before.opening + party.opening } : party,
+    );
   }
   return [...written.values()];
 }
@@ -83,13 +86,18 @@ function onceEach(parties: PlannedParty[]): PlannedParty[] {
 /** Adds all of a plan or none of it. Resolves to the id by which it can be undone. */
 export async function commitImport(plan: Plan, watch: Watch = {}): Promise<string> {
   const pace = paceOf(watch);
-  const sheetMarks = await Promise.all(plan.source.tables.map((table, sheet) => (plan.sheets[sheet]?.chosen ? markOf(table) : "")));
+  const sheetMarks = await Promise.all(
+    plan.source.tables.map((table, sheet) => (plan.sheets[sheet]?.chosen ? markOf(table) : "")),
+  );
   // An import that was undone keeps its ids in Recently deleted, so each has ids of its own.
   const attempt = newId().slice(0, 8);
   let count = 0;
   // Ids that count up, and entries in the order of time, keep SQLite writing at the end of its indexes.
-  const nextId = (sheet: number): string => [sheetMarks[sheet], attempt, (count += 1).toString(36).padStart(4, "0")].join("-");
-  const ids = new Map<PlannedParty, string>(plan.parties.map((party) => [party, party.known?.id ?? nextId(party.read.sheet)]));
+  const nextId = (sheet: number): string =>
+    [sheetMarks[sheet], attempt, (count += 1).toString(36).padStart(4, "0")].join("-");
+  const ids = new Map<PlannedParty, string>(
+    plan.parties.map((party) => [party, party.known?.id ?? nextId(party.read.sheet)]),
+  );
   const parties = onceEach(plan.parties.filter(changesBook));
   const entries = [...plan.entries].sort((one, other) => one.occurredAt - other.occurredAt);
   // The stored figures are worked out after the last row.
@@ -102,13 +110,19 @@ export async function commitImport(plan: Plan, watch: Watch = {}): Promise<strin
     }
     for (let from = 0; from < entries.length; from += RECORDS_AT_ONCE) {
       await pace((parties.length + from) / steps);
-      const patches = entries.slice(from, from + RECORDS_AT_ONCE).map(({ party, sheet, direction, amount, mode, occurredAt, note }) => {
-        const partyId = (party && ids.get(party)) ?? null;
-        return { id: nextId(sheet), partyId, direction, amount, mode, occurredAt, note };
-      });
+      const patches = entries
+        .slice(from, from + RECORDS_AT_ONCE)
+        .map(({ party, sheet, direction, amount, mode, occurredAt, note }) => {
+          const partyId = (party && ids.get(party)) ?? null;
+          return { id: nextId(sheet), partyId, direction, amount, mode, occurredAt, note };
+        });
       await putRecords(batch, ENTRY_KEEPER, patches);
     }
     await pace(1 / 1.2);
-    await noteImport(batch, { name: plan.source.name, parties: countOf(parties, ({ known }) => !known), entries: entries.length });
+    await noteImport(batch, {
+      name: plan.source.name,
+      parties: countOf(parties, ({ known }) => !known),
+      entries: entries.length,
+    });
   });
 }

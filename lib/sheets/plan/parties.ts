@@ -35,33 +35,55 @@ export interface PlannedParty {
 const MOST_OFFERS = 2;
 const PARTIES_AT_ONCE = 50;
 
-export const balanceOf = ({ known, opening, added }: PlannedParty): Minor => (known?.balance ?? 0) + opening + added;
+export const balanceOf = ({ known, opening, added }: PlannedParty): Minor =>
+  (known?.balance ?? 0) + opening + added;
 
 function offerer(book: BookParty[]): (party: FileParty) => BookParty[] {
   if (book.length === 0) return () => [];
-  const names = nameBookOf(book.map(({ nameKey, phoneKey, sounds }, number) => ({ number, name: nameKey, phone: phoneKey, sounds })));
+  const names = nameBookOf(
+    book.map(({ nameKey, phoneKey, sounds }, number) => ({ number, name: nameKey, phone: phoneKey, sounds })),
+  );
   const byKey = new Map<string, BookParty[]>();
-  for (const party of book) for (const key of [inAnyOrder(party.nameKey), ...nationalKeysOf(party.phoneKey)]) addTo(byKey, key, party);
+  for (const party of book)
+    for (const key of [inAnyOrder(party.nameKey), ...nationalKeysOf(party.phoneKey)])
+      addTo(byKey, key, party);
   return (party) => {
     const keys = searchKeysOf(party);
-    const alike = [...nationalKeysOf(keys.phone), inAnyOrder(keys.name)].flatMap((key) => byKey.get(key) ?? []);
-    const sounding = similarRanks(names, keys, { wholeWords: true }).flat().flatMap(({ number }) => book[number] ?? []);
+    const alike = [...nationalKeysOf(keys.phone), inAnyOrder(keys.name)].flatMap(
+      (key) => byKey.get(key) ?? [],
+    );
+    const sounding = similarRanks(names, keys, { wholeWords: true })
+      .flat()
+      .flatMap(({ number }) => book[number] ?? []);
     return distinct([...alike, ...sounding]).slice(0, MOST_OFFERS);
   };
 }
 
 /** Gives the type of a party whose row does not say. */
-function typer(reading: Reading, namesakesOf: (party: FileParty) => BookParty[]): (party: FileParty) => PartyType | undefined {
+function typer(
+  reading: Reading,
+  namesakesOf: (party: FileParty) => BookParty[],
+): (party: FileParty) => PartyType | undefined {
   const { likelyType, roster, setting } = reading;
   const untyped = roster.parties.filter((party) => !party.type);
   const strangers = untyped.filter((party) => namesakesOf(party).length === 0);
-  const owed = (party: FileParty): Minor => toGet("customer", party.listed ?? party.opening ?? { get: 0, due: 0 });
+  const owed = (party: FileParty): Minor =>
+    toGet("customer", party.listed ?? party.opening ?? { get: 0, due: 0 });
   const says = (party: FileParty): boolean => Boolean(party.sided || party.traded || party.leaning);
-  const isSettled = strangers.some(says) && strangers.every((party) => says(party) || (party.entryCount === 0 && owed(party) === 0));
+  const isSettled =
+    strangers.some(says) &&
+    strangers.every((party) => says(party) || (party.entryCount === 0 && owed(party) === 0));
   const isMixed = distinct(strangers.flatMap(({ traded }) => traded ?? [])).length > 1;
-  const likeliest = strangers.length === 0 ? "asInBook" : isSettled || isMixed ? "bySide" : (strangers.find(({ traded }) => traded)?.traded ?? likelyType);
+  const likeliest =
+    strangers.length === 0
+      ? "asInBook"
+      : isSettled || isMixed
+        ? "bySide"
+        : (strangers.find(({ traded }) => traded)?.traded ?? likelyType);
   const options = stock(...distinct<StockAnswer>([likeliest, ...PARTY_TYPES, "bySide"]));
-  const chosen = untyped.length > 0 && setting.guesses.settle({ topic: "type", options, sure: strangers.length === 0 || isSettled });
+  const chosen =
+    untyped.length > 0 &&
+    setting.guesses.settle({ topic: "type", options, sure: strangers.length === 0 || isSettled });
 
   return (party) => {
     if (party.type) return party.type;
@@ -78,7 +100,9 @@ export async function matchParties(reading: Reading, book: BookParty[], pace: Pa
   const byName = grouped(book, ({ nameKey }) => nameKey);
   const byId = new Map(book.map((party) => [party.id, party]));
   const namesakesOf = ({ name, phone }: FileParty): BookParty[] =>
-    book.length === 0 ? [] : (byName.get(foldText(name)) ?? []).filter((known) => !phonesDiffer(known.phone ?? "", phone));
+    book.length === 0
+      ? []
+      : (byName.get(foldText(name)) ?? []).filter((known) => !phonesDiffer(known.phone ?? "", phone));
   const typeOf = typer(reading, namesakesOf);
   const offersFor = offerer(book);
   const claimed = new Set<BookParty>();
@@ -90,9 +114,12 @@ export async function matchParties(reading: Reading, book: BookParty[], pace: Pa
     if (fitting.length < 2) return fitting[0];
     // Our own export says when each namesake was added.
     const { since } = party;
-    if (since !== undefined && party.code) return bestOf(fitting, ({ createdAt }) => -Math.abs(createdAt - since));
+    if (since !== undefined && party.code)
+      return bestOf(fitting, ({ createdAt }) => -Math.abs(createdAt - since));
     const options = fitting.map((known) => ({ value: known.id, party: known }));
-    return byId.get(guesses.settle({ topic: "which", of: key, about: party.name, options: [...options, ...stock("new")] }));
+    return byId.get(
+      guesses.settle({ topic: "which", of: key, about: party.name, options: [...options, ...stock("new")] }),
+    );
   }
 
   const planned: PlannedParty[] = [];
@@ -105,20 +132,41 @@ export async function matchParties(reading: Reading, book: BookParty[], pace: Pa
     const told = guesses.choices[key];
     const known = told === NEW_PARTY ? undefined : (byId.get(told ?? "") ?? same);
     const offers = same ? [same] : offersFor(read);
-    planned.push({ key, read, type: type ?? known?.type ?? reading.likelyType, known, offers, opening: 0, moved: 0, added: 0 });
+    planned.push({
+      key,
+      read,
+      type: type ?? known?.type ?? reading.likelyType,
+      known,
+      offers,
+      opening: 0,
+      moved: 0,
+      added: 0,
+    });
   }
   return planned;
 }
 
 /** The opening balance that the file gives a party. A list beside entries states where those entries end. */
 function openingInFile({ read, type, known, moved }: PlannedParty, reading: Reading): Minor {
-  const [opening, listed] = [read.opening, read.listed].map((owed) => owed && asBalanceOf(known?.type ?? type, type, balanceFor(type, owed)));
+  const [opening, listed] = [read.opening, read.listed].map(
+    (owed) => owed && asBalanceOf(known?.type ?? type, type, balanceFor(type, owed)),
+  );
   if (listed === undefined || read.entryCount === 0) return listed ?? opening ?? 0;
   if (opening !== undefined || listed === moved) {
-    reading.checks.push({ kind: "closing", sheet: read.sheet, row: read.row, stated: listed, ours: (opening ?? 0) + moved });
+    reading.checks.push({
+      kind: "closing",
+      sheet: read.sheet,
+      row: read.row,
+      stated: listed,
+      ours: (opening ?? 0) + moved,
+    });
     return opening ?? 0;
   }
-  const chosen = reading.setting.guesses.settle({ topic: "listed", about: read.name, options: stock("after", "before") });
+  const chosen = reading.setting.guesses.settle({
+    topic: "listed",
+    about: read.name,
+    options: stock("after", "before"),
+  });
   return chosen === "after" ? listed - moved : listed;
 }
 
@@ -126,16 +174,30 @@ function openingInFile({ read, type, known, moved }: PlannedParty, reading: Read
 export function settleOpening(party: PlannedParty, reading: Reading): void {
   const { read, known } = party;
   const opening = openingInFile(party, reading);
-  const leave = (why: "known" | "balanceKept"): void => void reading.leftOut.push({ sheet: read.sheet, row: read.row, text: read.name, why });
+  const leave = (why: "known" | "balanceKept"): void =>
+    void reading.leftOut.push({ sheet: read.sheet, row: read.row, text: read.name, why });
   if (opening === 0) return;
   if (known && (known.entryCount > 0 || known.openingBalance !== 0)) {
     if (opening === known.openingBalance || opening === known.balance) return leave("known");
     // Joining is the owner's word that both are this party's.
     const isJoined = known.nameKey !== foldText(read.name);
-    if (!isJoined && reading.setting.guesses.settle({ topic: "clash", about: known.name, options: stock("keep", "add"), sure: true }) === "keep")
+    if (
+      !isJoined &&
+      reading.setting.guesses.settle({
+        topic: "clash",
+        about: known.name,
+        options: stock("keep", "add"),
+        sure: true,
+      }) === "keep"
+    )
       return leave("balanceKept");
   }
   if (Math.abs(opening + (known?.openingBalance ?? 0)) > MAX_AMOUNT) {
-    reading.leftOut.push({ sheet: read.sheet, row: read.row, text: read.name, why: new Refusal("amount.tooLarge") });
+    reading.leftOut.push({
+      sheet: read.sheet,
+      row: read.row,
+      text: read.name,
+      why: new Refusal("amount.tooLarge"),
+    });
   } else party.opening = opening;
 }

@@ -51,7 +51,7 @@ export interface Plan {
   outcome: "adds" | "nothingNew" | "unreadable";
 }
 
-const HEADERS_OFFERED = 15;
+const HEADERS_OFFERED = 10;
 
 export const changesBook = ({ known, opening, read }: PlannedParty): boolean =>
   !known || opening !== 0 || (known.phone === null && read.phone !== "");
@@ -83,18 +83,33 @@ async function layOut(setting: Setting, book: Book, pace: Pace): Promise<[SheetV
     const key = sheetKey(sheet);
     const chosen = choices[key] === undefined ? likely[sheet] === true : choices[key] === "yes";
     const imported =
-      chosen && (await book.holds(table)) && guesses.settle({ topic: "again", options: stock("skip", "missing"), sure: true }) === "skip";
-    const layouts = chosen && !imported ? (tried[sheet] ?? []).map(({ part }) => withChosenType(layoutOf(part, setting), guesses)) : [];
-    const among = firstRows(table).slice(0, HEADERS_OFFERED).map(({ number, cells }) => ({ row: number, text: textOf(cells) }));
-    const columns = layouts.flatMap((layout) => layout.columns).filter(({ title, cells }) => title !== "" || cells.length > 0);
+      chosen &&
+      (await book.holds(table)) &&
+      guesses.settle({ topic: "again", options: stock("skip", "missing"), sure: true }) === "skip";
+    const layouts =
+      chosen && !imported
+        ? (tried[sheet] ?? []).map(({ part }) => withChosenType(layoutOf(part, setting), guesses))
+        : [];
+    const headerRow = layouts[0]?.part.headerRow ?? 0;
+    const among = firstRows(table)
+      .slice(0, headerRow + HEADERS_OFFERED)
+      .map(({ number, cells }) => ({ row: number, text: textOf(cells) }));
+    const columns = layouts
+      .flatMap((layout) => layout.columns)
+      .filter(({ title, cells }) => title !== "" || cells.length > 0);
     read.push(...layouts);
     views.push({
       key,
       name: table.name,
       chosen,
       imported,
-      header: { key: headerKey(sheet), row: layouts[0]?.part.headerRow ?? 0, among },
-      columns: columns.map((column) => ({ key: column.key, label: column.label, role: column.role, example: String(column.cells[0] ?? "") })),
+      header: { key: headerKey(sheet), row: headerRow, among },
+      columns: columns.map((column) => ({
+        key: column.key,
+        label: column.label,
+        role: column.role,
+        example: String(column.cells[0] ?? ""),
+      })),
     });
   }
   refuseTooManyRows(sumOf(source.tables, ({ rowCount }, sheet) => (views[sheet]?.chosen ? rowCount : 0)));
@@ -102,15 +117,25 @@ async function layOut(setting: Setting, book: Book, pace: Pace): Promise<[SheetV
 }
 
 async function readAll(layouts: Layout[], setting: Setting, pace: Pace): Promise<Reading> {
-  const reading = new Reading(setting, await settleDateOrder(layouts, setting.guesses, stageOf(pace, 0, 0.15)));
+  const reading = new Reading(
+    setting,
+    await settleDateOrder(layouts, setting.guesses, stageOf(pace, 0, 0.15)),
+  );
   // Lists come first, so that entries find their parties in them.
   const inTurn = ["parties", "entries"].flatMap((kind) => layouts.filter((layout) => layout.kind === kind));
   for (const [place, layout] of inTurn.entries()) {
     const share = (done: number): number => 0.15 + (0.85 * done) / inTurn.length;
-    await (layout.kind === "parties" ? readParties : readEntries)(layout, reading, stageOf(pace, share(place), share(place + 1)));
+    await (layout.kind === "parties" ? readParties : readEntries)(
+      layout,
+      reading,
+      stageOf(pace, share(place), share(place + 1)),
+    );
   }
   for (const party of reading.roster.parties) {
-    const fitted = { name: shortened(party.name, MAX_LENGTH.partyName), phone: shortened(party.phone, MAX_LENGTH.phone) };
+    const fitted = {
+      name: shortened(party.name, MAX_LENGTH.partyName),
+      phone: shortened(party.phone, MAX_LENGTH.phone),
+    };
     if (fitted.name !== party.name || fitted.phone !== party.phone) reading.shortened += 1;
     Object.assign(party, fitted);
   }
@@ -118,7 +143,12 @@ async function readAll(layouts: Layout[], setting: Setting, pace: Pace): Promise
 }
 
 /** Works out what importing would do. It changes nothing, and knows the ledger only through `book`. */
-export async function planImport(source: SheetSource, choices: Choices, book: Book, watch: Watch = {}): Promise<Plan> {
+export async function planImport(
+  source: SheetSource,
+  choices: Choices,
+  book: Book,
+  watch: Watch = {},
+): Promise<Plan> {
   const pace = paceOf(watch);
   const setting = { source, guesses: new Guesses(choices), currencySymbol: book.currencySymbol };
   const [sheets, layouts] = await layOut(setting, book, stageOf(pace, 0, 0.05));
@@ -130,9 +160,13 @@ export async function planImport(source: SheetSource, choices: Choices, book: Bo
 
   const isCustomer = ({ known, type }: PlannedParty): boolean => (known?.type ?? type) === "customer";
   const leftOut = reading.leftOut.sort(
-    (one, other) => Number(isHarmless(one)) - Number(isHarmless(other)) || one.sheet - other.sheet || one.row - other.row,
+    (one, other) =>
+      Number(isHarmless(one)) - Number(isHarmless(other)) || one.sheet - other.sheet || one.row - other.row,
   );
-  const wasRead = parties.length > 0 || leftOut.some(({ why }) => why === "known") || sheets.some(({ imported }) => imported);
+  const wasRead =
+    parties.length > 0 ||
+    leftOut.some(({ why }) => why === "known") ||
+    sheets.some(({ imported }) => imported);
   return {
     source,
     sheets,

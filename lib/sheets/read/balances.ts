@@ -2,7 +2,16 @@ import { Refusal } from "@/lib/ledger/refusal";
 import type { Instant, Minor, PartyType } from "@/lib/ledger/types";
 import { isFigure, type SheetFigure } from "../cells/figures";
 import { labelOf, type RowLabel } from "../cells/labels";
-import { addOwed, directionOf, owedAs, owedBy, SIDE_NAMES, toGet, wayOfCell, type Owed } from "../cells/sides";
+import {
+  addOwed,
+  directionOf,
+  owedAs,
+  owedBy,
+  SIDE_NAMES,
+  toGet,
+  wayOfCell,
+  type Owed,
+} from "../cells/sides";
 import { sumOf } from "../collections";
 import { isFilled, type Cell, type Row } from "../files/table";
 import { withRole, type Column } from "../layout/columns";
@@ -12,7 +21,8 @@ import type { LeftOut, Reading } from "./reading";
 import type { FileParty } from "./roster";
 import { checkRunning, type Step } from "./running";
 
-const owedOf = ({ amount, mark }: SheetFigure): Owed => owedAs(mark, Math.abs(amount)) ?? { get: 0, due: amount };
+const owedOf = ({ amount, mark }: SheetFigure): Owed =>
+  owedAs(mark, Math.abs(amount)) ?? { get: 0, due: amount };
 
 /** Follows the balances that a list of entries states: opening, running and closing. */
 export class Balances {
@@ -22,7 +32,8 @@ export class Balances {
   private readonly marks: Column | undefined;
   /** What each party's entries in earlier parts came to. */
   private readonly earlier = new Map<FileParty, Minor>();
-  private readonly closings: { row: number; stated: Minor; party: FileParty | undefined; then: Minor[] }[] = [];
+  private readonly closings: { row: number; stated: Minor; party: FileParty | undefined; then: Minor[] }[] =
+    [];
   private moved = 0;
   private cashOpening: Minor | undefined;
   private isEmpty = true;
@@ -35,7 +46,9 @@ export class Balances {
     const { columns } = layout;
     const column = (this.column = withRole(columns, "balance").at(-1));
     const taken = withRole(columns, "amount").map((amount) => sideColumnOf(columns, amount));
-    this.marks = withRole(columns, "side").find((side) => column && Math.abs(side.index - column.index) === 1 && !taken.includes(side));
+    this.marks = withRole(columns, "side").find(
+      (side) => column && Math.abs(side.index - column.index) === 1 && !taken.includes(side),
+    );
   }
 
   /** Counts a row's entries, and gives what they add to what the owner will get. */
@@ -53,20 +66,31 @@ export class Balances {
     this.isEmpty = false;
     if (this.column) {
       const stated = this.stated(cells);
-      this.steps.push({ row: number, party, moved, balance: stated && toGet(type ?? "customer", owedOf(stated)) });
+      this.steps.push({
+        row: number,
+        party,
+        moved,
+        balance: stated && toGet(type ?? "customer", owedOf(stated)),
+      });
     }
     return moved;
   }
 
   /** Takes a row that says "Opening balance", or gives the reason not to. */
-  open(row: Row, label: RowLabel, party: FileParty | undefined, since: Instant | undefined): LeftOut["why"] | "entry" | undefined {
+  open(
+    row: Row,
+    label: RowLabel,
+    party: FileParty | undefined,
+    since: Instant | undefined,
+  ): LeftOut["why"] | "entry" | undefined {
     const { cells } = row;
     const { columns } = this.layout;
     const [amount] = withRole(columns, "amount");
     const word = amount && cells[sideColumnOf(columns, amount)?.index ?? -1];
     const movements = amount && !wayOfCell(word ?? "") ? [] : this.movementsOf(cells, true);
     if (movements instanceof Refusal) return movements;
-    const moved = Array.isArray(movements) && movements.length > 0 ? movements.map(owedBy).reduce(addOwed) : undefined;
+    const moved =
+      Array.isArray(movements) && movements.length > 0 ? movements.map(owedBy).reduce(addOwed) : undefined;
     const figure = this.figureIn(cells, label);
     const owed = moved ?? (figure && owedOf(figure));
     if (!owed) return "heading";
@@ -99,16 +123,25 @@ export class Balances {
 
   close({ number, cells }: Row, label: RowLabel, party: FileParty | undefined): void {
     const figure = this.figureIn(cells, label);
-    if (figure) this.closings.push({ row: number, stated: Math.abs(figure.amount), party, then: this.readings(party) });
+    if (figure)
+      this.closings.push({ row: number, stated: Math.abs(figure.amount), party, then: this.readings(party) });
   }
 
   finish(): void {
     const { sheet } = this.layout.part;
-    checkRunning(this.steps, sheet, this.reading, (party) => (party ? this.openingOf(party) + (this.earlier.get(party) ?? 0) : 0));
+    checkRunning(this.steps, sheet, this.reading, (party) =>
+      party ? this.openingOf(party) + (this.earlier.get(party) ?? 0) : 0,
+    );
     for (const { row, stated, party, then } of this.closings) {
       // A closing balance may stand above its rows, in a book that has the newest first.
       const agrees = [...then, ...this.readings(party)].includes(stated);
-      this.reading.checks.push({ kind: "closing", sheet, row, stated, ours: agrees ? stated : (then[0] ?? 0) });
+      this.reading.checks.push({
+        kind: "closing",
+        sheet,
+        row,
+        stated,
+        ours: agrees ? stated : (then[0] ?? 0),
+      });
     }
   }
 
@@ -116,9 +149,11 @@ export class Balances {
   private readings(party: FileParty | undefined): Minor[] {
     if (party) return [Math.abs(this.balanceOf(party))];
     const first = this.steps[0];
-    const implied = first?.balance === undefined ? [] : [first.balance + first.moved, first.moved - first.balance];
+    const implied =
+      first?.balance === undefined ? [] : [first.balance + first.moved, first.moved - first.balance];
     const ofParties = -sumOf([...this.earlier.keys()], (one) => this.openingOf(one));
-    const openings = this.cashOpening === undefined ? [ofParties, ...implied] : [this.cashOpening, -this.cashOpening];
+    const openings =
+      this.cashOpening === undefined ? [ofParties, ...implied] : [this.cashOpening, -this.cashOpening];
     return openings.map((opening) => Math.abs(opening - this.moved));
   }
 
@@ -143,7 +178,9 @@ export class Balances {
   private stated(cells: Cell[]): SheetFigure | undefined {
     const figure = this.column && this.reading.figureOf(cells[this.column.index]);
     if (!isFigure(figure)) return undefined;
-    return this.marks && !figure.mark ? { ...figure, mark: wayOfCell(cells[this.marks.index] ?? "") } : figure;
+    return this.marks && !figure.mark
+      ? { ...figure, mark: wayOfCell(cells[this.marks.index] ?? "") }
+      : figure;
   }
 
   private figureIn(cells: Cell[], { figure }: RowLabel): SheetFigure | undefined {

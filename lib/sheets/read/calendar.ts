@@ -1,7 +1,15 @@
 import { END_OF_TIME, FIRST_INSTANT } from "@/constants/limits";
 import { toAsciiDigits } from "@/lib/ledger/digits";
 import type { Instant } from "@/lib/ledger/types";
-import { DATE_ORDERS, inOrder, monthNamedIn, readDate, type DateOrder, type MonthNamed, type WrittenDate } from "../cells/dates";
+import {
+  DATE_ORDERS,
+  inOrder,
+  monthNamedIn,
+  readDate,
+  type DateOrder,
+  type MonthNamed,
+  type WrittenDate,
+} from "../cells/dates";
 import { textOf } from "../files/table";
 import type { Guesses } from "../guesses";
 import { withRole } from "../layout/columns";
@@ -37,13 +45,20 @@ export async function settleDateOrder(layouts: Layout[], guesses: Guesses, pace:
   for (const [place, { part, columns }] of layouts.entries()) {
     const dated = withRole(columns, "date", "since", "archived");
     if (dated.length === 0) continue;
-    for (const { cells } of part.above) toAsciiDigits(textOf(cells)).match(/\b\d\d?[-/.]\d\d?[-/.]\d{2,4}\b/g)?.forEach(weigh);
-    await eachRowOf(part, stageOf(pace, place / layouts.length, (place + 1) / layouts.length), ({ cells }) => {
-      for (const { index } of dated) {
-        const text = String(cells[index] ?? "");
-        if (!/^\d{4}/.test(text)) weigh(text);
-      }
-    });
+    for (const { cells } of part.above)
+      toAsciiDigits(textOf(cells))
+        .match(/\b\d\d?[-/.]\d\d?[-/.]\d{2,4}\b/g)
+        ?.forEach(weigh);
+    await eachRowOf(
+      part,
+      stageOf(pace, place / layouts.length, (place + 1) / layouts.length),
+      ({ cells }) => {
+        for (const { index } of dated) {
+          const text = String(cells[index] ?? "");
+          if (!/^\d{4}/.test(text)) weigh(text);
+        }
+      },
+    );
   }
   const likeliest = only.mdy > only.dmy ? "mdy" : "dmy";
   if (!doubtful) return likeliest;
@@ -53,7 +68,12 @@ export async function settleDateOrder(layouts: Layout[], guesses: Guesses, pace:
     const day = instantOf({ ...read, year: read.year ?? new Date().getFullYear() });
     return day === undefined || (value === "ymd" && read.year === undefined) ? [] : { value, day };
   });
-  const chosen = guesses.settle({ topic: "dateOrder", about, options, sure: only.dmy > 0 !== only.mdy > 0 || options.length === 0 });
+  const chosen = guesses.settle({
+    topic: "dateOrder",
+    about,
+    options,
+    sure: only.dmy > 0 !== only.mdy > 0 || options.length === 0,
+  });
   return DATE_ORDERS.find((order) => order === chosen) ?? likeliest;
 }
 
@@ -68,20 +88,24 @@ export class Calendar {
     private readonly order: DateOrder,
     private readonly guesses: Guesses,
   ) {
-    const named = [...part.above.map(({ cells }) => textOf(cells)).reverse(), part.table.name].map(monthNamedIn);
+    const named = [...part.above.map(({ cells }) => textOf(cells)).reverse(), part.table.name].map(
+      monthNamedIn,
+    );
     this.near = named.find((one) => one?.runsOn) ?? named.find((one) => one?.month) ?? named.find(Boolean);
   }
 
   passHeading(text: string): void {
     const date = readDate(text);
-    const named = date?.year && date.month ? { year: date.year, month: date.month, runsOn: false } : monthNamedIn(text);
+    const named =
+      date?.year && date.month ? { year: date.year, month: date.month, runsOn: false } : monthNamedIn(text);
     if (named && (named.month || text.length <= 10)) this.near = named;
   }
 
   instantOf(written: WrittenDate): Instant | undefined {
     let date = inOrder(written, this.order);
     // In a file that mixes the two orders, 04/25 can still be only one day.
-    if (written.unordered && (date.month ?? 0) > 12) date = inOrder(written, this.order === "dmy" ? "mdy" : "dmy");
+    if (written.unordered && (date.month ?? 0) > 12)
+      date = inOrder(written, this.order === "dmy" ? "mdy" : "dmy");
     const month = date.month ?? this.near?.month;
     if (month === undefined || date.day === undefined) return undefined;
     const year = date.year ?? this.yearOf(month, date.day);
@@ -95,7 +119,10 @@ export class Calendar {
     if (!this.near) {
       const thisYear = new Date(this.now).getFullYear();
       const latest = new Date(thisYear, month - 1, day).getTime() > this.now ? thisYear - 1 : thisYear;
-      const options = [0, 1, 2].map((ago) => ({ value: String(latest - ago), day: new Date(latest - ago, month - 1, day, 12).getTime() }));
+      const options = [0, 1, 2].map((ago) => ({
+        value: String(latest - ago),
+        day: new Date(latest - ago, month - 1, day, 12).getTime(),
+      }));
       return Number(this.guesses.settle({ topic: "year", of: String(month), options }));
     }
     const { year, month: nearMonth, runsOn } = this.near;

@@ -24,14 +24,23 @@ type Moment = Pick<FileEntry, "occurredAt" | "timed">;
 
 const TRADES: Partial<Record<Way, PartyType>> = { sale: "customer", purchase: "supplier" };
 /** In a book of vouchers, receipts are from customers and payments are to suppliers. */
-const SETTLEMENTS: Partial<Record<Way, PartyType>> = { got: "customer", paid: "supplier", cashOut: "supplier" };
+const SETTLEMENTS: Partial<Record<Way, PartyType>> = {
+  got: "customer",
+  paid: "supplier",
+  cashOut: "supplier",
+};
 
 /** Lets each entry say what its party is. */
 function leaner({ columns }: Layout): (party: FileParty, cells: Cell[], way: Way | undefined) => void {
-  const voucher = columns.find(({ heading, role }) => heading === "kind" && role !== "type" && role !== "mode");
+  const voucher = columns.find(
+    ({ heading, role }) => heading === "kind" && role !== "type" && role !== "mode",
+  );
   const wayOf = remembered(wayOfCell);
   const ways = [...distinct(voucher?.cells ?? []).map(wayOf), ...columns.map(({ way }) => way)];
-  const isOfVouchers = ways.includes("purchase") && ways.includes("sale") ? ways.includes("got") : voucher?.wording.cues.has("voucher");
+  const isOfVouchers =
+    ways.includes("purchase") && ways.includes("sale")
+      ? ways.includes("got")
+      : voucher?.wording.cues.has("voucher");
   return (party, cells, columnWay) => {
     const way = (voucher && wayOf(cells[voucher.index] ?? "")) ?? columnWay;
     if (!way) return;
@@ -48,7 +57,10 @@ export async function readEntries(layout: Layout, reading: Reading, pace: Pace):
   const { guesses } = reading.setting;
   const fields = fieldsOf(layout);
   const money = withRole(columns, "amount", "paidNow", ...SIDE_NAMES);
-  const worded = columns.filter(({ role, content }) => ["name", "note", "side"].includes(role) || (role === "ignore" && content === "side"));
+  const worded = columns.filter(
+    ({ role, content }) =>
+      ["name", "note", "side"].includes(role) || (role === "ignore" && content === "side"),
+  );
   const vouchers = columns.find(({ heading, wording }) => heading === "kind" && wording.cues.has("voucher"));
   const hasDates = hasRole(columns, "date");
   const totals = new Totals(money, sheet, reading);
@@ -81,7 +93,8 @@ export async function readEntries(layout: Layout, reading: Reading, pace: Pace):
     // Ledgers may follow one another on a sheet, each under its party's name.
     const { sure, likely } = namedIn(headings);
     const first = namedIn(part.above);
-    const name = sure ?? (isHeader && !first.sure && first.likely[0] === layout.owner ? likely[0] : undefined);
+    const name =
+      sure ?? (isHeader && !first.sure && first.likely[0] === layout.owner ? likely[0] : undefined);
     if (name) owner = ownerNamed(name === first.likely[0] ? (layout.owner ?? name) : name, headings);
   }
 
@@ -89,9 +102,16 @@ export async function readEntries(layout: Layout, reading: Reading, pace: Pace):
   function labelIn({ cells }: Row, isDated: boolean, mention: Mention | undefined): RowLabel | undefined {
     if (!isDated) {
       const label = cells.map(labelOfWords).find(Boolean);
-      const isEntry = label?.kind !== "opening" && !label?.sure && mention && !SAYS_TOTAL.test(mention.name) && !labelOfWords(mention.name);
+      const isEntry =
+        label?.kind !== "opening" &&
+        !label?.sure &&
+        mention &&
+        !SAYS_TOTAL.test(mention.name) &&
+        !labelOfWords(mention.name);
       if (isEntry) return undefined;
-      return label ?? (hasDates && SAYS_TOTAL.test(textOf(cells)) ? { kind: "total", sure: false } : undefined);
+      return (
+        label ?? (hasDates && SAYS_TOTAL.test(textOf(cells)) ? { kind: "total", sure: false } : undefined)
+      );
     }
     if (own) return undefined;
     for (const { index, role } of worded) {
@@ -113,7 +133,8 @@ export async function readEntries(layout: Layout, reading: Reading, pace: Pace):
       // Under a voucher, lines with no type of their own are its other accounts.
       if (!dateAbove || (vouchers && !isFilled(cells[vouchers.index]))) return "noDate";
       const sure = cell !== "" || vouchers !== undefined || isFilled(fields.cell(cells, "balance"));
-      if (guesses.settle({ topic: "blankDates", options: stock("above", "skip"), sure }) === "skip") return "noDate";
+      if (guesses.settle({ topic: "blankDates", options: stock("above", "skip"), sure }) === "skip")
+        return "noDate";
       date = dateAbove;
     }
     const clock = timeOf(fields.cell(cells, "time")) ?? date.clock;
@@ -125,13 +146,33 @@ export async function readEntries(layout: Layout, reading: Reading, pace: Pace):
   function modeOf(cells: Cell[], { mode, way }: Movement, isBillBesidePayment: boolean): Mode | undefined {
     // A row's mode is that of its payment, and not of the goods that it paid for.
     if (isBillBesidePayment) return mode;
-    return mode ?? fields.mode(cells) ?? (way === "returned" ? "credit" : layout.bank ? "online" : way === "cashIn" || way === "cashOut" ? "cash" : undefined);
+    return (
+      mode ??
+      fields.mode(cells) ??
+      (way === "returned"
+        ? "credit"
+        : layout.bank
+          ? "online"
+          : way === "cashIn" || way === "cashOut"
+            ? "cash"
+            : undefined)
+    );
   }
 
-  function takeLabelled(row: Row, label: RowLabel, mention: Mention | undefined, since: Instant | undefined): LeftOut["why"] | "entry" | undefined {
+  function takeLabelled(
+    row: Row,
+    label: RowLabel,
+    mention: Mention | undefined,
+    since: Instant | undefined,
+  ): LeftOut["why"] | "entry" | undefined {
     const named = mention && !labelOfWords(mention.name) ? mention : owner || undefined;
     if (label.kind === "opening") {
-      const outcome = balances.open(row, label, named && roster.findOrAdd(named, { sheet, row: row.number }), since);
+      const outcome = balances.open(
+        row,
+        label,
+        named && roster.findOrAdd(named, { sheet, row: row.number }),
+        since,
+      );
       if (outcome !== "entry") totals.carry(row.cells, true);
       return outcome;
     }
@@ -149,17 +190,30 @@ export async function readEntries(layout: Layout, reading: Reading, pace: Pace):
     if (!written && fields.isHeader(cells)) return (passHeading(row), "heading");
     const mention = fields.mention(cells, sectionType);
     const hasFigure = money.some(({ index }) => isFigure(figureOf(cells[index])));
-    const isHeading = !hasFigure && (written ? cells.filter(isFilled).length === 1 : !mention || cells.filter(isFilled).length <= 2 && !money.some(({ index }) => isFilled(cells[index])));
+    const isHeading =
+      !hasFigure &&
+      (written
+        ? cells.filter(isFilled).length === 1
+        : !mention ||
+          (cells.filter(isFilled).length <= 2 && !money.some(({ index }) => isFilled(cells[index]))));
     if (isHeading) passHeading(row);
     else if (read && !written) calendar.passHeading(String(fields.cell(cells, "date")));
 
     const label = labelIn(row, written !== undefined, mention);
-    const outcome = label ? takeLabelled(row, label, mention, written && calendar.instantOf(written)) : "entry";
+    const outcome = label
+      ? takeLabelled(row, label, mention, written && calendar.instantOf(written))
+      : "entry";
     if (outcome !== "entry") return outcome;
     if (isHeading) return "heading";
     if (fields.isShifted(cells)) return "strayComma";
     const note = fields.note(cells);
-    if (!written && !mention && note === "" && !isFilled(fields.cell(cells, "date")) && totals.areStatedBy(row)) {
+    if (
+      !written &&
+      !mention &&
+      note === "" &&
+      !isFilled(fields.cell(cells, "date")) &&
+      totals.areStatedBy(row)
+    ) {
       totals.check(row);
       return "total";
     }
@@ -176,8 +230,21 @@ export async function readEntries(layout: Layout, reading: Reading, pace: Pace):
     for (const movement of movements) {
       const { side, amount, way } = movement;
       if (party) lean(party, cells, way);
-      const isBill = movements.length > 1 && amount > 0 && (side === "charge" || side === "sale" || side === "purchase" || way === "bill");
-      entries.push({ sheet, row: number, party, side, amount, mode: modeOf(cells, movement, isBill), occurredAt, timed, note });
+      const isBill =
+        movements.length > 1 &&
+        amount > 0 &&
+        (side === "charge" || side === "sale" || side === "purchase" || way === "bill");
+      entries.push({
+        sheet,
+        row: number,
+        party,
+        side,
+        amount,
+        mode: modeOf(cells, movement, isBill),
+        occurredAt,
+        timed,
+        note,
+      });
     }
     totals.add(cells, Math.sign(balances.move(row, party, movements)));
     if (headings.length > 0) headings = [];

@@ -13,7 +13,8 @@ import type { Mention } from "./roster";
 export const DITTO = /^(["”〃]|''|,,|-do-|ditto|ঐ)$/i;
 const BLANK = /^([-–—_.]+|n\/a|null|#ERROR)$/i;
 /** What billing programs write where there is no party. */
-const NOBODY = /^\(?(cash( (sales?|customer|a\/c|account|in hand))?|walk[- ]?in( customer)?|none|নগদ|नकद)\)?$/i;
+const NOBODY =
+  /^\(?(cash( (sales?|customer|a\/c|account|in hand))?|walk[- ]?in( customer)?|none|নগদ|नकद)\)?$/i;
 
 /** Reads the words of a row: all but its dates and figures. */
 export interface Fields {
@@ -27,7 +28,11 @@ export interface Fields {
 }
 
 function typeOfCell(cell: Cell): PartyType | undefined {
-  return /^[cs]$/i.test(String(cell)) ? (/c/i.test(String(cell)) ? "customer" : "supplier") : partyTypeIn(looseWordingOf(cell));
+  return /^[cs]$/i.test(String(cell))
+    ? /c/i.test(String(cell))
+      ? "customer"
+      : "supplier"
+    : partyTypeIn(looseWordingOf(cell));
 }
 
 /** A spreadsheet may have made a phone into 9876543210.0, or into 9.88E+09, which has lost its digits. */
@@ -38,7 +43,9 @@ function phoneOfCell(cell: Cell): string {
 
 export function fieldsOf({ columns, part, own, kind }: Layout): Fields {
   const indexesOf = remembered((role: Role) => withRole(columns, role).map(({ index }) => index));
-  const notes = withRole(columns, "note", "reference").sort((one, other) => Number(one.role > other.role) - Number(one.role < other.role));
+  const notes = withRole(columns, "note", "reference").sort(
+    (one, other) => Number(one.role > other.role) - Number(one.role < other.role),
+  );
   const figures = columns.filter(({ content }) => content === "number" || content === "serial");
   const width = part.table.byCommas && part.titles.length > 0 ? columns.length : Infinity;
   const typeOf = remembered(typeOfCell);
@@ -61,17 +68,29 @@ export function fieldsOf({ columns, part, own, kind }: Layout): Fields {
   return {
     cell,
     mention(cells, sectionType) {
-      const name = nameOf(indexesOf("name").map((index) => cells[index] ?? "").join(" "));
+      const name = nameOf(
+        indexesOf("name")
+          .map((index) => cells[index] ?? "")
+          .join(" "),
+      );
       if (!own && name.length <= 5 && DITTO.test(name)) return above;
       const code = nameOf(String(cell(cells, "code")));
       if (name === "" && code === "") return undefined;
-      return (above = { name, code, phone: phoneOf(cell(cells, "phone")), type: typeOf(cell(cells, "type")) ?? sectionType });
+      return (above = {
+        name,
+        code,
+        phone: phoneOf(cell(cells, "phone")),
+        type: typeOf(cell(cells, "type")) ?? sectionType,
+      });
     },
     note(cells) {
       let note = "";
       for (const { index, role } of notes) {
         // A last column of notes may hold commas of its own.
-        const text = index === width - 1 && cells.length > width ? cells.slice(index).filter(isFilled).join(", ") : String(cells[index] ?? "");
+        const text =
+          index === width - 1 && cells.length > width
+            ? cells.slice(index).filter(isFilled).join(", ")
+            : String(cells[index] ?? "");
         if (text === "" || (!own && BLANK.test(text))) continue;
         note += (note && " · ") + (role === "reference" && text[0] !== "#" ? `#${text}` : text);
       }
@@ -80,7 +99,9 @@ export function fieldsOf({ columns, part, own, kind }: Layout): Fields {
     mode: (cells) => modeOf(cell(cells, "mode")),
     isShifted(cells) {
       if (cells.length <= width) return false;
-      const isCut = figures.some(({ index }) => /\d,\d{2,3}(\.\d+)?( ?[dc]r)?$/i.test(toAsciiDigits(`${cells[index]},${cells[index + 1]}`)));
+      const isCut = figures.some(({ index }) =>
+        /\d,\d{2,3}(\.\d+)?( ?[dc]r)?$/i.test(toAsciiDigits(`${cells[index]},${cells[index + 1]}`)),
+      );
       return isCut || (columns.at(-1)?.role !== "note" && cells.slice(width).some(isFilled));
     },
     isHeader: (cells) =>

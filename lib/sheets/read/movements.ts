@@ -30,7 +30,10 @@ export function sideColumnOf(columns: Column[], { index }: Column): Column | und
   const sides = withRole(columns, "side");
   const plain = sides.filter(({ heading }) => heading !== "status");
   return (
-    plain.find((side) => side.index === index + 1) ?? plain.find(({ heading }) => heading === "bothWays") ?? plain[0] ?? sides[0]
+    plain.find((side) => side.index === index + 1) ??
+    plain.find(({ heading }) => heading === "bothWays") ??
+    plain[0] ??
+    sides[0]
   );
 }
 
@@ -54,7 +57,9 @@ function eitherWay(column: Column, layout: Layout, rows: Row[], reading: Reading
   // "Cr" is the accountant's word, whose partner is Dr.
   if (marks.includes("credit") || words.some((word) => /^(cr?\.?|\+|by)$/.test(word))) ways.add("debit");
   const type = layout.type ?? reading.likelyType;
-  const known = [...ways].flatMap((way) => (way && sideOf(way, ways, false)) ?? []).map((side) => directionOf(side, type));
+  const known = [...ways]
+    .flatMap((way) => (way && sideOf(way, ways, false)) ?? [])
+    .map((side) => directionOf(side, type));
   const hasParties = layout.owner !== undefined || withRole(layout.columns, "name", "code").length > 0;
   const isInLikelier = known.length > 0 ? !known.includes("in") : !hasParties || type === "supplier";
   const directions: StockAnswer[] = isInLikelier ? ["in", "out"] : ["out", "in"];
@@ -67,26 +72,49 @@ function eitherWay(column: Column, layout: Layout, rows: Row[], reading: Reading
     const direction = side && (directionOf(side, hasParties ? type : undefined) ?? "out");
     // "Paid" as a bill's status is a sale and its payment, and not a payment alone.
     const maySettle = isStatus && hasParties && (way === "paid" || !way) && !ways.has("got");
-    const isRare = countOf(words, (other) => other === word) < Math.max(2, words.length / 10) && known.length > 0;
+    const isRare =
+      countOf(words, (other) => other === word) < Math.max(2, words.length / 10) && known.length > 0;
     const likeliest = maySettle && way ? "settled" : (direction ?? (isRare ? "skip" : undefined));
-    const answers = distinct<StockAnswer>([...(likeliest ? [likeliest] : []), ...directions, ...(maySettle ? ["settled" as const] : []), "skip"]);
+    const answers = distinct<StockAnswer>([
+      ...(likeliest ? [likeliest] : []),
+      ...directions,
+      ...(maySettle ? ["settled" as const] : []),
+      "skip",
+    ]);
     const chosen =
       side || (asked += 1) <= MOST_WORDS_ASKED
-        ? guesses.settle({ topic: "word", of: `${word}:${direction}`, about: word, options: stock(...answers), sure: likeliest !== undefined && !maySettle })
+        ? guesses.settle({
+            topic: "word",
+            of: `${word}:${direction}`,
+            about: word,
+            options: stock(...answers),
+            sure: likeliest !== undefined && !maySettle,
+          })
         : "skip";
     return {
       way,
-      side: chosen === "settled" ? "charge" : chosen === direction ? side : isSide(chosen) ? chosen : undefined,
+      side:
+        chosen === "settled" ? "charge" : chosen === direction ? side : isSide(chosen) ? chosen : undefined,
       settled: chosen === "settled",
       mode: modeBeside(looseWordingOf(word)),
-      sign: usualSign(rows.filter(({ cells }) => wordOf(cells) === word), column, reading),
+      sign: usualSign(
+        rows.filter(({ cells }) => wordOf(cells) === word),
+        column,
+        reading,
+      ),
     } as const;
   });
 
   const unmarkedSide = remembered((): Side => {
     // Money that has no party and comes with both signs can be read only one way.
     const sure = marks.length === 0 && !hasParties && figures.some(({ amount }) => amount < 0);
-    return guesses.settle({ topic: "side", of: `${column.label}:${layout.type}`, about: column.label, options: stock(...directions), sure }) as Side;
+    return guesses.settle({
+      topic: "side",
+      of: `${column.label}:${layout.type}`,
+      about: column.label,
+      options: stock(...directions),
+      sure,
+    }) as Side;
   });
 
   return ({ amount, mark }, cells) => {
@@ -107,7 +135,8 @@ export function movementReader(layout: Layout, reading: Reading): MovementReader
   const [paidNow] = withRole(layout.columns, "paidNow");
   const readers = withRole(layout.columns, "amount", ...SIDE_NAMES).map((column) => {
     const { role: side, way, wording, index } = column;
-    if (!isSide(side)) return { index, paidAt: paidNow?.index, read: eitherWay(column, layout, rows, reading) };
+    if (!isSide(side))
+      return { index, paidAt: paidNow?.index, read: eitherWay(column, layout, rows, reading) };
     const [sign, mode] = [usualSign(rows, column, reading), modeBeside(wording)];
     const read: ColumnReader = ({ amount }) => [{ side, amount: amount * sign, way, mode }];
     return { index, paidAt: undefined, read };

@@ -22,7 +22,8 @@ import type { FileParty, Mention } from "./roster";
 import { SAYS_TOTAL, Totals } from "./totals";
 
 const CLOSING: Role[] = ["balance", "receivable", "payable", "advance"];
-const FOOTNOTE = /^(note|generated|printed|prepared|exported|report|page|source|this is|end of)\b.*[\s:]|^[*#]/i;
+const FOOTNOTE =
+  /^(note|generated|printed|prepared|exported|report|page|source|this is|end of)\b.*[\s:]|^[*#]/i;
 
 type Standing = Pick<FileParty, "opening" | "listed" | "sided">;
 
@@ -34,11 +35,17 @@ function standingReader(layout: Layout, reading: Reading): (cells: Cell[]) => St
   const movementsOf = movementReader(layout, reading);
   const [amount] = withRole(columns, "amount");
   // Of several balances side by side, such as one a month, the last is today's.
-  const closing = [...withRole(columns, "balance").filter(({ cells }) => cells.length > 0).slice(-1), ...withRole(columns, "advance")];
+  const closing = [
+    ...withRole(columns, "balance")
+      .filter(({ cells }) => cells.length > 0)
+      .slice(-1),
+    ...withRole(columns, "advance"),
+  ];
   const sidedClosing = withRole(columns, "receivable", "payable");
   const openings = withRole(columns, "opening");
   const isAccountants = withRole(columns, "out").some(({ way }) => way === "debit");
-  const wordBeside = (cells: Cell[], column: Column): Cell => cells[sideColumnOf(columns, column)?.index ?? -1] ?? "";
+  const wordBeside = (cells: Cell[], column: Column): Cell =>
+    cells[sideColumnOf(columns, column)?.index ?? -1] ?? "";
 
   function owedIn(cells: Cell[], some: Column[]): Owed | undefined {
     const parts = some.flatMap((column) => {
@@ -48,7 +55,13 @@ function standingReader(layout: Layout, reading: Reading): (cells: Cell[]) => St
       const { role, way } = column;
       const titled = role === "receivable" || role === "payable" || role === "advance" ? role : undefined;
       const said = figure.mark ?? (titled ? undefined : wayOfCell(wordBeside(cells, column)));
-      const isAllMinus = titled && figure.amount < 0 && column.cells.map(reading.figureOf).filter(isFigure).every((one) => one.amount <= 0);
+      const isAllMinus =
+        titled &&
+        figure.amount < 0 &&
+        column.cells
+          .map(reading.figureOf)
+          .filter(isFigure)
+          .every((one) => one.amount <= 0);
       return (
         owedAs(said, Math.abs(figure.amount)) ??
         owedAs(titled ?? way, isAllMinus ? -figure.amount : figure.amount) ?? { get: 0, due: figure.amount }
@@ -59,7 +72,10 @@ function standingReader(layout: Layout, reading: Reading): (cells: Cell[]) => St
 
   return (cells) => {
     const opening = owedIn(cells, openings);
-    let stated = sidedClosing.length > 1 ? owedIn(cells, sidedClosing) : (owedIn(cells, closing) ?? owedIn(cells, sidedClosing));
+    let stated =
+      sidedClosing.length > 1
+        ? owedIn(cells, sidedClosing)
+        : (owedIn(cells, closing) ?? owedIn(cells, sidedClosing));
     const word = amount ? wordBeside(cells, amount) : "";
     let worked: Owed | undefined;
     if (amount && !hasRole(columns, "paidNow") && (word === "" || owedAs(wayOfCell(word), 0))) {
@@ -73,7 +89,11 @@ function standingReader(layout: Layout, reading: Reading): (cells: Cell[]) => St
     const isExplained = worked && stated?.get === 0 && sizeOf(worked) === sizeOf(stated);
     const listed = isExplained ? worked : (stated ?? worked);
     const final = listed ?? opening;
-    return { opening, listed, sided: final?.due === 0 && final.get !== 0 && (final !== worked || isAccountants) };
+    return {
+      opening,
+      listed,
+      sided: final?.due === 0 && final.get !== 0 && (final !== worked || isAccountants),
+    };
   };
 }
 
@@ -96,21 +116,31 @@ export async function readParties(layout: Layout, reading: Reading, pace: Pace):
 
   function asideOf(row: Row, mention: Mention | undefined): "heading" | "total" | undefined {
     const { cells } = row;
-    if (source.kind === "contacts" || mention?.phone || (own && mention?.code && mention.type)) return undefined;
+    if (source.kind === "contacts" || mention?.phone || (own && mention?.code && mention.type))
+      return undefined;
     if (fields.isHeader(cells)) return "heading";
     const name = mention?.name ?? "";
     const { whole, cues } = wordingOf(name);
     if (!money.some(({ index }) => isFilled(cells[index]))) {
       const named = countOf(cells, isFilled) === 1 && !/\d/.test(name) ? typeNamedIn([row]) : undefined;
       sectionType = named ?? sectionType;
-      return named || !mention || totals.isClosed || FOOTNOTE.test(name) || labelOf(name)?.sure ? "heading" : undefined;
+      return named || !mention || totals.isClosed || FOOTNOTE.test(name) || labelOf(name)?.sure
+        ? "heading"
+        : undefined;
     }
     const label = name === "" ? cells.map(labelOf).find(Boolean) : labelOf(name);
-    if (label?.kind === "total" || ((name === "" || SAYS_TOTAL.test(textOf(cells))) && totals.areStatedBy(row))) {
+    if (
+      label?.kind === "total" ||
+      ((name === "" || SAYS_TOTAL.test(textOf(cells))) && totals.areStatedBy(row))
+    ) {
       if (label?.sure || !totals.isClosed) totals.check(row);
       return "total";
     }
-    return label?.sure || (label && name.length > 3) || (totals.isClosed && whole && cues.size > 0 && !/\d/.test(name)) ? "total" : undefined;
+    return label?.sure ||
+      (label && name.length > 3) ||
+      (totals.isClosed && whole && cues.size > 0 && !/\d/.test(name))
+      ? "total"
+      : undefined;
   }
 
   function take(row: Row): LeftOut["why"] | undefined {
@@ -120,7 +150,9 @@ export async function readParties(layout: Layout, reading: Reading, pace: Pace):
     if (aside) return aside;
     if (fields.isShifted(cells)) return "strayComma";
     if (!mention) return "noName";
-    const refusal = money.map(({ index }) => figureOf(cells[index])).find((figure) => figure instanceof Refusal);
+    const refusal = money
+      .map(({ index }) => figureOf(cells[index]))
+      .find((figure) => figure instanceof Refusal);
     const standing = refusal ?? standingOf(cells);
     if (standing instanceof Refusal || standing === "noSide") return standing;
     const owed = standing.listed ?? standing.opening;
@@ -128,7 +160,16 @@ export async function readParties(layout: Layout, reading: Reading, pace: Pace):
 
     const namesake = roster.find(mention);
     if (namesake && !owed) return "repeated";
-    if (namesake && owed && guesses.settle({ topic: "repeats", about: mention.name, options: stock("apart", "together"), sure: true }) === "together") {
+    if (
+      namesake &&
+      owed &&
+      guesses.settle({
+        topic: "repeats",
+        about: mention.name,
+        options: stock("apart", "together"),
+        sure: true,
+      }) === "together"
+    ) {
       namesake.listed = addOwed(owed, namesake.listed ?? namesake.opening ?? { get: 0, due: 0 });
       return undefined;
     }

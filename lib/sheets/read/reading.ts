@@ -27,7 +27,14 @@ export interface FileEntry extends Place {
 const HARMLESS = ["heading", "total", "carried", "cashOpening", "repeated", "known"] as const;
 export type Why =
   | (typeof HARMLESS)[number]
-  | "noAmount" | "noName" | "noDate" | "badDate" | "noSide" | "needsParty" | "strayComma" | "balanceKept";
+  | "noAmount"
+  | "noName"
+  | "noDate"
+  | "badDate"
+  | "noSide"
+  | "needsParty"
+  | "strayComma"
+  | "balanceKept";
 
 export interface LeftOut extends Place {
   text: string;

@@ -39,10 +39,13 @@ export interface FileParty extends Mention, Place {
 export function phonesDiffer(one: string, other: string): boolean {
   if (one === other || one === "" || other === "") return false;
   const [key, otherKey] = [phoneKeyOf(one), phoneKeyOf(other)];
-  return nationalKeysOf(key).length > 0 && nationalKeysOf(otherKey).length > 0 && !sharesNumberWith(key)(otherKey);
+  return (
+    nationalKeysOf(key).length > 0 && nationalKeysOf(otherKey).length > 0 && !sharesNumberWith(key)(otherKey)
+  );
 }
 
-const agree = (one: string | undefined, other: string | undefined): boolean => !one || !other || one === other;
+const agree = (one: string | undefined, other: string | undefined): boolean =>
+  !one || !other || one === other;
 
 /** The parties of a file. Rows of one name are one party, unless a number, a type or a phone tells them apart. */
 export class Roster {

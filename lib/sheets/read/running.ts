@@ -39,9 +39,15 @@ const HABITS = (["row", "party", "book"] as const).flatMap((scope) =>
 );
 const STEPS_JUDGED = 500;
 
-function walk(steps: Step[], { scope, newestFirst, sign }: Habit, openingOf: (party: FileParty | undefined) => Minor): Walk {
+function walk(
+  steps: Step[],
+  { scope, newestFirst, sign }: Habit,
+  openingOf: (party: FileParty | undefined) => Minor,
+): Walk {
   const result: Walk = { hits: 0, misses: [], starts: [] };
-  const chains = grouped(steps, (step) => (scope === "row" ? step : scope === "party" ? step.party : undefined));
+  const chains = grouped(steps, (step) =>
+    scope === "row" ? step : scope === "party" ? step.party : undefined,
+  );
   for (const chain of chains.values()) {
     const party = scope === "party" ? chain[0]?.party : undefined;
     let ours = scope === "row" ? 0 : sign * openingOf(party);
@@ -53,7 +59,13 @@ function walk(steps: Step[], { scope, newestFirst, sign }: Habit, openingOf: (pa
       if (balance === ours || (!isFirst && ours < 0 && balance === -ours)) result.hits += 1;
       else {
         const miss = { row, stated: balance, ours };
-        if (isFirst) result.starts.push({ ...miss, party, opening: sign * (balance - ours), isBorneOut: chain.length > 1 });
+        if (isFirst)
+          result.starts.push({
+            ...miss,
+            party,
+            opening: sign * (balance - ours),
+            isBorneOut: chain.length > 1,
+          });
         else result.misses.push(miss);
         ours = balance;
       }
@@ -64,7 +76,12 @@ function walk(steps: Step[], { scope, newestFirst, sign }: Habit, openingOf: (pa
 }
 
 /** Holds a column of balances against the rows, in whichever way of keeping one fits it best. */
-export function checkRunning(steps: Step[], sheet: number, reading: Reading, openingOf: (party: FileParty | undefined) => Minor): void {
+export function checkRunning(
+  steps: Step[],
+  sheet: number,
+  reading: Reading,
+  openingOf: (party: FileParty | undefined) => Minor,
+): void {
   const last = steps.findLast(({ balance }) => balance !== undefined);
   const habit = bestOf(HABITS, (one) => walk(steps.slice(0, STEPS_JUDGED), one, openingOf).hits);
   if (last?.balance === undefined || !habit) return;
@@ -76,10 +93,21 @@ export function checkRunning(steps: Step[], sheet: number, reading: Reading, ope
     const mayOpen = isSound && isBorneOut && !party.opening && !party.listed;
     const isFirstPart = party.sheet === sheet;
     if (!isFirstPart && !party.opening) continue;
-    if (mayOpen && reading.setting.guesses.settle({ topic: "earlier", about: party.name, options: stock("opening", "skip") }) === "opening")
+    if (
+      mayOpen &&
+      reading.setting.guesses.settle({
+        topic: "earlier",
+        about: party.name,
+        options: stock("opening", "skip"),
+      }) === "opening"
+    )
       party.opening = { get: opening, due: 0 };
     else misses.push(miss);
   }
-  const first = bestOf(misses, ({ row }) => -row) ?? { row: last.row, stated: last.balance, ours: last.balance };
+  const first = bestOf(misses, ({ row }) => -row) ?? {
+    row: last.row,
+    stated: last.balance,
+    ours: last.balance,
+  };
   reading.checks.push({ kind: "running", sheet, ...first });
 }

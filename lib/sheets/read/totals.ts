@@ -75,7 +75,8 @@ export class Totals {
   }
 
   private reopen(): void {
-    if (this.isClosed) for (const tally of this.tallies) Object.assign(tally, { section: nothing(), carried: [] });
+    if (this.isClosed)
+      for (const tally of this.tallies) Object.assign(tally, { section: nothing(), carried: [] });
     this.isClosed = false;
   }
 
@@ -86,10 +87,20 @@ export class Totals {
       const figure = this.reading.figureOf(cells[index]);
       if (!isFigure(figure)) return [];
       const stated = Math.abs(figure.amount);
-      const sums = [section, all].flatMap(({ written, unsigned, net }) => [written, net, unsigned, (unsigned + net) / 2, (unsigned - net) / 2]);
+      const sums = [section, all].flatMap(({ written, unsigned, net }) => [
+        written,
+        net,
+        unsigned,
+        (unsigned + net) / 2,
+        (unsigned - net) / 2,
+      ]);
       const readings = [...sums, ...carried.map((extra) => section.unsigned + extra)].map(Math.abs);
-      const nearest = bestOf([section.written, all.written].map(Math.abs), (sum) => -Math.abs(sum - stated)) ?? 0;
-      const agrees = stated === 0 ? [section, all].some(({ written, net }) => written * net === 0) : readings.includes(stated);
+      const nearest =
+        bestOf([section.written, all.written].map(Math.abs), (sum) => -Math.abs(sum - stated)) ?? 0;
+      const agrees =
+        stated === 0
+          ? [section, all].some(({ written, net }) => written * net === 0)
+          : readings.includes(stated);
       return { kind: "total", sheet: this.sheet, row: number, stated, ours: agrees ? stated : nearest };
     });
   }
