@@ -10,9 +10,12 @@ import { PlanRows } from "./PlanRows";
 import { PlanSummary } from "./PlanSummary";
 import { QuestionCard } from "./QuestionCard";
 
-export function ImportPreview({ plan, onEdit }: { plan: Plan; onEdit?(): void }): ReactElement {
+interface ImportPreviewProps {
+ plan: Plan; onDone(): Promise<void>; onEdit?(): void }
+
+export function ImportPreview({ plan, onDone, onEdit }: ImportPreviewProps): ReactElement {
   const { t } = useLocale();
-  const { question, working, failure, choose, confirm } = useImport(plan);
+  const { question, working, failure, choose, confirm } = useImport(plan, onDone);
   const [changing, setChanging] = useState<Changeable>();
   const { source, outcome } = plan;
   return (

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useSaving } from "@/hooks/forms/useSaving";
 import { refreshAllScreens } from "@/hooks/query/client";
-import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { Guess } from "@/lib/sheets/guesses";
 import { loadSheets } from "@/lib/sheets/load";
@@ -27,9 +26,8 @@ interface Importing {
 /** Fewer are read again before a dialog could be seen. */
 const NOTICEABLE_ROWS = 2000;
 
-export function useImport(plan: Plan): Importing {
+export function useImport(plan: Plan, leave: () => Promise<void>): Importing {
   const { t } = useLocale();
-  const navigation = useStack();
   const { run, failure } = useSaving();
   const [working, setWorking] = useState(false);
 
@@ -56,7 +54,7 @@ export function useImport(plan: Plan): Importing {
     if (batchId === undefined) return announce({ message: t("sheets.cancelled") });
     const types = new Set(plan.parties.map(({ known, type }) => known?.type ?? type));
     revealParty(types.has("supplier") && !types.has("customer") ? "supplier" : "customer");
-    leave();
+    await leave();
     const added = importInWords(t, {
       parties: plan.parties.filter(({ known }) => !known).length,
       entries: plan.entries.length,
@@ -64,15 +62,12 @@ export function useImport(plan: Plan): Importing {
     offerUndo(t("sheets.added", { added }), () => undoImport(batchId));
   }
 
-  function leave(): void {
-    navigation.popTo("Tabs", { screen: "Dashboard" });
-  }
 
   return {
     question: plan.guesses.find(({ open }) => open),
     working,
     failure,
     choose: (key, value) => work(() => replan(key, value)),
-    confirm: plan.outcome === "adds" ? () => work(commit) : leave,
+    confirm: () => work(plan.outcome === "adds" ? commit : leave),
   };
 }
