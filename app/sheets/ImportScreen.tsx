@@ -13,6 +13,13 @@ export function ImportScreen({ navigation, route }: ScreenProps<"Import">): Reac
   const pasted = usePastedRows();
   const leave = useLeaveGuard(pasted.text.trim() !== "");
   useEffect(() => forgetPreview, []);
-  if (plan) return <ImportPreview plan={plan} onDone={() => leave(() => navigation.popTo("Tabs", { screen: "Dashboard" }))} onEdit={from === "pasted" ? forgetPreview : undefined} />;
+  if (plan)
+    return (
+      <ImportPreview
+        plan={plan}
+        onDone={() => leave(() => navigation.popTo("Tabs", { screen: "Dashboard" }))}
+        onEdit={from === "pasted" ? forgetPreview : undefined}
+      />
+    );
   return from === "contacts" ? <ContactChooser /> : <PasteSheet {...pasted} />;
 }

@@ -11,7 +11,10 @@ import { PlanSummary } from "./PlanSummary";
 import { QuestionCard } from "./QuestionCard";
 
 interface ImportPreviewProps {
- plan: Plan; onDone(): Promise<void>; onEdit?(): void }
+  plan: Plan;
+  onDone(): Promise<void>;
+  onEdit?(): void;
+}
 
 export function ImportPreview({ plan, onDone, onEdit }: ImportPreviewProps): ReactElement {
   const { t } = useLocale();

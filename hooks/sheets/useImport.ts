@@ -62,7 +62,6 @@ export function useImport(plan: Plan, leave: () => Promise<void>): Importing {
     offerUndo(t("sheets.added", { added }), () => undoImport(batchId));
   }
 
-
   return {
     question: plan.guesses.find(({ open }) => open),
     working,

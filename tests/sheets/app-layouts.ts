@@ -90,12 +90,10 @@ Account No :,50100012345678
  04/05/23  ,ATM WDL                       ,04/05/23 ,      2000.00     ,         0.00     ,0000000000001234       ,      9500.00
  25/05/23  ,TOTAL GAS BILL                ,25/05/23 ,       940.50     ,         0.00     ,0000314512345678       ,      8559.50
 
-STATEMENT SUMMARY :-
-Opening Balance,,Dr Count,Cr Count,Debits,Credits,Closing Bal
-10000.00,,2,1,2940.50,1500.00,8559.50
+"Closing Balance: 8,559.50"
 This is a computer generated statement.`,
     flow: [3, 1500, 2940.5],
-    agrees: ["running"],
+    agrees: ["closing", "running"],
     firstDay: "2023-05-03",
   },
   "a bank statement with one amount and its newest row first": {

@@ -123,7 +123,7 @@ S.No,Name,Mobile,Balance
     flow: [3, 500, 800],
   },
   "one party's page, whose balance starts before its first row": {
-    text: `Ravi Stores Khata\nDate,Details,Gave,Got,Balance\n13/04/26,rice,500,,700\n",oil,100,,800\n15/04/26,,,300,500`.replace('\n",', '\n"""",'),
+    text: `Ravi Stores Khata\nDate,Details,Gave,Got,Balance\n13/04/26,rice,500,,700\n-do-,oil,100,,800\n15/04/26,,,300,500`,
     asks: ["owner", "type", "earlier"],
     balances: ["Ravi Stores 500"],
     flow: [3, 300, 600],

@@ -12,7 +12,8 @@ export function fileOf(content, name = "export.csv") {
 /** `sheets` maps each name to its rows. */
 export function workbookOf(sheets, bookType = "xlsx") {
   const book = utils.book_new();
-  for (const [name, rows] of Object.entries(sheets)) utils.book_append_sheet(book, utils.aoa_to_sheet(rows), name);
+  for (const [name, rows] of Object.entries(sheets))
+    utils.book_append_sheet(book, utils.aoa_to_sheet(rows), name);
   return Buffer.from(write(book, { type: "array", bookType, compression: true }));
 }
 
@@ -30,7 +31,9 @@ export async function answered(content, answers = {}, name = undefined) {
   for (const topic of Object.keys(answers)) if (!topic.includes(":")) delete choices[topic];
   for (;;) {
     const plan = await planOf(content, choices, name);
-    const guess = plan.guesses.find(({ open, topic, key }) => open || (topic in answers && !(key in choices)));
+    const guess = plan.guesses.find(
+      ({ open, topic, key }) => open || (topic in answers && !(key in choices)),
+    );
     if (!guess) return { plan, asked };
     if (guess.open) asked.push(guess.topic);
     choices[guess.key] = answers[guess.topic] ?? guess.options[0].value;
@@ -47,5 +50,7 @@ export const storedEntries = () => read((sql) => entriesAfter(sql, ALL_TIME, { l
 
 /** In whole units. A supplier's name ends in " (s)". */
 export async function balances() {
-  return (await storedParties()).map(({ name, type, balance }) => `${name}${type === "supplier" ? " (s)" : ""} ${balance / 100}`);
+  return (await storedParties()).map(
+    ({ name, type, balance }) => `${name}${type === "supplier" ? " (s)" : ""} ${balance / 100}`,
+  );
 }

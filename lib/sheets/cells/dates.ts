@@ -76,17 +76,17 @@ function dayIn(text: string): WrittenDate | undefined {
   if (words.length > 1 || written.some(({ length }) => length === 3 || length > 4)) return undefined;
   const numbers = written.map(Number);
   const [first, second, third] = numbers;
-  if (first === undefined) return undefined;
+  // 32/01/26 is a slip, and no day of 2032.
+  if (first === undefined || (first > 31 && first < 100)) return undefined;
   if (words[0] !== undefined) {
     const month = monthOf(words[0]);
     if (!month || third !== undefined) return undefined;
-    if (first > 31) return { year: fullYear(first), month, day: second };
+    if (first > 31) return { year: first, month, day: second };
     return { day: first, month, year: second === undefined ? undefined : fullYear(second) };
   }
   if (second === undefined || !/^\D*\d+ ?([-/.\\।|_ ]) ?\d+( ?[-/.\\।|_ ] ?\d+)?\D*$/.test(text))
     return undefined;
-  if (first > 31)
-    return third === undefined ? undefined : { year: fullYear(first), month: second, day: third };
+  if (first > 31) return third === undefined ? undefined : { year: first, month: second, day: third };
   return second > 31 ? undefined : { unordered: numbers };
 }
 

@@ -69,9 +69,15 @@ export function columnsOf(part: Part, rows: Row[], currencySymbol: string): Colu
   });
 }
 
-/** Tally writes To or By before each entry's other account. */
-export const isToBy = ({ cells }: Column): boolean =>
-  cells.length > 0 && cells.every((cell) => /^(to|by)$/i.test(String(cell)));
+/** Accountants write To or By, or else Dr or Cr, before each entry's other account. */
+export function isToBy({ cells, heading }: Column): boolean {
+  const word = heading === "particulars" ? /^(to|by|dr|cr)$/i : /^(to|by)$/i;
+  return cells.length > 0 && cells.every((cell) => word.test(String(cell)));
+}
+
+/** The column that says whether a row is a sale, a purchase, a receipt or a payment. */
+export const voucherColumn = (columns: Column[]): Column | undefined =>
+  columns.find(({ heading, wording }) => heading === "kind" && wording.cues.has("voucher"));
 
 function roleOfWords(column: Column): Role {
   const { heading, content } = column;

@@ -5,7 +5,16 @@ import { distinct } from "../collections";
 import type { SheetSource } from "../files/open";
 import { textOf, type Row } from "../files/table";
 import { stock, type Guesses, type Option } from "../guesses";
-import { columnsOf, hasRole, isToBy, markWordColumns, plainRows, withRole, type Column } from "./columns";
+import {
+  columnsOf,
+  hasRole,
+  isToBy,
+  markWordColumns,
+  plainRows,
+  voucherColumn,
+  withRole,
+  type Column,
+} from "./columns";
 import { markMoneyColumns, namesRepeat, trendOf } from "./money-columns";
 import { ownRoles } from "./own";
 import type { Part } from "./parts";
@@ -44,8 +53,7 @@ function waysOf(columns: Column[]): (Way | undefined)[] {
   ];
 }
 
-const hasVouchers = (columns: Column[]): boolean =>
-  columns.some(({ heading, wording }) => heading === "kind" && wording.cues.has("voucher"));
+const hasVouchers = (columns: Column[]): boolean => voucherColumn(columns) !== undefined;
 
 /** In a bank's statement a debit is money out. In an accountant's cash book it is money in. */
 function turnCashDebits(rows: Row[], columns: Column[], isCashBook: boolean): void {
@@ -82,7 +90,7 @@ function settleOwner(layout: Layout, rows: Row[], { source, guesses }: Setting):
   );
   const isLedger =
     columns.some(isToBy) ||
-    /ledger/i.test(heading) ||
+    (named.likely.length > 0 && /ledger|statement|khata|খাতা|হিসাব|खाता|हिसाब/i.test(heading)) ||
     words?.cells.every((cell) => /^(to|by) /i.test(String(cell)));
   const isDayBook =
     words?.heading === "particulars" &&

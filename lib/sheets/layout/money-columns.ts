@@ -1,5 +1,5 @@
 import { isFigure, readFigureCell } from "../cells/figures";
-import { directionOf, sideOf, type Way } from "../cells/sides";
+import { directionOf, sideOf, wayOfCell, type Way } from "../cells/sides";
 import { bestOf, countOf, distinct } from "../collections";
 import type { Row } from "../files/table";
 import { stock, type Guesses } from "../guesses";
@@ -113,7 +113,7 @@ function findSideColumn(columns: Column[]): void {
     ) ??
     columns.find(
       (column) =>
-        ["ignore", "note"].includes(column.role) &&
+        (column.role === "ignore" || (column.role === "mode" && column.cells.some(wayOfCell))) &&
         ["kind", "bothWays"].includes(column.heading ?? "") &&
         fewWords(column),
     );
@@ -163,6 +163,9 @@ export function markMoneyColumns(rows: Row[], columns: Column[], guesses: Guesse
     if (saysSide || payments.length === 0) {
       amount.role = "amount";
       for (const column of payments) column.role = "paidNow";
+      // Beside a part paid, a balance is what is left of that one bill today.
+      if (payments.length > 0 && hasRole(columns, "date"))
+        for (const column of withRole(columns, "balance")) column.role = "ignore";
       return;
     }
     amount.way = "bill";

@@ -1,13 +1,14 @@
 import type { Mode } from "@/lib/ledger/modes";
-import type { Instant, Minor, PartyType } from "@/lib/ledger/types";
+import type { Instant } from "@/lib/ledger/types";
 import { readDate, readTime, type WrittenDate } from "../cells/dates";
 import { isFigure } from "../cells/figures";
 import { labelOf, type RowLabel } from "../cells/labels";
-import { SIDE_NAMES, wayOfCell, type Way } from "../cells/sides";
-import { distinct, remembered } from "../collections";
+import { SIDE_NAMES } from "../cells/sides";
+import { countOf, remembered } from "../collections";
 import { isFilled, textOf, type Cell, type Row } from "../files/table";
 import { stock } from "../guesses";
-import { hasRole, withRole } from "../layout/columns";
+import { withRole } from "../layout/columns";
+import { isValue } from "../layout/header";
 import type { Layout } from "../layout/layout";
 import { eachRowOf } from "../layout/parts";
 import { namedIn, phoneNamedIn, typeNamedIn } from "../layout/titles";
@@ -19,35 +20,9 @@ import { movementReader, type Movement } from "./movements";
 import type { FileEntry, LeftOut, Reading } from "./reading";
 import type { FileParty, Mention } from "./roster";
 import { SAYS_TOTAL, Totals } from "./totals";
+import { vouchersOf } from "./vouchers";
 
 type Moment = Pick<FileEntry, "occurredAt" | "timed">;
-
-const TRADES: Partial<Record<Way, PartyType>> = { sale: "customer", purchase: "supplier" };
-/** In a book of vouchers, receipts are from customers and payments are to suppliers. */
-const SETTLEMENTS: Partial<Record<Way, PartyType>> = {
-  got: "customer",
-  paid: "supplier",
-  cashOut: "supplier",
-};
-
-/** Lets each entry say what its party is. */
-function leaner({ columns }: Layout): (party: FileParty, cells: Cell[], way: Way | undefined) => void {
-  const voucher = columns.find(
-    ({ heading, role }) => heading === "kind" && role !== "type" && role !== "mode",
-  );
-  const wayOf = remembered(wayOfCell);
-  const ways = [...distinct(voucher?.cells ?? []).map(wayOf), ...columns.map(({ way }) => way)];
-  const isOfVouchers =
-    ways.includes("purchase") && ways.includes("sale")
-      ? ways.includes("got")
-      : voucher?.wording.cues.has("voucher");
-  return (party, cells, columnWay) => {
-    const way = (voucher && wayOf(cells[voucher.index] ?? "")) ?? columnWay;
-    if (!way) return;
-    party.traded ??= TRADES[way];
-    if (isOfVouchers) party.leaning ??= SETTLEMENTS[way];
-  };
-}
 
 /** Reads a list of entries, with the headings, totals and balances that stand among them. */
 export async function readEntries(layout: Layout, reading: Reading, pace: Pace): Promise<void> {
@@ -61,19 +36,19 @@ export async function readEntries(layout: Layout, reading: Reading, pace: Pace):
     ({ role, content }) =>
       ["name", "note", "side"].includes(role) || (role === "ignore" && content === "side"),
   );
-  const vouchers = columns.find(({ heading, wording }) => heading === "kind" && wording.cues.has("voucher"));
-  const hasDates = hasRole(columns, "date");
+  const vouchers = vouchersOf(layout);
+  const [dates] = withRole(columns, "date");
   const totals = new Totals(money, sheet, reading);
   const calendar = new Calendar(layout, reading.dateOrder, guesses);
   const movementsOf = movementReader(layout, reading);
   const balances = new Balances(layout, reading, movementsOf);
-  const lean = leaner(layout);
+
   const timeOf = remembered(readTime);
   const labelOfWords = remembered(labelOf);
   const entries: FileEntry[] = [];
   const now = Date.now();
   let sectionType = layout.type;
-  let owner = layout.owner && ownerNamed(layout.owner, part.above);
+  let owner = layout.owner ? ownerNamed(layout.owner, part.above) : undefined;
   /** The rows of words since the last row of figures. */
   let headings: Row[] = [];
   let dateAbove: WrittenDate | undefined;
@@ -109,9 +84,7 @@ export async function readEntries(layout: Layout, reading: Reading, pace: Pace):
         !SAYS_TOTAL.test(mention.name) &&
         !labelOfWords(mention.name);
       if (isEntry) return undefined;
-      return (
-        label ?? (hasDates && SAYS_TOTAL.test(textOf(cells)) ? { kind: "total", sure: false } : undefined)
-      );
+      return label ?? (dates && SAYS_TOTAL.test(textOf(cells)) ? { kind: "total", sure: false } : undefined);
     }
     if (own) return undefined;
     for (const { index, role } of worded) {
@@ -122,7 +95,7 @@ export async function readEntries(layout: Layout, reading: Reading, pace: Pace):
   }
 
   function momentOf(cells: Cell[], written: WrittenDate | undefined): Moment | "noDate" | "badDate" {
-    if (!hasDates) {
+    if (!dates) {
       guesses.settle({ topic: "undated", options: stock("today") });
       return { occurredAt: now, timed: false };
     }
@@ -131,8 +104,8 @@ export async function readEntries(layout: Layout, reading: Reading, pace: Pace):
       const cell = String(fields.cell(cells, "date"));
       if (cell !== "" && !DITTO.test(cell)) return "badDate";
       // Under a voucher, lines with no type of their own are its other accounts.
-      if (!dateAbove || (vouchers && !isFilled(cells[vouchers.index]))) return "noDate";
-      const sure = cell !== "" || vouchers !== undefined || isFilled(fields.cell(cells, "balance"));
+      if (!dateAbove || vouchers.isMissing(cells)) return "noDate";
+      const sure = cell !== "" || vouchers.areNamed || isFilled(fields.cell(cells, "balance"));
       if (guesses.settle({ topic: "blankDates", options: stock("above", "skip"), sure }) === "skip")
         return "noDate";
       date = dateAbove;
@@ -165,7 +138,7 @@ export async function readEntries(layout: Layout, reading: Reading, pace: Pace):
     mention: Mention | undefined,
     since: Instant | undefined,
   ): LeftOut["why"] | "entry" | undefined {
-    const named = mention && !labelOfWords(mention.name) ? mention : owner || undefined;
+    const named = mention && !labelOfWords(mention.name) ? mention : owner;
     if (label.kind === "opening") {
       const outcome = balances.open(
         row,
@@ -183,42 +156,62 @@ export async function readEntries(layout: Layout, reading: Reading, pace: Pace):
     return "total";
   }
 
+  /** Accountants' programs merge a total's cells, so that the first sum stands under Date. */
+  function sumUnderDate(row: Row): Row | undefined {
+    const { cells } = row;
+    const sum = fields.cell(cells, "date");
+    const mayBeSum = dates?.content === "date" || vouchers.isMissing(cells);
+    if (!mayBeSum || fields.note(cells) !== "" || !isFigure(figureOf(sum))) return undefined;
+    const free = money.find(({ index }) => !isFilled(cells[index]));
+    return { ...row, cells: Object.assign([...cells], free && { [free.index]: sum }) };
+  }
+
+  function isHeading(cells: Cell[], isDated: boolean, isNamed: boolean): boolean {
+    if (money.some(({ index }) => isFigure(figureOf(cells[index])))) return false;
+    const filled = countOf(cells, isFilled);
+    if (isDated) return filled === 1;
+    return (
+      !isNamed || !cells.some(isValue) || (filled <= 2 && !money.some(({ index }) => isFilled(cells[index])))
+    );
+  }
+
   function take(row: Row): LeftOut["why"] | undefined {
     const { cells, number } = row;
-    const read = readDate(fields.cell(cells, "date"));
-    const written = read?.day !== undefined || read?.unordered ? read : undefined;
-    if (!written && fields.isHeader(cells)) return (passHeading(row), "heading");
+    const dateCell = fields.cell(cells, "date");
+    const read = readDate(dateCell);
+    // Among whole dates, a lone number is no day of the month.
+    const written =
+      read?.unordered || (read?.day !== undefined && (read.month !== undefined || dates?.content !== "date"))
+        ? read
+        : undefined;
+    if (!written && fields.isHeader(cells)) {
+      passHeading(row);
+      return "heading";
+    }
     const mention = fields.mention(cells, sectionType);
-    const hasFigure = money.some(({ index }) => isFigure(figureOf(cells[index])));
-    const isHeading =
-      !hasFigure &&
-      (written
-        ? cells.filter(isFilled).length === 1
-        : !mention ||
-          (cells.filter(isFilled).length <= 2 && !money.some(({ index }) => isFilled(cells[index]))));
-    if (isHeading) passHeading(row);
-    else if (read && !written) calendar.passHeading(String(fields.cell(cells, "date")));
+    const heads = isHeading(cells, written !== undefined, mention !== undefined);
+    if (heads) {
+      passHeading(row);
+      dateAbove = written ?? dateAbove;
+    } else if (read && !written) calendar.passHeading(String(dateCell));
 
     const label = labelIn(row, written !== undefined, mention);
+    if (heads && (!label || !(label.figure || cells.some(isValue)))) return "heading";
     const outcome = label
       ? takeLabelled(row, label, mention, written && calendar.instantOf(written))
       : "entry";
     if (outcome !== "entry") return outcome;
-    if (isHeading) return "heading";
     if (fields.isShifted(cells)) return "strayComma";
     const note = fields.note(cells);
-    if (
-      !written &&
-      !mention &&
-      note === "" &&
-      !isFilled(fields.cell(cells, "date")) &&
-      totals.areStatedBy(row)
-    ) {
-      totals.check(row);
-      return "total";
+    if (!mention && (!written || written.bare)) {
+      const sums = dateCell === "" && note === "" ? row : sumUnderDate(row);
+      if (sums && ((sums !== row && vouchers.isMissing(cells)) || totals.areStatedBy(sums))) {
+        totals.check(sums);
+        return "total";
+      }
     }
 
-    const named = mention ?? (owner || undefined);
+    const named = mention ?? owner;
     const movements = movementsOf(cells, named !== undefined);
     if (!Array.isArray(movements)) return movements;
     if (movements.length === 0) return "noAmount";
@@ -228,8 +221,9 @@ export async function readEntries(layout: Layout, reading: Reading, pace: Pace):
     const party = named && roster.findOrAdd(named, { sheet, row: number });
     const { occurredAt, timed } = moment;
     for (const movement of movements) {
-      const { side, amount, way } = movement;
-      if (party) lean(party, cells, way);
+      const { amount, way } = movement;
+      const side = party ? movement.side : (vouchers.cashSide(cells) ?? movement.side);
+      if (party) vouchers.lean(party, cells, way);
       const isBill =
         movements.length > 1 &&
         amount > 0 &&

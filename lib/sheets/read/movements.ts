@@ -74,11 +74,12 @@ function eitherWay(column: Column, layout: Layout, rows: Row[], reading: Reading
     const maySettle = isStatus && hasParties && (way === "paid" || !way) && !ways.has("got");
     const isRare =
       countOf(words, (other) => other === word) < Math.max(2, words.length / 10) && known.length > 0;
-    const likeliest: StockAnswer | undefined = maySettle && way ? "settled" : (direction ?? (isRare ? "skip" : undefined));
+    const likeliest: StockAnswer | undefined =
+      maySettle && way ? "settled" : (direction ?? (isRare ? "skip" : undefined));
     const answers = distinct<StockAnswer>([
       ...(likeliest ? [likeliest] : []),
       ...directions,
-      ...(maySettle ? ["settled" as const] : []),
+      ...(hasParties ? ["settled" as const] : []),
       "skip",
     ]);
     const chosen =
