@@ -28,6 +28,7 @@ export type Topic = (typeof TOPICS)[number];
 export type StockAnswer =
   | "out"
   | "in"
+  | "charge"
   | "settled"
   | "skip"
   | "customer"

@@ -37,7 +37,7 @@ function wordsIn(cells: Cell[]): Content {
   const types = countOf(known, (word) => partyTypeIn(looseWordingOf(word)));
   const sides = countOf(known, wayOfCell);
   const modes = countOf(known, (word) => modeIn(looseWordingOf(word)));
-  if (Math.max(types, sides, modes) * 2 < words.length) return "text";
+  if (Math.max(types, sides, modes) * 2 <= words.length) return "text";
   return types >= Math.max(sides, modes) ? "type" : sides >= modes ? "side" : "mode";
 }
 

@@ -9,7 +9,7 @@ export const VOCABULARY = {
   since: `added on, due since, since, যোগের তারিখ, जोड़ने की तारीख`,
   archived: `archived on, আর্কাইভের তারিখ, आर्काइव की तारीख`,
   time: `time, samay, সময়, টাইম, समय, टाइम, वक्त`,
-  phone: `phone, ph, mobile, mob, cell, tel, telephone, contact, whatsapp, ফোন, মোবাইল, মোবা, যোগাযোগ, फोन, मोबाइल, मोबाईल, संपर्क, दूरभाष`,
+  phone: `phone, ph, mobile, mob, cell, tel, telephone, contact, whatsapp, ফোন, মোবাইল, মোবা, যোগাযোগ, फोन, मो, मोबाइल, मोबाईल, संपर्क, दूरभाष`,
   limit: `limit, credit limit, সীমা, লিমিট, सीमा, लिमिट`,
   name: `name, names, nam, naam, party, parties, person, people, who, payee, payer, member, borrower, firm, company, contact name,
     name and address, name address, party details, customer details, paid to, received from, given to,
@@ -38,7 +38,7 @@ export const VOCABULARY = {
   // Figures.
   amount: `amount, amt, amnt, value, sum, money, rakam, rashi, অঙ্ক, অংক, পরিমাণ, राशि, रकम, धनराशि, पैसे, पैसा`,
   price: `price, cost, মূল্য, দাম, मूल्य, कीमत, दाम`,
-  total: `total, totals, subtotal, tot, kul, মোট, সর্বমোট, যোগফল, টোটাল, कुल, योग, जोड़, टोटल, महायोग`,
+  total: `total, totals, subtotal, tot, kul, mot, মোট, সর্বমোট, যোগফল, টোটাল, कुल, योग, जोड़, टोटल, महायोग`,
   balance: `balance, balances, bal, remaining, cash in hand, ব্যালেন্স, ব্যালান্স, জের, স্থিতি, অবশিষ্ট, উদ্বৃত্ত, बैलेंस, बेलेंस, शेष`,
   opening: `opening, op, previous, prev, old, starting, beginning, initial, brought forward, brought down, balance forward, b f, b d, bf, purana, pichla,
     পূর্বের, পূর্ব, আগের, সাবেক, প্রারম্ভিক, পুরাতন, ওপেনিং, शुरुआती, प्रारंभिक, आरंभिक, पिछला, पिछली, पुराना, पुरानी, ओपनिंग`,

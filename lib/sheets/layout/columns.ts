@@ -156,7 +156,10 @@ function markName(columns: Column[]): void {
 
 /** Gives a role to each column that holds no money. */
 export function markWordColumns(columns: Column[]): void {
-  for (const column of columns) column.role = roleOfWords(column);
+  for (const column of columns) {
+    const before = columns[column.index - 1];
+    column.role = before && isToBy(before) && column.title === "" ? "note" : roleOfWords(column);
+  }
   markDate(columns);
   markName(columns);
   const unclaimed = columns.filter(

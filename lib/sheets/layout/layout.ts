@@ -107,7 +107,8 @@ function settleOwner(layout: Layout, rows: Row[], { source, guesses }: Setting):
   const byColumn: Option[] = words ? [{ value: "column", column: words.label }] : [];
   const nobody = stock("none");
   let likeliest = nobody;
-  if (!isCash && (isDayBook || (words && !words.heading && !titled && !isLedger))) likeliest = byColumn;
+  const mayBeNames = words && (!words.heading || (ofParty && words.heading === "particulars"));
+  if (!isCash && (isDayBook || (mayBeNames && !titled && !isLedger))) likeliest = byColumn;
   else if (!isCash && (titled || bySheet || ofParty || isLedger)) likeliest = byName;
   const chosen = guesses.settle({
     topic: "owner",
@@ -140,6 +141,13 @@ function typeOf({ above, table }: Part, columns: Column[]): PartyType | undefine
   );
 }
 
+/** A lone "Payable" in a list of customers is what they are to pay, and a supplier's পাওনা is what they will get. */
+function readFromTheirSide(columns: Column[]): void {
+  const [only, ...others] = withRole(columns, "receivable", "payable", "balance");
+  if (only && others.length === 0 && only.way === only.role)
+    Object.assign(only, { role: "balance", way: "due" });
+}
+
 export function layoutOf(part: Part, setting: Setting): Layout {
   const { guesses, currencySymbol } = setting;
   const rows = plainRows(part);
@@ -154,6 +162,7 @@ export function layoutOf(part: Part, setting: Setting): Layout {
   } else {
     markWordColumns(columns);
     markMoneyColumns(rows, columns, guesses);
+    if (typeOf(part, columns)) readFromTheirSide(columns);
     // A due date or a last visit does not make a list of parties into entries.
     const [date] = withRole(columns, "date");
     const isAside = date?.heading === "otherDate" && /due|last|latest|updated/i.test(date.title);

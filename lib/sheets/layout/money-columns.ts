@@ -1,5 +1,5 @@
 import { isFigure, readFigureCell } from "../cells/figures";
-import { directionOf, sideOf, wayOfCell, type Way } from "../cells/sides";
+import { directionOf, isSide, sideOf, wayOfCell, type Way } from "../cells/sides";
 import { bestOf, countOf, distinct } from "../collections";
 import type { Row } from "../files/table";
 import { stock, type Guesses } from "../guesses";
@@ -33,6 +33,17 @@ export function trendOf(rows: Row[], column: Column, balance: Column): number {
   return (steps(1) - steps(-1)) / Math.max(1, countOf(amounts, Boolean));
 }
 
+/** Whether each of `total` is mostly the one above it, with that row's amount added or taken off. */
+function runsOn(rows: Row[], column: Column, total: Column): boolean {
+  const [amounts, totals] = [amountsOf(rows, column), amountsOf(rows, total)];
+  const steps = countOf(totals.slice(1), (sum, above) =>
+    amounts
+      .slice(above, above + 2)
+      .some((amount) => amount && Math.abs(sum - (totals[above] ?? 0)) === Math.abs(amount)),
+  );
+  return steps * 2 > rows.length - 1;
+}
+
 export function namesRepeat(rows: Row[], columns: Column[]): boolean {
   const telling = withRole(columns, "name", "code", "phone", "type");
   const names = rows
@@ -63,12 +74,13 @@ function markUntitled(rows: Row[], figures: Column[], guesses: Guesses): void {
     if (third) third.role = "balance";
     return;
   }
-  const runsOn = second && !third && trendOf(rows, first, second) > 0.5;
-  if (runsOn) second.role = "balance";
+  const hasBalance = second && !third && runsOn(rows, first, second);
+  if (hasBalance) second.role = "balance";
   const options = figures
     .map(({ key, label, cells }) => ({ value: key, text: `${label}: ${cells[0]}` }))
     .reverse();
-  const chosen = second && !runsOn ? guesses.settle({ topic: "amount", of: first.key, options }) : first.key;
+  const chosen =
+    second && !hasBalance ? guesses.settle({ topic: "amount", of: first.key, options }) : first.key;
   for (const column of figures) if (column.key === chosen) column.role = "amount";
 }
 
@@ -79,7 +91,7 @@ function mainAmount(rows: Row[], figures: Column[]): Column | undefined {
       content !== "empty" && ["amount", "total", "price", "bothWays"].includes(heading ?? ""),
   );
   const [before, last] = plain.slice(-2);
-  if (before && last?.heading === "total" && rows.length > 2 && trendOf(rows, before, last) > 0.5) {
+  if (before?.heading === "amount" && last?.heading === "total" && runsOn(rows, before, last)) {
     last.role = "balance";
     plain.pop();
   }
@@ -192,8 +204,25 @@ export function markMoneyColumns(rows: Row[], columns: Column[], guesses: Guesse
       date.role = date.heading === "otherDate" ? "ignore" : "since";
     return;
   }
-  // In a dated book with no other column for credit, "Due" is the credit of that row.
-  const credits = standings.filter(({ heading }) => isWay(heading) && (isDated || !isList));
+  // Beside payments alone, figures under a word that we do not know are likely what was paid for.
+  const unknown = [
+    ...untitled,
+    ...withRole(columns, "note").filter(({ content }) => content === "number"),
+  ].at(-1);
+  if (unknown && sided.length > 0) {
+    markSides(sided, guesses);
+    const isOut = withRole(sided, "out", "charge", "sale").length === 0;
+    const options = isOut ? stock("charge", "in", "skip") : stock("in", "out", "skip");
+    const chosen = guesses.settle({ topic: "word", of: unknown.key, about: unknown.label, options });
+    if (isSide(chosen)) return void (unknown.role = chosen);
+  }
+  // In a dated book with no other column for credit, the first "Due" is the credit of that row.
+  const credits = standings.filter(
+    ({ heading }, place) =>
+      isWay(heading) &&
+      (isDated || !isList) &&
+      standings.findIndex((other) => other.heading === heading) === place,
+  );
   markSides([...sided, ...credits], guesses);
   const [balance] = withRole(columns, "balance");
   if (balance && sided.length + credits.length === 0) balance.role = "amount";

@@ -11,7 +11,7 @@ import type { Role } from "../layout/roles";
 import type { Mention } from "./roster";
 
 export const DITTO = /^(["”〃]|''|,,|-do-|ditto|ঐ)$/i;
-const BLANK = /^([-–—_.]+|n\/a|null|#ERROR)$/i;
+const BLANK = /^([-–—_.:=*`]+|n\/a|null|#ERROR)$/i;
 /** What billing programs write where there is no party. */
 const NOBODY =
   /^\(?(cash( (sales?|customer|a\/c|account|in hand))?|walk[- ]?in( customer)?|none|নগদ|नकद)\)?$/i;

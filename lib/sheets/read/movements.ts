@@ -1,13 +1,13 @@
 import type { Mode } from "@/lib/ledger/modes";
 import { Refusal } from "@/lib/ledger/refusal";
-import type { Minor } from "@/lib/ledger/types";
+import type { Direction, Minor } from "@/lib/ledger/types";
 import { isFigure, type SheetFigure } from "../cells/figures";
 import { directionOf, isSide, SIDE_NAMES, sideOf, wayOfCell, type Side, type Way } from "../cells/sides";
 import { looseWordingOf, modeBeside } from "../cells/words";
 import { countOf, distinct, remembered, sumOf } from "../collections";
 import { isFilled, type Cell, type Row } from "../files/table";
 import { stock, type StockAnswer } from "../guesses";
-import { plainRows, withRole, type Column } from "../layout/columns";
+import { hasRole, plainRows, withRole, type Column } from "../layout/columns";
 import type { Layout } from "../layout/layout";
 import type { Reading } from "./reading";
 
@@ -43,7 +43,7 @@ function usualSign(rows: Row[], { index }: Column, { figureOf }: Reading): numbe
   return sumOf(figures, ({ amount }) => Math.sign(amount)) < 0 ? -1 : 1;
 }
 
-type ColumnReader = (figure: SheetFigure, cells: Cell[]) => Movement[] | undefined;
+type ColumnReader = (figure: SheetFigure, cells: Cell[], hasParty: boolean) => Movement[] | undefined;
 
 /** For a column whose amounts go either way, by a word beside them, a mark on them or their sign. */
 function eitherWay(column: Column, layout: Layout, rows: Row[], reading: Reading): ColumnReader {
@@ -60,42 +60,48 @@ function eitherWay(column: Column, layout: Layout, rows: Row[], reading: Reading
   const known = [...ways]
     .flatMap((way) => (way && sideOf(way, ways, false)) ?? [])
     .map((side) => directionOf(side, type));
-  const hasParties = layout.owner !== undefined || withRole(layout.columns, "name", "code").length > 0;
+  const hasParties = layout.owner !== undefined || hasRole(layout.columns, "name", "code");
   const isInLikelier = known.length > 0 ? !known.includes("in") : !hasParties || type === "supplier";
   const directions: StockAnswer[] = isInLikelier ? ["in", "out"] : ["out", "in"];
   const isStatus = sideColumn?.heading === "status" || words.some((word) => /unpaid|pending/.test(word));
   let asked = 0;
 
+  function answerFor(word: string, way: Way | undefined, direction: Direction | undefined): string {
+    if (!direction && (asked += 1) > MOST_WORDS_ASKED) return "skip";
+    // "Paid" as a bill's status, like "Cash sale", is a sale and its payment.
+    const isSettled = isStatus
+      ? way === "paid" && !ways.has("got")
+      : (way === "sale" || way === "purchase") && modeBeside(looseWordingOf(word));
+    const isStray =
+      known.length > 0 &&
+      countOf(words, (other) => other === word) < Math.max(2, words.length / 10) &&
+      words.length > 2;
+    const likeliest: StockAnswer | undefined =
+      isSettled && hasParties ? "settled" : (direction ?? (isStray ? "skip" : undefined));
+    // Of two words that we do not know, the second is likely the first one's opposite.
+    const sides = known.length === 0 && asked % 2 === 0 ? [...directions].reverse() : directions;
+    const answers = distinct(
+      [likeliest ?? [], sides, hasParties ? ("settled" as const) : [], "skip" as const].flat(),
+    );
+    const sure = likeliest !== undefined && likeliest !== "settled";
+    return guesses.settle({
+      topic: "word",
+      of: `${word}:${direction}`,
+      about: word,
+      options: stock(...answers),
+      sure,
+    });
+  }
+
   const meaningOf = remembered((word: string) => {
     const way = wayOfCell(word);
     const side = way && sideOf(way, ways, false);
     const direction = side && (directionOf(side, hasParties ? type : undefined) ?? "out");
-    // "Paid" as a bill's status is a sale and its payment, and not a payment alone.
-    const maySettle = isStatus && hasParties && (way === "paid" || !way) && !ways.has("got");
-    const isRare =
-      countOf(words, (other) => other === word) < Math.max(2, words.length / 10) && known.length > 0;
-    const likeliest: StockAnswer | undefined =
-      maySettle && way ? "settled" : (direction ?? (isRare ? "skip" : undefined));
-    const answers = distinct<StockAnswer>([
-      ...(likeliest ? [likeliest] : []),
-      ...directions,
-      ...(hasParties ? ["settled" as const] : []),
-      "skip",
-    ]);
-    const chosen =
-      side || (asked += 1) <= MOST_WORDS_ASKED
-        ? guesses.settle({
-            topic: "word",
-            of: `${word}:${direction}`,
-            about: word,
-            options: stock(...answers),
-            sure: likeliest !== undefined && !maySettle,
-          })
-        : "skip";
+    const chosen = answerFor(word, way, direction);
+    const billed = way === "purchase" || (way !== "sale" && type === "supplier") ? "purchase" : "sale";
     return {
       way,
-      side:
-        chosen === "settled" ? "charge" : chosen === direction ? side : isSide(chosen) ? chosen : undefined,
+      side: chosen === "settled" ? billed : chosen === direction ? side : isSide(chosen) ? chosen : undefined,
       settled: chosen === "settled",
       mode: modeBeside(looseWordingOf(word)),
       sign: usualSign(
@@ -109,16 +115,20 @@ function eitherWay(column: Column, layout: Layout, rows: Row[], reading: Reading
   const unmarkedSide = remembered((): Side => {
     // Money that has no party and comes with both signs can be read only one way.
     const sure = marks.length === 0 && !hasParties && figures.some(({ amount }) => amount < 0);
+    const options = stock(
+      ...(marks.length === 0 && hasRole(layout.columns, "type") ? (["charge"] as const) : []),
+      ...directions,
+    );
     return guesses.settle({
       topic: "side",
       of: `${column.label}:${layout.type}`,
       about: column.label,
-      options: stock(...directions),
+      options,
       sure,
     }) as Side;
   });
 
-  return ({ amount, mark }, cells) => {
+  return ({ amount, mark }, cells, hasParty) => {
     const word = wordOf(cells);
     const marked = mark && sideOf(mark, ways, false);
     if (marked) return [{ side: marked, amount: Math.abs(amount), way: mark, mode: undefined }];
@@ -127,7 +137,12 @@ function eitherWay(column: Column, layout: Layout, rows: Row[], reading: Reading
     const { side, way, mode, sign, settled } = meaningOf(word);
     if (!side) return undefined;
     const movement = { side, amount: amount * sign, way, mode };
-    return settled ? [movement, { ...movement, side: "payment" }] : [movement];
+    return settled && hasParty
+      ? [
+          { ...movement, mode: undefined },
+          { ...movement, amount: -movement.amount },
+        ]
+      : [movement];
   };
 }
 
@@ -152,7 +167,7 @@ export function movementReader(layout: Layout, reading: Reading): MovementReader
       if (paid instanceof Refusal) return paid;
       const figure = billed?.amount ? billed : paid;
       if (!figure?.amount) continue;
-      const found = read(figure, cells);
+      const found = read(figure, cells, hasParty);
       const first = found?.[0];
       if (!first) return "noSide";
       if (figure.rounded) reading.rounded += 1;

@@ -44,6 +44,8 @@ export function phonesDiffer(one: string, other: string): boolean {
   );
 }
 
+const keyOf = (name: string): string => foldText(name).replace(/[.,।]$/, "");
+
 const agree = (one: string | undefined, other: string | undefined): boolean =>
   !one || !other || one === other;
 
@@ -57,7 +59,7 @@ export class Roster {
   add(mention: Mention, { sheet, row }: Place): FileParty {
     const party = { ...mention, name: mention.name || mention.code, sheet, row, entryCount: 0, moved: 0 };
     this.parties.push(party);
-    addTo(this.byName, foldText(party.name), party);
+    addTo(this.byName, keyOf(party.name), party);
     if (party.code) addTo(this.byCode, party.code, party);
     return party;
   }
@@ -65,7 +67,7 @@ export class Roster {
   find({ name, code, phone, type }: Mention): FileParty | undefined {
     const fits = (party: FileParty): boolean => agree(party.type, type) && agree(party.code, code);
     return (
-      this.byName.get(foldText(name))?.find((party) => fits(party) && !phonesDiffer(party.phone, phone)) ??
+      this.byName.get(keyOf(name))?.find((party) => fits(party) && !phonesDiffer(party.phone, phone)) ??
       this.byCode.get(code)?.find(fits)
     );
   }

@@ -109,5 +109,12 @@ export function checkRunning(
     stated: last.balance,
     ours: last.balance,
   };
-  reading.checks.push({ kind: "running", sheet, ...first });
+  const sign = first.stated < 0 ? -1 : 1;
+  reading.checks.push({
+    kind: "running",
+    sheet,
+    row: first.row,
+    stated: sign * first.stated,
+    ours: sign * first.ours,
+  });
 }
