@@ -113,7 +113,7 @@ test("a failure at any statement adds nothing, and the import can be made again"
     await wrongParties(sql, await allPartyIds(sql)),
     await wrongDays(sql, await allDays(sql)),
   ]);
-  expect(wrong).toEqual([[], []]);
+  expect(wrong).toEqual([0, 0]);
 });
 
 test("Cancel after some rows are written adds nothing", async () => {

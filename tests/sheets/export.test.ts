@@ -185,7 +185,7 @@ describe("reports", () => {
       for (const kind of kindsOf(scope)) {
         const rows = await report({ kind, scope, partyId: parties[scope] }, language);
         expect(rows.find(([label]) => label === t("reports.total"))).toContain(
-          scope !== "customer" ? 700 : kind === "dues" ? 350 : 550.5,
+          scope === "supplier" ? 700 : kind === "dues" ? 350 : 550.5,
         );
         expect(JSON.stringify(rows)).not.toMatch(/x0000|u0000/);
       }

@@ -153,6 +153,35 @@ S.No,Name,Mobile,Balance
     balances: ["Ravi 600", "Sunita -50"],
     flow: [2, 450, 0],
   },
+  "a due for the row and a due in all": {
+    text: `Date,Customer,Baki,Joma,Mot Baki\n15/04/2026,Rahim,₹20.05,,₹20.05\n16/04/2026,Rahim,,₹10.00,₹10.05`,
+    balances: ["Rahim 10.05"],
+    flow: [2, 10, 20.05],
+    agrees: ["running"],
+  },
+  "a total that runs on beside one amount": {
+    text: `Date,Customer,Amount,Paid/Received,Total\n15/04/2026,Ravi,500,Paid,500\n16/04/2026,Ravi,100,Received,400`,
+    balances: ["Ravi 400"],
+    flow: [2, 100, 500],
+    agrees: ["running"],
+  },
+  "goods under a word that we do not know": {
+    text: `Date,Customer,Sauda,Jama,Baki\n15/04/2026,Ravi,500,,500\n16/04/2026,Ravi,,100,400`,
+    asks: ["word"],
+    balances: ["Ravi 400"],
+    flow: [2, 100, 500],
+    agrees: ["running"],
+  },
+  "cash sales among credit sales": {
+    text: `Date,Party,Type,Amount\n15/04/2026,Ravi,Credit Sale,500\n16/04/2026,Ravi,Cash Sale,100`,
+    asks: ["word"],
+    balances: ["Ravi 500"],
+    flow: [3, 100, 600],
+  },
+  "what suppliers will get": {
+    text: `সাপ্লায়ারের নাম,পাওনা\nভারত ট্রেডার্স,৫০০`,
+    balances: ["ভারত ট্রেডার্স (s) 500"],
+  },
   "entries with no dates": {
     text: `Name,Item,Gave,Got\nRavi,rice,500,\nRavi,,,200`,
     asks: ["undated", "type"],

@@ -87,7 +87,8 @@ function dayIn(text: string): WrittenDate | undefined {
   if (second === undefined || !/^\D*\d+ ?([-/.\\।|_ ]) ?\d+( ?[-/.\\।|_ ] ?\d+)?\D*$/.test(text))
     return undefined;
   if (first > 31) return third === undefined ? undefined : { year: first, month: second, day: third };
-  return second > 31 ? undefined : { unordered: numbers };
+  // ₹12.05 is money.
+  return second > 31 || (third === undefined && text.includes(".")) ? undefined : { unordered: numbers };
 }
 
 const knownDayIn = remembered(dayIn);

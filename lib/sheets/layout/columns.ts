@@ -39,7 +39,10 @@ export function plainRows({ sample }: Part): Row[] {
   const first = sample.slice(0, ROWS_JUDGED);
   const plain = first.filter(
     ({ cells }) =>
-      countOf(cells, isFilled) > 1 && cells.some(isValue) && !cells.some((cell) => labelOf(cell)?.sure),
+      countOf(cells, isFilled) > 1 &&
+      cells.some(isValue) &&
+      !labelOf(cells.find(isFilled) ?? "") &&
+      !cells.some((cell) => labelOf(cell)?.sure),
   );
   return plain.length > 0 ? plain : first;
 }

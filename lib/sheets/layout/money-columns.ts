@@ -57,10 +57,11 @@ export function namesRepeat(rows: Row[], columns: Column[]): boolean {
   return distinct(names).length < names.length;
 }
 
-function askSide(guesses: Guesses, { label }: Column): "out" | "in" {
-  return guesses.settle({ topic: "word", of: label, about: label, options: stock("out", "in") }) === "in"
-    ? "in"
-    : "out";
+function askSide(guesses: Guesses, { key, label }: Column): "out" | "in" {
+  const chosen =
+    guesses.choices[key] ??
+    guesses.settle({ topic: "word", of: label, about: label, options: stock("out", "in") });
+  return chosen === "in" ? "in" : "out";
 }
 
 /** Figures under no title, or under one that means nothing to us. */
@@ -79,6 +80,8 @@ function markUntitled(rows: Row[], figures: Column[], guesses: Guesses): void {
   const options = figures
     .map(({ key, label, cells }) => ({ value: key, text: `${label}: ${cells[0]}` }))
     .reverse();
+  // Once the owner gives these columns their roles, there is nothing to ask.
+  if (figures.some(({ key }) => guesses.choices[key])) return;
   const chosen =
     second && !hasBalance ? guesses.settle({ topic: "amount", of: first.key, options }) : first.key;
   for (const column of figures) if (column.key === chosen) column.role = "amount";
@@ -213,7 +216,9 @@ export function markMoneyColumns(rows: Row[], columns: Column[], guesses: Guesse
     markSides(sided, guesses);
     const isOut = withRole(sided, "out", "charge", "sale").length === 0;
     const options = isOut ? stock("charge", "in", "skip") : stock("in", "out", "skip");
-    const chosen = guesses.settle({ topic: "word", of: unknown.key, about: unknown.label, options });
+    const chosen =
+      guesses.choices[unknown.key] ??
+      guesses.settle({ topic: "word", of: unknown.key, about: unknown.label, options });
     if (isSide(chosen)) return void (unknown.role = chosen);
   }
   // In a dated book with no other column for credit, the first "Due" is the credit of that row.

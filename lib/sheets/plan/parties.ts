@@ -116,6 +116,10 @@ export async function matchParties(reading: Reading, book: BookParty[], pace: Pa
     const { since } = party;
     if (since !== undefined && party.code)
       return bestOf(fitting, ({ createdAt }) => -Math.abs(createdAt - since));
+    const owed = party.listed ?? party.opening;
+    const broughtBefore =
+      owed && fitting.find((known) => known.openingBalance === balanceFor(known.type, owed));
+    if (broughtBefore && party.entryCount === 0) return broughtBefore;
     const options = fitting.map((known) => ({ value: known.id, party: known }));
     return byId.get(
       guesses.settle({ topic: "which", of: key, about: party.name, options: [...options, ...stock("new")] }),
