@@ -18,13 +18,20 @@ async function downloaded(shop: Shop, button: string) {
   return readFileSync(await (await download).path());
 }
 
-const choose = (shop: Shop, testID: string, hasText: string | RegExp) => shop.find(testID).filter({ hasText }).click();
+const choose = (shop: Shop, testID: string, hasText: string | RegExp) =>
+  shop.find(testID).filter({ hasText }).click();
 
 const PARTY_REPORT = APP_LAYOUTS["a party report with receivable and payable"].text;
 
-test("moving in fetches the spreadsheet code only then, adds nothing twice, and is undone after a restart", async ({ shop, page }) => {
+test("moving in fetches the spreadsheet code only then, adds nothing twice, and is undone after a restart", async ({
+  shop,
+  page,
+}) => {
   const scripts = [];
-  page.on("response", (response) => response.url().endsWith(".js") && scripts.push(response.text().catch(() => "")));
+  page.on(
+    "response",
+    (response) => response.url().endsWith(".js") && scripts.push(response.text().catch(() => "")),
+  );
   const hasSheetCode = async () => (await Promise.all(scripts)).some((script) => script.includes("SheetJS"));
   await shop.start();
   await shop.tap("settings", "back");
@@ -48,7 +55,10 @@ test("moving in fetches the spreadsheet code only then, adds nothing twice, and 
   await expect(shop.find("total-get")).toHaveText("₹0");
 });
 
-test("a UTF-16 Bengali book is exported, and fills an empty app with no question", async ({ shop, browser }) => {
+test("a UTF-16 Bengali book is exported, and fills an empty app with no question", async ({
+  shop,
+  browser,
+}) => {
   await shop.start({ language: "bn", symbol: "৳" });
   await shop.addParty("=1+1", { type: "supplier", opening: "75" });
   await pick(shop, Buffer.from(`\ufeff${HAND_LAYOUTS["a Bengali book"].text}`, "utf16le"));
@@ -58,7 +68,11 @@ test("a UTF-16 Bengali book is exported, and fills an empty app with no question
   await shop.tap("settings");
   const workbook = await downloaded(shop, "export-sheet");
   const [parties] = await readWorkbook(workbook);
-  expect(parties.data.slice(1).map((row) => [row[1], row[5]])).toEqual([["=1+1", 75], ["রহিম", 1000], ["সুমন", 300.5]]);
+  expect(parties.data.slice(1).map((row) => [row[1], row[5]])).toEqual([
+    ["=1+1", 75],
+    ["রহিম", 1000],
+    ["সুমন", 300.5],
+  ]);
 
   const other = new Shop(await browser.newPage());
   await other.start();
@@ -87,10 +101,15 @@ test("a date is asked, a column is changed, and a similar name is joined", async
   await expect(shop.find("total-get")).toHaveText("₹100");
 });
 
-test("a long import can be cancelled, and its report is a workbook though too long for a page", async ({ shop }) => {
+test("a long import can be cancelled, and its report is a workbook though too long for a page", async ({
+  shop,
+}) => {
   await shop.start();
   const now = new Date().toISOString();
-  await pick(shop, `Date,Customer,Gave\n${Array.from({ length: 30_000 }, (_, row) => `${now},Shop ${row % 50},1`).join("\n")}`);
+  await pick(
+    shop,
+    `Date,Customer,Gave\n${Array.from({ length: 30_000 }, (_, row) => `${now},Shop ${row % 50},1`).join("\n")}`,
+  );
   await shop.tap("confirm", "cancel-task");
   await expect(shop.find("toast")).toHaveText("Cancelled. Nothing was added.");
   await shop.tap("confirm");

@@ -34,7 +34,8 @@ async function tapAndAwait(target, testID) {
 
 test("from the empty Dashboard: a file, its questions, its preview, and undo from Settings", async () => {
   await launch();
-  phone.picked = "Date,Name,Gave,Got\n03/04/2026,Ravi,500,\n05/04/2026,Ravi,,200\n06/04/2026,Ravi,lots,\nTotal,,500,200";
+  phone.picked =
+    "Date,Name,Gave,Got\n03/04/2026,Ravi,500,\n05/04/2026,Ravi,,200\n06/04/2026,Ravi,lots,\nTotal,,500,200";
   await tapAndAwait("move-in", "import-answer");
   expect(find("import-question")).toHaveTextContent("Which date is 03/04/2026?");
   expect(screen.queryByTestId("confirm")).toBeNull();
@@ -95,7 +96,10 @@ test("several contacts are added at once, after a refusal of the permission", as
   await tapAndAwait("import-next", "import-answer");
   await tapAndAwait(screen.getByText("Customers"), "confirm");
   await tapAndAwait("confirm", "undo");
-  expect(await storedParties()).toMatchObject([{ name: "Ravi", phone: "+91 98765 43210" }, { name: "Supplier", phone: null }]);
+  expect(await storedParties()).toMatchObject([
+    { name: "Ravi", phone: "+91 98765 43210" },
+    { name: "Supplier", phone: null },
+  ]);
 });
 
 test("the book and a report go to the share sheet, or to a folder if no app takes them", async () => {
@@ -113,5 +117,7 @@ test("the book and a report go to the share sheet, or to a folder if no app take
   await tap("back");
   await tap("settings");
   await tapAndAwait("export-sheet", "toast");
-  expect([...phone.files.keys()]).toContainEqual(expect.stringMatching(/^content:..folder.Ledger [\d-]+\.xlsx$/));
+  expect([...phone.files.keys()]).toContainEqual(
+    expect.stringMatching(/^content:..folder.Ledger [\d-]+\.xlsx$/),
+  );
 });

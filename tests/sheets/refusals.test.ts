@@ -1,5 +1,6 @@
 import { CFB } from "@e965/xlsx";
 import { unzipSync, zipSync } from "fflate";
+import { randomBytes } from "node:crypto";
 import { openFile } from "@/lib/sheets/engine";
 import { MAX_FILE_MEGABYTES, MAX_SHEET_ROWS } from "@/lib/sheets/limits";
 import { fileOf, planOf, workbookOf } from "./support";
@@ -27,7 +28,7 @@ function withAlteredAmount() {
 }
 
 function declaringSize(bytes) {
-  const zip = Buffer.from(sound);
+  const zip = Buffer.from(zipSync({ "xl/worksheets/sheet1.xml": new Uint8Array(randomBytes(bytes / 900)) }));
   zip.writeUInt32LE(bytes, zip.indexOf("PK\x01\x02") + 24);
   return zip;
 }

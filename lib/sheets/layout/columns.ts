@@ -1,7 +1,7 @@
 import { contentOf, type Content } from "../cells/contents";
 import { labelOf } from "../cells/labels";
 import { wayIn, type Way } from "../cells/sides";
-import { looseWordingOf, type Wording } from "../cells/words";
+import { looseWordingOf, wordingOf, type Wording } from "../cells/words";
 import { bestOf, countOf } from "../collections";
 import { columnLetters, isFilled, type Cell, type Row } from "../files/table";
 import { isOfMoney, isValue } from "./header";
@@ -34,6 +34,11 @@ export const hasRole = (columns: Column[], ...roles: Role[]): boolean =>
 
 export const isWords = ({ content }: Column): boolean => ["text", "type", "side", "mode"].includes(content);
 
+function namesAFigure(cell: Cell): boolean {
+  const { whole, cues } = wordingOf(cell);
+  return labelOf(cell) !== undefined || (whole && (cues.has("receivable") || cues.has("payable")));
+}
+
 /** The first rows that are no heading and no total. */
 export function plainRows({ sample }: Part): Row[] {
   const first = sample.slice(0, ROWS_JUDGED);
@@ -41,7 +46,7 @@ export function plainRows({ sample }: Part): Row[] {
     ({ cells }) =>
       countOf(cells, isFilled) > 1 &&
       cells.some(isValue) &&
-      !labelOf(cells.find(isFilled) ?? "") &&
+      !namesAFigure(cells.find(isFilled) ?? "") &&
       !cells.some((cell) => labelOf(cell)?.sure),
   );
   return plain.length > 0 ? plain : first;
