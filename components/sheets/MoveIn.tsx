@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Button } from "@/components/ui";
+import { Chip } from "@/components/ui";
 import { useImportWays } from "@/hooks/sheets/useImportWays";
 import { useLocale } from "@/hooks/shell/useLocale";
 
@@ -9,35 +9,17 @@ export function MoveIn(): ReactElement {
   const { t } = useLocale();
   const { file, paste, contacts } = useImportWays();
   return (
-    <View className="items-center">
-      <Button
-        small
-        variant="plain"
-        icon="upload-file"
-        label={t("sheets.file.title")}
-        onPress={file}
-        testID="move-in"
-      />
-      <View className="flex-row flex-wrap justify-center">
-        <Button
-          small
-          variant="plain"
-          icon="content-paste"
-          label={t("sheets.paste.title")}
-          onPress={paste}
-          testID="move-in-paste"
+    <View className="-mx-6 flex-row flex-wrap justify-center gap-x-2 self-stretch">
+      <Chip icon="upload-file" label={t("sheets.moveIn.file")} onPress={file} testID="move-in" />
+      <Chip icon="content-paste" label={t("sheets.moveIn.paste")} onPress={paste} testID="move-in-paste" />
+      {contacts && (
+        <Chip
+          icon="contacts"
+          label={t("sheets.moveIn.contacts")}
+          onPress={contacts}
+          testID="move-in-contacts"
         />
-        {contacts && (
-          <Button
-            small
-            variant="plain"
-            icon="contacts"
-            label={t("sheets.source.contacts")}
-            onPress={contacts}
-            testID="move-in-contacts"
-          />
-        )}
-      </View>
+      )}
     </View>
   );
 }

@@ -44,14 +44,12 @@ function Figures({ plan }: { plan: Plan }): ReactElement {
           <>
             <TotalTile
               {...DIRECTION_LOOKS.in}
-              tone="muted"
               label={t(`entries.${words}.in`)}
               amount={flow.totalIn}
               testID="import-in"
             />
             <TotalTile
               {...DIRECTION_LOOKS.out}
-              tone="muted"
               label={t(`entries.${words}.out`)}
               amount={flow.totalOut}
               testID="import-out"

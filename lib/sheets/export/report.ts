@@ -8,7 +8,7 @@ import type { Span } from "@/lib/ledger/periods";
 import { composeReport } from "@/lib/reports/build";
 import { reportFileName } from "@/lib/reports/file-name";
 import type { ReportJob } from "@/lib/reports/job";
-import type { Cell, Column, Fact, RowProgress } from "@/lib/reports/report";
+import type { Cell, Column, Fact } from "@/lib/reports/report";
 import type { Watch } from "@/lib/snapshot/format";
 import { paceOf } from "../pace";
 import { PAGE_ROWS, writeWorkbook } from "./writer";
@@ -57,10 +57,11 @@ export async function writeReport(
   style: NumberStyle,
   watch: Watch = {},
 ): Promise<FinishedFile> {
-  const locale = localeFor({ language: style.language, currencySymbol: style.currencySymbol });
+  // Its own locale, since the screen's may be hiding amounts.
+  const locale = localeFor(style);
   const { t } = locale;
-  const onProgress = ({ done, total }: RowProgress): void => watch.onProgress?.(done / total / 2);
-  const source = { span, locale: keepingValues(locale), unlimited: true, signal: watch.signal, onProgress };
+  const onProgress = (share: number): void => watch.onProgress?.(share / 2);
+  const source = { span, locale: keepingValues(locale), signal: watch.signal, onProgress };
   const report = await read((sql) => composeReport({ ...source, sql }, job));
   const { shopName } = await read(readLedgerSettings);
   const { title, party, opening, columns, rows, totals, closing, verdict, empty } = report;
