@@ -10,6 +10,9 @@ const UNSEEN = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 /** Pasted thousands may be parted by a thin or no-break space, which no space bar types. */
 const TYPESET_GROUPS = /(^|[^\d.,])([1-9]\d{0,2}(?:[\u00a0\u2009\u202f]\d{3})+)(?!\d)/g;
 
+/** Up to the largest amount, in Western or lakh groups or none. */
+const BARE_NUMBER = /^(\d{1,9}|[1-9]\d{0,2}(?:,\d{3}){1,2}|[1-9]\d?(?:,\d\d){1,2},\d{3})(?:\.(\d\d?))?$/;
+
 export interface AmountRules {
   currencySymbol?: string;
   allowZero?: boolean;
@@ -37,6 +40,10 @@ export function readAmount(
   { currencySymbol, allowZero = false }: AmountRules = {},
 ): Minor | Refusal {
   if (typed.length > MAX_LENGTH.amountText) return new Refusal("amount.tooLong");
+  // A sheet has thousands of these, and they need no arithmetic.
+  const [, whole = "", hundredths = ""] = BARE_NUMBER.exec(typed) ?? [];
+  const bare = Number(whole.replaceAll(",", "") + hundredths.padEnd(2, "0"));
+  if (bare > 0) return bare;
   const sum = plainSum(typed, currencySymbol);
   if (sum === "") return allowZero ? 0 : new Refusal("amount.missing");
 
