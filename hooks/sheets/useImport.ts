@@ -38,8 +38,13 @@ export function useImport(plan: Plan, leave: () => Promise<void>): Importing {
     });
   }
 
-  function replan(key: string, value: string): Promise<unknown> {
+  async function replan(key: string, value: string): Promise<unknown> {
     const choices = { ...usePreviewed.getState().choices, [key]: value };
+    // The plan was made on the likeliest answer, so agreeing with that changes nothing in it.
+    if (plan.guesses.some((guess) => guess.key === key && guess.chosen === value)) {
+      const guesses = plan.guesses.map((guess) => ({ ...guess, open: guess.open && guess.key !== key }));
+      return usePreviewed.setState({ plan: { ...plan, guesses }, choices });
+    }
     const rows = plan.source.tables.reduce((sum, { rowCount }) => sum + rowCount, 0);
     return rows < NOTICEABLE_ROWS
       ? preview(plan.source, choices)

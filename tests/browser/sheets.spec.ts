@@ -32,7 +32,8 @@ test("moving in fetches the spreadsheet code only then, adds nothing twice, and 
     "response",
     (response) => response.url().endsWith(".js") && scripts.push(response.text().catch(() => "")),
   );
-  const hasSheetCode = async () => (await Promise.all(scripts)).some((script) => script.includes("sharedStrings"));
+  const hasSheetCode = async () =>
+    (await Promise.all(scripts)).some((script) => script.includes("sharedStrings"));
   await shop.start();
   await shop.tap("settings", "back");
   expect(await hasSheetCode()).toBe(false);

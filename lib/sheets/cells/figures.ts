@@ -38,6 +38,11 @@ function readFloat(value: number): SheetFigure | Refusal {
   return amount instanceof Refusal ? amount : { amount: value < 0 ? 0 - amount : amount, rounded };
 }
 
+function figureOf(text: string, currencySymbol?: string): SheetFigure | Refusal {
+  const amount = readAmount(text, { currencySymbol, allowZero: true });
+  return amount instanceof Refusal ? amount : { amount };
+}
+
 function readUnsigned(text: string, currencySymbol?: string): SheetFigure | Refusal {
   // Three decimals may be thousands. More, or an exponent, are a program's way of writing a float.
   if (/^(\d+\.\d{4,}|\d(\.\d+)?e[+-]\d\d)$/i.test(text)) return readFloat(Number(text));
@@ -46,16 +51,18 @@ function readUnsigned(text: string, currencySymbol?: string): SheetFigure | Refu
   if (stray) return new Refusal("amount.strayCharacter", { character: stray[1] ?? stray[2] ?? "" });
   if (!/\d/.test(text)) return new Refusal("sheets.why.notAmount");
   const plain = text.replace(/\d{1,3}(\.\d{3})+,\d\d?(?!\d)/, (european) => european.replaceAll(".", ""));
-  const amount = readAmount(plain, { currencySymbol, allowZero: true });
-  return amount instanceof Refusal ? amount : { amount };
+  return figureOf(plain, currencySymbol);
 }
 
 /** Takes off what only sheets write around an amount, its sign and its mark. The form's own reader does the rest. */
 export function readFigureCell(cell: Cell | undefined, currencySymbol?: string): FigureReading {
   if (typeof cell === "number") return readFloat(cell);
-  if (!cell || NOTHING.test(cell)) return undefined;
+  if (!cell) return undefined;
+  // Most cells are a number, perhaps after a symbol.
+  const bare = /^[₹৳$£€]? ?([\d,]+(?:\.\d\d?)?)$/.exec(toAsciiDigits(cell))?.[1];
+  if (bare) return figureOf(bare);
+  if (NOTHING.test(cell)) return undefined;
   if (cell.length > LONGEST_FIGURE) return new Refusal("sheets.why.notAmount");
-  if (/^[\d.,]+$/.test(cell)) return readUnsigned(cell);
 
   let text = toAsciiDigits(cell)
     .replace(/[０-９．，]/g, (wide) => wide.normalize("NFKC"))

@@ -78,23 +78,22 @@ export async function planEntries(
   const isKnown = await recogniser(book, reading.entries, pace);
   const planned: PlannedEntry[] = [];
 
-  function plan({ party: read, side, amount, mode, occurredAt, timed, note, sheet, row }: FileEntry): void {
+  function plan(inFile: FileEntry): void {
+    const { party: read, side, amount, mode, timed, note, sheet, row } = inFile;
     const party = read && plannedOf.get(read);
     const usual = directionOf(side, party?.type);
     if (!usual) return void reading.leftOut.push({ sheet, row, text: note, why: "needsParty" });
     const direction = amount > 0 === (usual === "out") ? "out" : "in";
     const type = party && (party.known?.type ?? party.type);
     const whole = tidyText(note);
-    const entry: PlannedEntry = {
-      sheet,
-      row,
+    // It is changed in place, since a second copy of a long file would not fit a cheap phone.
+    const entry: PlannedEntry = Object.assign(inFile as Omit<FileEntry, "party">, {
       party,
       direction,
       amount: Math.abs(amount),
       mode: mode && (party || movesMoney(mode)) ? mode : usualMode(type, direction),
-      occurredAt,
       note: shortened(whole, MAX_LENGTH.entryNote),
-    };
+    });
     const effect = type ? effectOn(type, entry) : 0;
     if (party) party.moved += effect;
     if (isKnown(entry, timed))

@@ -15,7 +15,7 @@ import { changesBook, type Plan } from "./plan";
 
 // Where an import meets the database.
 
-const RECORDS_AT_ONCE = 2000;
+const RECORDS_AT_ONCE = 1000;
 const marks = new WeakMap<Table, string>();
 
 /**

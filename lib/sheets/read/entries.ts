@@ -233,6 +233,7 @@ export async function readEntries(layout: Layout, reading: Reading, pace: Pace):
         row: number,
         party,
         side,
+        direction: undefined,
         amount,
         mode: modeOf(cells, movement, isBill),
         occurredAt,

@@ -1,6 +1,6 @@
 import type { Mode } from "@/lib/ledger/modes";
 import type { Refusal } from "@/lib/ledger/refusal";
-import type { Instant, Minor, PartyType } from "@/lib/ledger/types";
+import type { Direction, Instant, Minor, PartyType } from "@/lib/ledger/types";
 import type { DateOrder } from "../cells/dates";
 import { readFigureCell, type FigureReading } from "../cells/figures";
 import type { Side } from "../cells/sides";
@@ -14,6 +14,7 @@ import { Roster, type FileParty, type Place } from "./roster";
 export interface FileEntry extends Place {
   party: FileParty | undefined;
   side: Side;
+  direction: Direction | undefined;
   /** Below zero, it goes the other way. */
   amount: Minor;
   mode: Mode | undefined;
