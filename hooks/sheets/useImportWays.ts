@@ -3,7 +3,7 @@ import { listContacts } from "@/lib/device/contact-list";
 import { pickFile } from "@/lib/device/copy-files";
 import { loadSheets } from "@/lib/sheets/load";
 import { announceFailure, dismissToast } from "@/store/feedback";
-import { beginPreview } from "./handover";
+import { beginPreview, forgetPreview } from "./handover";
 
 interface ImportWays {
   file(): void;
@@ -25,9 +25,14 @@ export function useImportWays(): ImportWays {
       navigation.navigate("Import", { from: "file" });
   }
 
+  function gather(from: "pasted" | "contacts"): void {
+    forgetPreview();
+    navigation.navigate("Import", { from });
+  }
+
   return {
     file: () => void pick().catch(announceFailure),
-    paste: () => navigation.navigate("Import", { from: "pasted" }),
-    contacts: listContacts ? () => navigation.navigate("Import", { from: "contacts" }) : undefined,
+    paste: () => gather("pasted"),
+    contacts: listContacts ? () => gather("contacts") : undefined,
   };
 }
