@@ -1,6 +1,6 @@
 import { dayOf } from "@/lib/ledger/periods";
 import { showMoney } from "@/lib/ledger/money";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { emptyLedger } from "../support/ledger";
 import { setZone } from "../support/zone";
 import { answered, balances, bringIn, dateCell, planOf, workbookOf } from "./support";

@@ -18,7 +18,7 @@ import { Calendar } from "./calendar";
 import { DITTO, fieldsOf } from "./fields";
 import { movementReader, type Movement } from "./movements";
 import type { FileEntry, LeftOut, Reading } from "./reading";
-import type { FileParty, Mention } from "./roster";
+import type { Mention } from "./roster";
 import { SAYS_TOTAL, Totals } from "./totals";
 import { vouchersOf } from "./vouchers";
 
