@@ -1,3 +1,4 @@
+import { readAmount } from "@/lib/ledger/amount";
 import { dayOf } from "@/lib/ledger/periods";
 import { showMoney } from "@/lib/ledger/money";
 import * as fc from "fast-check";
@@ -91,6 +92,15 @@ test("any amount, as any language shows it or as a workbook's float, is read exa
         );
     }),
     { numRuns: 25 },
+  );
+});
+
+test("the amount reader's short way for bare numbers agrees with its long way", () => {
+  const outcome = (text) => readAmount(text).key ?? readAmount(text);
+  const bare = fc.stringMatching(/^\d{1,3}(,?\d{2,3}){0,3}(\.\d{0,3})?$/);
+  fc.assert(
+    fc.property(bare, (text) => outcome(text) === outcome(` ${text}`)),
+    { numRuns: 2000 },
   );
 });
 

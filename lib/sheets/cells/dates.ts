@@ -94,7 +94,7 @@ function dayIn(text: string): WrittenDate | undefined {
 const knownDayIn = remembered(dayIn);
 
 const readWritten = remembered((written: string): WrittenDate | undefined => {
-  const text = foldText(written);
+  const text = /^[!-~]+( [!-~]+)*$/.test(written) ? written.toLowerCase() : foldText(written);
   if (/^\d+(\.\d+)?$/.test(text)) {
     const date = bareDate(text);
     return date && { ...date, bare: true };

@@ -26,7 +26,7 @@ async function markOf(table: Table): Promise<string> {
   let mark = marks.get(table);
   if (mark === undefined) {
     mark = table.name;
-    for (const block of table.blocks) mark = (await sha256(mark + block)).slice(0, 16);
+    for (const block of table.blocks) mark = (await sha256(mark + block)).slice(0, 12);
     marks.set(table, mark);
   }
   return mark;
@@ -90,11 +90,11 @@ export async function commitImport(plan: Plan, watch: Watch = {}): Promise<strin
     plan.source.tables.map((table, sheet) => (plan.sheets[sheet]?.chosen ? markOf(table) : "")),
   );
   // An import that was undone keeps its ids in Recently deleted, so each has ids of its own.
-  const attempt = newId().slice(0, 8);
+  const attempt = newId().slice(0, 6);
   let count = 0;
   // Ids that count up, and entries in the order of time, keep SQLite writing at the end of its indexes.
   const nextId = (sheet: number): string =>
-    [sheetMarks[sheet], attempt, (count += 1).toString(36).padStart(4, "0")].join("-");
+    [sheetMarks[sheet], attempt, (count += 1).toString(36).padStart(4, "0")].join("");
   const ids = new Map<PlannedParty, string>(
     plan.parties.map((party) => [party, party.known?.id ?? nextId(party.read.sheet)]),
   );
