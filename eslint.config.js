@@ -40,7 +40,15 @@ const importDirection = LAYERS.map((layer, depth) => ({
 /** Node and Chromium have these, so no other test would notice them. */
 const ON_HERMES = "Hermes, the phone's engine, lacks this.";
 const NOT_ON_HERMES = {
-  globals: ["WebAssembly", "crypto", "Worker", "Iterator", "SharedArrayBuffer", "Atomics"],
+  globals: [
+    "WebAssembly",
+    "crypto",
+    "Worker",
+    "Iterator",
+    "SharedArrayBuffer",
+    "Atomics",
+    "FinalizationRegistry",
+  ],
   methods: ["toSorted"],
   members: [
     "Object.groupBy",

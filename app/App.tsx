@@ -1,5 +1,6 @@
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, type ReactElement } from "react";
+import { UpgradeScreen } from "@/app/storage/UpgradeScreen";
 import { LockHost } from "@/components/lock/LockHost";
 import { FeedbackHost } from "@/components/shell/FeedbackHost";
 import { Providers } from "@/components/shell/Providers";
@@ -13,6 +14,9 @@ import { OtherTabScreen } from "./storage/OtherTabScreen";
 
 void preventAutoHideAsync();
 
+// Made ahead, so that the navigation's code loads while SQLite opens the ledger.
+const SCREENS = <Navigation />;
+
 export function App(): ReactElement {
   const startup = useStartup();
   const locked = useIsLocked();
@@ -22,7 +26,8 @@ export function App(): ReactElement {
   return (
     <Providers>
       <ErrorBoundary>
-        {startup.stage === "ready" && <Navigation />}
+        {startup.stage === "ready" && SCREENS}
+        {startup.stage === "upgrading" && <UpgradeScreen done={startup.done} />}
         {startup.stage === "otherTab" && <OtherTabScreen />}
         {startup.stage === "failed" && !locked && <OpenFailedScreen {...startup} />}
       </ErrorBoundary>

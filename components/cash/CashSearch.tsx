@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Chip, ChipRow, IconButton, SearchField } from "@/components/ui";
 import type { CashBook } from "@/hooks/cash/useCashBook";
 import { usePartyOffers } from "@/hooks/cash/usePartyOffers";
+import { prepareSearch } from "@/hooks/parties/usePartyResults";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { EntryFilter } from "@/lib/db/entries";
 import { MODES } from "@/lib/ledger/modes";
@@ -75,6 +76,7 @@ export function CashSearch({ filter, setFilter }: CashSearchProps): ReactElement
         <View className="flex-1">
           <SearchField
             label={t("cash.search")}
+            onFocus={prepareSearch}
             search={filter.search}
             onSearch={(search) => setFilter({ search })}
             testID="entry-search"

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { View } from "react-native";
 import { BackupNotice } from "@/components/backup/BackupNotice";
 import { RunOffer } from "@/components/collect/RunOffer";
@@ -11,10 +11,13 @@ import { useLocale } from "@/hooks/shell/useLocale";
 import { useAtCounter, useLock } from "@/store/lock";
 import { DraftOffers } from "./DraftOffers";
 
-export function DashboardNotices(): ReactElement {
+export function DashboardNotices(): ReactElement | null {
   const { t } = useLocale();
   const askForPin = (): void => useLock.setState({ pinWanted: true });
-  return useAtCounter() ? (
+  const atCounter = useAtCounter();
+  // Each has a query of its own, and most days none has anything to say, so the parties are drawn first.
+  if (!useDeferredValue(true, atCounter)) return null;
+  return atCounter ? (
     <>
       <Banner
         title={t("lock.counter.open")}

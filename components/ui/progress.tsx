@@ -1,18 +1,25 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { ProgressBar } from "react-native-paper";
+import { ActivityIndicator, View } from "react-native";
+import { usePalette } from "@/hooks/shell/usePalette";
 import { Text } from "./text";
 
-/** `done` runs from 0 to 1; without it, the bar only shows that work goes on. */
+/** `done` runs from 0 to 1. Nothing here is animated from JavaScript, which would slow the very work that it shows. */
 export function Progress({ label, done }: { label: string; done?: number }): ReactElement {
+  const palette = usePalette();
+  const percent = done === undefined ? undefined : Math.round(done * 100);
   return (
-    <View className="gap-2" testID="progress">
-      <Text size="small" tone="muted">
-        {label}
-      </Text>
-      <View className="h-1">
-        <ProgressBar progress={done} indeterminate={done === undefined} accessibilityLabel={label} />
+    <View role="progressbar" aria-label={label} aria-valuenow={percent} className="gap-2" testID="progress">
+      <View className="flex-row items-center gap-2">
+        {percent === undefined && <ActivityIndicator color={palette.brand} aria-hidden />}
+        <Text size="small" tone="muted" className="flex-1">
+          {label}
+        </Text>
       </View>
+      {percent !== undefined && (
+        <View className="h-1 rounded-full bg-well">
+          <View className="h-1 rounded-full bg-brand" style={{ width: `${percent}%` }} />
+        </View>
+      )}
     </View>
   );
 }

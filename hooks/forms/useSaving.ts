@@ -16,7 +16,7 @@ export function useSaving(): Saving {
     if (running.current) return;
     running.current = true;
     // A quick save is over before a spinner could be seen, and is not worth a render.
-    const slow = setTimeout(() => setState({ busy: true }), 150);
+    const slow = setTimeout(() => setState({ busy: true }), 400);
     void job()
       .then(
         () => setState((state) => (state.busy || state.failure ? { busy: false } : state)),

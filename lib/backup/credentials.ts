@@ -1,5 +1,4 @@
-import { sha256 } from "@/lib/device/digest";
-import { newId } from "@/lib/device/ids";
+import { saltedHash, sha256 } from "@/lib/device/digest";
 import { keystore } from "@/lib/device/keystore";
 import { Refusal } from "@/lib/ledger/refusal";
 import type { Access } from "./forms";
@@ -28,8 +27,7 @@ export async function placeBeside(place: Place, name: string): Promise<Place> {
 }
 
 export async function credentialsFor({ url, pin, secret }: Access): Promise<Credentials> {
-  const salt = newId();
-  return { url, secret, key: await recordKey(url, pin), pinHash: `${salt}:${await sha256(pin + salt)}` };
+  return { url, secret, key: await recordKey(url, pin), pinHash: await saltedHash(pin) };
 }
 
 export async function storeCredentials(credentials: Credentials): Promise<void> {

@@ -16,8 +16,6 @@ const SCRIPT_FACES: Face[] = [
 const SYMBOL_FACE: Face = ["Symbols", 400, NotoSans_400Regular];
 const BEYOND_SCRIPT_FACES = /[^\s -~£·\u0900-\u09ff\u200c\u200d–—‘’“”…€₹−]/;
 
-export const FONT_FAMILIES = "Bengali, Devanagari, Symbols, sans-serif";
-
 // Printing starts at page load and waits for no font, so each is in the page and never hides its text.
 async function faceRule([family, weight, file]: Face): Promise<string> {
   const source = `url(${await fontDataUri(file)})`;

@@ -1,7 +1,6 @@
 import { PALETTES } from "@/constants/colors";
 import type { Language } from "@/constants/choices";
-import { FONT_FAMILIES } from "./fonts";
-import { PAPER } from "./paper";
+import { FONT_FAMILIES, PAPER } from "./paper";
 
 // Paper is white in either theme.
 const { card, well, line, outline, ink, muted, brand, gain, loss } = PALETTES.light;
@@ -88,6 +87,7 @@ td.out { color: ${loss} }
   thead, tbody, tfoot { display: block }
   thead { background: ${well} }
   tr { display: flex; flex-wrap: wrap; padding: 0.35em 0; border-bottom: 1px solid ${line} }
+  tbody:has(.gap) tr { content-visibility: auto; contain-intrinsic-height: auto 3.5em }
   tr::after { content: ""; order: 1; width: 100% }
   tfoot tr { border-top: 1px solid ${outline}; border-bottom: 0 }
   tr th, tr td { box-sizing: border-box; padding: 0 0.3em; border: 0 }

@@ -39,9 +39,9 @@ test.each([
   ["UPDATE parties SET last_entry_at = NULL", 2, 0],
   ["UPDATE party_stretches SET total_in = total_in + 1", 2, 0],
   ["DELETE FROM party_stretches", 2, 0],
-  ["UPDATE day_totals SET party_in = party_in + 1 WHERE entry_count > 0", 0, 4],
+  ["UPDATE day_totals SET credit_in = credit_in + 1 WHERE entry_count > 0", 0, 4],
   ["DELETE FROM day_totals", 0, 4],
-  ["INSERT INTO day_totals VALUES (1, 5, 0, 1, 0, 0)", 0, 1],
+  ["INSERT INTO day_totals VALUES (1, 5, 0, 1, 5, 0, 0, 0, 0, 0, 0, 0, 0, 0)", 0, 1],
   ["UPDATE entries SET amount = 2 WHERE amount = 50000", 1, 1],
 ])("Check my ledger finds and repairs: %s", async (statement, wrongParties, wrongDays) => {
   await openText(SAMPLE_TEXT);

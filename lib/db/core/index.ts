@@ -1,5 +1,5 @@
 export { holdingLedger, openEarly, read } from "./connection";
-export { commits, damage, doubts, TABLES, type Table, ownerWanted } from "./events";
+export { commits, damage, doubts, TABLES, type Table, ownerWanted, upgrades } from "./events";
 export { explainFailure } from "./failures";
 export { createQueue } from "./queue";
 export { readRevision } from "./revision";
