@@ -1,10 +1,18 @@
+import { apply } from "@/lib/db/changes";
 // The app's storage code on real files. It reads one order from its input: to work until it is killed, or to report.
 import fs from "node:fs";
 import { read } from "@/lib/db/core";
 import { openSqlite } from "@/lib/db/core/driver";
-import { bringBack, earlierLedgers, liveFile } from "@/lib/db/files";
+import { bringBack, earlierLedgers } from "@/lib/db/files";
 import { listFiles } from "@/lib/db/files/catalogue";
+import { findLiveFile } from "@/lib/db/files/live";
 import { SCHEMA_STEPS, schemaVersion } from "@/lib/db/migrations";
+import { mergeParties } from "@/lib/db/parties";
+import { plainAmount } from "@/lib/ledger/money";
+import { wallClockOf } from "@/lib/reminders/times";
+import { openPasted } from "@/lib/sheets/files/open";
+import { commitImport, readBook } from "@/lib/sheets/plan/ledger";
+import { planImport } from "@/lib/sheets/plan/plan";
 import { checkLedger } from "@/lib/snapshot/check";
 import { stageSnapshot } from "@/lib/snapshot/stage";
 import {
@@ -15,6 +23,7 @@ import {
   saveEntry,
   saveParty,
 } from "../support/ledger";
+import { IMPORTED } from "./model";
 
 const RELEASED = SCHEMA_STEPS.length;
 const PARTY = { type: "customer", name: "Ravi", phone: null, openingBalance: 0 } as const;
@@ -72,6 +81,19 @@ const OPERATIONS = {
   deleteParty: ({ id }) => deleteParty(id),
   restoreParty: ({ id }) => restoreParty(id),
   replace: async ({ ledger }) => (await stageSnapshot([snapshotOf(ledger)])).replace(),
+  merge: ({ id, into }) => apply((batch) => mergeParties(batch, id, into)),
+  async keepBoth({ ledger }) {
+    const staged = await stageSnapshot([snapshotOf(ledger)]);
+    await apply(staged.joinTo).finally(staged.discard);
+  },
+  async import({ ledger }) {
+    const rows = Object.entries(ledger.entries).map(([id, { direction, amount, occurredAt }]) => {
+      const figure = plainAmount(amount);
+      return [wallClockOf(occurredAt), id, direction === "in" ? `${figure},` : `,${figure}`].join();
+    });
+    const source = await openPasted(["Date,Note,Cash In,Cash Out", ...rows].join("\n"));
+    await commitImport(await planImport(source, {}, await readBook("$")));
+  },
   bringBack: async () => bringBack(await keptAs("previous"), async () => undefined),
 };
 
@@ -94,8 +116,9 @@ async function contents(sql) {
   return {
     parties: Object.fromEntries(parties.map(({ id, deleted_at }) => [id, { deleted: deleted_at !== null }])),
     entries: Object.fromEntries(
+      // An import makes its own ids, so its entries go by their notes.
       entries.map(({ id, deletedAt, withParty, ...fields }) => [
-        id,
+        fields.note.startsWith(IMPORTED) ? fields.note : id,
         { ...fields, deleted: withParty ? "withParty" : deletedAt !== null },
       ]),
     ),
@@ -108,7 +131,7 @@ async function peek({ name }, job) {
 }
 
 async function report() {
-  const version = await peek(await liveFile(), schemaVersion);
+  const version = Math.max(await peek({ name: await findLiveFile() }, schemaVersion), RELEASED);
   addMigrations(version);
   const safetyCopy = await keptAs("beforeUpdate");
   const earlier = [];

@@ -2,9 +2,12 @@
 
 export const EMPTY = { ledger: { parties: {}, entries: {} }, earlier: [] };
 
+export const IMPORTED = "Sheet row";
+
 const FIRST_DAY = Date.UTC(2026, 0, 1);
 const isEmpty = ({ parties, entries }) => Object.keys({ ...parties, ...entries }).length === 0;
-const idsOf = (records, deleted) => Object.keys(records).filter((id) => records[id].deleted === deleted);
+const idsOf = (records, deleted) =>
+  Object.keys(records).filter((id) => records[id].deleted === deleted && !id.startsWith(IMPORTED));
 
 /** An entry's `deleted` is false, true, or "withParty". */
 export function apply(state, operation) {
@@ -20,6 +23,15 @@ export function apply(state, operation) {
   if (kind === "replace") return { ledger: operation.ledger, earlier: [...kept, ...state.earlier] };
   if (kind === "bringBack")
     return { ledger: state.earlier[0], earlier: [...kept, ...state.earlier.slice(1)] };
+  if (kind === "import" || kind === "keepBoth") {
+    Object.assign(parties, operation.ledger.parties);
+    Object.assign(entries, operation.ledger.entries);
+  }
+  if (kind === "merge") {
+    for (const entry of Object.values(entries))
+      if (entry.partyId === id && !entry.deleted) entry.partyId = operation.into;
+    parties[id].deleted = true;
+  }
   if (kind === "saveParty") parties[id] = { deleted: false };
   if (kind === "saveEntry") entries[id] = { ...operation.fields, deleted: false };
   if (kind === "deleteEntry" || kind === "restoreEntry") entries[id].deleted = kind === "deleteEntry";
@@ -41,12 +53,9 @@ export function operationsFrom(below) {
     note: "চাল ".repeat(below(40)).trim(),
   });
 
-  function replacement() {
+  function replacement(length = 300) {
     const partyIds = Array.from({ length: 5 }, newId);
-    const entries = Array.from({ length: 300 }, () => [
-      newId(),
-      { ...entryFields(partyIds), deleted: false },
-    ]);
+    const entries = Array.from({ length }, () => [newId(), { ...entryFields(partyIds), deleted: false }]);
     const parties = partyIds.map((id) => [id, { deleted: false }]);
     return {
       kind: "replace",
@@ -74,7 +83,25 @@ export function operationsFrom(below) {
     return pick(choices.filter(({ id }) => id)) ?? save(state);
   }
 
+  function sheet() {
+    const rows = Array.from({ length: 100 }, () => ({
+      ...entryFields([]),
+      note: `${IMPORTED} ${newId()}`,
+      deleted: false,
+    }));
+    return { kind: "import", ledger: { entries: Object.fromEntries(rows.map((row) => [row.note, row])) } };
+  }
+
+  function merge(state) {
+    const [id, ...others] = idsOf(state.ledger.parties, false);
+    return others.length > 0 ? { kind: "merge", id, into: pick(others) } : { kind: "saveParty", id: newId() };
+  }
+
   return {
+    imports: sheet,
+    merges: merge,
+    joins: () => ({ ...replacement(100), kind: "keepBoth" }),
+    upgrades: save,
     saves: save,
     deletes: deletion,
     migrations: save,

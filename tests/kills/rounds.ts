@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { spawnSync } from "node:child_process";
 import { createHash } from "node:crypto";
-import { mkdtempSync, readdirSync, rmSync } from "node:fs";
+import { copyFileSync, mkdtempSync, readdirSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { isDeepStrictEqual } from "node:util";
@@ -13,10 +13,14 @@ const KINDS = {
   deletes: { operations: 60, diskChanges: 600 },
   migrations: { operations: 20, diskChanges: 160 },
   replacements: { operations: 12, diskChanges: 600 },
+  imports: { operations: 12, diskChanges: 300 },
+  merges: { operations: 20, diskChanges: 300 },
+  joins: { operations: 12, diskChanges: 600 },
+  upgrades: { operations: 20, diskChanges: 200 },
 };
 const PENDING_MIGRATIONS = 12;
 /** Rounds share their files, so that a recovery is itself killed and recovered from. */
-const ROUNDS_A_LEDGER = 20;
+const ROUNDS_A_LEDGER = 16;
 
 function ledgerProcess(directory, order) {
   const outcome = spawnSync(process.execPath, ["--import", "tsx", "tests/kills/ledger-process.ts"], {
@@ -54,6 +58,18 @@ function killOnce(directory, kind, before, below) {
   return { after, acknowledged, committed };
 }
 
+/** Leaves only release 1's database in the directory, and says what an upgrade that is not disturbed makes of it. */
+function installVersion1(directory) {
+  function install() {
+    for (const name of readdirSync(directory)) rmSync(join(directory, name), { recursive: true });
+    copyFileSync("tests/fixtures/ledger-1.db", join(directory, "ledger.db"));
+  }
+  install();
+  const found = JSON.parse(ledgerProcess(directory, {}));
+  install();
+  return found;
+}
+
 const plain = (value) => JSON.parse(JSON.stringify(value ?? null));
 const sameJson = (one, other) => isDeepStrictEqual(plain(one), plain(other));
 
@@ -75,7 +91,8 @@ export function killRounds(rounds, seed) {
     ledgerProcess(directory, { version: 0, operations: [filling] });
     let found = { ...JSON.parse(ledgerProcess(directory, {})), state: apply(EMPTY, filling) };
     for (let round = first; round < Math.min(rounds, first + ROUNDS_A_LEDGER); round += 1) {
-      const kind = Object.keys(KINDS)[round % 4];
+      const kind = Object.keys(KINDS)[round % Object.keys(KINDS).length];
+      if (kind === "upgrades") found = installVersion1(directory);
       const { after, acknowledged, committed } = killOnce(directory, kind, found, below);
       tally[kind].kills += 1;
       tally[kind].acknowledged += acknowledged + (kind === "migrations" ? after.version - found.version : 0);
