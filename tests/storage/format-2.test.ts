@@ -4,11 +4,9 @@ import { fetchBackup } from "@/lib/backup/download";
 import { backUpIfDue, backUpNow } from "@/lib/backup/schedule";
 import { dataSaving } from "@/lib/backup/state";
 import { read } from "@/lib/db/core";
-import { LEDGER_SETTINGS, preferences } from "@/lib/db/settings";
+import { LEDGER_SETTINGS } from "@/lib/db/settings";
 import { readLedgerSettings } from "@/lib/db/settings/preferences";
-import { MODES } from "@/lib/ledger/modes";
 import { Refusal } from "@/lib/ledger/refusal";
-import { DIRECTIONS } from "@/lib/ledger/types";
 import { checkLedger } from "@/lib/snapshot/check";
 import { stageSnapshot } from "@/lib/snapshot/stage";
 import {
@@ -21,67 +19,18 @@ import {
   setUpAndBackUp,
 } from "../support/backup";
 import { RECORD } from "../support/firebase";
-import {
-  account,
-  addCount,
-  addEntry,
-  addParty,
-  deleteCount,
-  deleteNote,
-  saveEntry,
-  saveNote,
-  saveParty,
-  tamper,
-} from "../support/ledger";
-import { addNote } from "../support/reminders";
+import { account, tamper } from "../support/ledger";
+import { fillEveryField, SETTINGS } from "./every-field";
 import {
   ENTRY_IDS,
   everyRow,
   openText,
-  RAHIM,
   RAVI,
   sample,
-  SAMPLE_TEXT,
   sampleRecords,
   savedRecords,
   savedText,
 } from "./support";
-
-/** Every field has, in some record, a value that is neither null nor empty. So has every kind of earlier value. */
-async function fillEveryField(beforeChanges = async () => {}) {
-  await openText(SAMPLE_TEXT);
-  await beforeChanges();
-  const note = await addNote({ remindAt: Date.UTC(2030, 0, 1) });
-  await saveNote(note.id, { items: [{ text: "Oil", done: false }], remindAt: null });
-  await deleteNote(note.id);
-  await saveEntry(ENTRY_IDS[3], { partyId: RAVI, direction: "in", amount: 74_000, occurredAt: 5, note: "" });
-  await saveEntry(ENTRY_IDS[3], { partyId: null, note: "back" });
-  await saveParty(RAHIM, { name: "Rahim", phone: "017", openingBalance: 0 });
-  const partyId = await addParty({
-    openingBalance: 900,
-    creditLimit: 5,
-    language: "bn",
-    promisedOn: "2027-02-01",
-    remindedAt: 7,
-  });
-  await addParty({ archivedAt: 9 });
-  for (const mode of MODES) for (const direction of DIRECTIONS) await addEntry({ partyId, mode, direction });
-  await deleteCount(await addCount({ amount: 1000, note: "night", banknotes: [{ value: 500, count: 2 }] }));
-  await preferences.save(SETTINGS);
-}
-
-const SETTINGS = {
-  language: "hi",
-  currencySymbol: "৳",
-  weekStart: "saturday",
-  yearStart: "boishakh",
-  shopName: "Maa Stores",
-  shopPhone: "017",
-  shopAddress: "Station Road",
-  shopPayId: "maa@upi",
-  shopCountry: "BD",
-  reminderWords: { bn: "দিন" },
-};
 
 // A new table or column is either in the snapshot, or is named here as belonging to the phone.
 const PHONE_TABLES = [

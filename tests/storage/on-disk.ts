@@ -56,10 +56,12 @@ export function installNothing() {
   directory = mkdtempSync(join(root, "install-"));
 }
 
-/** The files as release 1 left them. */
-export function installRelease1() {
+export const installRelease1 = () => installRelease(1);
+
+/** The files as that release left them. */
+export function installRelease(version) {
   installNothing();
-  copyFileSync("tests/fixtures/ledger-1.db", pathOf("ledger.db"));
+  copyFileSync(`tests/fixtures/ledger-${version}.db`, pathOf("ledger.db"));
   inFile("catalogue.db", (catalogue) =>
     catalogue.exec(`
       CREATE TABLE files (

@@ -1,7 +1,10 @@
-import { inFile, installRelease1, ledgerFiles, start } from "./on-disk";
-import { RAVI, SAMPLE_TEXT, sampleRecords } from "./support";
+import { readFileSync } from "node:fs";
+import { inFile, installRelease, installRelease1, ledgerFiles, start } from "./on-disk";
+import { RAVI, recordsOf, sampleRecords } from "./support";
 
 const EXTRA = "CREATE TABLE extra (id INTEGER)";
+
+const frozen = (name) => readFileSync(`tests/fixtures/${name}`, "utf8");
 
 beforeEach(installRelease1);
 
@@ -12,17 +15,34 @@ test("the frozen version 1 database opens, and holds its snapshot row for row", 
   expect((await app.account(RAVI)).balance).toBe(129_950);
 });
 
-test("the frozen database, migrated, has the schema and the rows of its snapshot opened afresh", async () => {
+test("the frozen version 2 database, copy and packed snapshot open as one and the same ledger", async () => {
+  installRelease(2);
   const app = start();
-  async function state() {
-    const { parties, entries, day_totals, party_stretches } = await app.everyRow();
-    const schema = await app.query("SELECT name, sql FROM sqlite_schema ORDER BY name");
-    return { schema, parties, entries, day_totals, party_stretches };
+  const records = recordsOf(JSON.parse(frozen("snapshot-2.json")));
+  expect(await app.savedRecords()).toEqual(records);
+  expect((await app.checkLedger()).verdict).toBe("sound");
+  for (const name of ["snapshot-2.json", "packed-2.json"]) {
+    const staged = await app.stageSnapshot([frozen(name)]);
+    await staged.replace();
+    expect([staged.altered, await app.savedRecords()]).toEqual([false, records]);
   }
-  const migrated = await state();
-  await app.openText(SAMPLE_TEXT);
-  expect(migrated).toEqual(await state());
 });
+
+test.each([1, 2])(
+  "frozen database %i has the schema and the rows of its snapshot opened afresh",
+  async (version) => {
+    installRelease(version);
+    const app = start();
+    async function state() {
+      const { parties, entries, day_totals, party_stretches } = await app.everyRow();
+      const schema = await app.query("SELECT name, sql FROM sqlite_schema ORDER BY name");
+      return { schema, parties, entries, day_totals, party_stretches };
+    }
+    const migrated = await state();
+    await app.openText(frozen(`snapshot-${version}.json`));
+    expect(migrated).toEqual(await state());
+  },
+);
 
 test("one safety copy is taken, before the first step, and can be brought back", async () => {
   const migrations = [EXTRA, "DELETE FROM extra"];

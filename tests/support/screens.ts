@@ -25,6 +25,8 @@ const screensOf = ({ partyId, entryId, noteId, countId }) => [
   ["AppLock", "lock-pin"],
   ["Meanwhile", "meanwhile"],
   ["BackupSetup", "backup-test"],
+  ["RecoverySheet", "print-sheet"],
+  ["Import", "import-text", { from: "pasted" }],
   ["Restore", "restore-fetch"],
   ["RecentlyDeleted", "deleted-row"],
   ["EarlierLedgers", "back"],
@@ -48,5 +50,5 @@ export function expectEveryRouteIn(stops) {
     stack()
       .getState()
       .routeNames.filter((route) => !listed.includes(route)),
-  ).toEqual(["RecoverySheet", "Import"]);
+  ).toEqual([]);
 }

@@ -1,3 +1,4 @@
+import { refuseUnlessOwner } from "@/lib/db/changes";
 import { explainFailure, read, type Sql } from "@/lib/db/core";
 import type { Entry } from "@/lib/db/entries";
 import { countLedger } from "@/lib/db/files";
@@ -90,6 +91,7 @@ async function sheetsOf(sql: Sql, t: Translate, pace: Pace): Promise<OutSheet[]>
 
 /** Every live party and entry. All of it is read in one job of the queue, so no write lands in between. */
 export function writeBook(t: Translate, watch: Watch = {}): Promise<FinishedFile> {
+  refuseUnlessOwner();
   const name = `${t("sheets.export.fileName")} ${dayOf(Date.now())}`;
   return read(async (sql) => writeWorkbook(name, await sheetsOf(sql, t, paceOf(watch)))).catch(
     explainFailure,
