@@ -16,6 +16,8 @@ export default defineConfig({
     viewport: { width: 360, height: 740 },
     locale: "en-IN",
     timezoneId: "Asia/Kolkata",
+    // Storing the build costs more than most tests do. Those that need it allow it.
+    serviceWorkers: "block",
     actionTimeout: 15_000,
     launchOptions: CHROMIUM,
   },

@@ -1,9 +1,13 @@
 import type { ReactElement } from "react";
+import { Platform } from "react-native";
 import { LARGEST_MONEY_SCALE, Text, type TextProps } from "@/components/ui";
 
 /** Of a bold digit at the cells' size. */
 const CHARACTER_WIDTH = 8;
 export const NARROWEST_COLUMN = 56;
+
+/** In a browser the word is a block of its own, so that the cell copies as one line. */
+const BREAK = Platform.OS === "web" ? " " : "\n";
 
 /** One width for every cell, so that the columns line up. */
 export function columnWidthFor(figures: string[], fontScale: number): number {
@@ -26,8 +30,9 @@ export function LedgerCell({
       maxFontSizeMultiplier={LARGEST_MONEY_SCALE}
       {...props}
     >
-      {figure && `${figure}\n`}
-      <Text size="caption" tone="muted" maxFontSizeMultiplier={LARGEST_MONEY_SCALE}>
+      {figure}
+      <Text size="caption" tone="muted" className="web:block" maxFontSizeMultiplier={LARGEST_MONEY_SCALE}>
+        {figure && BREAK}
         {word}
       </Text>
     </Text>

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, type PressableProps, type TextProps } from "reac
 
 // A screen is mostly texts and buttons. As the browser's own elements, each costs a fraction of react-native-web's.
 
-const CLAMPS = ["", "truncate", "line-clamp-2", "line-clamp-3"];
+const CLAMPS = ["", "truncate", "line-clamp-2 text-ellipsis", "line-clamp-3 text-ellipsis"];
 
 export function PlainText({
   className,

@@ -12,8 +12,8 @@ test.beforeEach(async ({ shop, newPhone, firebase }) => {
   await shop.tap("back");
   await restoreAtFirstRun(newPhone);
   await recordGot(shop, "30");
-  await recordGot(newPhone, "200");
   const [land] = await Promise.all([firebase.delayWrite(), leaveApp(shop)]);
+  await recordGot(newPhone, "200");
   await leaveApp(newPhone);
   await expect.poll(() => rupeesIn(firebase)).toEqual([500, 200]);
   land();

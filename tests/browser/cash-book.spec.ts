@@ -85,6 +85,7 @@ test("what tea cost this year is one search", async ({ shop }) => {
     ["2027-01-02T11:00", 500, "rent"],
     ["2027-01-19T10:00", 15, "milk for TEA"],
   ]);
+  await shop.tap("today");
   await shop.find("entry-search").fill("tea");
   await expect(shop.find("match-count")).toHaveText("3 matches");
   await shop.tap("period-year");

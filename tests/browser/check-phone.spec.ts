@@ -1,7 +1,9 @@
 import { readFileSync } from "node:fs";
 import { scriptsMissingFrom } from "../../lib/phone/pdf-scripts";
-import { printPdf } from "./printing";
+import { printedHtml, printPdf } from "./printing";
 import { expect, test } from "./shop";
+
+test.use({ serviceWorkers: "allow" });
 
 test.beforeEach(async ({ shop, page }) => {
   await page.clock.install();
@@ -61,10 +63,9 @@ test("a full disk fails the database's check, and room mends it", async ({
 
 test("the test page prints in both scripts, and the phone's check can tell when it does not", async ({
   shop,
-  page,
 }, info) => {
-  await shop.tap("settings", "check-phone", "show-pdf");
-  const html = await page.locator("body > iframe").getAttribute("srcdoc");
+  await shop.tap("settings", "check-phone");
+  const html = await printedHtml(shop, "show-pdf");
   async function missingFrom(printed) {
     await printPdf(printed);
     return scriptsMissingFrom(readFileSync(info.outputPath("report.pdf")));

@@ -19,3 +19,10 @@ export async function savedCopy(shop: Shop, button = "save-copy") {
   await shop.tap(button);
   return JSON.parse(readFileSync(await (await download).path(), "utf8"));
 }
+
+export async function pickSheet(shop: Shop, content: string | Buffer, button = "import-sheet") {
+  if (button === "import-sheet" && !(await shop.find(button).isVisible())) await shop.tap("settings");
+  const chooser = shop.page.waitForEvent("filechooser");
+  await shop.tap(button);
+  await (await chooser).setFiles({ name: "export.csv", mimeType: "text/csv", buffer: Buffer.from(content) });
+}

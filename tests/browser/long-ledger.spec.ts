@@ -64,7 +64,7 @@ test("new entries push the rows down without drawing them anew, and none is lost
   for (let count = 13; count <= 19; count += 1) {
     await shop.record("gave", "1");
     await expect(shop.find("entry-caption")).toHaveText(countdown(count, count));
-    if (count === 15) expect(await newest.innerText()).toContain("₹12 due");
+    if (count === 15) expect(await newest.textContent()).toContain("₹12 due");
   }
   await shop.find("entry-row").nth(2).click();
   await shop.tap("delete");

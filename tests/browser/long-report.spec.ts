@@ -1,5 +1,5 @@
 import { startWith } from "./books";
-import { preview, previewHtml, printPdf, sharedHtml } from "./printing";
+import { preview, previewHtml, printedHtml, printPdf } from "./printing";
 import { expect, test, type Shop } from "./shop";
 
 /** Opens a copy in which one customer was given ₹1 on each of these days, and goes to their statement. */
@@ -21,7 +21,7 @@ test("a long statement previews its start, and comes in parts that print whole, 
   await expect(preview(shop).locator(".gap")).toHaveText("9,900 more rows are in the PDF.");
   await shop.tap("part-later");
   await expect(preview(shop).locator("h1")).toHaveText("Statement (Part 2 of 2)");
-  const { pages } = await printPdf(await sharedHtml(shop));
+  const { pages } = await printPdf(await printedHtml(shop, "report-share"));
 
   const isRow = (line) => line.includes(" Bill ");
   expect(pages.flat().filter(isRow)).toEqual(

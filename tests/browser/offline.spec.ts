@@ -3,7 +3,7 @@ import PALETTES from "../../constants/palettes.json";
 import { CHROMIUM } from "../../scripts/chromium";
 import { routeFirebase } from "../support/firebase-routing";
 import { setUpBackup } from "./backup";
-import { pickCopy, SAMPLE_PATH, savedCopy } from "./copies";
+import { pickCopy, pickSheet, SAMPLE_PATH, savedCopy } from "./copies";
 import { previewHtml, printPdf } from "./printing";
 import { expect } from "./shop";
 import { test } from "./site";
@@ -25,7 +25,7 @@ for (const [language, name, font, due] of [
   ["bn", "মীনা", "NotoSansBengali-SemiBold", "₹৫০০"],
   ["hi", "मीना", "NotoSansDevanagari-SemiBold", "₹500"],
 ]) {
-  test(`after one visit and with its server gone, it starts, saves, prints and opens a copy (${language})`, async ({
+  test(`after one visit and with its server gone, it starts, saves, prints, opens a copy and imports (${language})`, async ({
     shop,
     page,
     context,
@@ -56,6 +56,10 @@ for (const [language, name, font, due] of [
     await pickCopy(shop, SAMPLE_PATH);
     await shop.tap("confirm");
     await expect(shop.find("total-get")).toHaveText("₹1,299.50");
+    await shop.tap("settings");
+    await pickSheet(shop, `Customer,Due\n${name},100`);
+    await shop.tap("confirm");
+    await expect(shop.find("total-get")).toHaveText("₹1,399.50");
     expect(failed.filter((line) => !line.endsWith("ERR_ABORTED"))).toEqual([]);
   });
 }

@@ -12,11 +12,15 @@ export async function previewHtml(shop: Shop) {
   return shop.find("report-preview").getAttribute("srcdoc");
 }
 
-/** The page that Share prints, for a report of which the preview shows only the start. */
-export async function sharedHtml(shop: Shop) {
-  await shop.tap("report-share");
+/** The page that a button prints, where no preview shows all of it. */
+export async function printedHtml(shop: Shop, button: string) {
+  await shop.tap(button);
   const file = shop.page.getByTestId("report-file").contentFrame();
-  await expect(file.locator("#closing")).toBeAttached({ timeout: 60_000 });
+  await expect
+    .poll(() => file.locator("html").evaluate(() => location.protocol + document.readyState), {
+      timeout: 60_000,
+    })
+    .toBe("blob:complete");
   return file.locator("html").evaluate(({ outerHTML }) => `<!DOCTYPE html>${outerHTML}`);
 }
 

@@ -2,14 +2,8 @@ import { readFileSync } from "node:fs";
 import readWorkbook from "read-excel-file/node";
 import { APP_LAYOUTS } from "../sheets/app-layouts";
 import { HAND_LAYOUTS } from "../sheets/hand-layouts";
+import { pickSheet } from "./copies";
 import { expect, Shop, test } from "./shop";
-
-async function pick(shop: Shop, content: string | Buffer, button = "import-sheet") {
-  if (button === "import-sheet" && !(await shop.find(button).isVisible())) await shop.tap("settings");
-  const chooser = shop.page.waitForEvent("filechooser");
-  await shop.tap(button);
-  await (await chooser).setFiles({ name: "export.csv", mimeType: "text/csv", buffer: Buffer.from(content) });
-}
 
 async function downloaded(shop: Shop, button: string) {
   const download = shop.page.waitForEvent("download");
@@ -38,14 +32,14 @@ test("moving in fetches the spreadsheet code only then, adds nothing twice, and 
   await shop.tap("settings", "back");
   expect(await hasSheetCode()).toBe(false);
 
-  await pick(shop, PARTY_REPORT, "move-in");
+  await pickSheet(shop, PARTY_REPORT, "move-in");
   await expect(shop.find("import-check")).toHaveText("The file's own total agrees with ours.");
   expect(await hasSheetCode()).toBe(true);
   await shop.tap("confirm");
   await expect(shop.find("total-get")).toHaveText("₹5,308.30");
   await expect(shop.find("total-pay")).toHaveText("₹20,000");
 
-  await pick(shop, PARTY_REPORT);
+  await pickSheet(shop, PARTY_REPORT);
   await expect(shop.find("import-nothing")).toContainText("already imported");
   await shop.tap("confirm");
   await page.reload();
@@ -62,7 +56,7 @@ test("a UTF-16 Bengali book is exported, and fills an empty app with no question
 }) => {
   await shop.start({ language: "bn", symbol: "৳" });
   await shop.addParty("=1+1", { type: "supplier", opening: "75" });
-  await pick(shop, Buffer.from(`\ufeff${HAND_LAYOUTS["a Bengali book"].text}`, "utf16le"));
+  await pickSheet(shop, Buffer.from(`\ufeff${HAND_LAYOUTS["a Bengali book"].text}`, "utf16le"));
   await shop.find("import-answer").first().click();
   await shop.tap("confirm");
   await expect(shop.find("total-get")).toHaveText("৳১,৩০০.৫০");
@@ -77,7 +71,7 @@ test("a UTF-16 Bengali book is exported, and fills an empty app with no question
 
   const other = new Shop(await browser.newPage());
   await other.start();
-  await pick(other, workbook);
+  await pickSheet(other, workbook);
   await other.tap("confirm");
   await expect(other.find("total-get")).toHaveText("₹1,300.50");
   await expect(other.find("total-pay")).toHaveText("₹75");
@@ -87,7 +81,7 @@ test("a UTF-16 Bengali book is exported, and fills an empty app with no question
 test("a date is asked, a column is changed, and a similar name is joined", async ({ shop }) => {
   await shop.start();
   await shop.addParty("Ravi Stores", { opening: "100" });
-  await pick(shop, "Date,Customer,Gave,Got\n03/04/2026,Ravi Store,500,20");
+  await pickSheet(shop, "Date,Customer,Gave,Got\n03/04/2026,Ravi Store,500,20");
   await expect(shop.find("import-answer")).toHaveText(["3 April 2026", "4 March 2026"]);
   await choose(shop, "import-answer", "March");
   await choose(shop, "import-guess", "Got: 20");
@@ -107,7 +101,7 @@ test("a long import can be cancelled, and its report is a workbook though too lo
 }) => {
   await shop.start();
   const now = new Date().toISOString();
-  await pick(
+  await pickSheet(
     shop,
     `Date,Customer,Gave\n${Array.from({ length: 30_000 }, (_, row) => `${now},Shop ${row % 50},1`).join("\n")}`,
   );
@@ -123,6 +117,6 @@ test("a long import can be cancelled, and its report is a workbook though too lo
 
 test("a PDF is refused by name", async ({ shop }) => {
   await shop.start();
-  await pick(shop, "%PDF-1.7");
+  await pickSheet(shop, "%PDF-1.7");
   await expect(shop.find("error")).toContainText("This is a PDF");
 });

@@ -62,6 +62,7 @@ class Site {
 }
 
 export const test = base.extend<{ site: Site }>({
+  serviceWorkers: "allow",
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   site: ({}, provide, info) => provide(new Site(info.outputPath("site"))),
   baseURL: async ({ site }, provide) => {

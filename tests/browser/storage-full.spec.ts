@@ -10,9 +10,11 @@ async function tryToSave(shop: Shop, amount: string) {
   await shop.tap("gave");
   await shop.find("amount").fill(amount);
   await shop.tap("save");
-  await expect(shop.find("error").or(shop.find("party-balance"))).toBeVisible();
+  // A background job may meet the full disk too, and say so in a toast.
+  const refusal = shop.find("error").and(shop.page.getByRole("alert"));
+  await expect(refusal.or(shop.find("party-balance"))).toBeVisible();
   if (await shop.find("party-balance").isVisible()) return true;
-  await expect(shop.find("error")).toContainText("storage is full");
+  await expect(refusal).toContainText("storage is full");
   await expect(shop.find("amount")).toHaveValue(amount);
   return false;
 }

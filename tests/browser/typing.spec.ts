@@ -77,7 +77,7 @@ test.describe("Typing a year", () => {
     await shop.start();
     await shop.tap("tab-cash-book");
     await shop.record("cash-in", "5");
-    await shop.tap("period-earlier", "period-dates");
+    await shop.tap("period-last-month", "period-dates");
   });
 
   test("a range changes only when its date is whole", async ({ shop, page }) => {
