@@ -4,7 +4,7 @@ import { PhoneSettings } from "@/components/phone/PhoneSettings";
 import { LocaleChoices } from "@/components/settings/LocaleChoices";
 import { SettingChoice } from "@/components/settings/SettingChoice";
 import { SheetSettings } from "@/components/sheets/SheetSettings";
-import { ShopSettings } from "@/components/shop/ShopSettings";
+import { ShopMenu } from "@/components/shop/ShopMenu";
 import { StorageSettings } from "@/components/storage/StorageSettings";
 import { Card, Page, Scroller } from "@/components/ui";
 import { THEMES } from "@/constants/choices";
@@ -20,7 +20,7 @@ export function PreferencesScreen(): ReactElement {
       <Scroller>
         <BackupSettings />
         <StorageSettings />
-        <ShopSettings />
+        <ShopMenu />
         <SheetSettings />
         <LocaleChoices onChange={change} />
         <Card className="gap-3">

@@ -47,7 +47,7 @@ export function AgeBar({ side, totals, age: chosen, onChange }: AgeBarProps): Re
             key={age}
             role="radio"
             aria-checked={age === chosen}
-            className={`min-w-[48%] max-w-full grow flex-row items-center gap-2 rounded-xl border px-2 ${age === chosen ? "border-brand bg-brand-tint" : "border-transparent"}`}
+            className={`min-w-[49%] max-w-full flex-row items-center gap-2 rounded-xl border px-2 ${age === chosen ? "border-brand bg-brand-tint" : "border-transparent"}`}
             onPress={() => onChange(age === chosen ? null : age)}
           >
             <View className={`size-2.5 rounded-full ${FILLS[age]}`} />

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import type { Answer } from "@/hooks/query/useReading";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { describeFailure } from "@/lib/i18n/translator";
@@ -8,6 +8,9 @@ import { Disc } from "./disc";
 import { DetailButton } from "./failure";
 import type { Glyph } from "./icon";
 import { Text } from "./text";
+
+/** On a shorter screen the picture would push the buttons out of reach. */
+const ROOM_FOR_PICTURE = 700;
 
 interface EmptyStateProps {
   icon: Glyph;
@@ -19,9 +22,11 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, hint, failed = false, children }: EmptyStateProps): ReactElement {
+  const hasRoom = useWindowDimensions().height >= ROOM_FOR_PICTURE;
   return (
-    <View className="items-center gap-2 px-6 py-8">
-      <Disc large icon={icon} tone={failed ? "loss" : "muted"} />
+    <View className={`items-center gap-2 px-6 ${hasRoom ? "py-8" : "py-2"}`}>
+      {" "}
+      {hasRoom && <Disc large icon={icon} tone={failed ? "loss" : "muted"} />}
       <Text weight="semibold" className="text-center">
         {title}
       </Text>

@@ -11,7 +11,6 @@ export const DIRECTIONS = ["in", "out"] as const;
 export type Direction = (typeof DIRECTIONS)[number];
 
 export const REPEATS = ["none", "daily", "weekly", "monthly"] as const;
-export type Repeat = (typeof REPEATS)[number];
 
 export interface Flow {
   totalIn: Minor;

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { read } from "@/lib/db/core";
 import { drawerAt, momentAfter } from "@/lib/db/counts";
 import { cashPage } from "@/lib/db/entries";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { undoBatch } from "@/lib/db/changes";
 import { read } from "@/lib/db/core";
 import { partyGroups, readDues } from "@/lib/db/parties";
@@ -10,7 +10,7 @@ import { account, addEntry, addParty, emptyLedger, entryWith, saveEntry, savePar
 import { setZone } from "../support/zone";
 
 const TODAY = "2026-11-20";
-const daysAgo = (days, hour) => new Date(2026, 10, 20 - days, hour, hour && 59).getTime();
+const daysBack = (days, hour) => new Date(2026, 10, 20 - days, hour, hour && 59).getTime();
 
 const days = fc.oneof(fc.constantFrom(-3, 0, 30, 31, 60, 61, 90, 91), fc.nat(400));
 const party = fc.record({
@@ -60,13 +60,13 @@ test.each(["Asia/Kolkata", "America/Santiago", "America/New_York"])(
       await emptyLedger();
       const expected = { customer: {}, supplier: {} };
       for (const paper of parties) {
-        clock.mockReturnValue(daysAgo(paper.added, 12));
+        clock.mockReturnValue(daysBack(paper.added, 12));
         const partyId = await addParty({ type: paper.type, openingBalance: paper.openingBalance });
         for (const entry of paper.entries)
-          await addEntry({ ...entry, partyId, occurredAt: daysAgo(entry.days, entry.hour) });
+          await addEntry({ ...entry, partyId, occurredAt: daysBack(entry.days, entry.hour) });
         if (Object.values(paperAges(paper)).some(Boolean)) expected[paper.type][partyId] = paperAges(paper);
       }
-      clock.mockReturnValue(daysAgo(0, 12));
+      clock.mockReturnValue(daysBack(0, 12));
 
       for (const type of PARTY_TYPES) {
         const dues = await read((sql) => readDues(sql, type, TODAY));
@@ -83,18 +83,18 @@ test.each(["Asia/Kolkata", "America/Santiago", "America/New_York"])(
 
 test("broken and due promises come first, then the oldest dues, and a run leaves out whom it should", async () => {
   await emptyLedger();
-  jest.spyOn(Date, "now").mockReturnValue(daysAgo(0, 12));
+  jest.spyOn(Date, "now").mockReturnValue(daysBack(0, 12));
   for (const [name, age, fields] of [
     ["Young", 5, {}],
     ["Future", -5, {}],
     ["Later promise", 200, { promisedOn: "2026-11-21" }],
-    ["Reminded today", 100, { remindedAt: daysAgo(0, 0) }],
-    ["Reminded yesterday", 50, { remindedAt: daysAgo(1, 23) }],
+    ["Reminded today", 100, { remindedAt: daysBack(0, 0) }],
+    ["Reminded yesterday", 50, { remindedAt: daysBack(1, 23) }],
     ["Due", 2, { promisedOn: TODAY }],
     ["Broken", 1, { promisedOn: "2026-11-19" }],
   ]) {
     const partyId = await addParty({ name });
-    await addEntry({ partyId, occurredAt: daysAgo(age, 0) });
+    await addEntry({ partyId, occurredAt: daysBack(age, 0) });
     await saveParty(partyId, fields);
   }
   const dues = await read((sql) => readDues(sql, "customer", TODAY));

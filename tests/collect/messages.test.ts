@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { preferences } from "@/lib/db/settings";
 import { internationalNumbers } from "@/lib/messages/numbers";
 import { upiLink } from "@/lib/messages/upi";

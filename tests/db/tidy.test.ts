@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { applyUndoable, undoBatch } from "@/lib/db/changes";
 import { read } from "@/lib/db/core";
 import { cashTotals, DAY_MS } from "@/lib/db/figures";

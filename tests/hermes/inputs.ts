@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { read } from "@/lib/db/core";
 import { stageSnapshot } from "@/lib/snapshot/stage";
 import { snapshotText } from "../../bench/seed";

@@ -14,7 +14,8 @@ const HOW_TO_GET_ONE = `HERMES must name a Hermes VM. To build the app's own, wh
   ninja -C hermes/out hermes
   HERMES=$PWD/hermes/out/bin/hermes npm run test:hermes`;
 
-const { HERMES = "", SEED = "20270106" } = process.env;
+const HERMES = process.env.HERMES ?? "";
+const SEED = Number(process.env.SEED ?? 20270106);
 const HERMESC = `node_modules/hermes-compiler/hermesc/${process.platform === "darwin" ? "osx" : "linux64"}-bin/hermesc`;
 const SCRIPT = "build/hermes/script.js";
 const ZONES = ["Asia/Kolkata", "Asia/Dhaka", "America/New_York", "America/Santiago"];
@@ -41,7 +42,7 @@ async function main() {
 
   for (const [place, zone] of ZONES.entries()) {
     process.env.TZ = zone;
-    const results = onHermes(code, await inputsFor(Number(SEED) + place, "small"));
+    const results = onHermes(code, await inputsFor(SEED + place, "small"));
     const counts = Object.entries(output(process.execPath, SCRIPT)).map(([kind, expected]) => {
       assert(expected.length > 0 && results[kind].length === expected.length, kind);
       expected.forEach((result, index) =>
@@ -53,7 +54,7 @@ async function main() {
   }
 
   process.env.TZ = ZONES[0];
-  console.table(onHermes(code, { ...(await inputsFor(Number(SEED), "usual")), timed: true }));
+  console.table(onHermes(code, { ...(await inputsFor(SEED, "usual")), timed: true }));
 }
 
 if (existsSync(HERMES)) void main();

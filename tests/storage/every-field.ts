@@ -1,4 +1,3 @@
-import * as fc from "fast-check";
 import { preferences } from "@/lib/db/settings";
 import { MODES } from "@/lib/ledger/modes";
 import { DIRECTIONS } from "@/lib/ledger/types";

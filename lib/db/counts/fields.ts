@@ -10,7 +10,7 @@ import {
 } from "../core/shape";
 import { ENTRY_FIELDS } from "../entries/fields";
 
-export const DRAWER_KINDS = ["count", "to-bank", "from-bank"] as const;
+const DRAWER_KINDS = ["count", "to-bank", "from-bank"] as const;
 
 /** A count of the drawer, or a move between it and the bank. Neither is an entry. */
 export const DRAWER_FIELDS = {

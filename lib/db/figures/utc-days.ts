@@ -13,10 +13,6 @@ export function liveOnUtcDay(day: string): string {
   return `occurred_at >= ${day} * ${DAY_MS} AND occurred_at < (${day} + 1) * ${DAY_MS} AND deleted_at IS NULL`;
 }
 
-export function utcDaySpan(day: number): Span {
-  return { from: day * DAY_MS, to: (day + 1) * DAY_MS };
-}
-
 /** A span as the whole UTC days in its middle, and what is left before and after them. Any may be empty. */
 export function cutAtUtcDays({ from, to }: Span): [before: Span, whole: Span, after: Span] {
   const wholeFrom = Math.min(Math.ceil(from / DAY_MS) * DAY_MS, to);

@@ -39,7 +39,7 @@ export async function earlierLedgers(): Promise<EarlierLedger[]> {
   return ledgers.sort((one, other) => other.since - one.since || other.revision - one.revision);
 }
 
-export async function unseenFiles(): Promise<KeptFile[]> {
+async function unseenFiles(): Promise<KeptFile[]> {
   return (await keptFiles()).filter(({ role }) => role === "unseen");
 }
 

@@ -7,7 +7,7 @@ import { bestOf, countOf, distinct } from "../collections";
 import { isFilled, type Cell, type Row } from "../files/table";
 import { headingOf, type Heading } from "./headings";
 
-export const MOST_TITLE_ROWS = 60;
+const MOST_TITLE_ROWS = 60;
 
 export const isValue = (cell: Cell): boolean =>
   /[\d০-৯०-९]/.test(String(cell)) && (isFigure(readFigureCell(cell)) || isDate(cell) || isPhone(cell));

@@ -5,7 +5,7 @@ import { useLocale } from "@/hooks/shell/useLocale";
 import { useLock } from "@/store/lock";
 import { useSettings } from "@/store/settings";
 
-export function ShopSettings(): ReactElement {
+export function ShopMenu(): ReactElement {
   const { t } = useLocale();
   const navigation = useStack();
   const shopName = useSettings((settings) => settings.shopName);
