@@ -1,12 +1,14 @@
 import { sha256 } from "@/lib/device/digest";
 import { Refusal } from "@/lib/ledger/refusal";
 import { openSqlite, type Database } from "../core/driver";
+import { upgrades } from "../core/events";
 import { makeDurable } from "../core/transaction";
 import { migrateFrom, SCHEMA_STEPS, schemaVersion } from "../migrations";
 import { assignRoles, listFiles, reserveScratch, sweepScratch } from "./catalogue";
 
 /** One for each file and version, so that an update which keeps being cut short neither piles them up nor replaces one. */
 async function keepSafetyCopy(database: Database, of: string, version: number): Promise<void> {
+  upgrades.tell(0);
   const name = `ledger-${(await sha256(`${of} ${version}`)).slice(0, 32)}.db`;
   if ((await listFiles()).some((file) => file.name === name && file.role !== "scratch")) return;
   try {
