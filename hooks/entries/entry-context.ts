@@ -1,5 +1,5 @@
 import { partyReading } from "@/hooks/parties/useParty";
-import { prefetch, type Reading } from "@/hooks/query/client";
+import { answerTo, prefetch, type Reading } from "@/hooks/query/client";
 import { useReading } from "@/hooks/query/useReading";
 import { read } from "@/lib/db/core";
 import { frequentNotes, offeredMode, type EntryFields } from "@/lib/db/entries";
@@ -35,6 +35,15 @@ export function prefetchEntryContext(party: FormParty | undefined, direction: Di
   prefetch(partyReading(partyId));
   prefetch(modeReading(party, direction));
   prefetch(notesReading({ partyId, direction, note: "" }));
+}
+
+/** What `useOfferedMode` shows, or is about to. */
+export async function modeOnOffer(
+  shown: FormParty | undefined,
+  { partyId, direction }: NoteContext,
+): Promise<Mode> {
+  const party = shown ?? (await answerTo(partyReading(partyId)));
+  return answerTo(modeReading(party ?? undefined, direction));
 }
 
 export function useOfferedMode(party: FormParty | undefined, direction: Direction): Mode {

@@ -13,8 +13,10 @@ import { typedAmount } from "@/lib/ledger/money";
 import { typedAmountRule } from "@/lib/ledger/rules";
 import type { Minor } from "@/lib/ledger/types";
 
-export interface EntryInput extends Omit<TypedEntry, "amount" | "companion"> {
+export interface EntryInput extends Omit<TypedEntry, "amount" | "mode" | "companion"> {
   amount: string;
+  /** Null until the owner chooses one. */
+  mode: Mode | null;
   /** What was paid on the spot. It is null until that field is opened. */
   paidNow: string | null;
   paidBy: Mode;

@@ -15,6 +15,7 @@ import { ENTRY_FIELDS, ENTRY_KEEPER, writeTypedEntry, type Entry, type ListedEnt
 import { lightTap } from "@/lib/device/haptics";
 import { newId } from "@/lib/device/ids";
 import { entryInWords } from "@/lib/i18n/history-words";
+import { chosenMode } from "@/lib/ledger/modes";
 import type { Direction, Minor } from "@/lib/ledger/types";
 import { callNextCustomer } from "@/store/dashboard";
 import { ask, offerUndo } from "@/store/feedback";
@@ -22,7 +23,7 @@ import { useAtCounter } from "@/store/lock";
 import { useSavedEntry } from "@/store/saved-entry";
 import { absorbSecondTap } from "@/store/taps";
 import { partPayment, restOfSettlement } from "./companion";
-import type { FormParty } from "./entry-context";
+import { modeOnOffer, type FormParty } from "./entry-context";
 import { entryForm, startingEntry, type EntryControl } from "./entry-input";
 import { tellSaved, type SavedEntries } from "./tell-saved";
 
@@ -67,6 +68,8 @@ export function useEntryForm(stored: Entry | undefined, params: StackRoutes["Ent
     name: ["partyId", "newParty", "direction"],
   });
   const known = useParty(partyId, { unhurried: true });
+  const party =
+    newParty && partyId ? { ...newParty, id: partyId, balance: 0, creditLimit: null } : (known ?? undefined);
   const unsaved = draft?.id === id || (stored ? isDirty : Boolean(dirtyFields.amount || dirtyFields.note));
   const { finish, discard } = useDraft(
     form,
@@ -97,10 +100,12 @@ export function useEntryForm(stored: Entry | undefined, params: StackRoutes["Ent
       const second = partPayment(checked) ?? (settling ? await restOfSettlement(locale, checked) : null);
       if (second === undefined) return;
       const { paidNow, paidBy, ...typed } = checked;
+      const mode = chosenMode(typed) ?? (await modeOnOffer(party, typed));
       const saved: SavedEntries = { entries: [], was: stored };
       await finish(async (batch) => {
         saved.entries = await writeTypedEntry(batch, id, {
           ...typed,
+          mode,
           companion: second ? { ...second, id: companionId } : undefined,
         });
         if (batch.steps.length > 0) saved.batchId = batch.id;
@@ -154,10 +159,7 @@ export function useEntryForm(stored: Entry | undefined, params: StackRoutes["Ent
     control: form.control,
     partyId,
     direction,
-    party:
-      newParty && partyId
-        ? { ...newParty, id: partyId, balance: 0, creditLimit: null }
-        : (known ?? undefined),
+    party,
     lastSaved,
     turn(chosen) {
       if (chosen === direction) return;

@@ -39,6 +39,11 @@ export function prefetch<Data>(reading: Reading<Data>): void {
   void queryClient.prefetchQuery(optionsOf(reading));
 }
 
+/** The answer that a screen already has, or else a new one. */
+export function answerTo<Data>(reading: Reading<Data>): Promise<Data> {
+  return queryClient.fetchQuery(optionsOf(reading));
+}
+
 const outdated = new Set<Query>();
 let unhurried: ReturnType<typeof setTimeout> | undefined;
 let underway: Promise<unknown> = Promise.resolve();

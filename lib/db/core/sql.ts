@@ -40,8 +40,10 @@ export async function jsonRows<Row>(
   query: string,
   params?: SqlParams,
 ): Promise<Row[]> {
-  const statement = `SELECT json_group_array(json_object(${pairs})) AS text FROM (${query})`;
-  return JSON.parse((await onlyRow<{ text: string }>(sql, statement, params)).text) as Row[];
+  const statement = `SELECT json_group_array(json_object(${pairs})) AS text FROM (${query}) HAVING count(*) > 0`;
+  // No row takes one trip to SQLite's thread, and one row takes three.
+  const [row] = await sql.all<{ text: string }>(statement, params);
+  return row ? (JSON.parse(row.text) as Row[]) : [];
 }
 
 /** Binds rows of one shape as one text; their keys name the columns. */

@@ -1,11 +1,11 @@
-import { chosenMode, usualMode, type Mode } from "@/lib/ledger/modes";
+import { usualMode, type Mode } from "@/lib/ledger/modes";
 import { dayOf, daySpan, onDay } from "@/lib/ledger/periods";
 import type { Direction, Instant } from "@/lib/ledger/types";
 import type { Batch } from "../changes/apply";
 import { putRecords } from "../changes/records";
 import type { Sql } from "../core/sql";
 import type { Party } from "../parties/fields";
-import { findParty, PARTY_KEEPER } from "../parties/parties";
+import { PARTY_KEEPER } from "../parties/parties";
 import { ENTRY_KEEPER } from "./entries";
 import { entryPage } from "./entry-pages";
 import type { Entry, EntryFields } from "./fields";
@@ -44,9 +44,7 @@ export async function offeredMode(
   return last?.mode ?? usual;
 }
 
-export interface TypedEntry extends Omit<EntryFields, "mode" | "occurredAt"> {
-  /** Null until the owner chooses one. */
-  mode: Mode | null;
+export interface TypedEntry extends Omit<EntryFields, "occurredAt"> {
   when: ChosenTime;
   /** The party, if it is not in the book yet. */
   newParty: Pick<Party, "type" | "name"> | null;
@@ -61,11 +59,10 @@ export async function writeTypedEntry(
   { when, newParty, companion, ...fields }: TypedEntry,
 ): Promise<(EntryFields & { id: string })[]> {
   const { sql } = batch;
-  const { partyId, direction } = fields;
+  const { partyId } = fields;
   if (newParty && partyId)
     await putRecords(batch, PARTY_KEEPER, [{ ...newParty, id: partyId, openingBalance: 0 }]);
-  const mode = chosenMode(fields) ?? (await offeredMode(sql, await findParty(sql, partyId ?? ""), direction));
-  const entry = { ...fields, id, mode, occurredAt: await settleTime(sql, when) };
+  const entry = { ...fields, id, occurredAt: await settleTime(sql, when) };
   const entries = [entry, { ...entry, amount: 0, ...companion }].filter(({ amount }) => amount > 0);
   await putRecords(batch, ENTRY_KEEPER, entries);
   return entries;

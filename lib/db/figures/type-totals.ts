@@ -86,5 +86,6 @@ export async function partyPeriods(sql: Sql, $type: PartyType, span: Span): Prom
 
 /** Keeps `entryPage` to the entries of customers, or of suppliers. */
 export function ofPartyType(type: PartyType): Condition {
-  return { clause: "party_id IN (SELECT id FROM parties WHERE type = ?)", params: [type] };
+  // The unary plus keeps SQLite off the index by party, which is not in order of time.
+  return { clause: "+party_id IN (SELECT id FROM parties WHERE type = ?)", params: [type] };
 }
