@@ -12,7 +12,7 @@ const faceIDPermission = "To unlock your ledger.";
 const config: ExpoConfig = {
   name: "Offline Ledger",
   slug: "offline-digital-ledger",
-  version: "1.0.0",
+  version: "2.0.0",
   icon: "./assets/icon.png",
   orientation: "portrait",
   userInterfaceStyle: "automatic",
