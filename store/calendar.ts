@@ -16,6 +16,7 @@ import { useSettings } from "./settings";
 export interface Calendar {
   today: LocalDay;
   todaySpan: Span;
+  yesterdaySpan: Span;
   starts: Starts;
   spanOf(period: Period): Span;
 }
@@ -28,6 +29,7 @@ function currentCalendar(): Calendar {
     today,
     starts,
     todaySpan: unitSpan("day", today),
+    yesterdaySpan: unitSpan("day", today, -1),
     spanOf: (period) => spanOf(period, today, starts),
   };
 }

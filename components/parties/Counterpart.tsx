@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Icon, Text, Touchable } from "@/components/ui";
+import { useCounterpart } from "@/hooks/parties/usePartyLedger";
 import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { PartyAccount } from "@/lib/db/parties";
@@ -8,10 +9,12 @@ import { balanceInWords } from "@/lib/i18n/balance-words";
 import { asBalanceOf, outlookOf } from "@/lib/ledger/balance";
 
 /** The same person on the other side of the book, and what the two balances come to. */
-export function Counterpart({ party, other }: Record<"party" | "other", PartyAccount>): ReactElement {
+export function Counterpart({ party }: { party: PartyAccount }): ReactElement | null {
   const locale = useLocale();
   const { t, money } = locale;
   const navigation = useStack();
+  const other = useCounterpart(party);
+  if (!other) return null;
   const net = party.balance + asBalanceOf(party.type, other.type, other.balance);
   return (
     <Touchable

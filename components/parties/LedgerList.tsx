@@ -59,7 +59,7 @@ export function LedgerList({ pages, paging, filter, onFilter }: LedgerListProps)
       header={
         <View className="pt-2">
           <BalanceCard party={head.party} />
-          {head.counterpart && <Counterpart party={head.party} other={head.counterpart} />}
+          {head.party.phone !== null && <Counterpart party={head.party} />}
           {atCounter ? (
             <View className="h-2" />
           ) : (

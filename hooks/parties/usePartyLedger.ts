@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { prefetch } from "@/hooks/query/client";
 import { pagesOf, usePages, type PagedAnswer, type PagedReading } from "@/hooks/query/usePages";
+import { useReading } from "@/hooks/query/useReading";
 import { read } from "@/lib/db/core";
 import {
   ledgerPage,
@@ -27,7 +28,7 @@ export interface LedgerHead {
   totals: LedgerTotals;
   /** The part of the totals that was discounted or written off. */
   waived: Flow;
-  counterpart: PartyAccount | undefined;
+
   insideWords: boolean;
 }
 
@@ -54,7 +55,7 @@ function ledgerReading(partyId: string, span: Span, search: string): PagedReadin
             party,
             span,
             waived: await totalWaived(sql, span, party),
-            counterpart: await findCounterpart(sql, party),
+
             totals: await ledgerTotals(sql, party, span),
           },
           rows: await ledgerPage(sql, party, { span, search, insideWords }, page),
@@ -72,4 +73,12 @@ export function usePartyLedger(partyId: string): PartyLedger {
   const { period, search } = filter ?? WHOLE_LEDGER;
   const span = useCalendar().spanOf(period);
   return { ...usePages(ledgerReading(partyId, span, search)), filter, setFilter };
+}
+
+/** Few parties have one, so the ledger does not wait for it. */
+export function useCounterpart({ type, phone }: PartyAccount): PartyAccount | undefined {
+  const load = async (): Promise<PartyAccount | null> =>
+    (await read((sql) => findCounterpart(sql, { type, phone }))) ?? null;
+  const { data, isBehind } = useReading({ key: ["counterpart", type, phone], tables: ["parties"], load });
+  return (!isBehind && data) || undefined;
 }

@@ -66,6 +66,8 @@ export async function purgeExpired({ sql, touched }: Batch): Promise<void> {
     if ((await sql.run(`DELETE FROM ${list} WHERE ${condition}`)) > 0) touched.add(list).add("history");
   }
   await forgetUnexpired(sql, Date.now());
+  // This runs just after a start, when the owner's first tap must not wait behind it.
+  if ((await sql.all("SELECT 1 FROM expiry_days LIMIT 1")).length === 0) return;
   await remove("entries", `party_id IN ${ripe("parties")} AND ${WENT_WITH_PARTY}`);
   for (const list of [...RECORD_LISTS].reverse()) {
     const unused =

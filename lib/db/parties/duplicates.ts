@@ -39,7 +39,10 @@ export async function duplicatesPage(
 }
 
 /** A supplier with a customer's phone, or a customer with a supplier's. */
-export async function findCounterpart(sql: Sql, { type, phone }: Party): Promise<PartyAccount | undefined> {
+export async function findCounterpart(
+  sql: Sql,
+  { type, phone }: Pick<Party, "type" | "phone">,
+): Promise<PartyAccount | undefined> {
   for (const number of nationalKeysOf(phoneKeyOf(phone ?? ""))) {
     const [other] = await sql.all<PartyAccount>(
       `SELECT ${ACCOUNT_COLUMNS} FROM parties WHERE deleted_at IS NULL AND type <> ? AND instr(phone_key || ' ', ?) LIMIT 1`,
