@@ -29,8 +29,21 @@
         flex: 1;
       }
       /* React Native's defaults, for components/ui/primitives.web.tsx. Tailwind's classes come later, and win. */
-      .plain-text { position: relative; white-space: pre-wrap; overflow-wrap: break-word; }
-      .plain-button { position: relative; display: flex; flex-direction: column; flex-shrink: 0; align-items: stretch; align-content: flex-start; text-align: inherit; touch-action: manipulation; }
+      .plain-text {
+        position: relative;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      .plain-button {
+        position: relative;
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-items: stretch;
+        align-content: flex-start;
+        text-align: inherit;
+        touch-action: manipulation;
+      }
     </style>
     <script>
       // Claims the database's files while the app's code is still on its way. lib/device/database-files.web.ts waits for it.
