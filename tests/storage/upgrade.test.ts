@@ -36,7 +36,14 @@ test.each([1, 2])(
     async function state() {
       const { parties, entries, day_totals, party_stretches } = await app.everyRow();
       const schema = await app.query("SELECT name, sql FROM sqlite_schema ORDER BY name");
-      return { schema, parties, entries, day_totals, party_stretches };
+      return {
+        schema,
+        entries,
+        party_stretches,
+        // A party's row number, and the zeros of a day that was emptied, belong to the file and are in no snapshot.
+        parties: Object.fromEntries(parties.map((party) => [party.id, { ...party, number: undefined }])),
+        days: day_totals.filter(({ day, ...sums }) => Object.values(sums).some(Boolean)),
+      };
     }
     const migrated = await state();
     await app.openText(frozen(`snapshot-${version}.json`));
