@@ -69,6 +69,6 @@ let written: Set<string> | undefined;
 
 /** By its spelling alone, so that a list can ask without the sounds being loaded. */
 export function isWrittenTitle(word: string): boolean {
-  written ??= new Set(Object.values(SPELLINGS).flat().join(" ").normalize().toLowerCase().split(/\s+/));
+  written ??= new Set(SPELLINGS.before.join(" ").normalize().toLowerCase().split(/\s+/));
   return written.has(word.normalize().toLowerCase());
 }
