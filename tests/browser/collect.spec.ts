@@ -51,13 +51,16 @@ test("Collect shows the dues by age, filters by one, and puts a due promise firs
   await shop.tap("age-31", "due-row", "will-pay", "promise-tomorrow");
   await expect(shop.find("promise")).toHaveText("Will pay on 21 Jan");
   await shop.tap("back", "age-31");
-  await page.clock.fastForward("24:00:00");
+  await page.clock.fastForward("12:00:00");
   await expect(shop.find("due-row")).toHaveText([/Chetan.*Promised for today/, /Anil/, /Bina/, /Deepak/]);
 
   await shop.tap("collect-report");
   await expect(preview(shop).locator("tfoot td")).toHaveText(["₹206", "₹50", "₹400", "₹700", "₹1,356"]);
   await shop.tap("back", "side-supplier");
   await expect(shop.find("due-row")).toHaveText([/Mill.*₹900/]);
+
+  await page.clock.fastForward("06:00:00");
+  await expect(shop.find("question")).toHaveText("Payments are promised for today");
 });
 
 test("a reminder run takes a tap a party, survives a kill, and never opens a stranger's chat", async ({

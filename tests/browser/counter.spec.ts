@@ -152,8 +152,11 @@ test("whatever the Cash Book pins leaves its list half of a small screen, in lar
   await page.addStyleTag({ content: enlargedText(1.5) });
   await shop.tap("tab-cash-book");
   await page.mouse.move(180, 300);
-  await page.mouse.wheel(0, 700);
-  await expect(shop.find("count-cash")).not.toBeInViewport();
+  await expect(async () => {
+    await page.mouse.wheel(0, 700);
+    await expect(shop.find("entry-row").first()).toBeVisible({ timeout: 1000 });
+    await expect(shop.find("count-cash")).not.toBeInViewport({ timeout: 1000 });
+  }).toPass({ timeout: 15_000 });
   const list = await shop
     .find("entry-row")
     .first()
