@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { spawnSync } from "node:child_process";
 import { createHash } from "node:crypto";
-import { copyFileSync, mkdtempSync, readdirSync, rmSync } from "node:fs";
+import { copyFileSync, mkdtempSync, readdirSync, rmdirSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { isDeepStrictEqual } from "node:util";
@@ -30,6 +30,8 @@ function ledgerProcess(directory, order) {
     maxBuffer: Infinity,
   });
   assert.equal(outcome.signal ?? outcome.status, order.killAt ? "SIGKILL" : 0, outcome.stderr);
+  // A system frees a dead process's locks. This build's are folders, which stay, also for a copy that was being made.
+  for (const name of readdirSync(directory)) if (name.endsWith(".lock")) rmdirSync(join(directory, name));
   return outcome.stdout;
 }
 
