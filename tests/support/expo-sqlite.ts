@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, rmdirSync, rmSync, statSync } from "node:fs";
+import { readdirSync, rmSync, statSync } from "node:fs";
 import { Database } from "node-sqlite3-wasm";
 
 // The part of expo-sqlite that lib/db/driver.ts calls, on real SQLite. Its files are in memory,
@@ -13,10 +13,7 @@ const inMemory = new Map();
 const onDisk = new Set();
 
 function openOnDisk(name) {
-  const path = `${defaultDatabaseDirectory}/${name}`;
-  // This build locks by making a folder, which a killed process leaves behind.
-  if (existsSync(`${path}.lock`)) rmdirSync(`${path}.lock`);
-  const database = new Database(path);
+  const database = new Database(`${defaultDatabaseDirectory}/${name}`);
   // It has no shared memory, so its write-ahead log needs the exclusive mode.
   database.exec("PRAGMA locking_mode = EXCLUSIVE");
   onDisk.add(database);
