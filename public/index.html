@@ -29,18 +29,24 @@
         flex: 1;
       }
       /* React Native's defaults, for components/ui/primitives.web.tsx. Tailwind's classes come later, and win. */
-      .plain-text {
-        position: relative;
-        white-space: pre-wrap;
-        overflow-wrap: break-word;
-      }
-      .plain-button {
-        position: relative;
+      .plain-view {
         display: flex;
         flex-direction: column;
         flex-shrink: 0;
         align-items: stretch;
         align-content: flex-start;
+        min-width: 0;
+        min-height: 0;
+      }
+      /* A positioned box is painted as a layer of its own, so only those that need it are. */
+      :where(.plain-view:has(> .absolute)) {
+        position: relative;
+      }
+      .plain-text {
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      .plain-button {
         text-align: inherit;
         touch-action: manipulation;
       }

@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { AgeBar } from "@/components/collect/AgeBar";
 import { DueRow } from "@/components/collect/DueRow";
 import { SideTabs } from "@/components/parties/SideTabs";
-import { Awaiting, Button, EmptyState, IconButton, List, Page } from "@/components/ui";
+import { Awaiting, Button, EmptyState, IconButton, List, Page, View } from "@/components/ui";
 import { useCollect } from "@/hooks/collect/useCollect";
 import { startRun } from "@/hooks/collect/useMessages";
 import type { ScreenProps } from "@/hooks/shell/routes";

@@ -1,8 +1,7 @@
 import { useEffect, type ReactElement } from "react";
-import { View } from "react-native";
 import { EntryRow } from "@/components/cash/CashRow";
 import { ModeSplit } from "@/components/cash/ModeSplit";
-import { Awaiting, Button, Card, cardRow, List, MenuItem, Page, Text } from "@/components/ui";
+import { Awaiting, Button, Card, cardRow, List, MenuItem, Page, Text, View } from "@/components/ui";
 import type { Reading } from "@/hooks/query/client";
 import { useReading } from "@/hooks/query/useReading";
 import type { ScreenProps } from "@/hooks/shell/routes";

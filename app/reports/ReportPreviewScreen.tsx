@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { PartPicker } from "@/components/reports/PartPicker";
 import { ReportFrame } from "@/components/reports/ReportFrame";
 import { ReportStatus } from "@/components/reports/ReportStatus";
 import { ShareWorkbook } from "@/components/sheets/ShareWorkbook";
 import { ShopInvite } from "@/components/shop/ShopInvite";
-import { Button, Page, PeriodPicker, Progress } from "@/components/ui";
+import { Button, Page, PeriodPicker, Progress, View } from "@/components/ui";
 import { useReportPreview } from "@/hooks/reports/useReportPreview";
 import type { ScreenProps } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";

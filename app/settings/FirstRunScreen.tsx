@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { LocaleChoices } from "@/components/settings/LocaleChoices";
 import { LocalLedgerButtons } from "@/components/storage/LocalLedgerButtons";
-import { Button, Disc, Scroller, SectionTitle, Text } from "@/components/ui";
+import { Button, Disc, Scroller, SectionTitle, Text, View } from "@/components/ui";
 import { usePreferences } from "@/hooks/settings/usePreferences";
 import type { ScreenProps } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";

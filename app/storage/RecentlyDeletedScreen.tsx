@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { DeletedCard } from "@/components/storage/DeletedCard";
-import { Awaiting, EmptyState, List, Notice, Page } from "@/components/ui";
+import { Awaiting, EmptyState, List, Notice, Page, View } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { useRecentlyDeleted } from "@/hooks/storage/useRecentlyDeleted";
 import { DAYS_KEPT } from "@/lib/db/changes";

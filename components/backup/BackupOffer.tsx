@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Button, Notice, Prompt, Text } from "@/components/ui";
+import { Button, Notice, Prompt, Text, View } from "@/components/ui";
 import type { Offer } from "@/hooks/backup/useRemoteBackup";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { countsInWords } from "@/lib/i18n/counts-words";

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Button, FailureNotice, MenuItem, Notice, type Glyph, type Tone } from "@/components/ui";
+import { Button, FailureNotice, MenuItem, Notice, View, type Glyph, type Tone } from "@/components/ui";
 import { chooseDataSaving } from "@/hooks/backup/useBackupHealth";
 import type { BackupControls } from "@/hooks/backup/useBackupSettings";
 import { useLocale } from "@/hooks/shell/useLocale";

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Icon, Text } from "@/components/ui";
+import { Icon, Text, View } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { noveltiesInWords } from "@/lib/backup/novelty-words";
 import type { Comparison } from "@/lib/db/changes";

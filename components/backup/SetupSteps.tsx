@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
-import { Button, Text } from "@/components/ui";
+import { Button, Text, View } from "@/components/ui";
 import { CONSOLE_URL } from "@/constants/backup";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { openWebPage } from "@/lib/device/web-page";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { Pressable, View } from "react-native";
-import { Text } from "@/components/ui";
+import { Pressable } from "react-native";
+import { Text, View } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { ChartBars } from "@/lib/db/entries";
 import type { Locale } from "@/lib/i18n/locale";

@@ -1,8 +1,7 @@
 import { useRef, useState, type ReactElement } from "react";
-import { View } from "react-native";
 import { DrawerCard } from "@/components/counts/DrawerCard";
 import { InsideWords } from "@/components/entries/InsideWords";
-import { Button, EmptyState, List, PeriodPicker, Progress } from "@/components/ui";
+import { Button, EmptyState, List, PeriodPicker, Progress, View } from "@/components/ui";
 import type { CashBook, CashView } from "@/hooks/cash/useCashBook";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { groupByDay } from "@/lib/ledger/day-groups";

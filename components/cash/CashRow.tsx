@@ -1,6 +1,5 @@
 import isEqual from "fast-deep-equal";
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
 import { DrawerRow } from "@/components/counts/DrawerRow";
 import {
   cardRow,
@@ -10,6 +9,7 @@ import {
   Money,
   Text,
   Touchable,
+  View,
   type RowEdges,
 } from "@/components/ui";
 import { useEntryMarks } from "@/hooks/entries/useEntryMarks";

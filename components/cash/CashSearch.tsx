@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
-import { Chip, ChipRow, IconButton, SearchField } from "@/components/ui";
+import { Chip, ChipRow, IconButton, SearchField, View } from "@/components/ui";
 import type { CashBook } from "@/hooks/cash/useCashBook";
 import { usePartyOffers } from "@/hooks/cash/usePartyOffers";
 import { prepareSearch } from "@/hooks/parties/usePartyResults";

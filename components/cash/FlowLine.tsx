@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Text } from "@/components/ui";
+import { Text, View } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { figuresOf, type Figure } from "@/lib/ledger/flow";
 import type { Flow } from "@/lib/ledger/types";

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { DIRECTION_LOOKS, Icon, Money, Text, Touchable } from "@/components/ui";
+import { DIRECTION_LOOKS, Icon, Money, Text, Touchable, View } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { FIGURES, figuresOf } from "@/lib/ledger/flow";
 import type { Flow } from "@/lib/ledger/types";

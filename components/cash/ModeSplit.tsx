@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Text } from "@/components/ui";
+import { Text, View } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { modesUsed, type ModeFlows } from "@/lib/ledger/modes";
 import { FlowLine } from "./FlowLine";

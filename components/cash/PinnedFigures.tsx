@@ -1,5 +1,6 @@
 import { useState, type ComponentProps, type ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
+import { View } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { FlowStrip } from "./FlowStrip";
 

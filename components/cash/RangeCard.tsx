@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
-import { Card, Text } from "@/components/ui";
+import { Card, Text, View } from "@/components/ui";
 import type { CashBook, CashView } from "@/hooks/cash/useCashBook";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { sameSpan } from "@/lib/ledger/periods";

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Card, Money, OUTLOOK_LOOKS, Text, Touchable } from "@/components/ui";
+import { Card, Money, OUTLOOK_LOOKS, Text, Touchable, View } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { outlookOf } from "@/lib/ledger/balance";
 import { AGES, type Age } from "@/lib/ledger/dues";

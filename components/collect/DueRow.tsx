@@ -1,6 +1,14 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { cardRow, Initials, Money, OUTLOOK_LOOKS, Text, Touchable, type RowEdges } from "@/components/ui";
+import {
+  cardRow,
+  Initials,
+  Money,
+  OUTLOOK_LOOKS,
+  Text,
+  Touchable,
+  View,
+  type RowEdges,
+} from "@/components/ui";
 import { prefetchLedger } from "@/hooks/parties/usePartyLedger";
 import { useStack } from "@/hooks/shell/routes";
 import { useDayLabel } from "@/hooks/shell/useDayLabel";

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
 import { LanguageChoice } from "@/components/settings/LanguageChoice";
 import { ShopInvite } from "@/components/shop/ShopInvite";
-import { Button, Choice, Field, IconButton, Initials, Text } from "@/components/ui";
+import { Button, Choice, Field, IconButton, Initials, Text, View } from "@/components/ui";
 import type { Message } from "@/hooks/collect/message";
 import type { Messages } from "@/hooks/collect/useMessages";
 import { useStack } from "@/hooks/shell/routes";

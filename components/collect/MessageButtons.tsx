@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Button } from "@/components/ui";
+import { Button, View } from "@/components/ui";
 import type { Messages } from "@/hooks/collect/useMessages";
 import { useLocale } from "@/hooks/shell/useLocale";
 

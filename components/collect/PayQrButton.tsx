@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
-import { Button, IconButton, Prompt, Text } from "@/components/ui";
+import { Button, IconButton, Prompt, Text, View } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { read } from "@/lib/db/core";
 import { balanceNow } from "@/lib/db/entries";

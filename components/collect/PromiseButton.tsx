@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
 import { ReminderNotices } from "@/components/notes/ReminderNotices";
-import { Button, Labelled, MomentField, Prompt } from "@/components/ui";
+import { Button, Labelled, MomentField, Prompt, View } from "@/components/ui";
 import { END_OF_TIME } from "@/constants/limits";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { apply, putRecords } from "@/lib/db/changes";

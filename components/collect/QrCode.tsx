@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { encode } from "uqr";
+import { View } from "@/components/ui";
 import { PALETTES } from "@/constants/colors";
 
 const WIDEST = 220;
@@ -28,8 +28,8 @@ export function QrCode({ text, label }: { text: string; label: string }): ReactE
       {runs.map(({ top, left, length }) => (
         <View
           key={`${top} ${left}`}
+          className="absolute"
           style={{
-            position: "absolute",
             top: top * unit,
             left: left * unit,
             width: length * unit,

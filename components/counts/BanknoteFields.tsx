@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
-import { View } from "react-native";
-import { Button, Field } from "@/components/ui";
+import { Button, Field, View } from "@/components/ui";
 import { readNoteCount } from "@/hooks/counts/drawer-input";
 import type { DrawerForm } from "@/hooks/counts/useDrawerForm";
 import { useLocale } from "@/hooks/shell/useLocale";

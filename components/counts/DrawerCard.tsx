@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Button, Card, Money, Text } from "@/components/ui";
+import { Button, Card, Money, Text, View } from "@/components/ui";
 import { useDrawerNow } from "@/hooks/counts/useDrawer";
 import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { cardRow, Disc, Money, Text, Touchable, type RowEdges } from "@/components/ui";
+import { cardRow, Disc, Money, Text, Touchable, View, type RowEdges } from "@/components/ui";
 import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { DrawerLine } from "@/lib/db/counts";

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { DIRECTION_LOOKS, Icon, Text, TINTS, Touchable } from "@/components/ui";
+import { DIRECTION_LOOKS, Icon, Text, TINTS, Touchable, View } from "@/components/ui";
 import { prefetchEntryContext } from "@/hooks/entries/entry-context";
 import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";

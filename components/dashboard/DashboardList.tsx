@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { PartyList } from "@/components/parties/PartyList";
 import { MoveIn } from "@/components/sheets/MoveIn";
-import { Awaiting, Button, EmptyState, useKeyboardOpen } from "@/components/ui";
+import { Awaiting, Button, EmptyState, useKeyboardOpen, View } from "@/components/ui";
 import { useDashboardParties } from "@/hooks/dashboard/useDashboardParties";
 import { prefetchLedger } from "@/hooks/parties/usePartyLedger";
 import { useStack } from "@/hooks/shell/routes";

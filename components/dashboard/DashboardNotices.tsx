@@ -1,12 +1,11 @@
 import { useDeferredValue, type ReactElement } from "react";
-import { View } from "react-native";
 import { BackupNotice } from "@/components/backup/BackupNotice";
 import { RunOffer } from "@/components/collect/RunOffer";
 import { EntryButtons } from "@/components/entries/EntryButtons";
 import { BypassNotice } from "@/components/lock/BypassNotice";
 import { CopyNudge } from "@/components/storage/CopyNudge";
 import { FoundLedgers } from "@/components/storage/FoundLedgers";
-import { Banner } from "@/components/ui";
+import { Banner, View } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { useAtCounter, useLock } from "@/store/lock";
 import { DraftOffers } from "./DraftOffers";

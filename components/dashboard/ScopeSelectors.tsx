@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { SideTabs } from "@/components/parties/SideTabs";
-import { Chip, ChipRow } from "@/components/ui";
+import { Chip, ChipRow, View } from "@/components/ui";
 import { duesReading } from "@/hooks/collect/useCollect";
 import { prefetch } from "@/hooks/query/client";
 import { useStack } from "@/hooks/shell/routes";

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Chip, OUTLOOK_LOOKS, Text } from "@/components/ui";
+import { Chip, OUTLOOK_LOOKS, Text, View } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { balanceFigure } from "@/lib/i18n/balance-words";
 import { outlookOf } from "@/lib/ledger/balance";

@@ -1,7 +1,7 @@
 import { useRef, type ReactElement, type ReactNode } from "react";
 import { useController, type Control, type FieldPathByValue, type FieldValues } from "react-hook-form";
-import { View, type TextInput } from "react-native";
-import { Field, Text, Touchable } from "@/components/ui";
+import type { TextInput } from "react-native";
+import { Field, Text, Touchable, View } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { readAmount } from "@/lib/ledger/amount";
 import { showMoney } from "@/lib/ledger/money";

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Button, Icon, Text } from "@/components/ui";
+import { Button, Icon, Text, View } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { wasEdited, type Entry, type ListedEntry, type WithEdits } from "@/lib/db/entries";
 import { editInWords } from "@/lib/i18n/history-words";

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
-import { View } from "react-native";
-import { Button, Chip, ChipRow } from "@/components/ui";
+import { Button, Chip, ChipRow, View } from "@/components/ui";
 import { useOfferedMode } from "@/hooks/entries/entry-context";
 import type { EntryForm } from "@/hooks/entries/useEntryForm";
 import { useLocale } from "@/hooks/shell/useLocale";

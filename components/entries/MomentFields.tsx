@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useController, type Control, type FieldPathByValue, type FieldValues } from "react-hook-form";
-import { View } from "react-native";
-import { Chip, Labelled, MomentField } from "@/components/ui";
+import { Chip, Labelled, MomentField, View } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { useMinute } from "@/hooks/shell/useMinute";
 import type { ChosenTime } from "@/lib/db/entries";

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Icon, IconButton, Labelled, Text, Touchable } from "@/components/ui";
+import { Icon, IconButton, Labelled, Text, Touchable, View } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 
 interface PartyFieldProps {

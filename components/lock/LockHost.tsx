@@ -1,7 +1,6 @@
 import { useEffect, type ReactElement } from "react";
-import { View } from "react-native";
 import { Halt } from "@/components/storage/Halt";
-import { AboveKeyboard, Button, FailureNotice, Notice, Prompt } from "@/components/ui";
+import { AboveKeyboard, Button, FailureNotice, Notice, Prompt, View } from "@/components/ui";
 import { useSaving } from "@/hooks/forms/useSaving";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { phoneLock } from "@/lib/device/phone-lock";

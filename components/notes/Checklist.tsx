@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useFieldArray } from "react-hook-form";
-import { View } from "react-native";
-import { Button, Labelled } from "@/components/ui";
+import { Button, Labelled, View } from "@/components/ui";
 import type { NoteControl } from "@/hooks/notes/useNoteForm";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { ChecklistLine } from "./ChecklistLine";

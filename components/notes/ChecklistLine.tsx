@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
-import { TextInput, View } from "react-native";
-import { Icon, IconButton, Text, Touchable } from "@/components/ui";
+import { TextInput } from "react-native";
+import { Icon, IconButton, Text, Touchable, View } from "@/components/ui";
 import type { NoteControl } from "@/hooks/notes/useNoteForm";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { FONTS } from "@/lib/device/fonts";
@@ -42,7 +42,7 @@ export function ChecklistLine({ control, index, onSubmit, onRemove }: ChecklistL
         <TextInput
           ref={ref}
           aria-label={label}
-          className={`min-h-12 min-w-0 flex-1 px-0 py-3 text-base web:outline-brand web:[field-sizing:content] ${
+          className={`min-h-12 min-w-0 flex-1 px-0 py-3 text-base web:font-regular web:outline-brand web:[field-sizing:content] ${
             done ? "text-muted" : "text-ink"
           }`}
           style={FONTS[language].regular}

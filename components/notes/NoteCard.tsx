@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Card, Disc, Pill, Text, Touchable } from "@/components/ui";
+import { Card, Disc, Pill, Text, Touchable, View } from "@/components/ui";
 import { useDayLabel } from "@/hooks/shell/useDayLabel";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { ListedNote } from "@/lib/db/notes";

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useController, useWatch } from "react-hook-form";
-import { View } from "react-native";
-import { Button, FormChoice, IconButton, Labelled, MomentField } from "@/components/ui";
+import { Button, FormChoice, IconButton, Labelled, MomentField, View } from "@/components/ui";
 import type { NoteForm } from "@/hooks/notes/useNoteForm";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { TextKey } from "@/lib/i18n/resources";

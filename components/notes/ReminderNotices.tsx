@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Button, Notice } from "@/components/ui";
+import { Button, Notice, View } from "@/components/ui";
 import { useReminderPermissions } from "@/hooks/notes/useReminderPermissions";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { deviceAlarms } from "@/lib/reminders/alarms";

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
-import { Button } from "@/components/ui";
+import { Button, View } from "@/components/ui";
 import { MAX_LENGTH } from "@/constants/limits";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { partyFromSearch, type TypedParty } from "@/lib/ledger/matching/typed-party";

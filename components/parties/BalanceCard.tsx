@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { PayQrButton } from "@/components/collect/PayQrButton";
 import { PromiseButton } from "@/components/collect/PromiseButton";
 import { PromiseLine } from "@/components/collect/PromiseLine";
-import { Button, Card, Money, OUTLOOK_LOOKS, Text } from "@/components/ui";
+import { Button, Card, Money, OUTLOOK_LOOKS, Text, View } from "@/components/ui";
 import { usePartyActions } from "@/hooks/parties/usePartyActions";
 import type { LedgerHead } from "@/hooks/parties/usePartyLedger";
 import { useLocale } from "@/hooks/shell/useLocale";

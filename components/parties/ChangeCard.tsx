@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Card, Disc, Text, type Glyph, type Tone } from "@/components/ui";
+import { Card, Disc, Text, View, type Glyph, type Tone } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { HistoryLine } from "@/lib/db/changes";
 import type { EntryAmendment } from "@/lib/db/entries";

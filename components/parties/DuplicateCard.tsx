@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Button, cardRow, Text } from "@/components/ui";
+import { Button, cardRow, Text, View } from "@/components/ui";
 import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { DuplicatePair } from "@/lib/db/parties";

@@ -1,9 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { Keyboard, View } from "react-native";
+import { Keyboard } from "react-native";
 import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Banner, Button, Notice, useKeyboardOpen } from "@/components/ui";
+import { Banner, Button, Notice, useKeyboardOpen, View } from "@/components/ui";
 import { useNamesakes } from "@/hooks/parties/useNamesakes";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { useIsLocked } from "@/store/lock";

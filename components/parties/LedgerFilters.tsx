@@ -1,6 +1,5 @@
 import type { ComponentProps, ReactElement } from "react";
-import { View } from "react-native";
-import { IconButton, Money, PeriodPicker, SearchField, Text } from "@/components/ui";
+import { IconButton, Money, PeriodPicker, SearchField, Text, View } from "@/components/ui";
 import { WHOLE_LEDGER, type LedgerFilter, type LedgerHead } from "@/hooks/parties/usePartyLedger";
 import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";

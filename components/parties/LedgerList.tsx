@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { InsideWords } from "@/components/entries/InsideWords";
-import { Card, EmptyState, List, Text } from "@/components/ui";
+import { Card, EmptyState, List, Text, View } from "@/components/ui";
 import type { LedgerFilter, LedgerHead } from "@/hooks/parties/usePartyLedger";
 import { useTopAfterAdding } from "@/hooks/parties/useTopAfterAdding";
 import type { Pages, Paging } from "@/hooks/query/usePages";

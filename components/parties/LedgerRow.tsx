@@ -1,7 +1,6 @@
 import isEqual from "fast-deep-equal";
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
-import { cardRow, DIRECTION_LOOKS, Text, Touchable, type RowEdges } from "@/components/ui";
+import { cardRow, DIRECTION_LOOKS, Text, Touchable, View, type RowEdges } from "@/components/ui";
 import { useEntryMarks } from "@/hooks/entries/useEntryMarks";
 import { useStack } from "@/hooks/shell/routes";
 import { useDayLabel } from "@/hooks/shell/useDayLabel";

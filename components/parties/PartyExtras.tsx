@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from "react";
 import { useController } from "react-hook-form";
-import { View } from "react-native";
 import { AmountField } from "@/components/entries/AmountField";
 import { LanguageChoice } from "@/components/settings/LanguageChoice";
-import { Button, Labelled } from "@/components/ui";
+import { Button, Labelled, View } from "@/components/ui";
 import type { PartyForm } from "@/hooks/parties/usePartyForm";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { PartyAccount } from "@/lib/db/parties";

@@ -1,6 +1,14 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
-import { cardRow, Initials, Money, OUTLOOK_LOOKS, Text, Touchable, type RowEdges } from "@/components/ui";
+import {
+  cardRow,
+  Initials,
+  Money,
+  OUTLOOK_LOOKS,
+  Text,
+  Touchable,
+  View,
+  type RowEdges,
+} from "@/components/ui";
 import { useDayLabel } from "@/hooks/shell/useDayLabel";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { PartyAccount } from "@/lib/db/parties";

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from "react";
-import { View, type TextInput } from "react-native";
-import { SearchField } from "@/components/ui";
+import type { TextInput } from "react-native";
+import { SearchField, View } from "@/components/ui";
 import { prepareSearch } from "@/hooks/parties/usePartyResults";
 import { useLocale } from "@/hooks/shell/useLocale";
 

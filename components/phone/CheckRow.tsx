@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
-import { ActivityIndicator, View } from "react-native";
-import { DetailButton, Disc, Text } from "@/components/ui";
+import { ActivityIndicator } from "react-native";
+import { DetailButton, Disc, Text, View } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { usePalette } from "@/hooks/shell/usePalette";
 import type { CheckName, CheckOutcome } from "@/lib/phone/outcome";

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Card, Disc, Text } from "@/components/ui";
+import { Card, Disc, Text, View } from "@/components/ui";
 import type { CheckPhone } from "@/hooks/phone/useCheckPhone";
 import { useLocale } from "@/hooks/shell/useLocale";
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { MenuGroup, MenuItem, Text } from "@/components/ui";
+import { MenuGroup, MenuItem, Text, View } from "@/components/ui";
 import { useWebApp } from "@/hooks/phone/useWebApp";
 import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Button, Card, SectionTitle, Text } from "@/components/ui";
+import { Button, Card, SectionTitle, Text, View } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { PLATFORM } from "@/lib/device/system-facts";
 

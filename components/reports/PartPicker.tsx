@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { IconButton, Text } from "@/components/ui";
+import { IconButton, Text, View } from "@/components/ui";
 import type { LiveReport } from "@/hooks/reports/useReport";
 import { useLocale } from "@/hooks/shell/useLocale";
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Choice, SelectorTabs } from "@/components/ui";
+import { Choice, SelectorTabs, View } from "@/components/ui";
 import type { ReportChoice } from "@/hooks/reports/useReportChoice";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { kindsOf, REPORT_SCOPES } from "@/lib/reports/job";

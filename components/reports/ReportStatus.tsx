@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Button, DetailButton, EmptyState, Progress, Scroller } from "@/components/ui";
+import { Button, DetailButton, EmptyState, Progress, Scroller, View } from "@/components/ui";
 import type { LiveReport } from "@/hooks/reports/useReport";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { describeFailure } from "@/lib/i18n/translator";

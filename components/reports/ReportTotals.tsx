@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { ModeSplit } from "@/components/cash/ModeSplit";
-import { Card, DIRECTION_LOOKS, Icon, Text, type Glyph, type Tone } from "@/components/ui";
+import { Card, DIRECTION_LOOKS, Icon, Text, View, type Glyph, type Tone } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { balanceFigure } from "@/lib/i18n/balance-words";
 import { reliefOf } from "@/lib/ledger/balance";

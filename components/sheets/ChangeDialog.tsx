@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Button, Prompt } from "@/components/ui";
+import { Button, Prompt, View } from "@/components/ui";
 import type { Choose } from "@/hooks/sheets/useImport";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { Changeable } from "./import-words";

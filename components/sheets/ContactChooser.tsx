@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Awaiting, Button, EmptyState, List, Page, SearchField } from "@/components/ui";
+import { Awaiting, Button, EmptyState, List, Page, SearchField, View } from "@/components/ui";
 import { useContactChoice } from "@/hooks/sheets/useContactChoice";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { TickRow } from "./TickRow";

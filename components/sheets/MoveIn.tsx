@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Chip } from "@/components/ui";
+import { Chip, View } from "@/components/ui";
 import { useImportWays } from "@/hooks/sheets/useImportWays";
 import { useLocale } from "@/hooks/shell/useLocale";
 

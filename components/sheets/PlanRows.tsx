@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { DIRECTION_LOOKS, Icon, Money, OUTLOOK_LOOKS, Text, Touchable } from "@/components/ui";
+import { DIRECTION_LOOKS, Icon, Money, OUTLOOK_LOOKS, Text, Touchable, View } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { outlookOf, standingOf } from "@/lib/ledger/balance";
 import { NEW_PARTY } from "@/lib/sheets/layout/roles";

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Card, DIRECTION_LOOKS, Notice, OUTLOOK_LOOKS, Text, TotalTile } from "@/components/ui";
+import { Card, DIRECTION_LOOKS, Notice, OUTLOOK_LOOKS, Text, TotalTile, View } from "@/components/ui";
 import { importInWords } from "@/hooks/sheets/usePastImports";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { Plan } from "@/lib/sheets/plan/plan";

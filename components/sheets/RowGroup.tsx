@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
-import { Button, Card, SectionTitle } from "@/components/ui";
+import { Button, Card, SectionTitle, View } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 
 interface RowGroupProps<Row> {

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Icon, Text, Touchable } from "@/components/ui";
+import { Icon, Text, Touchable, View } from "@/components/ui";
 
 interface TickRowProps {
   label: string;

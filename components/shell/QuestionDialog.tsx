@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Button, Prompt, Text } from "@/components/ui";
+import { Button, Prompt, Text, View } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { OpenQuestion } from "@/store/feedback";
 

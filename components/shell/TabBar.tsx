@@ -1,7 +1,6 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Icon, Text, Touchable, type Glyph } from "@/components/ui";
+import { Icon, Text, Touchable, View, type Glyph } from "@/components/ui";
 import { prefetchCashBook } from "@/hooks/cash/useCashBook";
 import type { TabRoutes } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";

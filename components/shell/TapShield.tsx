@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { View } from "@/components/ui";
 import { useShieldedSpot } from "@/store/taps";
 
 /** How far a finger strays between the halves of a double tap. */

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Button, Card, Disc, MenuGroup, MenuItem, Text } from "@/components/ui";
+import { Button, Card, Disc, MenuGroup, MenuItem, Text, View } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { useOpenCopy } from "@/hooks/storage/useOpenCopy";
 import { countsInWords } from "@/lib/i18n/counts-words";

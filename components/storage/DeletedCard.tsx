@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Button, Card, DIRECTION_LOOKS, Disc, Money, Text } from "@/components/ui";
+import { Button, Card, DIRECTION_LOOKS, Disc, Money, Text, View } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { DeletedRecord } from "@/lib/db/changes";
 import type { DrawerRecord } from "@/lib/db/counts";

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Button, Card, Disc, IconButton, Text } from "@/components/ui";
+import { Button, Card, Disc, IconButton, Text, View } from "@/components/ui";
 import { useLocale } from "@/hooks/shell/useLocale";
 import type { EarlierLedger } from "@/lib/db/files";
 import { countsInWords, sizeInWords } from "@/lib/i18n/counts-words";

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { EmptyState } from "@/components/ui";
+import { EmptyState, View } from "@/components/ui";
 
 /** A whole screen, for when there is no ledger to show and so no navigation. */
 export function Halt({ children, ...message }: ComponentProps<typeof EmptyState>): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Button } from "./button";
 import { IconButton } from "./icon-button";
+import { View } from "./primitives";
 import { Text } from "./text";
 
 interface BannerProps {

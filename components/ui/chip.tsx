@@ -1,7 +1,8 @@
 import { createContext, use, useEffect, useRef, type ReactElement, type ReactNode } from "react";
-import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from "react-native";
+import { useWindowDimensions, type LayoutRectangle } from "react-native";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { Icon, type Glyph } from "./icon";
+import { ScrollView, View } from "./primitives";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 

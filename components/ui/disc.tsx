@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Icon, type Glyph } from "./icon";
+import { View } from "./primitives";
 import { TINTS, type Tone } from "./tones";
 
 interface DiscProps {

@@ -1,10 +1,11 @@
 import { cva } from "class-variance-authority";
 import type { ReactElement, ReactNode, Ref } from "react";
-import { TextInput, View, type TextInputProps } from "react-native";
+import { TextInput, type TextInputProps } from "react-native";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { usePalette } from "@/hooks/shell/usePalette";
 import { FONTS } from "@/lib/device/fonts";
 import { countCharacters } from "@/lib/ledger/text";
+import { View } from "./primitives";
 import { Text } from "./text";
 
 const COUNTER_SHOWS_FROM = 0.8;
@@ -15,7 +16,7 @@ const box = cva("min-w-0 rounded-xl border bg-card px-3 text-ink web:outline-bra
     multiline: { true: "min-h-16 web:[field-sizing:content]", false: "min-h-12" },
     capped: { true: "max-h-36", false: "" },
     whole: { true: "max-w-full grow web:[field-sizing:content]", false: "flex-1" },
-    large: { true: "py-1 text-2xl", false: "py-2 text-base" },
+    large: { true: "py-1 text-2xl web:font-heavy web:font-bold", false: "py-2 text-base web:font-regular" },
   },
 });
 

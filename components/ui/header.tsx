@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { IconButton } from "./icon-button";
+import { View } from "./primitives";
 import { PrivacyEye } from "./privacy-eye";
 import { Text } from "./text";
 

@@ -22,6 +22,7 @@ export { Notice } from "./notice";
 export { Page, Scroller, Sheet } from "./page";
 export { PeriodPicker } from "./period-picker";
 export { Pill } from "./pill";
+export { View } from "./primitives";
 export { Progress } from "./progress";
 export { Prompt } from "./prompt";
 export { SaveButtons } from "./save-buttons";

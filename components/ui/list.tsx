@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, type ReactElement } from "react";
-import { View } from "react-native";
 import { GUESSED_ROW_HEIGHT, gutters, type ListProps } from "./list-props";
+import { View } from "./primitives";
 
 // Anchored, a new first row would land above the top edge, out of sight.
 const NOT_ANCHORED = { disabled: true };

@@ -1,7 +1,7 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
 import { Card } from "./card";
 import { Icon, type Glyph } from "./icon";
+import { View } from "./primitives";
 import { Text } from "./text";
 import type { Tone } from "./tones";
 import { Touchable } from "./touchable";

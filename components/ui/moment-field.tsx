@@ -1,9 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useState, type ReactElement } from "react";
-import { Keyboard, Platform, View } from "react-native";
+import { Keyboard, Platform } from "react-native";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { Button } from "./button";
 import { MOMENT_BOX, MomentFace, withPart, type MomentFieldProps } from "./moment-face";
+import { View } from "./primitives";
 import { Prompt } from "./prompt";
 import { Touchable } from "./touchable";
 

@@ -1,8 +1,8 @@
 import { parseISO } from "date-fns/parseISO";
 import { useDeferredValue, useRef, useState, type ReactElement } from "react";
-import { View } from "react-native";
 import { ALL_TIME, dayOf } from "@/lib/ledger/periods";
 import { MOMENT_BOX, MomentFace, withPart, type MomentFieldProps } from "./moment-face";
+import { View } from "./primitives";
 
 const utcDay = (at: number): string => new Date(at).toISOString().slice(0, 10);
 const LIMITS = { date: { min: utcDay(ALL_TIME.from), max: utcDay(ALL_TIME.to - 1) }, time: {} };

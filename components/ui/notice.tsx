@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
 import { Icon, type Glyph } from "./icon";
+import { View } from "./primitives";
 import { Text } from "./text";
 import { TINTS, type Tone } from "./tones";
 

@@ -1,11 +1,11 @@
 import { useEffect, type ReactElement, type ReactNode } from "react";
-import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { dismissToast } from "@/store/feedback";
 import { useIsLocked } from "@/store/lock";
 import { FailureNotice } from "./failure";
 import { Header, type HeaderProps } from "./header";
 import { AboveKeyboard, useKeyboardOpen } from "./keyboard";
+import { ScrollView, View } from "./primitives";
 
 interface PageProps extends HeaderProps {
   children?: ReactNode;

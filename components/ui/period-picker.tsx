@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { useLocale } from "@/hooks/shell/useLocale";
 import {
   dayOf,
@@ -14,6 +13,7 @@ import { Chip, ChipRow } from "./chip";
 import { Icon } from "./icon";
 import { IconButton } from "./icon-button";
 import { MomentField } from "./moment-field";
+import { View } from "./primitives";
 import { Text } from "./text";
 
 interface PeriodPickerProps {

@@ -1,1 +1,1 @@
-export { Pressable as PlainPressable, Text as PlainText } from "react-native";
+export { Pressable as PlainPressable, Text as PlainText, ScrollView, View } from "react-native";

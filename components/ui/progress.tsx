@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator } from "react-native";
 import { usePalette } from "@/hooks/shell/usePalette";
+import { View } from "./primitives";
 import { Text } from "./text";
 
 /** `done` runs from 0 to 1. Nothing here is animated from JavaScript, which would slow the very work that it shows. */

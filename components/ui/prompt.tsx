@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
 import { useOpenDialog } from "@/hooks/phone/open-dialogs";
 import { usePalette } from "@/hooks/shell/usePalette";
 import { useIsLocked } from "@/store/lock";
 import { AboveKeyboard } from "./keyboard";
+import { View } from "./primitives";
 import { Text } from "./text";
 
 interface PromptProps {

@@ -1,11 +1,12 @@
 import { useEffect, useRef, useState, type ReactElement, type Ref } from "react";
-import { TextInput, View } from "react-native";
+import { TextInput } from "react-native";
 import { SEARCH_DEBOUNCE_MS } from "@/constants/limits";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { usePalette } from "@/hooks/shell/usePalette";
 import { FONTS } from "@/lib/device/fonts";
 import { Icon } from "./icon";
 import { IconButton } from "./icon-button";
+import { View } from "./primitives";
 
 interface SearchFieldProps {
   label: string;
@@ -47,7 +48,7 @@ export function SearchField({ label, search, onSearch, ...input }: SearchFieldPr
         aria-label={label}
         placeholder={label}
         placeholderTextColor={palette.muted}
-        className="min-h-12 min-w-0 flex-1 px-2 text-base text-ink web:outline-none"
+        className="min-h-12 min-w-0 flex-1 px-2 text-base text-ink web:font-regular web:outline-none"
         style={FONTS[language].regular}
         value={text}
         onChangeText={type}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 import type { Answer } from "@/hooks/query/useReading";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { describeFailure } from "@/lib/i18n/translator";
@@ -7,6 +7,7 @@ import { Button } from "./button";
 import { Disc } from "./disc";
 import { DetailButton } from "./failure";
 import type { Glyph } from "./icon";
+import { View } from "./primitives";
 import { Text } from "./text";
 
 /** On a shorter screen the picture would push the buttons out of reach. */

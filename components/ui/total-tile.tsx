@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
 import type { Minor } from "@/lib/ledger/types";
 import { Icon, type Glyph } from "./icon";
 import { Money } from "./money";
+import { View } from "./primitives";
 import { Text } from "./text";
 import { TINTS, type Tone } from "./tones";
 

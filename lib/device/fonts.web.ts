@@ -1,17 +1,8 @@
 import { Asset } from "expo-asset";
-import { StyleSheet } from "react-native";
 import { FONT_FILES } from "./font-files";
 
-const SYSTEM = '-apple-system, "Segoe UI", Roboto, Helvetica, Arial';
-
-const weights = StyleSheet.create({
-  regular: { fontFamily: `${SYSTEM}, Bengali, Devanagari, sans-serif`, fontWeight: "400" },
-  semibold: { fontFamily: `${SYSTEM}, BengaliBold, DevanagariBold, sans-serif`, fontWeight: "600" },
-  bold: { fontFamily: `${SYSTEM}, BengaliBold, DevanagariBold, sans-serif`, fontWeight: "700" },
-});
-
-/** A browser picks a font for each character, so one list serves every language. */
-export const FONTS = { en: weights, bn: weights, hi: weights };
+/** A browser picks a font for each character, so the families in tailwind.config.ts serve every language. */
+export const FONTS = { en: {}, bn: {}, hi: {} };
 
 /** A script's file is fetched when it is first drawn. No font holds up the first screen. */
 export async function loadFonts(): Promise<void> {
