@@ -21,10 +21,11 @@ function project({ watchPlugins: _, ...preset }, testMatch) {
     // As on a phone, the code runs through React Compiler.
     transform: {
       ...preset.transform,
+      "\\.woff2$": preset.transform[Object.keys(preset.transform).find((assets) => assets.includes("ttf"))],
       [SOURCE]: [babel, { caller: { ...babelOptions.caller, supportsReactCompiler: true } }],
     },
     transformIgnorePatterns: [
-      "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@shopify|nativewind|standard-navigation))",
+      "/node_modules/(?!(react-native|@react-native|expo|@expo|@fontsource|@react-navigation|@shopify|nativewind|standard-navigation))",
     ],
   };
 }

@@ -7,7 +7,7 @@ const faults = languageFaults();
 if (faults.length > 0) throw new Error(`The language files disagree:\n${faults.join("\n")}`);
 
 const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push("wasm");
+config.resolver.assetExts.push("wasm", "woff2");
 
 // expo-sqlite's browser worker gets our file pool, which extends its own.
 const POOLS = {

@@ -77,7 +77,7 @@ test("a bundled font becomes a data address", async () => {
   const font = new File(Paths.cache, "font.ttf");
   font.write(Uint8Array.of(0, 1, 254, 255));
   jest.doMock("expo-asset", () => ({
-    Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: font.uri }) }) },
+    Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: font.uri, type: "ttf" }) }) },
   }));
   const { fontDataUri } = jest.requireActual("@/lib/device/font-data");
   expect(await fontDataUri(1)).toBe("data:font/ttf;base64,AAH+/w==");
