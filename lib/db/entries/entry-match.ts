@@ -58,7 +58,9 @@ export async function wordsMatch(
 ): Promise<Condition[]> {
   if (!hasWords({ search })) return [];
   const matches: Condition[] = [];
-  for (const { text, amount } of searchTerms(search, (await preferences.read(sql)).currencySymbol)) {
+  // The owner's symbol matters only beside a number.
+  const symbol = /\p{N}/u.test(search) ? (await preferences.read(sql)).currencySymbol : "";
+  for (const { text, amount } of searchTerms(search, symbol)) {
     const places = [holdsText("note_key", text, insideWords)];
     if (amount !== null) places.push({ clause: "amount = ?", params: [amount] });
     const { clause, params } = holdsText("name_key", text, insideWords);

@@ -28,10 +28,10 @@ async function slicesOf(sql: Sql, span: Span, size: number): Promise<Span[]> {
   const cuts = await sql.all<{ at: Instant }>(
     `SELECT min(day) * ${DAY_MS} AS at FROM (
        SELECT day, sum(entry_count) OVER (ORDER BY day DESC) AS passed FROM day_totals WHERE day > ? AND day <= ?)
-     GROUP BY passed / ${size} ORDER BY at DESC`,
+     GROUP BY passed / ${size} ORDER BY at LIMIT -1 OFFSET 1`,
     [utcDayOf(span.from), utcDayOf(span.to - 1)],
   );
-  const starts = [...cuts.slice(0, -1).map(({ at }) => at), span.from];
+  const starts = [...cuts.map(({ at }) => at).reverse(), span.from];
   return starts.map((from, place) => ({ from, to: starts[place - 1] ?? span.to }));
 }
 
@@ -64,27 +64,39 @@ async function tallySpans(
   return rows.map(({ totals }) => JSON.parse(totals) as Span & CashTotals);
 }
 
+async function findMatches(
+  search: EntrySearch,
+  { after, limit }: PageRequest<EntryKey>,
+): Promise<{ entries: ListedEntry[]; match: Condition }> {
+  const entries: ListedEntry[] = [];
+  const match = await walk(search, async (sql, slice, match) => {
+    entries.push(...(await entryPage(sql, slice, [match], { after, limit: limit - entries.length })));
+    return entries.length === limit;
+  });
+  return { entries, match };
+}
+
+async function newestMatch(search: EntrySearch): Promise<ListedEntry | undefined> {
+  return (await findMatches(search, { limit: 1 })).entries[0];
+}
+
 /** Words match from their start, and inside only if that finds nothing. The span is cut at the newest match. */
 export async function settleSearch(search: EntrySearch): Promise<{ span: Span; insideWords: boolean }> {
   const upTo = (newest?: EntryKey): Span => ({
     ...search.span,
     to: newest ? newest.occurredAt + 1 : search.span.from,
   });
-  const [inside] = await matchPage({ ...search, insideWords: true }, { limit: 1 });
-  const [atStart] = await matchPage({ ...search, span: upTo(inside), insideWords: false }, { limit: 1 });
+  const inside = await newestMatch({ ...search, insideWords: true });
+  const atStart = inside && (await newestMatch({ ...search, span: upTo(inside), insideWords: false }));
   return { span: upTo(atStart ?? inside), insideWords: inside !== undefined && !atStart };
 }
 
 /** A page of the matches, newest first. A row's day totals are those of the day's matches. */
 export async function matchPage(
   search: EntrySearch,
-  { after, limit }: PageRequest<EntryKey>,
+  page: PageRequest<EntryKey>,
 ): Promise<Dated<ListedEntry>[]> {
-  const entries: ListedEntry[] = [];
-  const match = await walk(search, async (sql, slice, match) => {
-    entries.push(...(await entryPage(sql, slice, [match], { after, limit: limit - entries.length })));
-    return entries.length === limit;
-  });
+  const { entries, match } = await findMatches(search, page);
   return withDays(entries, await read((sql) => tallySpans(sql, match, daysOf(entries))));
 }
 
