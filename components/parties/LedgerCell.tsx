@@ -32,8 +32,7 @@ export function LedgerCell({
     >
       {figure}
       <Text size="caption" tone="muted" className="web:block" maxFontSizeMultiplier={LARGEST_MONEY_SCALE}>
-        {figure && BREAK}
-        {word}
+        {figure ? BREAK + word : word}
       </Text>
     </Text>
   );

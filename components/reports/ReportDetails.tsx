@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { Awaiting, Card, MenuItem, PeriodPicker, Scroller, Text } from "@/components/ui";
+import { Card, MenuItem, PeriodPicker, Scroller, Text } from "@/components/ui";
 import type { ReportChoice } from "@/hooks/reports/useReportChoice";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { ReportTotals } from "./ReportTotals";
 
 /** What the report is about, its dates, and what it will add up to. */
-export function ReportDetails({ scope, kind, period, party, totals, choose }: ReportChoice): ReactElement {
+export function ReportDetails({ scope, kind, period, party, job, choose }: ReportChoice): ReactElement {
   const { t, digits } = useLocale();
   return (
     <Scroller>
@@ -27,7 +27,7 @@ export function ReportDetails({ scope, kind, period, party, totals, choose }: Re
       {kind !== "dues" && (
         <>
           <PeriodPicker period={period} onChange={(chosen) => choose({ period: chosen })} />
-          {totals.data ? <ReportTotals totals={totals.data} /> : <Awaiting query={totals} />}
+          {job && <ReportTotals job={job} />}
         </>
       )}
     </Scroller>

@@ -1,13 +1,14 @@
 import type { ReactElement } from "react";
 import { ModeSplit } from "@/components/cash/ModeSplit";
-import { Card, DIRECTION_LOOKS, Icon, Text, View, type Glyph, type Tone } from "@/components/ui";
+import { Awaiting, Card, DIRECTION_LOOKS, Icon, Text, View, type Glyph, type Tone } from "@/components/ui";
+import { useReportTotals } from "@/hooks/reports/useReportTotals";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { balanceFigure } from "@/lib/i18n/balance-words";
 import { reliefOf } from "@/lib/ledger/balance";
 import { figuresOf, isAny, lessFlow, NO_TALLY } from "@/lib/ledger/flow";
 import { netFact } from "@/lib/reports/cells";
 import { directionsOf } from "@/lib/reports/flow-columns";
-import type { JobTotals } from "@/lib/reports/totals";
+import type { ReportJob } from "@/lib/reports/job";
 
 interface LineProps {
   label: string;
@@ -34,9 +35,12 @@ function Line({ label, value, icon, tone, testID }: LineProps): ReactElement {
 }
 
 /** What the chosen report will add up to. */
-export function ReportTotals({ totals }: { totals: JobTotals }): ReactElement {
+export function ReportTotals({ job }: { job: ReportJob }): ReactElement {
   const locale = useLocale();
   const { t, money } = locale;
+  const answer = useReportTotals(job);
+  const totals = answer.data;
+  if (!totals) return <Awaiting query={answer} />;
   const { scope, broughtForward, closing, modes, waived = NO_TALLY } = totals;
   return (
     <Card className="py-1">

@@ -1,14 +1,9 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { useParty } from "@/hooks/parties/useParty";
-import { useReading, type Answer } from "@/hooks/query/useReading";
 import { useStack } from "@/hooks/shell/routes";
-import { read } from "@/lib/db/core";
 import type { Party } from "@/lib/db/parties";
 import type { Period } from "@/lib/ledger/periods";
 import { duesJob, kindsOf, type ReportJob, type ReportKind, type ReportScope } from "@/lib/reports/job";
-import { jobTotals, type JobTotals } from "@/lib/reports/totals";
-import { useCalendar } from "@/store/calendar";
 import { useReportPeriod } from "@/store/report-period";
 
 interface Choices {
@@ -20,15 +15,14 @@ interface Choices {
 
 export interface ReportChoice extends Choices {
   choose(changes: Partial<Choices>): void;
-  totals: Answer<JobTotals | null>;
-  /** Absent while a statement has no party. */
+  /** It and `generate` are absent while a statement has no party. */
+  job?: ReportJob;
   generate?(): void;
 }
 
 const AT_FIRST: Omit<Choices, "period"> = {
   scope: "customer",
   kind: "history",
-
   party: undefined,
 };
 
@@ -41,11 +35,9 @@ function useCurrent(chosen: Party | undefined): Party | undefined {
 
 export function useReportChoice(): ReportChoice {
   const navigation = useStack();
-  const focused = useIsFocused();
   const [choices, setChoices] = useState(AT_FIRST);
   const { scope } = choices;
   const { period } = useReportPeriod();
-  const span = useCalendar().spanOf(period);
   const current = useCurrent(choices.party);
   const party = current?.type === scope ? current : undefined;
   const kind = kindsOf(scope).includes(choices.kind) ? choices.kind : "history";
@@ -58,20 +50,12 @@ export function useReportChoice(): ReportChoice {
           ? undefined
           : duesJob(scope);
 
-  // Out of view it reads nothing, so that adding up every party never holds up a save.
-  const wanted = focused && kind !== "dues" ? job : undefined;
-  const totals = useReading({
-    key: ["report totals", wanted, span],
-    tables: ["parties", "entries"],
-    load: async () => (wanted ? read((sql) => jobTotals(sql, wanted, span)) : null),
-  });
-
   return {
     scope,
     kind,
     period,
     party,
-    totals,
+    job,
     choose({ period: chosen = period, ...changes }) {
       useReportPeriod.setState({ period: chosen });
       setChoices({ ...choices, ...changes });
