@@ -7,6 +7,7 @@ import { ALL_TIME, daySpan } from "@/lib/ledger/periods";
 import { openDatabaseAsync, probe } from "../support/expo-sqlite";
 import {
   account,
+  addCount,
   addEntry,
   addParty,
   deleteEntry,
@@ -16,7 +17,8 @@ import {
 } from "../support/ledger";
 
 /** Tables that grow with the book. */
-const GROWING = /^(SCAN|SEARCH) (entries|parties|party_stretches|day_totals|history|batches)\b/;
+const GROWING =
+  /^(SCAN|SEARCH) (entries|parties|party_stretches|day_totals|history|batches|drawer|counted)\b/;
 
 /** The tables that `job` reads from end to end. */
 async function scansOf(job) {
@@ -38,6 +40,14 @@ async function scansOf(job) {
   return { steps, scans: [...new Set(scans.map((step) => GROWING.exec(step)[2]))].sort() };
 }
 
+async function rowsAndQueries(job) {
+  probe.beforeStatement = jest.fn();
+  const rows = await job();
+  const count = probe.beforeStatement.mock.calls.length;
+  probe.beforeStatement = undefined;
+  return [rows.length, count];
+}
+
 const NOW = Date.now();
 const PAGE = { limit: 20 };
 let party, entryId;
@@ -51,6 +61,7 @@ beforeEach(async () => {
 });
 
 const searchedLedger = () => read((sql) => ledgerPage(sql, party, { span: ALL_TIME, search: "tea" }, PAGE));
+const cashBook = () => read((sql) => cashPage(sql, ALL_TIME, PAGE));
 
 /** To keep the book under 2^53. The parties are read only when the days leave too little room. */
 const OF_A_WRITE = ["day_totals", "parties"];
@@ -65,7 +76,7 @@ test.each([
 
   ["its search", searchedLedger, []],
   ["its changes", () => read((sql) => partyChangesPage(sql, party.id, PAGE)), []],
-  ["a page of the Cash Book", () => read((sql) => cashPage(sql, ALL_TIME, PAGE)), []],
+  ["a page of the Cash Book", cashBook, []],
   ["its first and last entry", () => read((sql) => cashOverview(sql, ALL_TIME, daySpan(NOW))), ["entries"]],
   [
     "the latest notes",
@@ -81,16 +92,19 @@ test("a searched ledger reaches entries only through its party, in as many queri
   for (const step of steps.filter((step) => step.includes(" entries ")))
     expect(step).toContain("entries_by_party");
 
-  async function queries() {
-    probe.beforeStatement = jest.fn();
-    const rows = await searchedLedger();
-    const count = probe.beforeStatement.mock.calls.length;
-    probe.beforeStatement = undefined;
-    return [rows.length, count];
-  }
-  const [, forOne] = await queries();
+  const [, forOne] = await rowsAndQueries(searchedLedger);
   for (let more = 0; more < 19; more += 1)
     await addEntry({ partyId: party.id, note: "tea", occurredAt: NOW - more });
   party = await account(party.id);
-  expect(await queries()).toEqual([20, forOne]);
+  expect(await rowsAndQueries(searchedLedger)).toEqual([20, forOne]);
+});
+
+test("the Cash Book works out 20 counts in as many queries as two, and scans nothing for them", async () => {
+  const countOn = (daysAgo) => addCount({ occurredAt: NOW - daysAgo * 86_400_000 });
+  await deleteEntry(entryId);
+  for (const day of [0, 1]) await countOn(day);
+  const [, forTwo] = await rowsAndQueries(cashBook);
+  for (let day = 2; day < 20; day += 1) await countOn(day);
+  expect(await rowsAndQueries(cashBook)).toEqual([20, forTwo]);
+  expect((await scansOf(cashBook)).scans).toEqual([]);
 });

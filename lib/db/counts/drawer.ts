@@ -1,10 +1,10 @@
 import { END_OF_TIME } from "@/constants/limits";
-import { netOf } from "@/lib/ledger/flow";
+import { netOf, NO_TALLY } from "@/lib/ledger/flow";
 import type { Span } from "@/lib/ledger/periods";
 import type { Instant, Minor } from "@/lib/ledger/types";
 import type { Keeper } from "../changes/records";
 import { findRecords } from "../core/shape";
-import { jsonRows, onlyRow, type PageRequest, type Sql } from "../core/sql";
+import { jsonRows, type PageRequest, type Sql } from "../core/sql";
 import { stampInOrder } from "../entries/entries";
 import { pageStart, type EntryKey } from "../entries/entry-pages";
 import { cashTotals } from "../figures/day-totals";
@@ -28,39 +28,52 @@ export interface DrawerLine extends DrawerRecord {
 /** A place in the book's order. */
 type Moment = Pick<EntryKey, "occurredAt" | "createdAt">;
 
-const BETWEEN =
-  "deleted_at IS NULL AND (occurred_at, created_at) > (?1, ?2) AND (occurred_at, created_at) < (?3, ?4)";
+export interface DrawerCash {
+  /** The time of the last count. */
+  countedAt: Instant;
+  amount: Minor;
+}
 
-/** The last count before a moment, and what the drawer should hold by that moment. `exceptId` is left out. */
-export async function drawerAt(
+const MOMENT = "(moment.value ->> 0, moment.value ->> 1)";
+const SINCE_COUNT = `deleted_at IS NULL AND (occurred_at, created_at) > (counted.occurred_at, counted.created_at)
+  AND (occurred_at, created_at) < ${MOMENT}`;
+
+/** What the drawer should hold by each moment, or null before the first count. `exceptId` is left out. */
+export async function drawerAtEach(
   sql: Sql,
-  { occurredAt, createdAt }: Moment,
+  moments: Moment[],
   exceptId = "",
-): Promise<{ countedAt: Instant; amount: Minor } | null> {
-  const [count] = await sql.all<Moment & { amount: Minor }>(
-    `SELECT occurred_at AS occurredAt, created_at AS createdAt, amount FROM drawer
-     WHERE deleted_at IS NULL AND kind = 'count' AND (occurred_at, created_at) < (?, ?) AND id <> ?
-     ORDER BY occurred_at DESC, created_at DESC, id DESC LIMIT 1`,
-    [occurredAt, createdAt, exceptId],
-  );
-  if (!count) return null;
+): Promise<(DrawerCash | null)[]> {
+  if (moments.length === 0) return [];
   // Entries of the very same time as either end go by the order of writing. The stored figures give all the others.
-  const { change } = await onlyRow<{ change: Minor }>(
-    sql,
-    `SELECT coalesce(sum(change), 0) AS change FROM (
-       SELECT iif(direction = 'in', amount, -amount) AS change FROM entries
-       WHERE occurred_at IN (?1, ?3) AND mode = 'cash' AND +(${BETWEEN})
-       UNION ALL
-       SELECT iif(kind = 'from-bank', amount, -amount) FROM drawer WHERE kind <> 'count' AND id <> ?5 AND ${BETWEEN})`,
-    [count.occurredAt, count.createdAt, occurredAt, createdAt, exceptId],
+  const counts = await sql.all<DrawerCash & { place: number; until: Instant }>(
+    `SELECT moment.key AS place, moment.value ->> 0 AS until, counted.occurred_at AS countedAt, counted.amount
+       + (SELECT coalesce(sum(iif(direction = 'in', amount, -amount)), 0) FROM entries
+          WHERE occurred_at IN (counted.occurred_at, moment.value ->> 0) AND mode = 'cash' AND +(${SINCE_COUNT}))
+       + (SELECT coalesce(sum(iif(kind = 'from-bank', amount, -amount)), 0) FROM drawer
+          WHERE kind <> 'count' AND id <> $except AND ${SINCE_COUNT}) AS amount
+     FROM json_each($moments) AS moment CROSS JOIN drawer AS counted ON counted.id = (
+       SELECT id FROM drawer
+       WHERE deleted_at IS NULL AND kind = 'count' AND (occurred_at, created_at) < ${MOMENT} AND id <> $except
+       ORDER BY occurred_at DESC, created_at DESC, id DESC LIMIT 1)`,
+    {
+      $moments: JSON.stringify(moments.map(({ occurredAt, createdAt }) => [occurredAt, createdAt])),
+      $except: exceptId,
+    },
   );
-  const [totals] = await cashTotals(sql, [
-    { from: Math.min(count.occurredAt + 1, occurredAt), to: occurredAt },
-  ]);
-  return {
-    countedAt: count.occurredAt,
-    amount: count.amount + change + (totals ? netOf(totals.modes.cash) : 0),
-  };
+  const between = await cashTotals(
+    sql,
+    counts.map(({ countedAt, until }) => ({ from: Math.min(countedAt + 1, until), to: until })),
+  );
+  const drawers = moments.map((): DrawerCash | null => null);
+  counts.forEach(({ place, countedAt, amount }, index) => {
+    drawers[place] = { countedAt, amount: amount + netOf(between[index]?.modes.cash ?? NO_TALLY) };
+  });
+  return drawers;
+}
+
+export async function drawerAt(sql: Sql, moment: Moment, exceptId?: string): Promise<DrawerCash | null> {
+  return (await drawerAtEach(sql, [moment], exceptId))[0] ?? null;
 }
 
 /** The moment after all that is so far written for this time. */

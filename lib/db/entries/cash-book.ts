@@ -12,7 +12,7 @@ import {
 } from "@/lib/ledger/periods";
 import type { Flow } from "@/lib/ledger/types";
 import type { PageRequest, Sql } from "../core/sql";
-import { drawerAt, drawerPage, type DrawerLine } from "../counts/drawer";
+import { drawerAtEach, drawerPage, type DrawerLine } from "../counts/drawer";
 import { bookSpan, cashTotals } from "../figures/day-totals";
 import { entryPage, type EntryKey, type ListedEntry } from "./entry-pages";
 
@@ -90,8 +90,8 @@ export async function cashPage(sql: Sql, span: Span, page: PageRequest<EntryKey>
         other.occurredAt - one.occurredAt || other.createdAt - one.createdAt || (one.id < other.id ? 1 : -1),
     )
     .slice(0, page.limit);
-  for (const line of lines) {
-    if ("kind" in line && line.kind === "count") line.expected = (await drawerAt(sql, line))?.amount ?? null;
-  }
+  const counts = lines.filter((line) => "kind" in line).filter(({ kind }) => kind === "count");
+  const drawers = await drawerAtEach(sql, counts);
+  counts.forEach((count, place) => (count.expected = drawers[place]?.amount ?? null));
   return withDays(lines, await totalsOver(sql, daysOf(lines)));
 }

@@ -16,6 +16,7 @@ export async function refreshDays(sql: SqlWriter, days: number[]): Promise<void>
 
 /** Each span's totals, in order: its whole UTC days from the stored figures, and its two ends from the entries. */
 export async function cashTotals(sql: Sql, spans: Span[]): Promise<CashTotals[]> {
+  if (spans.length === 0) return [];
   const cuts = spans
     .map(cutAtUtcDays)
     .map(([before, , after]) => [before.from, before.to, after.from, after.to]);
