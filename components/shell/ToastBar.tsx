@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Text, Touchable, useKeyboardOpen } from "@/components/ui";
@@ -7,6 +7,9 @@ import { dismissToast, type Toast, type ToastAction } from "@/store/feedback";
 
 const BRIEF_MS = 3000;
 const TIME_TO_ACT_MS = 8000;
+
+/** In a browser Paper fades from JavaScript, with a render for each frame. */
+const FADING = Platform.select({ web: { animation: { scale: 0 } } });
 
 const styles = StyleSheet.create({
   // Clear of the tab bar and of the buttons above it, so that a toast never takes a tap meant for them.
@@ -39,6 +42,7 @@ export function ToastBar({ toast }: { toast: Toast }): ReactElement {
   return (
     <Snackbar
       visible
+      theme={FADING}
       duration={action || toast.isFailure ? TIME_TO_ACT_MS : BRIEF_MS}
       onDismiss={dismissToast}
       wrapperStyle={keyboardOpen ? { top, bottom: "auto" } : styles.aboveButtons}

@@ -16,7 +16,8 @@ import { GUESSED_ROW_HEIGHT, gutters, type ListProps } from "./list-props";
 // FlatList loses its place while another screen covers it. Here rows stand in numbered slots, in blocks.
 
 const BLOCK_ROWS = 5;
-const NEAR_PX = 800;
+/** Half a screen, as on a phone. */
+const NEAR_PX = 400;
 
 /** Reports when a child of the list comes near the view, or leaves it. */
 function watchNearness(
