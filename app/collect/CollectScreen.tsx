@@ -7,7 +7,6 @@ import { useCollect } from "@/hooks/collect/useCollect";
 import { startRun } from "@/hooks/collect/useMessages";
 import type { ScreenProps } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
-import { totalsByAge } from "@/lib/ledger/dues";
 import { duesJob } from "@/lib/reports/job";
 import { useCalendar } from "@/store/calendar";
 import { announceFailure } from "@/store/feedback";
@@ -16,7 +15,8 @@ export function CollectScreen({ navigation, route }: ScreenProps<"Collect">): Re
   const { t } = useLocale();
   const { today } = useCalendar();
   const collect = useCollect(route.params?.side ?? "customer");
-  const { side, age, rows, data } = collect;
+  const { side, age, data } = collect;
+  const rows = data?.rows ?? [];
   const remindAll = (): void =>
     void startRun(today, age).then(() => navigation.navigate("Message", {}), announceFailure);
 
@@ -53,7 +53,7 @@ export function CollectScreen({ navigation, route }: ScreenProps<"Collect">): Re
           header={
             <View className="gap-2 pb-2">
               <SideTabs side={side} onChange={collect.setSide} />
-              <AgeBar side={side} totals={totalsByAge(data)} age={age} onChange={collect.setAge} />
+              <AgeBar side={side} totals={data.totals} age={age} onChange={collect.setAge} />
             </View>
           }
           renderRow={(due, index) => (

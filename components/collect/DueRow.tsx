@@ -13,7 +13,7 @@ import { prefetchLedger } from "@/hooks/parties/usePartyLedger";
 import { useStack } from "@/hooks/shell/routes";
 import { useDayLabel } from "@/hooks/shell/useDayLabel";
 import { useLocale } from "@/hooks/shell/useLocale";
-import type { PartyDue } from "@/lib/db/parties";
+import type { DueLine } from "@/lib/db/parties";
 import { outlookOf } from "@/lib/ledger/balance";
 import { daysOld, type Age } from "@/lib/ledger/dues";
 import type { PartyType } from "@/lib/ledger/types";
@@ -21,7 +21,7 @@ import { useCalendar } from "@/store/calendar";
 import { PromiseLine } from "./PromiseLine";
 
 interface DueRowProps extends RowEdges {
-  due: PartyDue;
+  due: DueLine;
   side: PartyType;
   /** The age that the list is kept to. */
   age: Age | null;

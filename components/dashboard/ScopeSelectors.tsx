@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { SideTabs } from "@/components/parties/SideTabs";
 import { Chip, ChipRow, View } from "@/components/ui";
-import { duesReading } from "@/hooks/collect/useCollect";
-import { prefetch } from "@/hooks/query/client";
+import { prefetchCollect } from "@/hooks/collect/useCollect";
 import { useStack } from "@/hooks/shell/routes";
 import { useLocale } from "@/hooks/shell/useLocale";
 import { PARTY_FILTERS, tallyOf, withFilter, withSide, type PartyGroup } from "@/lib/ledger/party-view";
@@ -23,7 +22,7 @@ export function DashboardTabs(): ReactElement {
       <Chip
         icon="campaign"
         label={t("collect.title")}
-        onAim={() => prefetch(duesReading(side, today))}
+        onAim={() => prefetchCollect(side, today)}
         onPress={() => navigation.navigate("Collect", { side })}
         testID="collect"
       />

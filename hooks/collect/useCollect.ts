@@ -1,27 +1,40 @@
 import { useState } from "react";
-import type { Reading } from "@/hooks/query/client";
+import { answerTo, prefetch, type Reading } from "@/hooks/query/client";
 import type { Paging } from "@/hooks/query/usePages";
 import { useReading, type Answer } from "@/hooks/query/useReading";
 import { read } from "@/lib/db/core";
-import { readDues, type PartyDue } from "@/lib/db/parties";
-import type { Age } from "@/lib/ledger/dues";
+import { readDues, withLastPayments, type DueLine, type PartyDue } from "@/lib/db/parties";
+import { totalsByAge, type Age } from "@/lib/ledger/dues";
 import type { LocalDay } from "@/lib/ledger/periods";
-import type { PartyType } from "@/lib/ledger/types";
+import type { Minor, PartyType } from "@/lib/ledger/types";
 import { useCalendar } from "@/store/calendar";
 
-export interface Collect extends Answer<PartyDue[]> {
+interface CollectView {
   side: PartyType;
-  setSide(side: PartyType): void;
   /** Lists only those who owe something of this age. */
   age: Age | null;
+  shown: number;
+}
+
+interface DueList {
+  view: CollectView;
+  totals: Record<Age, Minor>;
+  rows: DueLine[];
+  ended: boolean;
+}
+
+export interface Collect extends Answer<DueList>, Omit<CollectView, "shown"> {
+  setSide(side: PartyType): void;
   setAge(age: Age | null): void;
-  rows: PartyDue[];
   paging: Paging;
 }
 
 const PAGE = 20;
 
-export function duesReading(type: PartyType, today: LocalDay): Reading<PartyDue[]> {
+const topOf = (side: PartyType, age: Age | null = null): CollectView => ({ side, age, shown: PAGE });
+
+/** A reading of its own, so that another age or page does not work out every party again. */
+function duesReading(type: PartyType, today: LocalDay): Reading<PartyDue[]> {
   return {
     key: ["dues", type, today],
     tables: ["parties"],
@@ -29,21 +42,40 @@ export function duesReading(type: PartyType, today: LocalDay): Reading<PartyDue[
   };
 }
 
+function listReading(view: CollectView, today: LocalDay): Reading<DueList> {
+  const { side, age, shown } = view;
+  return {
+    key: ["due list", view, today],
+    tables: ["parties"],
+    async load() {
+      const dues = await answerTo(duesReading(side, today));
+      const ofAge = dues.filter(({ ages }) => age === null || ages[age] > 0);
+      const rows = await read((sql) => withLastPayments(sql, side, ofAge.slice(0, shown)));
+      return { view, totals: totalsByAge(dues), rows, ended: shown >= ofAge.length };
+    },
+  };
+}
+
+export function prefetchCollect(side: PartyType, today: LocalDay): void {
+  prefetch(listReading(topOf(side), today));
+}
+
 export function useCollect(firstSide: PartyType): Collect {
   const { today } = useCalendar();
-  const [{ side, age, shown }, setView] = useState({ side: firstSide, age: null as Age | null, shown: PAGE });
-  const dues = useReading(duesReading(side, today));
-  const ofAge = (dues.data ?? []).filter(({ ages }) => age === null || ages[age] > 0);
+  const [wanted, setView] = useState(topOf(firstSide));
+  const list = useReading(listReading(wanted, today));
+  // The tabs follow the rows, so that customers never stand under Suppliers.
+  const { side, age, shown } = list.data?.view ?? wanted;
+  const hasMore = !list.isBehind && list.data?.ended === false;
   return {
-    ...dues,
+    ...list,
     side,
-    setSide: (chosen) => setView({ side: chosen, age: null, shown: PAGE }),
+    setSide: (chosen) => setView(topOf(chosen)),
     age,
-    setAge: (chosen) => setView({ side, age: chosen, shown: PAGE }),
-    rows: ofAge.slice(0, shown),
+    setAge: (chosen) => setView(topOf(wanted.side, chosen)),
     paging: {
       skipped: 0,
-      onEndReached: () => shown < ofAge.length && setView({ side, age, shown: shown + PAGE }),
+      onEndReached: () => hasMore && setView({ side, age, shown: shown + PAGE }),
       onGapReached: () => undefined,
     },
   };

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { undoBatch } from "@/lib/db/changes";
 import { read } from "@/lib/db/core";
-import { partyGroups, readDues } from "@/lib/db/parties";
+import { partyGroups, readDues, withLastPayments } from "@/lib/db/parties";
 import { needsReminding, totalsByAge } from "@/lib/ledger/dues";
 import { MODES } from "@/lib/ledger/modes";
 import { bookTotalsOf } from "@/lib/ledger/party-view";
@@ -106,6 +106,28 @@ test("broken and due promises come first, then the oldest dues, and a run leaves
     "Reminded yesterday: true",
     "Young: true",
     "Future: false",
+  ]);
+});
+
+test("a due's last payment is its own party's latest in money, and is not in the future", async () => {
+  await emptyLedger();
+  jest.spyOn(Date, "now").mockReturnValue(daysBack(0, 12));
+  await addParty({ name: "Silent", openingBalance: 900 });
+  const partyId = await addParty({ name: "Payer", openingBalance: 900 });
+  for (const [age, amount, direction, mode] of [
+    [9, 10, "in", "cash"],
+    [8, 20, "in", "online"],
+    [7, 30, "in", "discount"],
+    [6, 40, "out", "cash"],
+    [-1, 50, "in", "cash"],
+  ])
+    await addEntry({ partyId, amount, direction, mode, occurredAt: daysBack(age, 0) });
+  const lines = await read(async (sql) =>
+    withLastPayments(sql, "customer", await readDues(sql, "customer", TODAY)),
+  );
+  expect(lines.map(({ name, paid }) => [name, paid])).toEqual([
+    ["Payer", { amount: 20, at: daysBack(8, 0) }],
+    ["Silent", null],
   ]);
 });
 

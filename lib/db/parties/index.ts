@@ -1,4 +1,4 @@
-export { promisedDays, readDues, type PartyDue } from "./dues";
+export { promisedDays, readDues, withLastPayments, type DueLine, type PartyDue } from "./dues";
 export { duplicatesPage, findCounterpart, type DuplicatePair } from "./duplicates";
 export { PARTY_FIELDS, type Party, type PartyAccount, type PartyFields } from "./fields";
 export { mergeParties } from "./merge";
