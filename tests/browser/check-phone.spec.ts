@@ -30,8 +30,11 @@ test("the checks pass, the alarm comes through a reload, and the result holds no
     "kept-failed",
   ])
     await expect(shop.find(`check-${row}`)).toBeVisible();
-  await page.clock.runFor(61_000);
-  await expect(shop.find("check-alarm-passed")).toBeVisible();
+  // In steps, because the app sets its alarms a second after it starts, and SQLite answers in real time.
+  await expect(async () => {
+    await page.clock.runFor(5000);
+    await expect(shop.find("check-alarm-passed")).toBeVisible({ timeout: 250 });
+  }).toPass({ intervals: [0], timeout: 30_000 });
   await expect(page.getByRole("dialog")).toHaveCount(0);
 
   await shop.tap("share-result");

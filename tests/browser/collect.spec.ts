@@ -48,7 +48,9 @@ test("Collect shows the dues by age, filters by one, and puts a due promise firs
     await expect(shop.find(`age-${age}`)).toHaveText(due);
   }
   await expect(shop.find("due-row").first()).toContainText("Paid ₹300: Yesterday");
-  await shop.tap("age-31", "due-row", "will-pay", "promise-tomorrow");
+  await shop.tap("age-31");
+  await expect(shop.find("due-row")).toHaveText([/Chetan/]);
+  await shop.tap("due-row", "will-pay", "promise-tomorrow");
   await expect(shop.find("promise")).toHaveText("Will pay on 21 Jan");
   await shop.tap("back", "age-31");
   await page.clock.fastForward("12:00:00");
