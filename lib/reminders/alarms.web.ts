@@ -9,6 +9,8 @@ const LONGEST_WAIT_MS = 30_000;
 let waiting: Ring[] = [];
 let listener: RingListener | undefined;
 let timer: ReturnType<typeof setTimeout> | undefined;
+/** A timetable that was worked out just before a ring may arrive just after it. */
+const lastShown = new Map<string, Instant>();
 
 function advance(): void {
   clearTimeout(timer);
@@ -18,7 +20,10 @@ function advance(): void {
   waiting = waiting.filter(({ at }) => at > now);
   // It has no note to offer, so its own screen shows that it came.
   if (dueByNote.delete(TRIAL_RING)) localStorage.setItem(TRIAL_RING, String(now));
-  for (const ring of dueByNote.values()) listener.show(ring);
+  for (const ring of dueByNote.values()) {
+    lastShown.set(ring.noteId, ring.at);
+    listener.show(ring);
+  }
   if (waiting[0]) timer = setTimeout(advance, Math.min(waiting[0].at - now, LONGEST_WAIT_MS));
 }
 
@@ -28,7 +33,7 @@ export const deviceAlarms: DeviceAlarms = {
   ringsWhenClosed: false,
   async set({ noteIds, rings }) {
     const late = waiting.filter(({ noteId, at }) => at <= Date.now() && noteIds.includes(noteId));
-    waiting = [...late, ...rings];
+    waiting = [...late, ...rings.filter(({ noteId, at }) => lastShown.get(noteId) !== at)];
     advance();
   },
   missingPermissions: async () => [],
