@@ -26,7 +26,10 @@ const entriesOf = (book, { name }) => book.entries.filter(({ party }) => party =
 const balanceOf = (party, entries) => asBalance(party, party.owed + sum(entries.map(({ amount }) => amount)));
 
 async function openLedger(shop, party) {
-  await shop.tap("tab-dashboard", `side-${party.type}`);
+  await shop.tap("tab-dashboard");
+  // A party that was just saved heads the list until a tab is tapped, and would move from under the next tap.
+  const side = shop.find(`side-${party.type}`);
+  if ((await side.getAttribute("aria-selected")) !== "true") await side.click();
   await shop.openParty(party.name);
 }
 
